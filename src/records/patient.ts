@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import {
+  calendarDateSchema,
+  emailSchema,
+  instantSchema,
+  ownedRecordSchema,
+} from '@/src/records/fields';
+
+export const SEXES = ['M', 'F'] as const;
+export const ETHNICITIES = [
+  'caucasian',
+  'african_american',
+  'ne_asian',
+  'se_asian',
+  'other',
+] as const;
+export const DIAGNOSES = [
+  'asthma',
+  'copd',
+  'cystic_fibrosis',
+  'ipf',
+  'other_ild',
+  'bronchiectasis',
+  'neuromuscular',
+  'other',
+] as const;
+export const SPO2_TARGETS = ['94-98', '88-92'] as const;
+
+export const HEIGHT_MIN_CM = 50;
+export const HEIGHT_MAX_CM = 250;
+export const WEIGHT_MIN_KG = 5;
+export const WEIGHT_MAX_KG = 400;
+export const NAME_MAX_LENGTH = 80;
+export const PATIENT_ID_NO_MAX_LENGTH = 40;
+export const STUDY_CODE_MAX_LENGTH = 30;
+
+export const patientSchema = ownedRecordSchema.extend({
+  patientIdNo: z.string().min(1).max(PATIENT_ID_NO_MAX_LENGTH),
+  firstName: z.string().min(1).max(NAME_MAX_LENGTH),
+  lastName: z.string().min(1).max(NAME_MAX_LENGTH),
+  sex: z.enum(SEXES),
+  dob: calendarDateSchema,
+  heightCm: z.number().min(HEIGHT_MIN_CM).max(HEIGHT_MAX_CM),
+  /** The date on which heightCm was last entered or confirmed. */
+  heightConfirmedOn: calendarDateSchema,
+  weightKg: z.number().min(WEIGHT_MIN_KG).max(WEIGHT_MAX_KG).nullable(),
+  ethnicity: z.enum(ETHNICITIES),
+  diagnoses: z.array(z.enum(DIAGNOSES)).max(DIAGNOSES.length),
+  studyCode: z.string().min(1).max(STUDY_CODE_MAX_LENGTH).nullable(),
+  email: emailSchema.nullable(),
+  spo2Target: z.enum(SPO2_TARGETS),
+  /** Written only by the server. */
+  companionLinked: z.boolean(),
+  updatedAt: instantSchema,
+});
+
+export type Patient = z.infer<typeof patientSchema>;
+export type Sex = Patient['sex'];
+export type Ethnicity = Patient['ethnicity'];
+export type Spo2Target = Patient['spo2Target'];

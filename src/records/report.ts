@@ -1,0 +1,31 @@
+import { z } from 'zod';
+
+import { emailSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+
+export const REPORT_CHUNK_MAX_LENGTH = 700_000;
+export const REPORT_MAX_CHUNK_COUNT = 6;
+
+/** One request to email the PDF of a session. */
+export const reportSchema = ownedRecordSchema.extend({
+  sessionId: idSchema,
+  /** The name of the file on the phone. The server never opens it. */
+  pdfPath: z.string().max(200),
+  chunkCount: z.int().min(1).max(REPORT_MAX_CHUNK_COUNT),
+  sentTo: emailSchema,
+  /** The time of the latest Send or Retry. */
+  requestedAt: instantSchema,
+  /** Only the server writes `sent`, `failed`, sentAt and failureReason. */
+  sendState: z.enum(['queued', 'sent', 'failed']),
+  sentAt: instantSchema.nullable(),
+  failureReason: z.string().max(64).nullable(),
+});
+
+/** A part of the PDF in base64. A Firestore document holds at most 1 MiB. */
+export const reportChunkSchema = ownedRecordSchema.extend({
+  reportId: idSchema,
+  index: z.int().min(0).lt(REPORT_MAX_CHUNK_COUNT),
+  data: z.string().max(REPORT_CHUNK_MAX_LENGTH),
+});
+
+export type Report = z.infer<typeof reportSchema>;
+export type ReportChunk = z.infer<typeof reportChunkSchema>;

@@ -1,0 +1,31 @@
+import 'intl-pluralrules';
+
+import { createInstance, type TFunction } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { catalogue } from '@/src/shared/i18n/catalogue';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    defaultNS: 'common';
+    resources: typeof catalogue;
+  }
+}
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  lng: 'en-GB',
+  defaultNS: 'common',
+  resources: { 'en-GB': catalogue },
+  initAsync: false,
+  // React and the report's HTML builder escape text where it is rendered.
+  interpolation: { escapeValue: false },
+});
+
+/** For text that is built outside a component. Components call useTranslation. */
+export function getTranslator<Namespace extends keyof typeof catalogue>(
+  namespace: Namespace,
+): TFunction<Namespace> {
+  return i18n.getFixedT(null, namespace);
+}

@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+import type { OximetryContext } from '@/src/records/oximetry';
+import type { TestLocation } from '@/src/records/session';
+
+type PatientParams = { patientId: string };
+type SessionParams = { sessionId: string };
+type BdTestParams = { bdTestId: string };
+type NewTestParams = { patientId: string; location: TestLocation };
+
+export type PatientsStackParamList = {
+  PatientList: undefined;
+  PatientDetail: PatientParams;
+};
+
+export type TabParamList = {
+  PatientsTab: NavigatorScreenParams<PatientsStackParamList> | undefined;
+  TestTab: PatientParams | undefined;
+  ChatTab: undefined;
+  SettingsTab: undefined;
+};
+
+/** Every route but Tabs covers the tab bar. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PatientForm: PatientParams | undefined;
+  SymptomForm: PatientParams & { symptomId?: string };
+  DevicePairing: { kind: 'spirometer' | 'oximeter' } | undefined;
+  PreTestCheck: NewTestParams & { sessionType: 'forced' | 'bd_pre' };
+  ForcedTest: SessionParams;
+  ForcedResult: SessionParams;
+  CorrectDetails: SessionParams;
+  CorrectEarlierSessions: PatientParams;
+  BronchodilatorTest: BdTestParams;
+  Comparison: BdTestParams;
+  OximetrySetup: NewTestParams;
+  OximetryLive: NewTestParams & { context: OximetryContext };
+  OximetryResult: SessionParams;
+  SlowTest: SessionParams;
+  SlowResult: SessionParams;
+  PeakFlowTest: SessionParams;
+  PeakFlowResult: SessionParams;
+  EmailReport: SessionParams;
+  ReportHeader: undefined;
+  ChatThread: PatientParams;
+  ReminderForm: PatientParams & { reminderId?: string };
+  SyncProblems: undefined;
+  DeleteAccount: undefined;
+  Support: undefined;
+  Instructions: undefined;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
