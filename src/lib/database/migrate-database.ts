@@ -1,0 +1,11 @@
+import type { ExpoSQLiteDatabase } from 'drizzle-orm/expo-sqlite';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+
+import type { Database } from '@/src/lib/database/database-driver';
+import migrations from '@/src/lib/database/migrations/migrations';
+
+/** Applies all pending migrations in one transaction. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  // The Expo migrator uses only the dialect and session that every synchronous driver has.
+  await migrate(database as ExpoSQLiteDatabase, migrations);
+}

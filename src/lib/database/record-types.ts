@@ -1,0 +1,34 @@
+import type { BdTest } from '@/src/records/bd-test';
+import type { Clinician } from '@/src/records/clinician';
+import type { Message } from '@/src/records/message';
+import type { Patient } from '@/src/records/patient';
+import type { Reminder } from '@/src/records/reminder';
+import type { Report, ReportChunk } from '@/src/records/report';
+import type { Result } from '@/src/records/result';
+import type { Session } from '@/src/records/session';
+import type { SupportRequest } from '@/src/records/support-request';
+import type { Symptom } from '@/src/records/symptom';
+import type { Trial } from '@/src/records/trial';
+
+export type StoredRecords = {
+  clinician: Clinician;
+  patient: Patient;
+  session: Session;
+  trial: Trial;
+  /** All results of the session with this id. They are always replaced together. */
+  sessionResults: { id: string; results: Result[] };
+  bdTest: BdTest;
+  symptom: Symptom;
+  reminder: Reminder;
+  message: Message;
+  report: Report;
+  reportChunk: ReportChunk;
+  supportRequest: SupportRequest;
+};
+
+export type RecordType = keyof StoredRecords;
+
+/** The types that have outbox entries. The others are uploaded with their parent. */
+export type SyncedRecordType = Exclude<RecordType, 'trial' | 'sessionResults' | 'reportChunk'>;
+
+export type OutboxKey = { recordType: SyncedRecordType; recordId: string };

@@ -1,0 +1,22 @@
+import { createContext } from 'react';
+
+import type { DatabaseDriver } from '@/src/lib/database/database-driver';
+import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
+import type { NetworkMonitor } from '@/src/lib/network/network-monitor';
+import type { SecureStorage } from '@/src/lib/secure-storage/secure-storage';
+import { useRequiredContext } from '@/src/shared/services/use-required-context';
+
+/** Everything that has a stand-in. An entry point creates these and passes them to App. */
+export type Services = {
+  firebase: FirebaseConnection;
+  databaseDriver: DatabaseDriver;
+  secureStorage: SecureStorage;
+  network: NetworkMonitor;
+  openSystemSettings: () => Promise<void>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  return useRequiredContext(ServicesContext, 'ServicesContext');
+}
