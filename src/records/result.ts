@@ -34,3 +34,7 @@ export const resultSchema = z.object({
 
 export type Result = z.infer<typeof resultSchema>;
 export type ResultParam = Result['param'];
+
+export function findResult(results: readonly Result[], param: ResultParam): Result | undefined {
+  return results.find((result) => result.param === param);
+}

@@ -1,0 +1,58 @@
+import type { ParameterChange } from '@/src/clinical/bronchodilator/parameter-change';
+import type { Grade, Session } from '@/src/records/session';
+
+/** ERS/ATS 2022. A change of exactly this size is not a response. */
+export const RESPONSE_LIMIT_PCT_PRED = 10;
+
+const RESPONSE_PARAMS = ['FEV1', 'FVC'] as const;
+const GRADE_FIELDS = { FEV1: 'fev1Grade', FVC: 'fvcGrade' } as const;
+const EVALUABLE_GRADES: readonly (Grade | null)[] = ['A', 'B', 'C', 'D', 'E'];
+
+export type ResponseParam = (typeof RESPONSE_PARAMS)[number];
+export type ResponseFigure = { param: ResponseParam; changePctPred: number };
+export type IncompleteReason =
+  'post_missing' | 'pre_grade_f' | 'post_grade_f' | 'no_predicted' | 'grade_u';
+
+/** figures holds the parameters that responded when positive, and both when negative. */
+export type Decision =
+  | { verdict: 'positive' | 'negative'; figures: ResponseFigure[] }
+  | { verdict: 'incomplete'; reason: IncompleteReason };
+
+type ResponseChanges = Record<ResponseParam, ParameterChange>;
+
+/** A parameter is evaluable when it has a predicted value and is graded A-E in both sessions. */
+export function getEvaluableFigures(
+  changes: ResponseChanges,
+  pre: Session,
+  post: Session,
+): ResponseFigure[] {
+  return RESPONSE_PARAMS.flatMap((param) => {
+    const { changePctPred } = changes[param];
+    const isGraded = [pre, post].every((session) =>
+      EVALUABLE_GRADES.includes(session[GRADE_FIELDS[param]]),
+    );
+    return isGraded && changePctPred !== null ? [{ param, changePctPred }] : [];
+  });
+}
+
+export function isResponse({ changePctPred }: ResponseFigure): boolean {
+  return changePctPred > RESPONSE_LIMIT_PCT_PRED;
+}
+
+export function decideVerdict(
+  changes: ResponseChanges,
+  pre: Session,
+  post: Session | null,
+): Decision {
+  if (!post) return { verdict: 'incomplete', reason: 'post_missing' };
+  if (pre.grade === 'F') return { verdict: 'incomplete', reason: 'pre_grade_f' };
+  if (post.grade === 'F') return { verdict: 'incomplete', reason: 'post_grade_f' };
+  if (RESPONSE_PARAMS.some((param) => changes[param].predicted === null)) {
+    return { verdict: 'incomplete', reason: 'no_predicted' };
+  }
+
+  const figures = getEvaluableFigures(changes, pre, post);
+  if (figures.some(isResponse)) return { verdict: 'positive', figures: figures.filter(isResponse) };
+  if (figures.length === RESPONSE_PARAMS.length) return { verdict: 'negative', figures };
+  return { verdict: 'incomplete', reason: 'grade_u' };
+}
