@@ -13,7 +13,6 @@ export type Device = {
   name: string | null;
   serial: string | null;
   firmware: string | null;
-  batteryPercent: number | null;
   /** YYYY-MM-DD. */
   lastCalibration: string | null;
   serviceIntervalDays: number | null;

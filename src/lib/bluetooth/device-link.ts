@@ -7,6 +7,8 @@ export type AdapterState = 'ready' | 'permission_denied' | 'powered_off' | 'unsu
 
 export type DiscoveredDevice = Pick<Device, 'id' | 'kind' | 'name'> & { rssiDbm: number | null };
 
+export type ScanFailure = 'location_off' | 'scan_failed';
+
 export type Manoeuvre = 'forced' | 'slow' | 'peak';
 
 /** Why a flow stream ended. The trial in progress must be discarded. */
@@ -45,9 +47,13 @@ export type OximetryListener = {
   onDisconnect: () => void;
 };
 
+/** The values that change while a device is connected. Null when one cannot be read. */
+export type DeviceLevels = { batteryPercent: number | null; rssiDbm: number | null };
+
 export type DeviceConnection = {
   device: Device;
-  rssiDbm: number | null;
+  /** Never rejects. */
+  readLevels: () => Promise<DeviceLevels>;
   /** Never rejects. Running streams report the disconnect to their listeners. */
   disconnect: () => Promise<void>;
 };
@@ -75,15 +81,19 @@ export class DeviceConnectionError extends Error {
   }
 }
 
+/** On iOS the first call of any method can show the permission prompt, so call none at launch. */
 export type DeviceLink = {
-  /** Shows the system's permission prompt if it is unanswered, so never call it at launch. */
+  /** Asks for the permission if the system still allows a prompt. */
   requestAccess: () => Promise<AdapterState>;
-  /** Reads the state again without a prompt. Call it only after requestAccess. */
+  /** Reads the state without asking again for a denied permission. */
   getAdapterState: () => Promise<AdapterState>;
-  /** Reports each later change. Call it only after requestAccess. */
+  /** Reports each later change. */
   watchAdapterState: (onChange: (state: AdapterState) => void) => Unsubscribe;
   /** Scans for both kinds and replaces any running scan. A device may be reported repeatedly. */
-  startScan: (onDevice: (device: DiscoveredDevice) => void, onFailure: () => void) => Unsubscribe;
+  startScan: (
+    onDevice: (device: DiscoveredDevice) => void,
+    onFailure: (failure: ScanFailure) => void,
+  ) => Unsubscribe;
   /** Rejects with DeviceConnectionError. onConnectionLost is not called after disconnect(). */
   connect: <Kind extends DeviceKind>(
     kind: Kind,
