@@ -1,0 +1,29 @@
+import type { DatabaseDriver } from '@/src/lib/database/database-driver';
+import { openSqlJsDatabase } from '@/test/fakes/sql-js';
+import { drizzle } from 'drizzle-orm/sql-js';
+import { del, get, set } from 'idb-keyval';
+import debounce from 'lodash.debounce';
+
+/** Stands in for SQLCipher: sql.js, unencrypted, copied to IndexedDB after each commit. */
+export const browserDatabaseDriver: DatabaseDriver = {
+  hasDatabase: async (name) => (await get(name)) !== undefined,
+
+  async openDatabase(name) {
+    const client = await openSqlJsDatabase(await get<Uint8Array>(name));
+    const saveFile = debounce(() => set(name, client.export()), 0);
+
+    function logQuery(query: string): void {
+      if (query.toLowerCase() === 'commit') void saveFile();
+    }
+
+    return {
+      database: drizzle(client, { logger: { logQuery } }),
+      async close() {
+        await saveFile.flush();
+        client.close();
+      },
+    };
+  },
+
+  deleteDatabase: (name) => del(name),
+};

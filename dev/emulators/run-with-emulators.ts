@@ -1,0 +1,67 @@
+// Usage: tsx run-with-emulators.ts "<command>" [--host <address>]
+// Runs the command while the Auth, Firestore and Functions emulators are up.
+import { execSync, spawn } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+
+import firebaseConfig from '@/firebase.json';
+
+import { DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/addresses';
+import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
+
+const LOCAL_CONFIG_PATH = 'firebase.local.json';
+
+function writeEnvFile(filePath: string, variables: Record<string, string>): void {
+  const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
+  writeFileSync(filePath, lines.join(''));
+}
+
+/** The CLI has no host option: emulators take their bind address from the configuration file. */
+function writeLocalConfig(bindAddress: string): void {
+  const config = structuredClone(firebaseConfig);
+  const { auth, firestore, functions } = config.emulators;
+  for (const emulator of [auth, firestore, functions]) emulator.host = bindAddress;
+  writeFileSync(LOCAL_CONFIG_PATH, JSON.stringify(config));
+}
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { host: { type: 'string', default: LOOPBACK_HOST } },
+});
+
+writeLocalConfig(values.host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0');
+writeEnvFile('functions/.env.local', FUNCTION_PARAMETERS);
+writeEnvFile('functions/.secret.local', FUNCTION_SECRETS);
+execSync('npm run build --silent --workspace functions', { stdio: 'inherit' });
+
+const firebaseProcess = spawn(
+  'firebase',
+  [
+    'emulators:exec',
+    '--only=auth,firestore,functions',
+    `--project=${DEV_PROJECT_ID}`,
+    `--config=${LOCAL_CONFIG_PATH}`,
+    '--log-verbosity=QUIET',
+    positionals.join(' '),
+  ],
+  {
+    stdio: 'inherit',
+    env: {
+      ...process.env,
+      EXPO_PUBLIC_DEV_HOST: values.host,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      METADATA_SERVER_DETECTION: 'none',
+    },
+  },
+);
+
+// Ctrl-C reaches the whole process group. Ignoring it here waits for the emulators to stop.
+process.on('SIGINT', () => {});
+firebaseProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
+firebaseProcess.on('error', (error) => {
+  console.error(
+    `Cannot start the Firebase CLI (${error.message}). See the README's prerequisites.`,
+  );
+  process.exit(1);
+});

@@ -1,0 +1,21 @@
+// Starts the servers of the dev entry. The emulators must already be running.
+import concurrently from 'concurrently';
+
+import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
+
+const metroHost = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
+
+const { result } = concurrently(
+  [
+    {
+      name: 'metro',
+      command: `expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro}`,
+      env: { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
+    },
+  ],
+  { killOthersOn: ['failure', 'success'] },
+);
+
+result.catch(() => {
+  process.exitCode = 1;
+});

@@ -1,0 +1,1 @@
+export { assignRole } from '@/functions/src/accounts/assign-role';

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import type { SecureStorage } from '@/src/lib/secure-storage/secure-storage';
+import { readStoredJson } from '@/src/lib/secure-storage/stored-json';
+import { clinicianSchema } from '@/src/records/clinician';
+import { idSchema } from '@/src/records/fields';
+
+const STORAGE_KEY = 'signed-in-account';
+
+const storedAccountSchema = z.object({
+  uid: idSchema,
+  email: z.string(),
+  /** The profile entered at sign-up. Kept here so that a failed first launch cannot lose it. */
+  signUpProfile: clinicianSchema.nullable(),
+});
+
+/** Start-up reads this, and does not wait for Firebase Auth, which can stall for 60 s. */
+export type StoredAccount = z.infer<typeof storedAccountSchema>;
+
+export function readStoredAccount(storage: SecureStorage): Promise<StoredAccount | null> {
+  return readStoredJson(storage, STORAGE_KEY, storedAccountSchema);
+}
+
+export function saveStoredAccount(storage: SecureStorage, account: StoredAccount): Promise<void> {
+  return storage.setItem(STORAGE_KEY, JSON.stringify(account));
+}
+
+export function removeStoredAccount(storage: SecureStorage): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
+}
