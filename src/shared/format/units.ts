@@ -24,6 +24,10 @@ const UNIT_FORMATS: Record<DisplayUnit, { factor: number; decimalCount: number }
   'L/min': { factor: 60, decimalCount: 0 },
 };
 
+export function getDecimalCount(unit: DisplayUnit): number {
+  return UNIT_FORMATS[unit].decimalCount;
+}
+
 /** Converts storedValue, which is in L or L/s, to unit. */
 export function convertToUnit(storedValue: number, unit: DisplayUnit): number {
   return storedValue * UNIT_FORMATS[unit].factor;
@@ -32,7 +36,7 @@ export function convertToUnit(storedValue: number, unit: DisplayUnit): number {
 /** Formats storedValue, which is in L or L/s, without the unit symbol: "3.50". */
 export function formatInUnit(storedValue: number | null, unit: DisplayUnit): string {
   const value = storedValue === null ? null : convertToUnit(storedValue, unit);
-  return formatNumber(value, UNIT_FORMATS[unit].decimalCount);
+  return formatNumber(value, getDecimalCount(unit));
 }
 
 /** Formats storedValue, which is in L or L/s, with the unit symbol: "3.50 L". */

@@ -1,0 +1,2 @@
+export type ParseResult<Value, Reason extends string> =
+  { isValid: true; value: Value } | { isValid: false; reason: Reason };

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { cardShadow, colors, radii, spacing, type SpacingName } from '@/src/shared/theme/tokens';
+
+export type CardVariant = 'default' | 'leading' | 'highlighted' | 'tinted';
+
+type CardProps = {
+  variant?: CardVariant;
+  padding?: SpacingName;
+  gap?: SpacingName;
+  /** Makes the whole card one button, which must then hold no other control. */
+  onPress?: () => void;
+  'aria-label'?: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+export function Card({
+  variant = 'default',
+  padding,
+  gap = 'small',
+  onPress,
+  'aria-label': ariaLabel,
+  style,
+  children,
+}: CardProps): ReactElement {
+  const cardStyle = [
+    styles.default,
+    styles[variant],
+    { gap: spacing[gap] },
+    padding && { padding: spacing[padding] },
+    style,
+  ];
+  if (!onPress) return <View style={cardStyle}>{children}</View>;
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={ariaLabel}
+      onPress={() => onPress()}
+      style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
+    >
+      {children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  default: {
+    padding: spacing.medium,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    boxShadow: cardShadow,
+  },
+  leading: { padding: spacing.medium + spacing.tiny, borderRadius: radii.leadingCard },
+  highlighted: { borderColor: colors.primaryBorder, borderWidth: 2 },
+  tinted: { backgroundColor: colors.tintStrong, borderColor: colors.primaryBorder },
+  pressed: { backgroundColor: colors.tint, borderColor: colors.primaryBorder },
+});

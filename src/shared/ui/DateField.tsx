@@ -1,0 +1,41 @@
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatDateInput, formatLongCalendarDate, toCalendarDate } from '@/src/shared/format/dates';
+import { parseDate } from '@/src/shared/format/parse-date';
+import { DATE_TIME_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
+import { PickerButton } from '@/src/shared/ui/PickerButton';
+import { TextField, type TextFieldProps } from '@/src/shared/ui/TextField';
+
+export type DateFieldProps = TextFieldProps & {
+  /** The text as typed. buildDateSchema converts it to YYYY-MM-DD. */
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Limits the picker only. The form's schema checks a typed date. */
+  maximumDate?: Date;
+};
+
+/** Shows the date in words below the input, so that a swapped day and month is noticed. */
+export function DateField({ hint, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
+  const { t } = useTranslation('ui');
+  const result = parseDate(fieldProps.value);
+
+  return (
+    <TextField
+      placeholder={t('picker.placeholder.date')}
+      {...DATE_TIME_KEYBOARD_PROPS}
+      {...fieldProps}
+      hint={result.isValid ? formatLongCalendarDate(result.value) : hint}
+      trailing={
+        <PickerButton
+          mode="date"
+          title={fieldProps.label}
+          value={result.isValid ? parseISO(result.value) : null}
+          maximumDate={maximumDate}
+          onConfirm={(date) => fieldProps.onChangeText(formatDateInput(toCalendarDate(date)))}
+        />
+      }
+    />
+  );
+}

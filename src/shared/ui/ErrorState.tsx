@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/src/shared/ui/Button';
+import { EmptyState } from '@/src/shared/ui/EmptyState';
+
+type ErrorStateProps = { title?: string; message?: string; onRetry: () => void };
+
+/** Replaces content that failed to load. */
+export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
+  const { t } = useTranslation('ui');
+
+  return (
+    <EmptyState
+      icon="error-outline"
+      tone="danger"
+      title={title ?? t('loadError.title')}
+      message={message ?? t('loadError.message')}
+    >
+      <Button label={t('loadError.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes } from '@/src/shared/theme/tokens';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
+
+const VARIANT_COLORS = {
+  plain: { icon: 'primary', background: colors.transparent, pressed: colors.tintStrong },
+  outlined: { icon: 'primary', background: colors.card, pressed: colors.tintStrong },
+  filled: { icon: 'onPrimary', background: colors.primary, pressed: colors.primaryPressed },
+  disabled: { icon: 'outline', background: colors.disabled, pressed: colors.disabled },
+} as const;
+
+type IconButtonProps = {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  variant?: 'plain' | 'outlined' | 'filled';
+  isDisabled?: boolean;
+};
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  isDisabled,
+}: IconButtonProps): ReactElement {
+  const buttonColors = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      {({ pressed }) => (
+        <View
+          style={[
+            styles.circle,
+            variant === 'outlined' && styles.outlined,
+            { backgroundColor: pressed ? buttonColors.pressed : buttonColors.background },
+          ]}
+        >
+          <Icon name={icon} size="large" color={buttonColors.icon} />
+        </View>
+      )}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 3 },
+  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
+  outlined: { borderWidth: 1, borderColor: colors.border },
+});

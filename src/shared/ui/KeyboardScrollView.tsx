@@ -1,0 +1,66 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { spacing } from '@/src/shared/theme/tokens';
+
+/** Leaves room for the hint or error below the input. */
+const INPUT_MARGIN = spacing.extraLarge;
+
+type KeyboardScrollViewProps = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
+
+/**
+ * Keeps the focused input visible after a KeyboardAvoidingView has shortened this view. Android's
+ * scroll view does that itself on a size change; iOS does not for a multiline input.
+ */
+export function KeyboardScrollView({
+  contentStyle,
+  children,
+}: KeyboardScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewportRef = useRef({ offsetY: 0, height: 0 });
+
+  useEffect(() => {
+    function scrollToInput(_left: number, top: number, _width: number, height: number): void {
+      const minOffsetY = top + height + INPUT_MARGIN - viewportRef.current.height;
+      if (minOffsetY > viewportRef.current.offsetY)
+        scrollViewRef.current?.scrollTo({ y: minOffsetY });
+    }
+
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      if (!contentRef.current) return;
+      // measureLayout does not call scrollToInput for an input of another screen.
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, scrollToInput);
+    });
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        viewportRef.current.offsetY = nativeEvent.contentOffset.y;
+      }}
+      onLayout={({ nativeEvent }) => {
+        viewportRef.current.height = nativeEvent.layout.height;
+      }}
+      contentContainerStyle={styles.content}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

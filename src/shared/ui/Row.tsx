@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+
+import { Stack, type StackProps } from '@/src/shared/ui/Stack';
+
+type RowProps = StackProps & { isWrapping?: boolean };
+
+/** Lays its children out horizontally, each at its own width. */
+export function Row({
+  align = 'center',
+  isWrapping,
+  style,
+  ...stackProps
+}: RowProps): ReactElement {
+  return (
+    <Stack
+      {...stackProps}
+      align={align}
+      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
+    />
+  );
+}

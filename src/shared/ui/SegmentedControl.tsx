@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes, spacing } from '@/src/shared/theme/tokens';
+import type { Option } from '@/src/shared/ui/option';
+import { Typography } from '@/src/shared/ui/Typography';
+
+const SEGMENT_INSET = 3;
+
+type SegmentedControlProps<Value> = {
+  /** Read by screen readers. Wrap the control in a Field to show it. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: NoInfer<Value> | null;
+  onChange: (value: NoInfer<Value>) => void;
+};
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+          >
+            {({ pressed }) => (
+              <View
+                style={[styles.segment, isSelected && styles.selected, pressed && styles.pressed]}
+              >
+                <Typography
+                  variant="smallLabel"
+                  color={isSelected ? 'primary' : 'textSecondary'}
+                  align="center"
+                >
+                  {option.label}
+                </Typography>
+              </View>
+            )}
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.track },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    padding: SEGMENT_INSET,
+  },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.tiny,
+    borderRadius: radii.control - SEGMENT_INSET,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  selected: { backgroundColor: colors.card, borderColor: colors.borderStrong },
+  pressed: { backgroundColor: colors.tint },
+});

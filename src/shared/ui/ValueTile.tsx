@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing, type Tone, tones } from '@/src/shared/theme/tokens';
+import { Typography } from '@/src/shared/ui/Typography';
+
+type ValueTileProps = {
+  label: string;
+  /** An element is for a value that updates outside React's renders. */
+  value: string | ReactElement;
+  tone?: Tone;
+};
+
+/** A child of Columns, whose height it fills. */
+export function ValueTile({ label, value, tone = 'primary' }: ValueTileProps): ReactElement {
+  const backgroundColor = tone === 'primary' ? colors.tint : tones[tone].background;
+
+  return (
+    <View accessible style={[styles.tile, { backgroundColor }]}>
+      {typeof value === 'string' ? (
+        <Typography
+          variant="value"
+          color={tones[tone].foreground}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {value}
+        </Typography>
+      ) : (
+        value
+      )}
+      <Typography variant="caption">{label}</Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    gap: 2,
+    paddingHorizontal: spacing.compact,
+    paddingVertical: spacing.small,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+});

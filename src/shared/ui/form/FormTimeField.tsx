@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+
+import type { FormControlProps } from '@/src/shared/ui/form/form-control-props';
+import {
+  type UncontrolledProps,
+  useTextController,
+} from '@/src/shared/ui/form/use-text-controller';
+import { TimeField, type TimeFieldProps } from '@/src/shared/ui/TimeField';
+
+export function FormTimeField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormControlProps<Input, Output> & UncontrolledProps<TimeFieldProps>): ReactElement {
+  const controlledProps = useTextController({ control, name });
+
+  return <TimeField {...fieldProps} {...controlledProps} />;
+}
