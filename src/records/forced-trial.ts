@@ -24,8 +24,7 @@ const findingSchema = z.object({
   isDismissed: z.boolean(),
 });
 
-export const forcedTrialSchema = flowTrialFieldsSchema.extend({
-  kind: z.literal('forced'),
+const forcedMeasurementSchema = z.object({
   /** Bounds of the forced expiration in flowSamples. */
   expirationStartIndex: z.int().min(0),
   expirationEndIndex: z.int().min(0),
@@ -45,6 +44,11 @@ export const forcedTrialSchema = flowTrialFieldsSchema.extend({
   fetS: z.number(),
   riseTimeS: z.number(),
   hesitationTimeS: z.number().nullable(),
+});
+
+export const forcedTrialSchema = flowTrialFieldsSchema.extend({
+  kind: z.literal('forced'),
+  ...forcedMeasurementSchema.shape,
   findings: z.array(findingSchema).max(2 * ERROR_CODES.length),
   /** The codes of the findings that are not dismissed. */
   errorCodes: z.array(z.enum(ERROR_CODES)).max(ERROR_CODES.length),
@@ -53,6 +57,7 @@ export const forcedTrialSchema = flowTrialFieldsSchema.extend({
 });
 
 export type ForcedTrial = z.infer<typeof forcedTrialSchema>;
+export type ForcedMeasurement = z.infer<typeof forcedMeasurementSchema>;
 export type Finding = z.infer<typeof findingSchema>;
 export type ErrorCode = Finding['code'];
 export type WarningCode = (typeof WARNING_CODES)[number];

@@ -45,7 +45,7 @@ function createBlowModel({ fvcL, fev1L, pefLps, fault, bevL }: ForcedFlowOptions
     riseDurationS: fault === 'SLOW_RISE' ? 0.27 : 0.09,
     leadVolumeL: 0,
     convexity: 1,
-    minFlowLps: fault === 'NO_PLATEAU' ? 0.1 : 0.02,
+    minFlowLps: fault === 'NO_PLATEAU' ? 0.12 : 0.04,
     maxFlowLps: Infinity,
   };
   const faultBevL = fault === 'BEV' ? Math.max(0.15, 0.08 * fvcL) : undefined;

@@ -1,0 +1,64 @@
+import { isYoungChild } from '@/src/clinical/forced/limits';
+import { applyPlateauWaiver } from '@/src/clinical/forced/plateau-waiver';
+import { selectQualifyingTrials } from '@/src/clinical/forced/select-trials';
+import type { ForcedTrial } from '@/src/records/forced-trial';
+
+/** A value is null when no accepted trial qualifies for it. */
+export type ReportedValues = {
+  fev1L: number | null;
+  fvcL: number | null;
+  /** A fraction, from the reported FEV1 and FVC, which may come from different trials. */
+  fev1FvcRatio: number | null;
+  pefLps: number | null;
+  fef2575Lps: number | null;
+  /** Reported only before the 7th birthday. */
+  fev075L: number | null;
+  /** From the trial that gave the reported FVC. */
+  fetS: number | null;
+  /** The source of FEF25-75 and of the displayed curve. */
+  bestTrial: ForcedTrial | null;
+};
+
+/** The earliest trial wins a tie. */
+function findLargestTrial(
+  trials: readonly ForcedTrial[],
+  getValue: (trial: ForcedTrial) => number,
+): ForcedTrial | null {
+  if (trials.length === 0) return null;
+  return trials.reduce((largest, trial) => (getValue(trial) > getValue(largest) ? trial : largest));
+}
+
+function findLargestValue(
+  trials: readonly ForcedTrial[],
+  field: 'fev1L' | 'fev075L' | 'pefLps',
+): number | null {
+  return trials.length > 0 ? Math.max(...trials.map((trial) => trial[field])) : null;
+}
+
+export function selectReportedValues(
+  trials: readonly ForcedTrial[],
+  ageYears: number,
+  isPlateauWaived = false,
+): ReportedValues {
+  const effectiveTrials = applyPlateauWaiver(trials, ageYears, isPlateauWaived);
+  const fev1Trials = selectQualifyingTrials(effectiveTrials, 'fev1');
+  const fvcTrials = selectQualifyingTrials(effectiveTrials, 'fvc');
+  const curveTrials = effectiveTrials.filter(
+    ({ accepted, fev1Status, fvcStatus }) =>
+      accepted && fev1Status !== 'unusable' && fvcStatus !== 'unusable',
+  );
+  const fev1L = findLargestValue(fev1Trials, 'fev1L');
+  const fvcTrial = findLargestTrial(fvcTrials, (trial) => trial.fvcL);
+  const bestTrial = findLargestTrial(curveTrials, (trial) => trial.fev1L + trial.fvcL);
+
+  return {
+    fev1L,
+    fvcL: fvcTrial?.fvcL ?? null,
+    fev1FvcRatio: fev1L !== null && fvcTrial ? fev1L / fvcTrial.fvcL : null,
+    pefLps: findLargestValue(fev1Trials, 'pefLps'),
+    fef2575Lps: bestTrial?.fef2575Lps ?? null,
+    fev075L: isYoungChild(ageYears) ? findLargestValue(fev1Trials, 'fev075L') : null,
+    fetS: fvcTrial?.fetS ?? null,
+    bestTrial,
+  };
+}
