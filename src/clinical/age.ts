@@ -1,4 +1,8 @@
-import { addYears, differenceInCalendarDays, differenceInYears, parseISO } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInYears } from 'date-fns/differenceInYears';
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 
 /**
  * Returns the age on the local calendar day of date, to the nearest 0.1 year. It never rounds up
@@ -6,7 +10,8 @@ import { addYears, differenceInCalendarDays, differenceInYears, parseISO } from 
  */
 export function calculateAgeYears(dob: string, date: Date): number {
   const birthDate = parseISO(dob);
-  const wholeYears = differenceInYears(date, birthDate);
+  // birthDate is 01:00 when a daylight saving change skipped its midnight.
+  const wholeYears = differenceInYears(endOfDay(date), birthDate);
   const lastBirthday = addYears(birthDate, wholeYears);
   const yearLengthDays = differenceInCalendarDays(
     addYears(birthDate, wholeYears + 1),

@@ -35,6 +35,23 @@ export const resultSchema = z.object({
 export type Result = z.infer<typeof resultSchema>;
 export type ResultParam = Result['param'];
 
+export const RESULT_UNITS: Record<ResultParam, Result['unit']> = {
+  FVC: 'L',
+  FEV1: 'L',
+  FEV075: 'L',
+  FEV1FVC: 'fraction',
+  PEF: 'L/s',
+  FEF2575: 'L/s',
+  VC: 'L',
+  IC: 'L',
+  ERV: 'L',
+  IRV: 'L',
+  VT: 'L',
+  SPO2_MIN: '%',
+  SPO2_MEAN: '%',
+  HR_MEAN: 'bpm',
+};
+
 export function findResult(results: readonly Result[], param: ResultParam): Result | undefined {
   return results.find((result) => result.param === param);
 }

@@ -8,9 +8,9 @@ const RESPONSE_PARAMS = ['FEV1', 'FVC'] as const;
 const GRADE_FIELDS = { FEV1: 'fev1Grade', FVC: 'fvcGrade' } as const;
 const EVALUABLE_GRADES: readonly (Grade | null)[] = ['A', 'B', 'C', 'D', 'E'];
 
-export type ResponseParam = (typeof RESPONSE_PARAMS)[number];
+type ResponseParam = (typeof RESPONSE_PARAMS)[number];
 export type ResponseFigure = { param: ResponseParam; changePctPred: number };
-export type IncompleteReason =
+type IncompleteReason =
   'post_missing' | 'pre_grade_f' | 'post_grade_f' | 'no_predicted' | 'grade_u';
 
 /** figures holds the parameters that responded when positive, and both when negative. */
@@ -35,7 +35,7 @@ export function getEvaluableFigures(
   });
 }
 
-export function isResponse({ changePctPred }: ResponseFigure): boolean {
+function isResponse({ changePctPred }: ResponseFigure): boolean {
   return changePctPred > RESPONSE_LIMIT_PCT_PRED;
 }
 

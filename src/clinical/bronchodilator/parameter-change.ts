@@ -1,3 +1,4 @@
+import { toMillilitres } from '@/src/clinical/signal/units';
 import { findResult, type Result, type ResultParam } from '@/src/records/result';
 
 /** Values are in the unit of the Result. A figure is null when one of its operands is missing. */
@@ -20,7 +21,7 @@ function calculatePercent(part: number | null, whole: number | null): number | n
 
 function calculateChange(pre: Result, post: Result): number {
   if (pre.unit !== 'L') return post.value - pre.value;
-  return (Math.round(post.value * 1000) - Math.round(pre.value * 1000)) / 1000;
+  return (toMillilitres(post.value) - toMillilitres(pre.value)) / 1000;
 }
 
 /** Both sessions have the same demographics, so either one gives the predicted value. */

@@ -1,5 +1,7 @@
-import { addHours, addMinutes, differenceInMilliseconds } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { millisecondsInMinute } from 'date-fns/constants';
+import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
 
 import type { BdTest } from '@/src/records/bd-test';
 

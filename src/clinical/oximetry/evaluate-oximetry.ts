@@ -11,6 +11,7 @@ import {
   type OximetrySummary,
 } from '@/src/clinical/oximetry/summarize-oximetry';
 import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
+import type { Session } from '@/src/records/session';
 import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 
 /** The code that Session.interpretation stores for an oximetry session. */
@@ -62,6 +63,11 @@ function selectFinding(
   if (targetFlag) return targetFlag;
   if (!sitToStand) return 'target_met';
   return coversEveryPhase(samples) ? 'no_desaturation' : 'exertion_inconclusive';
+}
+
+export function getOximetryContext({ id, oximetryContext }: Session): OximetryContext {
+  if (!oximetryContext) throw new TypeError(`oximetryContext of session ${id} must not be null`);
+  return oximetryContext;
 }
 
 export function getOximetrySamples(trials: readonly Trial[]): OximetrySample[] {

@@ -1,0 +1,117 @@
+import { gradeSession, type SessionGrades } from '@/src/clinical/forced/grade-session';
+import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { interpretSpirometry } from '@/src/clinical/interpretation/interpret-spirometry';
+import {
+  evaluateOximetry,
+  getOximetryContext,
+  getOximetrySamples,
+} from '@/src/clinical/oximetry/evaluate-oximetry';
+import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
+import { selectEquationSet } from '@/src/clinical/reference/select-equation-set';
+import { buildResults } from '@/src/clinical/session/build-results';
+import { ALGORITHM_VERSION } from '@/src/clinical/session/create-session';
+import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
+import { findResult, type Result } from '@/src/records/result';
+import type { Session, SessionSummaryValues, SessionType } from '@/src/records/session';
+import type { SessionDetails } from '@/src/records/session-details';
+import { filterTrialsByKind, type Trial } from '@/src/records/trial';
+
+type Evaluation = Pick<Session, 'equationSet' | 'interpretation'> & {
+  results: Result[];
+  grades?: SessionGrades;
+  hasSpo2BelowRange?: boolean;
+};
+
+const NO_GRADES = { grade: null, fev1Grade: null, fvcGrade: null };
+
+function evaluateForcedTrials(session: Session, trials: Trial[]): Evaluation {
+  const { demographics, isPlateauWaived, refSet } = session;
+  const forcedTrials = filterTrialsByKind(trials, 'forced');
+  const grades = gradeSession(forcedTrials, demographics.ageYears, isPlateauWaived);
+  const reported = selectReportedValues(forcedTrials, demographics.ageYears, isPlateauWaived);
+  const { equationSet } = selectEquationSet(refSet, demographics);
+  const values = {
+    FVC: reported.fvcL,
+    FEV1: reported.fev1L,
+    FEV075: reported.fev075L,
+    FEV1FVC: reported.fev1FvcRatio,
+    PEF: reported.pefLps,
+    FEF2575: reported.fef2575Lps,
+  };
+  const results = buildResults(session, values, equationSet);
+  const { pattern } = interpretSpirometry(results, grades.grade);
+  return { results, equationSet, interpretation: pattern, grades };
+}
+
+function evaluateSlowTrials(session: Session, trials: Trial[]): Evaluation {
+  const equationSet = 'gli_2021_volumes';
+  const { vcL, icL, ervL, irvL, vtL } =
+    summarizeSlowTrials(filterTrialsByKind(trials, 'slow')) ?? {};
+  const values = { VC: vcL, IC: icL, ERV: ervL, IRV: irvL, VT: vtL };
+  return { results: buildResults(session, values, equationSet), equationSet, interpretation: null };
+}
+
+function evaluatePeakFlowTrials(session: Session, trials: Trial[]): Evaluation {
+  const equationSet = 'ecsc_1993';
+  const values = { PEF: summarizePeakFlowTrials(filterTrialsByKind(trials, 'peak'))?.pefLps };
+  return { results: buildResults(session, values, equationSet), equationSet, interpretation: null };
+}
+
+function evaluateOximetryTrials(session: Session, trials: Trial[]): Evaluation {
+  const oximetry = evaluateOximetry(getOximetrySamples(trials), getOximetryContext(session));
+  const hasSpo2BelowRange = oximetry.belowRangeDurationS > 0;
+  const values = {
+    // The smallest valid reading is not the minimum when another was below 70%.
+    SPO2_MIN: hasSpo2BelowRange ? null : oximetry.spo2Percent?.min,
+    SPO2_MEAN: oximetry.spo2Percent?.mean,
+    HR_MEAN: oximetry.heartRateBpm?.mean,
+  };
+  const results = buildResults(session, values, null);
+  return { results, equationSet: null, interpretation: oximetry.finding, hasSpo2BelowRange };
+}
+
+const EVALUATORS: Record<SessionType, (session: Session, trials: Trial[]) => Evaluation> = {
+  forced: evaluateForcedTrials,
+  bd_pre: evaluateForcedTrials,
+  bd_post: evaluateForcedTrials,
+  slow: evaluateSlowTrials,
+  peak: evaluatePeakFlowTrials,
+  oximetry: evaluateOximetryTrials,
+};
+
+function buildSummary({ results, hasSpo2BelowRange = false }: Evaluation): SessionSummaryValues {
+  const fev1 = findResult(results, 'FEV1');
+  return {
+    fev1L: fev1?.value ?? null,
+    fev1PctPred: fev1?.pctPred ?? null,
+    fev1Z: fev1?.z ?? null,
+    fvcL: findResult(results, 'FVC')?.value ?? null,
+    pefLps: findResult(results, 'PEF')?.value ?? null,
+    vcL: findResult(results, 'VC')?.value ?? null,
+    spo2MinPercent: findResult(results, 'SPO2_MIN')?.value ?? null,
+    spo2MeanPercent: findResult(results, 'SPO2_MEAN')?.value ?? null,
+    hasSpo2BelowRange,
+  };
+}
+
+/**
+ * Derives the results and every calculated field of session from trials, session.demographics and
+ * session.refSet. It changes neither status nor updatedAt.
+ */
+export function evaluateSession(session: Session, trials: readonly Trial[]): SessionDetails {
+  const orderedTrials = [...trials].sort((left, right) => left.index - right.index);
+  const evaluation = EVALUATORS[session.type](session, orderedTrials);
+  const { results, equationSet, interpretation, grades = NO_GRADES } = evaluation;
+  return {
+    session: {
+      ...session,
+      ...grades,
+      equationSet,
+      interpretation,
+      summary: buildSummary(evaluation),
+      algorithmVersion: ALGORITHM_VERSION,
+    },
+    trials: orderedTrials,
+    results,
+  };
+}

@@ -1,0 +1,83 @@
+import type { BdTest } from '@/src/records/bd-test';
+import type { OximetryContext } from '@/src/records/oximetry';
+import { GRADES, type Session } from '@/src/records/session';
+import { formatRelativeDate } from '@/src/shared/format/dates';
+import { formatQuantity, type Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import type { KeyValueModel, ListEntryModel } from '@/src/shared/presentation/display-models';
+import { getParamLabel, getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
+import { formatSpo2 } from '@/src/shared/presentation/oximetry-format';
+
+const translate = getTranslator('results');
+const translateComparison = getTranslator('comparison');
+const translateOximetry = getTranslator('oximetry');
+
+function buildOximetryValues(
+  { summary }: Session,
+  { spo2Target }: OximetryContext,
+): KeyValueModel[] {
+  const { spo2MeanPercent, spo2MinPercent, hasSpo2BelowRange } = summary;
+  const minimum = hasSpo2BelowRange
+    ? translateOximetry('belowRange')
+    : formatSpo2(spo2MinPercent, spo2Target);
+  if (spo2MeanPercent === null) return [{ label: getParamLabel('SPO2_MIN'), value: minimum }];
+  return [
+    { label: getParamLabel('SPO2_MEAN'), value: formatSpo2(spo2MeanPercent, spo2Target) },
+    { label: getParamLabel('SPO2_MIN'), value: minimum },
+  ];
+}
+
+function buildValues(session: Session, units: Units): KeyValueModel[] {
+  const { type, summary, oximetryContext } = session;
+  if (oximetryContext) return buildOximetryValues(session, oximetryContext);
+  if (type === 'slow')
+    return [{ label: getParamLabel('VC'), value: formatQuantity(summary.vcL, units.volume) }];
+  if (type === 'peak')
+    return [{ label: getParamLabel('PEF'), value: formatQuantity(summary.pefLps, units.peakFlow) }];
+  return [{ label: getParamLabel('FEV1'), value: formatQuantity(summary.fev1L, units.volume) }];
+}
+
+function formatSubtitle(session: Session, now: Date): string {
+  const parts = [
+    formatRelativeDate(session.startedAt, now),
+    translate(`location.${session.location}`),
+  ];
+  if (!session.isSupervised) parts.push(translate('list.unsupervised'));
+  if (session.oximetryContext?.partialReason) parts.push(translate('list.partial'));
+  if (session.status !== 'completed') parts.push(translate(`list.${session.status}`));
+  return parts.join(SEPARATOR);
+}
+
+/** Needs neither trials nor results. */
+export function buildSessionListEntry(session: Session, units: Units, now: Date): ListEntryModel {
+  return {
+    title: getTestTitle(session, 'short'),
+    subtitle: formatSubtitle(session, now),
+    grade: session.grade,
+    values: buildValues(session, units),
+  };
+}
+
+/** One entry for both sessions of bdTest. It shows the worse of their grades. */
+export function buildBdTestListEntry(
+  bdTest: BdTest,
+  pre: Session,
+  post: Session | null,
+  now: Date,
+): ListEntryModel {
+  const grade = GRADES.findLast(
+    (candidate) => candidate === pre.grade || candidate === post?.grade,
+  );
+  const outcome = bdTest.closedAt === null ? 'open' : bdTest.verdict;
+  return {
+    title: translateComparison('list.title'),
+    subtitle: formatSubtitle(pre, now),
+    grade: grade ?? null,
+    values: [
+      {
+        label: translateComparison('list.response'),
+        value: translateComparison(`list.${outcome}`),
+      },
+    ],
+  };
+}

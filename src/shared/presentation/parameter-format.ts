@@ -1,0 +1,43 @@
+import {
+  MODERATE_LIMIT_Z,
+  SEVERE_LIMIT_Z,
+} from '@/src/clinical/interpretation/interpret-spirometry';
+import { LLN_Z } from '@/src/clinical/reference/reference-types';
+import { RESULT_UNITS, type ResultParam } from '@/src/records/result';
+import type { SessionType } from '@/src/records/session';
+import { formatNumber } from '@/src/shared/format/numbers';
+import {
+  convertToUnit,
+  getDecimalCount,
+  type DisplayUnit,
+  type Units,
+} from '@/src/shared/format/units';
+import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
+
+const RATIO_DECIMAL_COUNT = 2;
+
+/** Returns null for a ratio. */
+export function getDisplayUnit(
+  param: ResultParam,
+  sessionType: SessionType,
+  units: Units,
+): DisplayUnit | null {
+  if (RESULT_UNITS[param] === 'L') return units.volume;
+  if (RESULT_UNITS[param] === 'L/s') return sessionType === 'peak' ? units.peakFlow : units.flow;
+  return null;
+}
+
+export function formatParameterValue(
+  value: number | null,
+  unit: DisplayUnit | null,
+  extraDecimalCount = 0,
+): string {
+  if (value === null || unit === null)
+    return formatNumber(value, RATIO_DECIMAL_COUNT + extraDecimalCount);
+  return formatNumber(convertToUnit(value, unit), getDecimalCount(unit) + extraDecimalCount);
+}
+
+export function formatZScore(z: number | null, param: ResultParam): string {
+  const limits = param === 'FEV1' ? [LLN_Z, MODERATE_LIMIT_Z, SEVERE_LIMIT_Z] : [LLN_Z];
+  return formatNearLimits(z, 2, limits);
+}

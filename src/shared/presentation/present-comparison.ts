@@ -1,0 +1,97 @@
+import {
+  FET_INCREASE_LIMIT_S,
+  LONG_WAIT_LIMIT_MIN,
+  type Comparison,
+  type ComparisonCaution,
+} from '@/src/clinical/bronchodilator/compare-sessions';
+import type { Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import {
+  buildComparisonHeadline,
+  describeChange,
+} from '@/src/shared/presentation/comparison-headline';
+import {
+  buildDoseRows,
+  buildGuidelineRows,
+  buildInterpretationRows,
+} from '@/src/shared/presentation/comparison-rows';
+import { buildComparisonTable } from '@/src/shared/presentation/comparison-table';
+import type {
+  HeadlineModel,
+  KeyValueModel,
+  NoticeModel,
+  TableModel,
+  ZScoreRowModel,
+} from '@/src/shared/presentation/display-models';
+import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
+import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
+
+const translate = getTranslator('comparison');
+
+export type ComparisonModel = {
+  headline: HeadlineModel;
+  table: TableModel;
+  zScoreRows: ZScoreRowModel[];
+  /** The values of interpretationRows and guidelineRows are sentences, which need the full width. */
+  interpretationRows: KeyValueModel[];
+  guidelineRows: KeyValueModel[];
+  doseRows: KeyValueModel[];
+  /** The cautions of the comparison, then the notices of its two sessions. */
+  notices: NoticeModel[];
+  footnote: string;
+};
+
+function describeCaution(caution: ComparisonCaution): string {
+  switch (caution.code) {
+    case 'pre_low_grade':
+    case 'post_low_grade':
+      return translate(`caution.${caution.code}`, { grade: caution.grade });
+    case 'wait_overridden':
+      return translate('caution.wait_overridden', { reason: caution.reason });
+    case 'long_wait':
+      return translate('caution.long_wait', {
+        minutes: formatNearLimits(caution.waitMin, 0, [LONG_WAIT_LIMIT_MIN]),
+      });
+    case 'longer_fet':
+      return translate('caution.longer_fet', {
+        seconds: formatNearLimits(caution.changeS, 1, [FET_INCREASE_LIMIT_S]),
+      });
+    case 'fall':
+      return translate('caution.fall', { change: describeChange(caution) });
+  }
+}
+
+/** Lists a notice of both sessions once, and prefixes any other with the name of its session. */
+function mergeSessionNotices({ pre, post }: Comparison, units: Units): NoticeModel[] {
+  const notices = {
+    pre: buildSpirometryNotices(pre, units),
+    post: post ? buildSpirometryNotices(post, units) : [],
+  };
+  const isShared = ({ text }: NoticeModel): boolean =>
+    Object.values(notices).every((stageNotices) =>
+      stageNotices.some((notice) => notice.text === text),
+    );
+  const prefixOwnNotices = (stage: 'pre' | 'post'): NoticeModel[] =>
+    notices[stage]
+      .filter((notice) => !isShared(notice))
+      .map(({ text, tone }) => ({ text: `${translate(`stage.${stage}`)}: ${text}`, tone }));
+  return [...notices.pre.filter(isShared), ...prefixOwnNotices('pre'), ...prefixOwnNotices('post')];
+}
+
+export function presentComparison(comparison: Comparison, units: Units): ComparisonModel {
+  const cautions = comparison.cautions.map((caution): NoticeModel => ({
+    text: describeCaution(caution),
+    tone: caution.code === 'fall' ? 'danger' : 'warning',
+  }));
+  return {
+    headline: buildComparisonHeadline(comparison),
+    table: buildComparisonTable(comparison, units),
+    zScoreRows: buildZScoreRows(comparison.pre.results, comparison.post?.results),
+    interpretationRows: buildInterpretationRows(comparison),
+    guidelineRows: buildGuidelineRows(comparison, units),
+    doseRows: buildDoseRows(comparison.bdTest),
+    notices: [...cautions, ...mergeSessionNotices(comparison, units)],
+    footnote: translate('footnote'),
+  };
+}

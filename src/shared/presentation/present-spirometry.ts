@@ -1,0 +1,50 @@
+import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import type { SessionDetails } from '@/src/records/session-details';
+import { filterTrialsByKind } from '@/src/records/trial';
+import type { Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import type {
+  HeadlineModel,
+  KeyValueModel,
+  NoticeModel,
+  TableModel,
+  ZScoreRowModel,
+} from '@/src/shared/presentation/display-models';
+import { buildFurtherParameterRows } from '@/src/shared/presentation/further-parameters';
+import { buildParameterTable } from '@/src/shared/presentation/parameter-table';
+import { buildPreTestRows } from '@/src/shared/presentation/pre-test-rows';
+import { buildSpirometryHeadline } from '@/src/shared/presentation/spirometry-headline';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
+import { buildTrialTable } from '@/src/shared/presentation/trial-table';
+import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
+
+const translate = getTranslator('results');
+
+/** A list of rows is empty when its section does not apply. */
+export type SpirometryModel = {
+  headline: HeadlineModel;
+  notices: NoticeModel[];
+  parameterTable: TableModel;
+  zScoreRows: ZScoreRowModel[];
+  trialTable: TableModel;
+  furtherParameterRows: KeyValueModel[];
+  preTestRows: KeyValueModel[];
+  footnote: string;
+};
+
+/** For an evaluated session of any type but oximetry. */
+export function presentSpirometry(details: SessionDetails, units: Units): SpirometryModel {
+  const { type, demographics, isPlateauWaived, preTestCheck } = details.session;
+  const forcedTrials = filterTrialsByKind(details.trials, 'forced');
+  const { bestTrial } = selectReportedValues(forcedTrials, demographics.ageYears, isPlateauWaived);
+  return {
+    headline: buildSpirometryHeadline(details, units),
+    notices: buildSpirometryNotices(details, units),
+    parameterTable: buildParameterTable(details, units),
+    zScoreRows: buildZScoreRows(details.results),
+    trialTable: buildTrialTable(details, units),
+    furtherParameterRows: bestTrial ? buildFurtherParameterRows(bestTrial, units) : [],
+    preTestRows: preTestCheck ? buildPreTestRows(preTestCheck) : [],
+    footnote: translate(`footnote.${type === 'slow' || type === 'peak' ? type : 'forced'}`),
+  };
+}

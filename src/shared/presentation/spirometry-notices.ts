@@ -1,0 +1,113 @@
+import { isWithinWithholdingTime } from '@/src/clinical/bronchodilator/withholding';
+import { assessRepeatability } from '@/src/clinical/forced/assess-repeatability';
+import { canWaivePlateau } from '@/src/clinical/forced/plateau-waiver';
+import {
+  PEAK_FLOW_BLOW_COUNT,
+  summarizePeakFlowTrials,
+} from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
+import type { ForcedTrial } from '@/src/records/forced-trial';
+import { findResult } from '@/src/records/result';
+import type { Session } from '@/src/records/session';
+import type { SessionDetails } from '@/src/records/session-details';
+import { filterTrialsByKind } from '@/src/records/trial';
+import { formatQuantity, type Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import type { NoticeModel } from '@/src/shared/presentation/display-models';
+import { formatQuantityNearLimit } from '@/src/shared/presentation/format-near-limits';
+import { getParamLabel } from '@/src/shared/presentation/labels';
+import { buildProvenanceNotices } from '@/src/shared/presentation/provenance-notices';
+import { buildReferenceNotices } from '@/src/shared/presentation/reference-notices';
+import { describeTrialCode } from '@/src/shared/presentation/trial-messages';
+
+const translate = getTranslator('results');
+
+const PEAK_FLOW_RANGE_LIMIT_LPS = 40 / 60;
+
+function describeRepeatability(trials: ForcedTrial[], session: Session, units: Units): string[] {
+  const { fev1, fvc } = assessRepeatability(
+    trials,
+    session.demographics.ageYears,
+    session.isPlateauWaived,
+  );
+  const parameters = [
+    { param: getParamLabel('FEV1'), repeatability: fev1 },
+    { param: getParamLabel('FVC'), repeatability: fvc },
+  ];
+  return parameters.flatMap(({ param, repeatability }) => {
+    if (!repeatability || repeatability.isRepeatable) return [];
+    const { differenceL, limitL } = repeatability;
+    return translate('notice.notRepeatable', {
+      param,
+      difference: formatQuantityNearLimit(differenceL, limitL, units.volume),
+      limit: formatQuantityNearLimit(limitL, differenceL, units.volume),
+    });
+  });
+}
+
+function describeDismissals(trials: ForcedTrial[]): string[] {
+  const dismissals = trials.flatMap(({ index, findings }) =>
+    findings
+      .filter(({ isDismissed }) => isDismissed)
+      .map(({ code }) =>
+        translate('notice.dismissedFinding', { title: describeTrialCode(code).title, index }),
+      ),
+  );
+  if (dismissals.length === 0) return [];
+  return [translate('notice.dismissed', { findings: dismissals.join('; ') })];
+}
+
+function describeForcedQuality({ session, trials }: SessionDetails, units: Units): string[] {
+  const { isPlateauWaived, demographics, preTestCheck } = session;
+  const forcedTrials = filterTrialsByKind(trials, 'forced');
+  const texts = [
+    ...describeRepeatability(forcedTrials, session, units),
+    ...describeDismissals(forcedTrials),
+  ];
+  if (isPlateauWaived && canWaivePlateau(forcedTrials, demographics.ageYears)) {
+    texts.push(translate('notice.plateauWaived'));
+  }
+  if (preTestCheck && !preTestCheck.isHeightCurrent) texts.push(translate('notice.heightOutdated'));
+  if (preTestCheck && isWithinWithholdingTime(preTestCheck)) {
+    texts.push(translate('notice.recentBronchodilator'));
+  }
+  return texts;
+}
+
+function describeSlowQuality({ results }: SessionDetails): string[] {
+  const isVcOnly = findResult(results, 'VC') && !findResult(results, 'IC');
+  return isVcOnly ? [translate('notice.noTidalBaseline')] : [];
+}
+
+function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }: Units): string[] {
+  const summary = summarizePeakFlowTrials(filterTrialsByKind(trials, 'peak'));
+  if (!summary) return [];
+  const texts: string[] = [];
+  if (summary.isVariable) {
+    const key = summary.areBestTwoRepeatable
+      ? 'notice.peakFlowBestTwoAgree'
+      : 'notice.peakFlowSpread';
+    const difference = formatQuantityNearLimit(summary.rangeLps, PEAK_FLOW_RANGE_LIMIT_LPS, unit);
+    texts.push(
+      translate(key, { difference, limit: formatQuantity(PEAK_FLOW_RANGE_LIMIT_LPS, unit) }),
+    );
+  }
+  if (summary.missingBlowCount > 0) {
+    const count = PEAK_FLOW_BLOW_COUNT - summary.missingBlowCount;
+    texts.push(translate('notice.peakFlowCount', { count }));
+  }
+  return texts;
+}
+
+function describeQuality(details: SessionDetails, units: Units): string[] {
+  if (details.session.type === 'slow') return describeSlowQuality(details);
+  if (details.session.type === 'peak') return describePeakFlowQuality(details, units);
+  return describeForcedQuality(details, units);
+}
+
+export function buildSpirometryNotices(details: SessionDetails, units: Units): NoticeModel[] {
+  return [
+    ...describeQuality(details, units).map((text): NoticeModel => ({ text, tone: 'warning' })),
+    ...buildProvenanceNotices(details.session),
+    ...buildReferenceNotices(details),
+  ];
+}

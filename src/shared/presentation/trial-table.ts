@@ -1,0 +1,105 @@
+import { applyPlateauWaiver } from '@/src/clinical/forced/plateau-waiver';
+import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { getTrialWarnings } from '@/src/clinical/forced/trial-warnings';
+import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
+import type { ForcedTrial, ValueStatus } from '@/src/records/forced-trial';
+import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
+import type { ResultParam } from '@/src/records/result';
+import type { SessionDetails } from '@/src/records/session-details';
+import type { SlowTrial } from '@/src/records/slow-trial';
+import { filterTrialsByKind } from '@/src/records/trial';
+import { formatNumber } from '@/src/shared/format/numbers';
+import { formatInUnit, type DisplayUnit, type Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import type {
+  TableCellModel,
+  TableModel,
+  TableRowModel,
+} from '@/src/shared/presentation/display-models';
+import { getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
+import {
+  describeTrialCode,
+  formatDecision,
+  formatFinding,
+  formatStatuses,
+} from '@/src/shared/presentation/trial-messages';
+
+const translate = getTranslator('trials');
+
+function formatColumn(param: ResultParam, unit: DisplayUnit): string {
+  return translate('table.column', { label: getParamLabel(param), unit });
+}
+
+function buildRow(
+  trial: ForcedTrial | SlowTrial | PeakFlowTrial,
+  cells: TableCellModel[],
+  remarks: string[] = [],
+): TableRowModel {
+  const note = [formatDecision(trial), ...remarks].join(SEPARATOR);
+  return { label: translate('table.trial', { index: trial.index }), unit: null, cells, note };
+}
+
+function buildGradedCell(volumeL: number, status: ValueStatus, units: Units): TableCellModel {
+  const text = formatInUnit(volumeL, units.volume);
+  return status === 'acceptable' ? { text } : { text, emphasis: 'warning' };
+}
+
+function buildForcedCells(trial: ForcedTrial, units: Units): TableCellModel[] {
+  return [
+    buildGradedCell(trial.fev1L, trial.fev1Status, units),
+    buildGradedCell(trial.fvcL, trial.fvcStatus, units),
+    { text: formatInUnit(trial.pefLps, units.flow) },
+    { text: formatNumber(trial.fetS, 1) },
+  ];
+}
+
+function buildForcedTable({ session, trials }: SessionDetails, units: Units): TableModel {
+  const { isPlateauWaived, demographics } = session;
+  const storedTrials = filterTrialsByKind(trials, 'forced');
+  const { bestTrial } = selectReportedValues(storedTrials, demographics.ageYears, isPlateauWaived);
+  const rows = applyPlateauWaiver(storedTrials, demographics.ageYears, isPlateauWaived).map(
+    (trial) =>
+      buildRow(trial, buildForcedCells(trial, units), [
+        ...(trial.index === bestTrial?.index ? [translate('table.best')] : []),
+        formatStatuses(trial),
+        ...trial.findings.map(formatFinding),
+        ...getTrialWarnings(trial, storedTrials).map((code) => describeTrialCode(code).title),
+      ]),
+  );
+  const columns = [
+    formatColumn('FEV1', units.volume),
+    formatColumn('FVC', units.volume),
+    formatColumn('PEF', units.flow),
+    translate('table.fet'),
+  ];
+  return { columns, rows, footnote: null };
+}
+
+function buildSlowTable({ trials }: SessionDetails, { volume: unit }: Units): TableModel {
+  const rows = filterTrialsByKind(trials, 'slow').map((trial) => {
+    const volumesL = [trial.vcL, trial.icL, trial.vtL];
+    const cells = volumesL.map((volumeL) => ({ text: formatInUnit(volumeL, unit) }));
+    return buildRow(trial, cells, trial.icL === null ? [translate('table.noBaseline')] : []);
+  });
+  const columns = [formatColumn('VC', unit), formatColumn('IC', unit), formatColumn('VT', unit)];
+  return { columns, rows, footnote: null };
+}
+
+function buildPeakFlowTable({ trials }: SessionDetails, { peakFlow: unit }: Units): TableModel {
+  const peakFlowTrials = filterTrialsByKind(trials, 'peak');
+  const bestTrial = summarizePeakFlowTrials(peakFlowTrials)?.bestTrial;
+  const rows = peakFlowTrials.map((trial) => {
+    const text = formatInUnit(trial.pefLps, unit);
+    return trial === bestTrial
+      ? buildRow(trial, [{ text, emphasis: 'highlight' }], [translate('table.best')])
+      : buildRow(trial, [{ text }]);
+  });
+  return { columns: [formatColumn('PEF', unit)], rows, footnote: null };
+}
+
+/** One row per stored trial of a forced, slow or peak flow session, excluded trials included. */
+export function buildTrialTable(details: SessionDetails, units: Units): TableModel {
+  if (details.session.type === 'slow') return buildSlowTable(details, units);
+  if (details.session.type === 'peak') return buildPeakFlowTable(details, units);
+  return buildForcedTable(details, units);
+}
