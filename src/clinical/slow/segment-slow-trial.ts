@@ -6,6 +6,7 @@ import {
 import {
   findTidalBaseline,
   findTidalBreaths,
+  MIN_VC_TO_VT_RATIO,
   type TidalBreath,
 } from '@/src/clinical/slow/tidal-baseline';
 
@@ -15,9 +16,6 @@ type SlowSegments = {
   /** An expiration from full inflation, or an inspiration from residual volume. */
   vcPhase: BreathPhase;
 };
-
-/** Heuristic: a smaller breath is a variation of tidal breathing. */
-const MIN_VC_TO_VT_RATIO = 1.5;
 
 /** Returns null when the recording has no expiration or only steady tidal breathing. */
 export function segmentSlowTrial(flowSamples: readonly number[]): SlowSegments | null {

@@ -5,7 +5,9 @@ import { toMillilitres } from '@/src/clinical/signal/units';
 /** One breath, or the mean of several. endVolumeL is the cumulative volume at end-expiration. */
 export type TidalBreath = { vtL: number; endVolumeL: number };
 
-const STABLE_BREATH_COUNT = 3;
+/** Heuristic: a smaller breath is a variation of tidal breathing. */
+export const MIN_VC_TO_VT_RATIO = 1.5;
+export const STABLE_BREATH_COUNT = 3;
 const STABILITY_LIMIT_PERCENT_OF_VT = 15;
 
 /** Pairs each expiration with the inspiration before it. */
