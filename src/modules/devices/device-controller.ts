@@ -65,7 +65,7 @@ export function createDeviceController<Kind extends DeviceKind>(
     try {
       const devices = getPreference(store.database, rememberedDevicesPreference);
       store.runTransaction((writer) =>
-        writer.setPreference(rememberedDevicesPreference, { ...devices, [kind]: device }),
+        writer.savePreference(rememberedDevicesPreference, { ...devices, [kind]: device }),
       );
       rememberedDevice = device;
     } catch {
