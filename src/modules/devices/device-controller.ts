@@ -90,9 +90,12 @@ export function createDeviceController<Kind extends DeviceKind>(
   }
 
   async function connect({ id, name }: DeviceReference): Promise<void> {
-    if (getState().connection?.device.id === id) return;
+    const previousState = getState();
+    if (previousState.connection?.device.id === id) return;
     disconnect();
-    updateState({ status: 'connecting', target: { id, name } });
+    // A retry keeps the last failure, so that its advice does not flicker on the screen.
+    const lastFailure = previousState.target?.id === id ? previousState.failure : null;
+    updateState({ status: 'connecting', target: { id, name }, failure: lastFailure });
     // A second attempt on one device would cancel the first, so the first one is reused.
     if (pendingDeviceIds.has(id)) return;
 
@@ -101,7 +104,7 @@ export function createDeviceController<Kind extends DeviceKind>(
       const connection = await link.connect(kind, id, () => updateState(getIdleState()));
       if (!isConnectingTo(id)) return void connection.disconnect();
       saveRememberedDevice({ id, name });
-      updateState({ status: 'connected', connection });
+      updateState({ status: 'connected', connection, failure: null });
     } catch (error) {
       const failure = error instanceof DeviceConnectionError ? error.failure : 'unreachable';
       if (isConnectingTo(id)) updateState(getIdleState(failure));

@@ -8,7 +8,7 @@ import type { Device, DeviceKind } from '@/src/records/device';
 
 const RECONNECT_DELAY_MS = 3000;
 
-export type DeviceHandle<Kind extends DeviceKind> = DeviceState<Kind> & {
+type DeviceHandle<Kind extends DeviceKind> = DeviceState<Kind> & {
   /** Null unless status is 'connected'. */
   device: Device | null;
   /** Tries the remembered device now. It never prompts and never rejects. */

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AdapterState } from '@/src/lib/bluetooth/device-link';
+import { useServices } from '@/src/shared/services/services';
+import { Button } from '@/src/shared/ui/Button';
+import { EmptyState } from '@/src/shared/ui/EmptyState';
+
+type BluetoothUnavailableProps = { adapterState: Exclude<AdapterState, 'ready'> };
+
+export function BluetoothUnavailable({ adapterState }: BluetoothUnavailableProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const { openSystemSettings } = useServices();
+
+  return (
+    <EmptyState
+      icon="bluetooth-disabled"
+      tone="warning"
+      title={t(`access.${adapterState}.title`)}
+      message={t(`access.${adapterState}.message`)}
+    >
+      {adapterState === 'permission_denied' && (
+        <Button label={t('access.openSettings')} onPress={openSystemSettings} />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DeviceLevels } from '@/src/lib/bluetooth/device-link';
+import { getCalibrationWarning } from '@/src/modules/devices/calibration';
+import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationBanner';
+import { getSignalStrength } from '@/src/modules/devices/signal-strength';
+import type { Device } from '@/src/records/device';
+import { formatCalendarDate } from '@/src/shared/format/dates';
+import { Columns } from '@/src/shared/ui/Columns';
+import { Stack } from '@/src/shared/ui/Stack';
+import { Typography } from '@/src/shared/ui/Typography';
+import { ValueTile } from '@/src/shared/ui/ValueTile';
+
+const LOW_BATTERY_PERCENT = 20;
+const TILE_MIN_WIDTH = 120;
+
+type DeviceDetailsProps = { device: Device; levels: DeviceLevels };
+
+export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const { serial, firmware, lastCalibration } = device;
+  const { batteryPercent, rssiDbm } = levels;
+  const signalStrength = getSignalStrength(rssiDbm);
+  const isBatteryLow = batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
+  const identityText = [
+    serial && t('details.serial', { serial }),
+    firmware && t('details.firmware', { firmware }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Stack gap="small">
+      <Columns minColumnWidth={TILE_MIN_WIDTH}>
+        <ValueTile
+          label={t('details.signal')}
+          value={t(`signal.${signalStrength}`)}
+          tone={signalStrength === 'weak' ? 'warning' : 'primary'}
+        />
+        <ValueTile
+          label={isBatteryLow ? t('details.lowBattery') : t('details.battery')}
+          value={
+            batteryPercent === null
+              ? t('details.unknown')
+              : t('details.percent', { value: batteryPercent })
+          }
+          tone={isBatteryLow ? 'warning' : 'primary'}
+        />
+      </Columns>
+      {lastCalibration && !getCalibrationWarning(device, new Date()) ? (
+        <ValueTile label={t('details.calibration')} value={formatCalendarDate(lastCalibration)} />
+      ) : (
+        <CalibrationBanner device={device} />
+      )}
+      {identityText ? <Typography variant="secondary">{identityText}</Typography> : null}
+    </Stack>
+  );
+}

@@ -1,0 +1,107 @@
+import type {
+  FlowListener,
+  Manoeuvre,
+  SpirometerConnection,
+  Unsubscribe,
+} from '@/src/lib/bluetooth/device-link';
+import { toCalendarDate } from '@/src/shared/format/dates';
+import type { FakeConnection } from '@/test/fakes/device/fake-connection';
+import { generatePatientFlow } from '@/test/fakes/device/simulated-patient';
+import type { SettingsState } from '@/test/fakes/device/simulator-settings';
+
+export const FAKE_SPIROMETER = {
+  id: 'simulated-spirometer',
+  kind: 'spirometer',
+  name: 'Simulated spirometer',
+  rssiDbm: -54,
+} as const;
+
+const PACKET_INTERVAL_MS = 80;
+const PACKET_SAMPLE_COUNT = 8;
+/** A link fault happens this many samples after peak flow. */
+const LINK_FAULT_OFFSET = 50;
+const DAY_MS = 86_400_000;
+
+type Playback = { flowSamplesLps: number[]; linkFault?: 'disconnect' | 'lost_packet' };
+
+/** Takes the queued recording and the fault that this trial uses out of the settings. */
+function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: number): Playback {
+  const { flowQueue, lungs, nextFault } = settings.getState();
+  const isLinkFault = nextFault === 'disconnect' || nextFault === 'lost_packet';
+  const fault = isLinkFault || nextFault === 'none' ? undefined : nextFault;
+  settings.updateState({ flowQueue: flowQueue.slice(1), nextFault: 'none' });
+  return {
+    flowSamplesLps: flowQueue.at(0) ?? generatePatientFlow({ lungs, manoeuvre, seed, fault }),
+    linkFault: isLinkFault ? nextFault : undefined,
+  };
+}
+
+function startPlayback(
+  settings: SettingsState,
+  connection: FakeConnection,
+  { flowSamplesLps, linkFault }: Playback,
+  listener: FlowListener,
+): Unsubscribe {
+  const faultIndex = flowSamplesLps.indexOf(Math.max(...flowSamplesLps)) + LINK_FAULT_OFFSET;
+  let sampleIndex = 0;
+  let isActive = true;
+
+  function stopPlayback(): void {
+    isActive = false;
+    stopStream();
+  }
+
+  function sendPacket(): void {
+    if (!linkFault || sampleIndex < faultIndex) {
+      listener.onSamples(
+        Array.from({ length: PACKET_SAMPLE_COUNT }, () => flowSamplesLps[sampleIndex++] ?? 0),
+      );
+    } else if (linkFault === 'disconnect') {
+      connection.dropConnection();
+    } else {
+      stopPlayback();
+      listener.onFailure('packet_lost');
+    }
+  }
+
+  const stopStream = connection.startStream({
+    intervalMs: PACKET_INTERVAL_MS,
+    onTick() {
+      const { flowSpeed } = settings.getState();
+      for (let packetCount = 0; packetCount < flowSpeed && isActive; packetCount++) sendPacket();
+    },
+    onDisconnect() {
+      stopPlayback();
+      listener.onFailure('disconnected');
+    },
+  });
+  return stopPlayback;
+}
+
+export function createFakeSpirometer(
+  settings: SettingsState,
+  connection: FakeConnection,
+  getNextSeed: () => number,
+): SpirometerConnection {
+  const { rssiDbm, ...identity } = FAKE_SPIROMETER;
+  const calibrationAgeDays = settings.getState().isCalibrationOverdue ? 400 : 12;
+  let stopPlayback: Unsubscribe | undefined;
+
+  return {
+    device: {
+      ...identity,
+      serial: 'SIM-S-0001',
+      firmware: '1.0.0',
+      lastCalibration: toCalendarDate(Date.now() - calibrationAgeDays * DAY_MS),
+      serviceIntervalDays: 365,
+    },
+    readLevels: async () => ({ batteryPercent: 82, rssiDbm }),
+    disconnect: connection.disconnect,
+    startFlowStream(manoeuvre, listener) {
+      stopPlayback?.();
+      const playback = takePlayback(settings, manoeuvre, getNextSeed());
+      stopPlayback = startPlayback(settings, connection, playback, listener);
+      return stopPlayback;
+    },
+  };
+}
