@@ -1,4 +1,6 @@
 import { RootStack } from '@/app/root-stack';
 import { DevicePairingScreen } from '@/src/modules/devices/screens/DevicePairingScreen';
 
-export const deviceRoutes = <RootStack.Screen name="DevicePairing" component={DevicePairingScreen} />;
+export const deviceRoutes = (
+  <RootStack.Screen name="DevicePairing" component={DevicePairingScreen} />
+);

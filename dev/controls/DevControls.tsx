@@ -1,3 +1,8 @@
+import { fontSources } from '@/src/shared/theme/fonts';
+import { colors, PRESSED_OPACITY, spacing } from '@/src/shared/theme/tokens';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Typography } from '@/src/shared/ui/Typography';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 import { useFonts } from 'expo-font';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -7,11 +12,6 @@ import { BluetoothControls } from '@/dev/controls/BluetoothControls';
 import { OximeterControls } from '@/dev/controls/OximeterControls';
 import type { PickTextFile } from '@/dev/controls/ReplayControl';
 import { SpirometerControls } from '@/dev/controls/SpirometerControls';
-import { fontSources } from '@/src/shared/theme/fonts';
-import { colors, PRESSED_OPACITY, spacing } from '@/src/shared/theme/tokens';
-import { Icon } from '@/src/shared/ui/Icon';
-import { Typography } from '@/src/shared/ui/Typography';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 
 const SIDE_PANEL_WIDTH = 360;
 const WIDE_WINDOW_MIN_WIDTH = 760;
@@ -58,7 +58,9 @@ export function DevControls({
             <Typography variant="smallLabel" color="onPrimary">
               Simulator
             </Typography>
-            {!isWide && <Icon name={isExpanded ? 'expand-more' : 'expand-less'} color="onPrimary" />}
+            {!isWide && (
+              <Icon name={isExpanded ? 'expand-more' : 'expand-less'} color="onPrimary" />
+            )}
           </Pressable>
           {(isWide || isExpanded) && (
             <ScrollView style={styles.scrollView} contentContainerStyle={styles.sections}>

@@ -1,3 +1,7 @@
+import { Field } from '@/src/shared/ui/Field';
+import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
+import type { OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 import type { ReactElement } from 'react';
 
 import { ControlSection } from '@/dev/controls/ControlSection';
@@ -5,10 +9,6 @@ import { oximetryRecordingSchema } from '@/dev/controls/recording-file';
 import { type PickTextFile, ReplayControl } from '@/dev/controls/ReplayControl';
 import { SelectControl } from '@/dev/controls/SelectControl';
 import { useSimulatorSettings } from '@/dev/controls/use-simulator-settings';
-import { Field } from '@/src/shared/ui/Field';
-import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
-import type { OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 
 const SCENARIO_LABELS: Record<OximetryScenario, string> = {
   normal: 'Normal',
@@ -24,7 +24,10 @@ const RATE_OPTIONS = [0.5, 1, 4].map((value) => ({ value, label: `${value} Hz` }
 
 type OximeterControlsProps = { deviceLink: FakeDeviceLink; pickTextFile: PickTextFile };
 
-export function OximeterControls({ deviceLink, pickTextFile }: OximeterControlsProps): ReactElement {
+export function OximeterControls({
+  deviceLink,
+  pickTextFile,
+}: OximeterControlsProps): ReactElement {
   const settings = useSimulatorSettings(deviceLink);
   const { updateSettings } = deviceLink;
 

@@ -1,6 +1,5 @@
-import type { ReactElement } from 'react';
-
 import { SelectField } from '@/src/shared/ui/SelectField';
+import type { ReactElement } from 'react';
 
 type SelectControlProps<Value extends string> = {
   label: string;

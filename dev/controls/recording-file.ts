@@ -1,6 +1,5 @@
-import { z } from 'zod';
-
 import { flowTrialFieldsSchema } from '@/src/records/trial-fields';
+import { z } from 'zod';
 
 const MAX_FILE_SIZE_MB = 5;
 const MAX_RECORDING_COUNT = 200;

@@ -41,7 +41,11 @@ export function DeviceStatusRow({ kind }: { kind: DeviceKind }): ReactElement {
         onPress={() => navigation.navigate('DevicePairing', { kind })}
         style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       >
-        <Icon name={STATUS_ICONS[status]} size="small" color={device ? 'primary' : 'textSecondary'} />
+        <Icon
+          name={STATUS_ICONS[status]}
+          size="small"
+          color={device ? 'primary' : 'textSecondary'}
+        />
         <Typography variant="secondary" style={styles.text}>
           {getStatusText()}
         </Typography>
