@@ -3,19 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Grade } from '@/src/records/session';
-import { radii, type Tone, tones } from '@/src/shared/theme/tokens';
+import { GRADE_TONES } from '@/src/shared/presentation/labels';
+import { radii, tones } from '@/src/shared/theme/tokens';
 import { Typography } from '@/src/shared/ui/Typography';
-
-/** Grades D to F are interpreted with caution. */
-const GRADE_TONES: Record<Grade, Tone> = {
-  A: 'success',
-  B: 'success',
-  C: 'success',
-  D: 'warning',
-  E: 'warning',
-  U: 'warning',
-  F: 'danger',
-};
 
 type GradeBadgeProps = { grade: Grade; size?: 'small' | 'large' };
 

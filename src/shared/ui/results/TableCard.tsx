@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { TableModel } from '@/src/shared/presentation/display-models';
+import { spacing } from '@/src/shared/theme/tokens';
+import { Card } from '@/src/shared/ui/Card';
+import { calculateTableLayout } from '@/src/shared/ui/results/table-layout';
+import { TableRow } from '@/src/shared/ui/results/TableRow';
+import { Row } from '@/src/shared/ui/Row';
+import { Typography } from '@/src/shared/ui/Typography';
+import { useContentWidth } from '@/src/shared/ui/use-content-width';
+
+export function TableCard({ title, table }: { title?: string; table: TableModel }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { width, onLayout } = useContentWidth();
+  const layout = calculateTableLayout(table, width, fontScale);
+
+  const grid = (
+    <View style={{ width: layout.width }}>
+      <Row gap="none" align="flex-end" justify="flex-end" style={styles.headings}>
+        {table.columns.map((heading, columnIndex) => (
+          <Typography
+            key={columnIndex}
+            variant="captionStrong"
+            align="right"
+            style={{ width: layout.columnWidths[columnIndex] }}
+          >
+            {heading}
+          </Typography>
+        ))}
+      </Row>
+      {table.rows.map((row) => (
+        <TableRow key={row.label} row={row} columns={table.columns} layout={layout} />
+      ))}
+    </View>
+  );
+
+  return (
+    <Card padding="compact" gap="tiny">
+      {title ? (
+        <Typography role="heading" variant="bodyStrong">
+          {title}
+        </Typography>
+      ) : null}
+      <View onLayout={onLayout}>
+        {layout.width > width ? (
+          <ScrollView horizontal persistentScrollbar tabIndex={0}>
+            {grid}
+          </ScrollView>
+        ) : (
+          grid
+        )}
+      </View>
+      {table.footnote ? <Typography variant="caption">{table.footnote}</Typography> : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ headings: { paddingBottom: spacing.tiny } });

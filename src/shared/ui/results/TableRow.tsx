@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TableRowModel } from '@/src/shared/presentation/display-models';
+import { colors } from '@/src/shared/theme/tokens';
+import type { TableLayout } from '@/src/shared/ui/results/table-layout';
+import { Row } from '@/src/shared/ui/Row';
+import { Stack } from '@/src/shared/ui/Stack';
+import { Typography } from '@/src/shared/ui/Typography';
+
+const EMPHASIS_COLORS = { strong: 'text', warning: 'warning', highlight: 'primary' } as const;
+
+type TableRowProps = { row: TableRowModel; columns: string[]; layout: TableLayout };
+
+/** Phones have no table semantics, so a row is read as one item that names each column. */
+function describeRow({ label, unit, cells, note }: TableRowModel, columns: string[]): string {
+  const cellTexts = cells.map(
+    (cell, index) => `${columns[index]} ${cell.accessibilityLabel ?? cell.text}`,
+  );
+  return [unit ? `${label} (${unit})` : label, ...cellTexts, note].filter(Boolean).join(', ');
+}
+
+export function TableRow({ row, columns, layout }: TableRowProps): ReactElement {
+  const { labelWidth, columnWidths } = layout;
+  const label = (
+    <Typography variant="badge" style={{ width: labelWidth }}>
+      {row.label}
+      {row.unit ? <Typography variant="caption"> {row.unit}</Typography> : null}
+    </Typography>
+  );
+
+  return (
+    <Stack
+      accessible
+      role="group"
+      aria-label={describeRow(row, columns)}
+      gap="none"
+      style={styles.row}
+    >
+      {labelWidth === null && label}
+      <Row gap="none">
+        {labelWidth !== null && label}
+        {row.cells.map(({ text, emphasis }, columnIndex) => (
+          <Typography
+            key={columnIndex}
+            variant={emphasis ? 'cellStrong' : 'cell'}
+            color={emphasis && EMPHASIS_COLORS[emphasis]}
+            align="right"
+            style={{ width: columnWidths[columnIndex] }}
+          >
+            {text}
+          </Typography>
+        ))}
+      </Row>
+      {row.note ? <Typography variant="caption">{row.note}</Typography> : null}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 7, borderTopWidth: 1, borderTopColor: colors.border },
+});

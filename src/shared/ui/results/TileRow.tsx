@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import type { TileModel } from '@/src/shared/presentation/display-models';
+import { Columns } from '@/src/shared/ui/Columns';
+import { ValueTile } from '@/src/shared/ui/ValueTile';
+
+export function TileRow({ tiles }: { tiles: readonly TileModel[] }): ReactElement | null {
+  if (tiles.length === 0) return null;
+
+  return (
+    <Columns>
+      {tiles.map(({ label, value, tone }) => (
+        <ValueTile
+          key={label}
+          label={label}
+          value={value}
+          tone={tone === 'neutral' ? 'primary' : tone}
+        />
+      ))}
+    </Columns>
+  );
+}
