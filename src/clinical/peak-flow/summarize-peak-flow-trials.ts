@@ -2,7 +2,7 @@ import { toMillilitres } from '@/src/clinical/signal/units';
 import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
 
 export const PEAK_FLOW_BLOW_COUNT = 3;
-const VARIATION_LIMIT_ML_PER_MIN = 40_000;
+export const PEAK_FLOW_VARIATION_LIMIT_LPM = 40;
 
 export type PeakFlowSummary = {
   pefLps: number;
@@ -18,7 +18,7 @@ export type PeakFlowSummary = {
 };
 
 function exceedsVariationLimit(differenceLps: number): boolean {
-  return toMillilitres(differenceLps * 60) > VARIATION_LIMIT_ML_PER_MIN;
+  return toMillilitres(differenceLps * 60) > toMillilitres(PEAK_FLOW_VARIATION_LIMIT_LPM);
 }
 
 /** Summarizes the three highest accepted blows; null when none is accepted. */

@@ -1,12 +1,19 @@
 import { isDeepInspiration } from '@/src/clinical/signal/blow-detector';
-import { getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
+import { type BreathPhase, getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
 import type { CoachPrompt } from '@/src/clinical/signal/coach';
 import { hasPaused, isInhaling, type LiveRecording } from '@/src/clinical/signal/live-recording';
 
 // Heuristics.
-/** A first inspiration has no breath to be compared with, so it is deep from this volume. */
-const DEEP_FIRST_INSPIRATION_L = 0.8;
+const LARGE_INSPIRATION_L = 0.8;
+const LARGE_INSPIRATION_RATIO = 1.25;
 const BREATH_HOLD_S = 0.64;
+
+/** Covers a first inspiration, and one after tidal breaths that were themselves deep. */
+function isLargeInspiration(phases: readonly BreathPhase[], phaseIndex: number): boolean {
+  const previousVolumeL = phaseIndex > 0 ? getPhaseVolumeL(phases[phaseIndex - 1]) : 0;
+  const minVolumeL = Math.max(LARGE_INSPIRATION_L, LARGE_INSPIRATION_RATIO * previousVolumeL);
+  return getPhaseVolumeL(phases[phaseIndex]) >= minVolumeL;
+}
 
 /** Asks for the blast at the top of a deep inspiration, or when a smaller one is held. */
 export function getPromptBeforeBlow(
@@ -21,9 +28,6 @@ export function getPromptBeforeBlow(
     return previousPrompt === 'inhaleFully' ? 'inhaleFully' : 'breathe';
   }
 
-  const isDeep =
-    phaseIndex === 0
-      ? getPhaseVolumeL(phases[0]) >= DEEP_FIRST_INSPIRATION_L
-      : isDeepInspiration(phases, phaseIndex);
+  const isDeep = isDeepInspiration(phases, phaseIndex) || isLargeInspiration(phases, phaseIndex);
   return isDeep || hasPaused(recording, BREATH_HOLD_S) ? 'blastOut' : 'inhaleFully';
 }

@@ -1,0 +1,53 @@
+import path from 'node:path';
+
+import {
+  checkTolerance,
+  readJsonLines,
+  type ValidationCheck,
+} from '@/scripts/validate/validation-check';
+import { findBreathPhases, getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
+import { calculateRange, integrateFlow } from '@/src/clinical/signal/samples';
+import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';
+import { segmentSlowTrial } from '@/src/clinical/slow/segment-slow-trial';
+import { createSlowCoach } from '@/src/clinical/slow/slow-coach';
+import { MIN_VC_TO_VT_RATIO, STABLE_BREATH_COUNT } from '@/src/clinical/slow/tidal-baseline';
+import { replayThroughCoach } from '@/test/fakes/signals/replay-through-coach';
+
+type SlowRecording = { id: string; flowSamples: number[] };
+
+const VC_TOLERANCE_L = 0.001;
+
+function checkSegmentation({ id, flowSamples }: SlowRecording): ValidationCheck {
+  const tidalBreaths = segmentSlowTrial(flowSamples)?.tidalBreaths ?? [];
+  const minVcL = MIN_VC_TO_VT_RATIO * Math.max(...tidalBreaths.map(({ vtL }) => vtL));
+  const manoeuvreCount = findBreathPhases(flowSamples).filter(
+    (phase) => phase.direction === 'expiration' && getPhaseVolumeL(phase) >= minVcL,
+  ).length;
+  const isSegmented = tidalBreaths.length >= STABLE_BREATH_COUNT && manoeuvreCount === 1;
+  return {
+    label: `Segmentation of ${id}`,
+    summary: `${tidalBreaths.length} tidal breaths before ${manoeuvreCount} VC manoeuvre`,
+    failures: isSegmented ? [] : [`expected ${STABLE_BREATH_COUNT} or more breaths and 1 VC`],
+  };
+}
+
+/** Returns no samples when the trial does not end by itself. */
+function captureWithCoach(flowSamples: number[]): readonly number[] {
+  const coach = createSlowCoach();
+  replayThroughCoach(coach, flowSamples);
+  return coach.getState().isFinished ? coach.getFlowSamples() : [];
+}
+
+export function validateSlow(directory: string): ValidationCheck[] {
+  const recordings = readJsonLines<SlowRecording>(path.join(directory, 'slow_recording.jsonl'));
+  // The recording is uncalibrated, so VC is compared with the span of its own volume trace.
+  const vcCases = recordings.map(({ id, flowSamples }) => ({
+    id,
+    actual: analyzeSlowTrial(captureWithCoach(flowSamples))?.vcL,
+    expected: calculateRange(integrateFlow(flowSamples)),
+  }));
+  return [
+    ...recordings.map(checkSegmentation),
+    checkTolerance('VC through the live coach', vcCases, VC_TOLERANCE_L),
+  ];
+}
