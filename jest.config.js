@@ -41,6 +41,10 @@ module.exports = {
       ...reactNativeOptions,
       displayName: 'screens',
       preset: 'jest-expo/ios',
+      fakeTimers: {
+        enableGlobally: true,
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+      },
       testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
     },
     ...['ios', 'android'].map((platform) => ({

@@ -31,8 +31,9 @@ export type RootStackParamList = {
   SymptomForm: PatientParams & { symptomId?: string };
   DevicePairing: { kind: 'spirometer' | 'oximeter' } | undefined;
   PreTestCheck: NewTestParams & { sessionType: 'forced' | 'bd_pre' };
-  ForcedTest: SessionParams;
-  ForcedResult: SessionParams;
+  /** Records the trials of a forced, bronchodilator, slow or peak flow session. */
+  SpirometryTest: SessionParams;
+  SpirometryResult: SessionParams;
   CorrectDetails: SessionParams;
   CorrectEarlierSessions: PatientParams;
   BronchodilatorTest: BdTestParams;
@@ -40,10 +41,6 @@ export type RootStackParamList = {
   OximetrySetup: NewTestParams;
   OximetryLive: NewTestParams & { context: OximetryContext };
   OximetryResult: SessionParams;
-  SlowTest: SessionParams;
-  SlowResult: SessionParams;
-  PeakFlowTest: SessionParams;
-  PeakFlowResult: SessionParams;
   EmailReport: SessionParams;
   ReportHeader: undefined;
   ChatThread: PatientParams;

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import type { Preference } from '@/src/lib/database/preferences';
 import { REF_SETS, type RefSet } from '@/src/records/session';
 import { DEFAULT_UNITS, unitsSchema, type Units } from '@/src/shared/format/units';
-import { usePreference } from '@/src/shared/store/use-preference';
 
 export const refSetPreference: Preference<RefSet> = {
   key: 'refSet',
@@ -16,7 +15,3 @@ export const unitsPreference: Preference<Units> = {
   schema: unitsSchema,
   defaultValue: DEFAULT_UNITS,
 };
-
-export function useUnits(): Units {
-  return usePreference(unitsPreference);
-}

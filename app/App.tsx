@@ -1,0 +1,35 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { AccountGate } from '@/app/AccountGate';
+import { RecoveryScreen } from '@/app/RecoveryScreen';
+import { RegionGate } from '@/app/RegionGate';
+import { ServiceProviders } from '@/app/ServiceProviders';
+import { SignedInApp } from '@/app/SignedInApp';
+import type { Services } from '@/src/shared/services/services';
+import { fontSources } from '@/src/shared/theme/fonts';
+import { navigationTheme } from '@/src/shared/theme/navigation-theme';
+
+export function App({ services }: { services: Services }): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(fontSources);
+  // The native splash screen stays until the first content is rendered.
+  if (!areFontsLoaded && !fontError) return null;
+
+  return (
+    <ServiceProviders services={services}>
+      <StatusBar style="dark" />
+      <RegionGate>
+        <AccountGate>
+          <ErrorBoundary FallbackComponent={RecoveryScreen}>
+            <NavigationContainer theme={navigationTheme}>
+              <SignedInApp />
+            </NavigationContainer>
+          </ErrorBoundary>
+        </AccountGate>
+      </RegionGate>
+    </ServiceProviders>
+  );
+}

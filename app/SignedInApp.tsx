@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { RootNavigator } from '@/app/RootNavigator';
+import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
+import { useServices } from '@/src/shared/services/services';
+
+/** Mounts the providers that live for as long as a clinician is signed in. */
+export function SignedInApp(): ReactElement {
+  const { deviceLink } = useServices();
+  return (
+    <DevicesProvider link={deviceLink}>
+      <RootNavigator />
+    </DevicesProvider>
+  );
+}

@@ -1,0 +1,27 @@
+import { openSettings } from 'expo-linking';
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { getReactNativePersistence } from 'firebase/auth';
+import { BleManager } from 'react-native-ble-plx';
+
+import { createBleDeviceLink } from '@/src/lib/bluetooth/ble-device-link';
+import { sqlcipherDriver } from '@/src/lib/database/sqlcipher-driver';
+import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
+import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
+import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
+import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
+import type { Services } from '@/src/shared/services/services';
+
+export function createNativeServices(firebaseOptions: FirebaseOptions): Services {
+  return {
+    firebase: createFirebaseConnection(
+      initializeApp(firebaseOptions),
+      getReactNativePersistence(keychainStorage),
+    ),
+    deviceLink: createBleDeviceLink(() => new BleManager()),
+    databaseDriver: sqlcipherDriver,
+    secureStorage: keychainStorage,
+    network: createSystemNetworkMonitor(),
+    DatePicker: NativeDatePicker,
+    openSystemSettings: openSettings,
+  };
+}

@@ -1,0 +1,20 @@
+import { App } from '@/app/App';
+import { use, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+
+import { DevControls } from '@/dev/controls/DevControls';
+import { pickBrowserTextFile } from '@/dev/controls/pick-browser-text-file';
+import { pickPhoneTextFile } from '@/dev/controls/pick-phone-text-file';
+import { createDevServices } from '@/dev/dev-services';
+
+const servicesPromise = createDevServices();
+const pickTextFile = Platform.OS === 'web' ? pickBrowserTextFile : pickPhoneTextFile;
+
+export function DevApp(): ReactElement {
+  const services = use(servicesPromise);
+  return (
+    <DevControls deviceLink={services.deviceLink} pickTextFile={pickTextFile}>
+      <App services={services} />
+    </DevControls>
+  );
+}

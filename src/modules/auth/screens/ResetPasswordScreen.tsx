@@ -1,0 +1,59 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { sendPasswordResetEmail } from 'firebase/auth';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
+import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
+import { BrandLayout } from '@/src/shared/branding/BrandLayout';
+import { buildEmailSchema } from '@/src/shared/format/field-schemas';
+import { useServices } from '@/src/shared/services/services';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { FormTextField } from '@/src/shared/ui/form/FormTextField';
+import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
+
+const formSchema = z.object({ email: buildEmailSchema() });
+
+export function ResetPasswordScreen({
+  navigation,
+  route,
+}: AuthScreenProps<'ResetPassword'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const { auth } = useServices().firebase;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: route.params.email },
+  });
+  const request = useMutation({
+    mutationFn: (email: string) => sendPasswordResetEmail(auth, email),
+  });
+
+  return (
+    <BrandLayout
+      title={t('resetPassword.title')}
+      subtitle={t('resetPassword.subtitle')}
+      footer={<Button label={t('backToSignIn')} variant="text" onPress={navigation.goBack} />}
+    >
+      <FormTextField
+        control={control}
+        name="email"
+        label={t('email')}
+        autoComplete="email"
+        {...EMAIL_KEYBOARD_PROPS}
+      />
+      <AuthNotice error={request.error} />
+      {request.isSuccess && (
+        <Banner tone="success" message={t('resetPassword.sent', { email: request.variables })} />
+      )}
+      <Button
+        label={t('resetPassword.submit')}
+        isBusy={request.isPending}
+        onPress={handleSubmit(({ email }) => request.mutate(email))}
+      />
+    </BrandLayout>
+  );
+}

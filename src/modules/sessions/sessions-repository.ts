@@ -1,0 +1,78 @@
+import { desc, eq } from 'drizzle-orm';
+
+import { createEmptySession } from '@/src/clinical/session/create-session';
+import { evaluateSession } from '@/src/clinical/session/evaluate-session';
+import type { Database } from '@/src/lib/database/database-driver';
+import { getPreference } from '@/src/lib/database/preferences';
+import { findRecord, getRecord } from '@/src/lib/database/record-rows';
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { sessions, trials } from '@/src/lib/database/tables';
+import type { Session } from '@/src/records/session';
+import type { SessionDetails } from '@/src/records/session-details';
+import type { Trial } from '@/src/records/trial';
+import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+
+type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> & Partial<Session>;
+
+export function listTrials(database: Database, sessionId: string): Trial[] {
+  return database
+    .select({ record: trials.record })
+    .from(trials)
+    .where(eq(trials.sessionId, sessionId))
+    .orderBy(trials.index)
+    .all()
+    .map((row) => row.record);
+}
+
+export function listInProgressSessions(database: Database): Session[] {
+  return database
+    .select({ record: sessions.record })
+    .from(sessions)
+    .where(eq(sessions.status, 'in_progress'))
+    .orderBy(desc(sessions.startedAt))
+    .all()
+    .map((row) => row.record);
+}
+
+/** Returns null until the session has ended and its trials and results are on this phone. */
+export function findSessionDetails(database: Database, sessionId: string): SessionDetails | null {
+  const session = findRecord(database, 'session', sessionId);
+  const sessionResults = findRecord(database, 'sessionResults', sessionId);
+  if (session === null || sessionResults === null) return null;
+  return { session, results: sessionResults.results, trials: listTrials(database, sessionId) };
+}
+
+/** Starts a session now, with the patient's current demographics and the selected reference set. */
+export function insertSession(writer: RecordWriter, fields: NewSessionFields): Session {
+  const session = createEmptySession(getRecord(writer.database, 'patient', fields.patientId), {
+    refSet: getPreference(writer.database, refSetPreference),
+    startedAt: new Date().toISOString(),
+    ...fields,
+  });
+  writer.saveRecord('session', session);
+  return session;
+}
+
+export function saveSessionChanges(
+  writer: RecordWriter,
+  sessionId: string,
+  changes: Partial<Session>,
+): void {
+  writer.updateRecord('session', sessionId, { ...changes, updatedAt: new Date().toISOString() });
+}
+
+/** Calculates and stores the results. An abandoned session keeps its trials and results too. */
+export function closeSession(
+  writer: RecordWriter,
+  sessionId: string,
+  status: Exclude<Session['status'], 'in_progress'>,
+): SessionDetails {
+  const { database } = writer;
+  const details = evaluateSession(
+    { ...getRecord(database, 'session', sessionId), status, updatedAt: new Date().toISOString() },
+    listTrials(database, sessionId),
+  );
+  writer.saveRecord('session', details.session);
+  writer.saveRecord('sessionResults', { id: sessionId, results: details.results });
+  return details;
+}

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, type Page } from '@playwright/test';
+
+export type Login = { email: string; password: string };
+
+export function createLogin(): Login {
+  return { email: `${randomUUID()}@clinic.example`, password: randomUUID() };
+}
+
+export async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function typeText(page: Page, label: string | RegExp, text: string) {
+  await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+}
+
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+}
+
+export async function confirmRegion(page: Page) {
+  await page.goto('/');
+  await page.getByRole('checkbox', { name: /EEA\/EU/ }).click();
+  await page.getByRole('checkbox', { name: /instructions for use/ }).click();
+  await pressButton(page, 'Continue');
+}
+
+export async function submitSignIn(page: Page, { email, password }: Login) {
+  await typeText(page, 'Email', email);
+  await typeText(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
+/** Creates a new account through the screens, so that no two tests share data. */
+export async function signUp(page: Page, profession = 'Trial investigator') {
+  const login = createLogin();
+  await confirmRegion(page);
+  await pressButton(page, 'Create an account');
+  await typeText(page, 'Email', login.email);
+  await page.getByRole('combobox', { name: 'Profession' }).selectOption({ label: profession });
+  await typeText(page, 'Licence number', 'PL-123456');
+  await typeText(page, 'Password', login.password);
+  await pressButton(page, 'Create account');
+  await expect(page.getByRole('tab', { name: 'Patients' })).toBeVisible();
+  return login;
+}

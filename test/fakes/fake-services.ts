@@ -1,0 +1,21 @@
+import { createNetworkMonitor } from '@/src/lib/network/network-monitor';
+import type { Services } from '@/src/shared/services/services';
+import { createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
+import { createEmulatorConnection } from '@/test/fakes/emulator-connection';
+import { createMemoryDatabaseDriver } from '@/test/fakes/memory-database-driver';
+import { createMemorySecureStorage } from '@/test/fakes/memory-secure-storage';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+/** Firebase has no signed-in user, so a screen test needs no emulator. */
+export function createFakeServices() {
+  return {
+    firebase: createEmulatorConnection(),
+    deviceLink: createFakeDeviceLink(),
+    databaseDriver: createMemoryDatabaseDriver(),
+    secureStorage: createMemorySecureStorage(),
+    network: createNetworkMonitor(),
+    DatePicker: () => null,
+    openSystemSettings: jest.fn(async () => {}),
+  } satisfies Services;
+}

@@ -1,0 +1,44 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+
+type Name = string | RegExp;
+
+/** Screen tests run on fake timers. This runs them, and the promises that they release. */
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressControl(role: string, name: Name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await advanceTime(0);
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+export async function pressTab(name: string) {
+  // The tab bar is rendered last, and a screen may have a button with the same name.
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1)!);
+  await advanceTime(100);
+}
+
+export async function typeText(label: Name, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await advanceTime(0);
+}
+
+export async function selectOption(label: string, value: string) {
+  await pressControl('combobox', label);
+  fireEvent(screen.getByTestId(`${label} picker`), 'valueChange', value);
+  await advanceTime(0);
+}
+
+/** Calls the AppState listeners that have not been removed. */
+export async function changeAppState(state: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const activeCalls = calls.filter(
+    (_, index) => results[index].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
+}
