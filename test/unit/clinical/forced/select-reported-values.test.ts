@@ -1,0 +1,76 @@
+import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { ADULT_AGE_YEARS, buildForcedTrial } from '@/test/builders/trial-builder';
+
+describe('selectReportedValues', () => {
+  const acceptableTrial = buildForcedTrial({ fev1L: 3, fvcL: 3.8, pefLps: 7, fetS: 6 });
+  const usableTrial = buildForcedTrial({
+    fev1L: 3.2,
+    fvcL: 4.2,
+    fef2575Lps: 3.3,
+    errorCodes: ['LEAK'],
+  });
+
+  it('takes the ratio from the largest FEV1 and FVC of different trials', () => {
+    const trials = [acceptableTrial, buildForcedTrial({ fev1L: 2.9, fvcL: 4 })];
+
+    expect(selectReportedValues(trials, ADULT_AGE_YEARS)).toMatchObject({
+      fev1L: 3,
+      fvcL: 4,
+      fev1FvcRatio: 0.75,
+    });
+  });
+
+  it('takes FET from the trial with the largest FVC', () => {
+    const trials = [acceptableTrial, buildForcedTrial({ fev1L: 2, fvcL: 4, fetS: 5 })];
+
+    expect(selectReportedValues(trials, ADULT_AGE_YEARS).fetS).toBe(5);
+  });
+
+  it('prefers acceptable values to larger usable ones', () => {
+    expect(selectReportedValues([acceptableTrial, usableTrial], ADULT_AGE_YEARS)).toMatchObject({
+      fev1L: 3,
+      fvcL: 3.8,
+    });
+  });
+
+  it('takes FEF25-75 from a usable trial with the largest FEV1 + FVC', () => {
+    expect(selectReportedValues([acceptableTrial, usableTrial], ADULT_AGE_YEARS).fef2575Lps).toBe(
+      3.3,
+    );
+  });
+
+  it('reports the usable values at grade U', () => {
+    expect(selectReportedValues([usableTrial], ADULT_AGE_YEARS)).toMatchObject({
+      fev1L: 3.2,
+      fvcL: 4.2,
+    });
+  });
+
+  it('reports nothing at grade F', () => {
+    const values = selectReportedValues(
+      [buildForcedTrial({ errorCodes: ['BEV'] })],
+      ADULT_AGE_YEARS,
+    );
+
+    expect(new Set(Object.values(values))).toEqual(new Set([null]));
+  });
+
+  it('takes FVC but not FEV1 or PEF from a trial with a cough', () => {
+    const coughTrial = buildForcedTrial({ fev1L: 3.4, fvcL: 4, pefLps: 11, errorCodes: ['COUGH'] });
+
+    expect(selectReportedValues([acceptableTrial, coughTrial], ADULT_AGE_YEARS)).toMatchObject({
+      fev1L: 3,
+      fvcL: 4,
+      pefLps: 7,
+    });
+  });
+
+  it.each([
+    [6.9, 0.9],
+    [7, null],
+  ])('at age %s reports FEV0.75 as %s', (ageYears, expected) => {
+    expect(selectReportedValues([buildForcedTrial({ fev075L: 0.9 })], ageYears).fev075L).toBe(
+      expected,
+    );
+  });
+});

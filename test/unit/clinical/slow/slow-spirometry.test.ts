@@ -1,0 +1,127 @@
+import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';
+import { createSlowCoach } from '@/src/clinical/slow/slow-coach';
+import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
+import { findTidalBaseline } from '@/src/clinical/slow/tidal-baseline';
+import { buildSlowTrial } from '@/test/builders/trial-builder';
+import {
+  generateHalfBreath,
+  generatePause,
+  generateTidalBreaths,
+} from '@/test/fakes/signals/flow-segments';
+import { listPrompts, replayThroughCoach } from '@/test/fakes/signals/replay-through-coach';
+import { generateSlowFlow } from '@/test/fakes/signals/slow-flow';
+
+const VOLUMES = { vcL: 4, icL: 2.8, vtL: 0.5 };
+const EXPECTED_VOLUMES = {
+  vcL: expect.closeTo(4, 2),
+  icL: expect.closeTo(2.8, 2),
+  vtL: expect.closeTo(0.5, 2),
+};
+
+function generatePhases(...volumesL: number[]): number[] {
+  return volumesL.flatMap((volumeL) => generateHalfBreath(volumeL, 2));
+}
+
+describe('analyzeSlowTrial', () => {
+  it('measures an expiratory manoeuvre', () => {
+    expect(analyzeSlowTrial(generateSlowFlow({ ...VOLUMES, noiseLps: 0.02 }))).toMatchObject(
+      EXPECTED_VOLUMES,
+    );
+  });
+
+  it('measures an inspiratory manoeuvre', () => {
+    const flowSamples = [...generateTidalBreaths(3, 0.5), ...generatePhases(-0.5, 1.7, -4, 2.8)];
+
+    expect(analyzeSlowTrial(flowSamples)).toMatchObject(EXPECTED_VOLUMES);
+  });
+
+  it.each([
+    [2, { ...EXPECTED_VOLUMES, icL: null, vtL: null }],
+    [3, EXPECTED_VOLUMES],
+  ])('needs three tidal breaths for IC and VT: %s breaths', (tidalBreathCount, expected) => {
+    expect(analyzeSlowTrial(generateSlowFlow({ ...VOLUMES, tidalBreathCount }))).toMatchObject(
+      expected,
+    );
+  });
+
+  it.each([
+    ['zero flow', generatePause(5)],
+    ['tidal breathing alone', generateTidalBreaths(10, 0.5)],
+  ])('returns null for %s', (_, flowSamples) => {
+    expect(analyzeSlowTrial(flowSamples)).toBeNull();
+  });
+});
+
+describe('findTidalBaseline', () => {
+  it.each([
+    [0.075, true],
+    [0.076, false],
+  ])('0.5 L breaths that end %s L apart are stable: %s', (differenceL, isStable) => {
+    const breaths = [0, differenceL, 0].map((endVolumeL) => ({ vtL: 0.5, endVolumeL }));
+
+    expect(findTidalBaseline(breaths) !== null).toBe(isStable);
+  });
+});
+
+describe('summarizeSlowTrials', () => {
+  it('derives ERV and IRV from the largest VC and the mean IC and VT', () => {
+    const trials = [
+      buildSlowTrial({ vcL: 4, icL: 2.5, vtL: 0.25 }),
+      buildSlowTrial({ vcL: 4.1, icL: 3, vtL: 0.75 }),
+      buildSlowTrial({ vcL: 4.25, icL: null, vtL: null }),
+    ];
+
+    expect(summarizeSlowTrials(trials)).toMatchObject({
+      vcL: 4.25,
+      icL: 2.75,
+      vtL: 0.5,
+      ervL: 1.5,
+      irvL: 2.25,
+    });
+  });
+
+  it.each([
+    ['ervL', { vcL: 3, icL: 3.1 }],
+    ['irvL', { icL: 0.5, vtL: 0.6 }],
+  ] as const)('omits a negative %s', (field, overrides) => {
+    expect(summarizeSlowTrials([buildSlowTrial(overrides)])?.[field]).toBeNull();
+  });
+
+  it('returns null without an accepted trial', () => {
+    expect(summarizeSlowTrials([buildSlowTrial({ accepted: false })])).toBeNull();
+  });
+});
+
+describe('createSlowCoach', () => {
+  it('prompts each step of the manoeuvre', () => {
+    const states = replayThroughCoach(createSlowCoach(), generateSlowFlow(VOLUMES));
+
+    expect(listPrompts(states)).toEqual([
+      'breathe',
+      'inhaleFully',
+      'exhaleSlowly',
+      'breathe',
+      'done',
+    ]);
+  });
+
+  it.each([
+    [9, 'breathe'],
+    [10, 'inhaleFully'],
+  ])('after %s breaths with a drifting baseline prompts %s', (breathCount, expected) => {
+    const flowSamples = generatePhases(...Array(breathCount).fill([-0.6, 0.5]).flat(), -0.3);
+
+    expect(replayThroughCoach(createSlowCoach(), flowSamples).at(-1)?.prompt).toBe(expected);
+  });
+
+  it.each([
+    ['a sigh', [...generateTidalBreaths(3, 0.5), ...generatePhases(-1.5, 1.6)]],
+    ['irregular first breaths', generatePhases(-0.3, 0.3, -0.6, 0.9)],
+  ])('captures the manoeuvre after %s', (_, earlierSamples) => {
+    const coach = createSlowCoach();
+
+    replayThroughCoach(coach, [...earlierSamples, ...generateSlowFlow(VOLUMES)]);
+
+    expect(analyzeSlowTrial(coach.getFlowSamples())).toMatchObject(EXPECTED_VOLUMES);
+  });
+});
