@@ -8,7 +8,11 @@ import type { Patient } from '@/src/records/patient';
 import type { RefSet } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { buildPatient } from '@/test/builders/patient-builder';
-import { buildForcedDetails, buildMeasuredTrials } from '@/test/builders/session-details-builder';
+import {
+  buildEqualTrials,
+  buildForcedDetails,
+  buildMeasuredTrials,
+} from '@/test/builders/session-details-builder';
 
 /** 60.0 years old on the default test date, with a GLI-2012 predicted FEV1 of 3.00 L. */
 export const MAN_AGED_60 = buildPatient({
@@ -19,7 +23,7 @@ export const MAN_AGED_60 = buildPatient({
   heightCm: 164,
 });
 
-export type BdPairOptions = {
+type BdPairOptions = {
   patient?: Patient;
   bdTest?: Partial<BdTest>;
   refSet?: RefSet;
@@ -93,4 +97,19 @@ export function buildBdPair(options: BdPairOptions = {}): BdPair {
 export function buildComparison(options: BdPairOptions = {}): Comparison {
   const { bdTest, pre, post } = buildBdPair(options);
   return compareSessions(bdTest, pre, post);
+}
+
+/** Compares two sessions of MAN_AGED_60 whose trials override FEV1 2.00 L, FVC 3.50 L and FET 6 s. */
+export function buildExactComparison(
+  preTrial: Partial<ForcedTrial>,
+  postTrial: Partial<ForcedTrial>,
+  options: BdPairOptions = {},
+): Comparison {
+  const baseline = { fev1L: 2, fvcL: 3.5, fetS: 6 };
+  return buildComparison({
+    patient: MAN_AGED_60,
+    preTrials: buildEqualTrials({ ...baseline, ...preTrial }),
+    postTrials: buildEqualTrials({ ...baseline, ...postTrial }),
+    ...options,
+  });
 }

@@ -7,6 +7,7 @@ import {
 } from '@/src/clinical/oximetry/sit-to-stand';
 import { getTargetFlag, type TargetFlag } from '@/src/clinical/oximetry/spo2-target';
 import {
+  calculateStatistics,
   summarizeOximetry,
   type OximetrySummary,
 } from '@/src/clinical/oximetry/summarize-oximetry';
@@ -82,13 +83,15 @@ export function evaluateOximetry(
   const signalQuality = assessSignalQuality(summary);
   const isReportable = signalQuality.level !== 'insufficient';
   const spo2Percent = isReportable ? summary.spo2Percent : null;
-  const flags = samples
-    .map(getReading)
-    .map((reading) => reading && getTargetFlag(reading.spo2Percent, context));
+  const readings = samples.map(getReading).filter((reading) => reading !== null);
+  const flags = readings.map((reading) => getTargetFlag(reading.spo2Percent, context));
+  // A recording that is below 70% throughout has no valid second, but its heart rate was measured.
+  const heartRateBpm =
+    summary.heartRateBpm ?? calculateStatistics(readings.map((reading) => reading.heartRateBpm));
   const figures = {
     ...summary,
     spo2Percent,
-    heartRateBpm: isReportable ? summary.heartRateBpm : null,
+    heartRateBpm: isReportable ? heartRateBpm : null,
     signalQuality,
     targetFlag: spo2Percent && getTargetFlag(spo2Percent.mean, context),
     belowTargetDurationS: flags.filter((flag) => flag === 'below_target').length,

@@ -20,7 +20,7 @@ export type OximetrySummary = {
   heartRateBpm: Statistics | null;
 };
 
-function calculateStatistics(values: number[]): Statistics | null {
+export function calculateStatistics(values: number[]): Statistics | null {
   if (values.length === 0) return null;
   const min = values.reduce((smallest, value) => Math.min(smallest, value));
   const max = values.reduce((largest, value) => Math.max(largest, value));

@@ -1,3 +1,5 @@
+import { parseISO } from 'date-fns/parseISO';
+
 import { assessForcedTrial } from '@/src/clinical/forced/assess-forced-trial';
 import { assessFindings } from '@/src/clinical/forced/findings';
 import { isYoungChild } from '@/src/clinical/forced/limits';
@@ -48,7 +50,10 @@ export function correctSession(
   correction: Correction,
 ): SessionDetails {
   const demographics = getDemographics(correction.demographics, new Date(session.startedAt));
-  const { ageYears } = demographics;
+  const { ageYears, dob } = demographics;
+  if (parseISO(dob) > parseISO(session.startedAt)) {
+    throw new RangeError(`dob must not be after startedAt ${session.startedAt}, received ${dob}`);
+  }
   const isSameAgeGroup = isYoungChild(ageYears) === isYoungChild(session.demographics.ageYears);
   const correctedSession = {
     ...session,

@@ -8,14 +8,17 @@ const translate = getTranslator('comparison');
 
 /** "12.4", or "10.04" next to the limit of a response or of a fall. */
 export function formatChangePctPred(changePctPred: number | null): string {
-  return formatNearLimits(changePctPred, 1, [-RESPONSE_LIMIT_PCT_PRED, RESPONSE_LIMIT_PCT_PRED]);
+  return formatNearLimits(changePctPred, 1, {
+    lower: [-RESPONSE_LIMIT_PCT_PRED],
+    upper: [RESPONSE_LIMIT_PCT_PRED],
+  });
 }
 
 /** Returns null before the post session. A shortened wait never rounds up to the planned one. */
 export function formatActualWait({ actualWaitMin, waitMin }: BdTest): string | null {
   if (actualWaitMin === null) return null;
-  const limitMin = actualWaitMin < waitMin ? waitMin : LONG_WAIT_LIMIT_MIN;
-  return translate('minutes', { value: formatNearLimits(actualWaitMin, 0, [limitMin]) });
+  const limits = { lower: [waitMin], upper: [LONG_WAIT_LIMIT_MIN] };
+  return translate('minutes', { value: formatNearLimits(actualWaitMin, 0, limits) });
 }
 
 /** "Salbutamol 400 µg" */

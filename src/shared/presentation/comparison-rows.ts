@@ -17,7 +17,7 @@ import { formatActualWait, formatDose } from '@/src/shared/presentation/comparis
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import {
   formatNearLimits,
-  formatQuantityNearLimit,
+  formatQuantityNearLimits,
 } from '@/src/shared/presentation/format-near-limits';
 import { buildForcedHeadline } from '@/src/shared/presentation/spirometry-headline';
 
@@ -39,8 +39,10 @@ function buildGinaRow(
 ): KeyValueModel {
   const value = translate('gina.line', {
     outcome: translate(isMet ? 'gina.met' : 'gina.notMet'),
-    percent: addPlusSign(formatNearLimits(changePctBaseline, 1, [GINA_MIN_CHANGE_PCT_BASELINE])),
-    change: addPlusSign(formatQuantityNearLimit(changeL, GINA_MIN_CHANGE_L, unit)),
+    percent: addPlusSign(
+      formatNearLimits(changePctBaseline, 1, { lower: [GINA_MIN_CHANGE_PCT_BASELINE] }),
+    ),
+    change: addPlusSign(formatQuantityNearLimits(changeL, unit, { lower: [GINA_MIN_CHANGE_L] })),
     limit: formatQuantity(GINA_MIN_CHANGE_L, unit),
   });
   return { label: translate('gina.label'), value };
@@ -48,8 +50,8 @@ function buildGinaRow(
 
 function buildGoldRow({ ratio, fev1PctPred, grade }: GoldCriterion): KeyValueModel {
   const value = translate(grade === null ? 'gold.notMet' : 'gold.met', {
-    ratio: formatNearLimits(ratio, 2, [GOLD_RATIO_LIMIT]),
-    percent: formatNearLimits(fev1PctPred, 0, GOLD_GRADE_LIMITS_PCT_PRED),
+    ratio: formatNearLimits(ratio, 2, { lower: [GOLD_RATIO_LIMIT] }),
+    percent: formatNearLimits(fev1PctPred, 0, { lower: GOLD_GRADE_LIMITS_PCT_PRED }),
     grade,
   });
   return { label: translate('gold.label'), value };

@@ -6,36 +6,45 @@ const MAX_DECIMAL_COUNT = 5;
 /** Absorbs binary representation error, so that a value equal to a limit compares as equal. */
 const COMPARISON_EPSILON = 1e-9;
 
-function compareWithLimit(value: number, limit: number): number {
-  return Math.abs(value - limit) < COMPARISON_EPSILON ? 0 : Math.sign(value - limit);
+/** A rule applies strictly below each of lower, and strictly above each of upper. */
+type Limits = { lower?: readonly number[]; upper?: readonly number[] };
+
+function crossesLimit(first: number, second: number, { lower = [], upper = [] }: Limits): boolean {
+  const boundaries = [
+    ...lower.map((limit) => limit - COMPARISON_EPSILON),
+    ...upper.map((limit) => limit + COMPARISON_EPSILON),
+  ];
+  return boundaries.some(
+    (boundary) => Math.sign(first - boundary) !== Math.sign(second - boundary),
+  );
 }
 
 /**
- * Adds decimals until the text lies on the same side of each limit as value, so that rounding
- * never hides why a rule applied: next to a limit of 10, 10.04 is not shown as 10.0.
+ * Adds decimals while rounding would move value across one of limits, so that the text never
+ * hides why a rule applied: above an upper limit of 10, 10.04 is not shown as 10.0.
  */
 export function formatNearLimits(
   value: number | null,
   decimalCount: number,
-  limits: readonly number[],
+  limits: Limits,
 ): string {
   if (value === null || decimalCount >= MAX_DECIMAL_COUNT) return formatNumber(value, decimalCount);
   const roundedValue = Math.sign(value) * Number(formatNumber(Math.abs(value), decimalCount));
-  const isMisleading = limits.some(
-    (limit) => compareWithLimit(roundedValue, limit) !== compareWithLimit(value, limit),
-  );
-  return isMisleading
+  return crossesLimit(value, roundedValue, limits)
     ? formatNearLimits(value, decimalCount + 1, limits)
     : formatNumber(value, decimalCount);
 }
 
-/** formatNearLimits for storedValue and storedLimit in L or L/s, with the unit symbol. */
-export function formatQuantityNearLimit(
+/** formatNearLimits for storedValue and storedLimits in L or L/s, with the unit symbol. */
+export function formatQuantityNearLimits(
   storedValue: number,
-  storedLimit: number,
   unit: DisplayUnit,
+  storedLimits: Limits,
 ): string {
-  const limits = [convertToUnit(storedLimit, unit)];
-  const text = formatNearLimits(convertToUnit(storedValue, unit), getDecimalCount(unit), limits);
-  return `${text} ${unit}`;
+  const convert = (value: number): number => convertToUnit(value, unit);
+  const limits = {
+    lower: storedLimits.lower?.map(convert),
+    upper: storedLimits.upper?.map(convert),
+  };
+  return `${formatNearLimits(convert(storedValue), getDecimalCount(unit), limits)} ${unit}`;
 }

@@ -13,7 +13,8 @@ const translate = getTranslator('oximetry');
 export function formatSpo2(spo2Percent: number | null, spo2Target: Spo2Target): string {
   if (spo2Percent === null) return MISSING_VALUE;
   if (spo2Percent < SPO2_MIN_VALID_PERCENT) return translate('belowRange');
-  return `${formatNearLimits(spo2Percent, 0, Object.values(SPO2_TARGET_RANGES[spo2Target]))}%`;
+  const { minPercent, maxPercent } = SPO2_TARGET_RANGES[spo2Target];
+  return `${formatNearLimits(spo2Percent, 0, { lower: [minPercent], upper: [maxPercent] })}%`;
 }
 
 export function formatSpo2Target(spo2Target: Spo2Target): string {
@@ -27,9 +28,7 @@ export function formatOxygenSupply({
 }
 
 export function formatFallPoints(fallPoints: number): string {
-  const points = formatNearLimits(fallPoints, Number.isInteger(fallPoints) ? 0 : 1, [
-    DESATURATION_FALL_POINTS,
-  ]);
+  const points = formatNearLimits(fallPoints, 1, { lower: [DESATURATION_FALL_POINTS] });
   return translate('points', { count: Number(points) });
 }
 

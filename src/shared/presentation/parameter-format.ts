@@ -15,6 +15,7 @@ import {
 import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
 
 const RATIO_DECIMAL_COUNT = 2;
+const FEV1_Z_LIMITS = { lower: [LLN_Z, SEVERE_LIMIT_Z], upper: [MODERATE_LIMIT_Z] };
 
 /** Returns null for a ratio. */
 export function getDisplayUnit(
@@ -38,6 +39,5 @@ export function formatParameterValue(
 }
 
 export function formatZScore(z: number | null, param: ResultParam): string {
-  const limits = param === 'FEV1' ? [LLN_Z, MODERATE_LIMIT_Z, SEVERE_LIMIT_Z] : [LLN_Z];
-  return formatNearLimits(z, 2, limits);
+  return formatNearLimits(z, 2, param === 'FEV1' ? FEV1_Z_LIMITS : { lower: [LLN_Z] });
 }

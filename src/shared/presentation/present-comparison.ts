@@ -51,11 +51,11 @@ function describeCaution(caution: ComparisonCaution): string {
       return translate('caution.wait_overridden', { reason: caution.reason });
     case 'long_wait':
       return translate('caution.long_wait', {
-        minutes: formatNearLimits(caution.waitMin, 0, [LONG_WAIT_LIMIT_MIN]),
+        minutes: formatNearLimits(caution.waitMin, 0, { upper: [LONG_WAIT_LIMIT_MIN] }),
       });
     case 'longer_fet':
       return translate('caution.longer_fet', {
-        seconds: formatNearLimits(caution.changeS, 1, [FET_INCREASE_LIMIT_S]),
+        seconds: formatNearLimits(caution.changeS, 1, { upper: [FET_INCREASE_LIMIT_S] }),
       });
     case 'fall':
       return translate('caution.fall', { change: describeChange(caution) });

@@ -49,10 +49,12 @@ function buildTile(
 ): TileModel {
   const label = translate(`statistic.${statistic}`);
   const spo2Percent = evaluation.spo2Percent?.[statistic] ?? null;
-  if (evaluation.belowRangeDurationS > 0 && (statistic === 'min' || spo2Percent === null)) {
+  const hasBelowRange = evaluation.belowRangeDurationS > 0;
+  if (hasBelowRange && (statistic === 'min' || spo2Percent === null)) {
     return { label, value: translate('belowRange'), tone: 'danger' };
   }
-  const isFlagged = spo2Percent !== null && getTargetFlag(spo2Percent, context) !== null;
+  const isOffTarget = spo2Percent !== null && getTargetFlag(spo2Percent, context) !== null;
+  const isFlagged = isOffTarget || (hasBelowRange && statistic === 'mean');
   return {
     label,
     value: formatSpo2(spo2Percent, context.spo2Target),

@@ -3,6 +3,7 @@ import { assessRepeatability } from '@/src/clinical/forced/assess-repeatability'
 import { canWaivePlateau } from '@/src/clinical/forced/plateau-waiver';
 import {
   PEAK_FLOW_BLOW_COUNT,
+  PEAK_FLOW_VARIATION_LIMIT_LPM,
   summarizePeakFlowTrials,
 } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
 import type { ForcedTrial } from '@/src/records/forced-trial';
@@ -13,7 +14,7 @@ import { filterTrialsByKind } from '@/src/records/trial';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
-import { formatQuantityNearLimit } from '@/src/shared/presentation/format-near-limits';
+import { formatQuantityNearLimits } from '@/src/shared/presentation/format-near-limits';
 import { getParamLabel } from '@/src/shared/presentation/labels';
 import { buildProvenanceNotices } from '@/src/shared/presentation/provenance-notices';
 import { buildReferenceNotices } from '@/src/shared/presentation/reference-notices';
@@ -21,7 +22,7 @@ import { describeTrialCode } from '@/src/shared/presentation/trial-messages';
 
 const translate = getTranslator('results');
 
-const PEAK_FLOW_RANGE_LIMIT_LPS = 40 / 60;
+const PEAK_FLOW_RANGE_LIMIT_LPS = PEAK_FLOW_VARIATION_LIMIT_LPM / 60;
 
 function describeRepeatability(trials: ForcedTrial[], session: Session, units: Units): string[] {
   const { fev1, fvc } = assessRepeatability(
@@ -38,8 +39,8 @@ function describeRepeatability(trials: ForcedTrial[], session: Session, units: U
     const { differenceL, limitL } = repeatability;
     return translate('notice.notRepeatable', {
       param,
-      difference: formatQuantityNearLimit(differenceL, limitL, units.volume),
-      limit: formatQuantityNearLimit(limitL, differenceL, units.volume),
+      difference: formatQuantityNearLimits(differenceL, units.volume, { upper: [limitL] }),
+      limit: formatQuantityNearLimits(limitL, units.volume, { upper: [limitL] }),
     });
   });
 }
@@ -86,7 +87,9 @@ function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }:
     const key = summary.areBestTwoRepeatable
       ? 'notice.peakFlowBestTwoAgree'
       : 'notice.peakFlowSpread';
-    const difference = formatQuantityNearLimit(summary.rangeLps, PEAK_FLOW_RANGE_LIMIT_LPS, unit);
+    const difference = formatQuantityNearLimits(summary.rangeLps, unit, {
+      upper: [PEAK_FLOW_RANGE_LIMIT_LPS],
+    });
     texts.push(
       translate(key, { difference, limit: formatQuantity(PEAK_FLOW_RANGE_LIMIT_LPS, unit) }),
     );

@@ -1,0 +1,62 @@
+import { DEFAULT_UNITS } from '@/src/shared/format/units';
+import { buildBdTestListEntry, buildSessionListEntry } from '@/src/shared/presentation/list-entry';
+import { buildBdPair } from '@/test/builders/bd-test-builder';
+import { buildSpo2Trace } from '@/test/builders/oximetry-builder';
+import { buildSession } from '@/test/builders/session-builder';
+import {
+  buildForcedDetails,
+  buildMeasuredTrials,
+  buildOximetryDetails,
+  buildPeakFlowDetails,
+  buildSlowDetails,
+} from '@/test/builders/session-details-builder';
+import { getValuesByLabel } from '@/test/unit/presentation/model-text';
+
+const NOW = new Date('2026-06-01T09:30:00Z');
+
+describe('the list entry of a session', () => {
+  it.each([
+    ['Forced', { FEV1: '1.78 L' }, buildForcedDetails()],
+    ['Slow', { VC: '3.20 L' }, buildSlowDetails()],
+    ['Peak flow', { PEF: '390 L/min' }, buildPeakFlowDetails()],
+    [
+      'Oximetry',
+      { 'Mean SpO2': '95%', 'Min SpO2': '94%' },
+      buildOximetryDetails({ samples: buildSpo2Trace([30, 94], [30, 96]) }),
+    ],
+    [
+      'Oximetry',
+      { 'Min SpO2': '< 70%' },
+      buildOximetryDetails({ samples: buildSpo2Trace([60, 66]) }),
+    ],
+  ])('shows %s with %j', (expectedTitle, expectedValues, { session }) => {
+    const { title, values } = buildSessionListEntry(session, DEFAULT_UNITS, NOW);
+
+    expect([title, getValuesByLabel(values)]).toEqual([expectedTitle, expectedValues]);
+  });
+
+  it('marks a home test as unsupervised', () => {
+    const session = buildSession({ location: 'home', isSupervised: false });
+
+    expect(buildSessionListEntry(session, DEFAULT_UNITS, NOW).subtitle).toBe(
+      'Today · home · unsupervised',
+    );
+  });
+});
+
+describe('the list entry of a bronchodilator test', () => {
+  it('shows the verdict with the worse grade', () => {
+    const { bdTest, pre, post } = buildBdPair({ postTrials: buildMeasuredTrials(2.2, 3.2, 2) });
+
+    expect(buildBdTestListEntry(bdTest, pre.session, post!.session, NOW)).toMatchObject({
+      grade: 'B',
+      values: [{ value: 'Positive' }],
+    });
+  });
+
+  it('shows an open test as pending', () => {
+    const { bdTest, pre } = buildBdPair({ postTrials: null });
+
+    expect(buildBdTestListEntry(bdTest, pre.session, null, NOW).values[0].value).toBe('Pending');
+  });
+});

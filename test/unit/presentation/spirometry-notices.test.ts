@@ -1,0 +1,142 @@
+import type { SessionDetails } from '@/src/records/session-details';
+import { DEFAULT_UNITS } from '@/src/shared/format/units';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { buildSession } from '@/test/builders/session-builder';
+import {
+  buildEqualTrials,
+  buildForcedDetails,
+  buildPeakFlowDetails,
+  buildSlowDetails,
+} from '@/test/builders/session-details-builder';
+import {
+  buildForcedTrial,
+  buildPeakFlowTrial,
+  buildSlowTrial,
+} from '@/test/builders/trial-builder';
+
+type ForcedOptions = Parameters<typeof buildForcedDetails>[0];
+
+const correctedAt = '2026-06-02T12:00:00.000Z';
+const PRE_TEST_CHECK = {
+  isHeightCurrent: true,
+  contraindications: [],
+  lastBronchodilator: 'saba' as const,
+  hoursSinceBronchodilator: 8,
+};
+
+function getNoticeTexts(details: SessionDetails) {
+  return buildSpirometryNotices(details, DEFAULT_UNITS).map(({ text }) => text);
+}
+
+describe('notices of a forced session', () => {
+  it('has none for a routine test', () => {
+    expect(
+      getNoticeTexts(buildForcedDetails({ session: { preTestCheck: PRE_TEST_CHECK } })),
+    ).toEqual([]);
+  });
+
+  it('omits a plateau waiver that changes no trial', () => {
+    expect(getNoticeTexts(buildForcedDetails({ session: { isPlateauWaived: true } }))).toEqual([]);
+  });
+
+  it.each<[string, ForcedOptions]>([
+    [
+      'ages 18–70 only, so GLI-2012 was used',
+      { patient: buildPatient({ dob: '1950-01-01' }), session: { refSet: 'ERS' } },
+    ],
+    [
+      'heights of 145–180 cm only',
+      { patient: buildPatient({ heightCm: 185 }), session: { refSet: 'ERS' } },
+    ],
+    ['No predicted values', { patient: buildPatient({ dob: '1930-01-01' }) }],
+    [
+      'FVC may be underestimated',
+      {
+        session: { isPlateauWaived: true },
+        trials: buildEqualTrials({ errorCodes: ['NO_PLATEAU'] }),
+      },
+    ],
+    [
+      'dismissed by the clinician: Cough in the first second (trial 1)',
+      {
+        trials: [
+          buildForcedTrial({
+            findings: [{ code: 'COUGH', timeS: 0.5, source: 'signal', isDismissed: true }],
+          }),
+        ],
+      },
+    ],
+    [
+      'FVC is not repeatable: the two largest values differ by 0.151 L; the limit is 0.15 L',
+      { trials: [3.5, 3.349].map((fvcL) => buildForcedTrial({ fvcL })) },
+    ],
+    [
+      'Before: female · 57.8 y · 186 cm',
+      {
+        session: {
+          corrections: [
+            {
+              correctedAt,
+              previousDemographics: { ...buildSession().demographics, heightCm: 186 },
+            },
+          ],
+        },
+      },
+    ],
+    [
+      'Moved from another patient',
+      { session: { corrections: [{ correctedAt, previousDemographics: null }] } },
+    ],
+    ['Unsupervised home test', { session: { isSupervised: false } }],
+    ['abandoned', { session: { status: 'abandoned' } }],
+    [
+      'Height was not confirmed',
+      { session: { preTestCheck: { ...PRE_TEST_CHECK, isHeightCurrent: false } } },
+    ],
+    [
+      'within its withholding time',
+      { session: { preTestCheck: { ...PRE_TEST_CHECK, hoursSinceBronchodilator: 2 } } },
+    ],
+  ])('says "%s"', (expected, options) => {
+    expect(getNoticeTexts(buildForcedDetails(options))).toEqual([
+      expect.stringContaining(expected),
+    ]);
+  });
+});
+
+describe('notices of a slow session', () => {
+  it('explains a result with VC only', () => {
+    const trials = [buildSlowTrial({ icL: null, vtL: null })];
+
+    expect(getNoticeTexts(buildSlowDetails({ trials }))).toEqual([
+      expect.stringContaining('only VC is reported'),
+    ]);
+  });
+
+  it('states the ancestry of GLI 2021 for a patient of another group', () => {
+    const patient = buildPatient({ ethnicity: 'se_asian' });
+
+    expect(getNoticeTexts(buildSlowDetails({ patient }))).toEqual([
+      expect.stringContaining('European ancestry'),
+    ]);
+  });
+});
+
+describe('notices of a peak flow session', () => {
+  it.each([
+    [[400, 380, 360], []],
+    [[400, 350, 340], ['The highest and lowest blows differ by 60 L/min, more than 40 L/min.']],
+    [
+      [400, 390, 359.7],
+      [
+        'The highest and lowest blows differ by 40.3 L/min, more than 40 L/min. The best two agree.',
+      ],
+    ],
+    [[400], ['Only 1 blow was accepted; the result should be the best of 3.']],
+  ])('judges blows of %j L/min', (flowsLpm, expected) => {
+    const trials = flowsLpm.map((flowLpm) => buildPeakFlowTrial({ pefLps: flowLpm / 60 }));
+
+    expect(getNoticeTexts(buildPeakFlowDetails({ trials }))).toEqual(expected);
+  });
+});
