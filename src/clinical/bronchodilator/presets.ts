@@ -1,6 +1,6 @@
 import type { BdTest } from '@/src/records/bd-test';
 
-export type DosePreset = Pick<BdTest, 'drug' | 'doseMcg' | 'waitMin'>;
+type DosePreset = Pick<BdTest, 'drug' | 'doseMcg' | 'waitMin'>;
 
 /** drug is the international non-proprietary name, which is stored and shown as it is. */
 export const DOSE_PRESETS: readonly DosePreset[] = [

@@ -13,7 +13,7 @@ const Z_EPSILON = 1e-9;
 type Severity = 'mild' | 'moderate' | 'severe';
 
 /** The code that Session.interpretation stores for a forced test. */
-export type Pattern =
+type Pattern =
   | 'normal'
   | `obstruction_${Severity}`
   | 'obstruction_normal_fev1'
@@ -21,7 +21,7 @@ export type Pattern =
   | 'possible_restriction'
   | 'low_fev1_preserved_ratio';
 
-export type Interpretation = {
+type Interpretation = {
   /** Null without a z-score for both FEV1 and FVC. */
   pattern: Pattern | null;
   isObstructed: boolean | null;

@@ -14,7 +14,7 @@ export type Reading = {
   heartRateBpm: number;
 };
 
-export type ClassifiedSample = Reading | { status: 'excluded'; reason: ExclusionReason };
+type ClassifiedSample = Reading | { status: 'excluded'; reason: ExclusionReason };
 
 export function classifySample(sample: OximetrySample): ClassifiedSample {
   const { spo2Percent, heartRateBpm, signalStatus } = sample;

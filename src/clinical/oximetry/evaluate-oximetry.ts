@@ -16,7 +16,7 @@ import type { Session } from '@/src/records/session';
 import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 
 /** The code that Session.interpretation stores for an oximetry session. */
-export type OximetryFinding =
+type OximetryFinding =
   | 'severe_hypoxaemia'
   | 'below_range_readings'
   | 'insufficient_signal'

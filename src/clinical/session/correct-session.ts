@@ -9,7 +9,7 @@ import { MAX_CORRECTION_COUNT, type Demographics, type Session } from '@/src/rec
 import type { SessionDetails } from '@/src/records/session-details';
 import type { Trial } from '@/src/records/trial';
 
-export type Correction = {
+type Correction = {
   /** Another patient's id moves the session to that patient. */
   patientId: string;
   demographics: Omit<Demographics, 'ageYears'>;

@@ -19,7 +19,7 @@ const STATUS_TONES: Record<ValueStatus, Tone> = {
   unusable: 'danger',
 };
 
-export type TrialMessage = {
+type TrialMessage = {
   title: string;
   explanation: string;
   /** What to tell the patient before the next blow. */
