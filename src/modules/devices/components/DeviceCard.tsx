@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceDetails } from '@/src/modules/devices/components/DeviceDetails';
+import { ForgetDeviceButton } from '@/src/modules/devices/components/ForgetDeviceButton';
 import { NearbyDeviceList } from '@/src/modules/devices/components/NearbyDeviceList';
 import type { DeviceStatus } from '@/src/modules/devices/device-controller';
 import { useDevices } from '@/src/modules/devices/DevicesProvider';
@@ -30,7 +31,7 @@ const STATUS_TONES: Record<DeviceStatus, Tone> = {
 
 export function DeviceCard({ kind, scan }: { kind: DeviceKind; scan: DeviceScan }): ReactElement {
   const { t } = useTranslation('devices');
-  const { connect, forgetDevice } = useDevices().controllers[kind];
+  const { connect } = useDevices().controllers[kind];
   const { status, target, device, levels, failure, hasWriteFailed, reconnect } = useDevice(kind);
   const nearbyDevices = scan.devices.filter(
     (candidate) => candidate.kind === kind && candidate.id !== target?.id,
@@ -69,7 +70,7 @@ export function DeviceCard({ kind, scan }: { kind: DeviceKind; scan: DeviceScan 
           onPress={reconnect}
         />
       )}
-      {target && <Button variant="dangerText" label={t(`forget.${kind}`)} onPress={forgetDevice} />}
+      {target && <ForgetDeviceButton kind={kind} />}
 
       {nearbyDevices.length > 0 && <NearbyDeviceList devices={nearbyDevices} onConnect={connect} />}
       {!target && nearbyDevices.length === 0 && (

@@ -24,6 +24,11 @@ export function DevicePairingScreen({
     void adapter.requestAccess();
   }, [adapter]);
 
+  function closeScreen(): void {
+    // Without this check, a double tap would close the test screen too.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
   return (
     <ScreenLayout
       header="back"
@@ -32,7 +37,7 @@ export function DevicePairingScreen({
         <Button
           variant={status === 'connected' ? 'primary' : 'secondary'}
           label={route.params ? t('backToTest') : t('done')}
-          onPress={navigation.goBack}
+          onPress={closeScreen}
         />
       }
     >
