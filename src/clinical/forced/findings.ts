@@ -7,7 +7,7 @@ import {
   type ValueStatus,
 } from '@/src/records/forced-trial';
 
-export type TrialStatuses = Pick<ForcedTrial, 'fev1Status' | 'fvcStatus'>;
+type TrialStatuses = Pick<ForcedTrial, 'fev1Status' | 'fvcStatus'>;
 export type ForcedAssessment = TrialStatuses & Pick<ForcedTrial, 'findings' | 'errorCodes'>;
 
 /** Faults that the clinician can see and the signal may not show. */

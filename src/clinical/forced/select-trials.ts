@@ -23,7 +23,7 @@ export function selectQualifyingTrials(
     : filterByStatus(trials, parameter, 'usable');
 }
 
-export type AcceptableValues = {
+type AcceptableValues = {
   count: number;
   largestL: number | null;
   /** Between the two largest values; null with fewer than two. */

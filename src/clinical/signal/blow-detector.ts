@@ -42,8 +42,9 @@ export function createBlowDetector(): (recording: LiveRecording) => LiveBlow | n
     const followsDeepInspiration = isDeepInspiration(phases, latest.phaseIndex - 1);
     const confidence = classifyExpiration(latest, followsDeepInspiration);
     // A candidate is never dropped before it ends, so "keep going" is not interrupted.
-    if (blow?.phaseIndex === latest.phaseIndex)
+    if (blow?.phaseIndex === latest.phaseIndex) {
       return { ...latest, confidence: confidence ?? 'possible' };
+    }
     if (effort < SIMILAR_EFFORT_RATIO * getEffort(blow)) return blow;
 
     // Breaths that resemble each other are tidal, however brisk they are.

@@ -25,7 +25,7 @@ export type Coach = {
   getFlowSamples: () => readonly number[];
 };
 
-export type CoachAdvice = { prompt: CoachPrompt; progress?: BlowProgress };
+type CoachAdvice = { prompt: CoachPrompt; progress?: BlowProgress };
 
 /** getAdvice runs after each packet from the first breath on. Its prompt 'done' ends the trial. */
 export function createCoach(

@@ -47,6 +47,29 @@ describe('createForcedCoach', () => {
     ]);
   });
 
+  it.each([
+    [0, 0.79, 'inhaleFully'],
+    [0, 0.81, 'blastOut'],
+    [0.4, 0.59, 'inhaleFully'],
+    [0.4, 0.61, 'blastOut'],
+    [1.6, 1.99, 'inhaleFully'],
+    [1.6, 2.01, 'blastOut'],
+  ])('after %s L out and %s L in prompts %s', (exhaledL, inhaledL, expected) => {
+    const flowSamples = [
+      ...generateHalfBreath(exhaledL, 2),
+      ...generateHalfBreath(-inhaledL, 1),
+      ...generatePause(0.2),
+    ];
+
+    expect(runCoach(flowSamples).finalState.prompt).toBe(expected);
+  });
+
+  it('asks for the blast when a small inspiration is held', () => {
+    const flowSamples = [...generateHalfBreath(-0.4, 1), ...generatePause(0.64)];
+
+    expect(runCoach(flowSamples).finalState.prompt).toBe('blastOut');
+  });
+
   it('starts the blow at the same sample as the analysis', () => {
     const { finalState, trial } = runCoach([...OBSTRUCTED_TIDAL_BREATH, ...ADULT_FLOW]);
 

@@ -45,6 +45,15 @@ describe('analyzeSlowTrial', () => {
   });
 
   it.each([
+    [0.749, false],
+    [0.751, true],
+  ])('a %s L breath after 0.5 L breaths is a manoeuvre: %s', (volumeL, expected) => {
+    const flowSamples = [...generateTidalBreaths(3, 0.5), ...generatePhases(-0.6, volumeL)];
+
+    expect(analyzeSlowTrial(flowSamples) !== null).toBe(expected);
+  });
+
+  it.each([
     ['zero flow', generatePause(5)],
     ['tidal breathing alone', generateTidalBreaths(10, 0.5)],
   ])('returns null for %s', (_, flowSamples) => {
