@@ -6,6 +6,9 @@ import { Platform, StyleSheet } from 'react-native';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import type { DatePickerProps } from '@/src/shared/ui/date-picker-context';
 
+/** Set explicitly, so that a date of birth before 1970 can be picked on both platforms. */
+const MINIMUM_DATE = new Date(1900, 0, 1);
+
 /** Opens the system dialog once. The library's component resets the selection on each render. */
 function AndroidDatePicker({
   mode,
@@ -18,6 +21,7 @@ function AndroidDatePicker({
     DateTimePickerAndroid.open({
       mode,
       value: initialValue,
+      minimumDate: MINIMUM_DATE,
       maximumDate,
       is24Hour: true,
       onValueChange: (_event, value) => onConfirm(value),
@@ -59,6 +63,7 @@ function IosDatePicker({
         themeVariant="light"
         locale={i18n.language}
         value={value}
+        minimumDate={MINIMUM_DATE}
         maximumDate={maximumDate}
         onValueChange={(_event, pickedValue) => setValue(pickedValue)}
         style={styles.wheel}

@@ -3,5 +3,5 @@ export const LOGO_GEOMETRY = {
   size: 100,
   cornerRadius: 26,
   strokeWidth: 7,
-  loopPath: 'M24 57C26 42 29 28 34 21C43 31 56 48 77 57C73 72 63 79 50 79C37 79 26 72 24 57Z',
+  loopPath: 'M24 58C24 44 27 29 33 20C41 38 54 52 79 58C76 73 64 80 51 80C36 80 24 72 24 58Z',
 } as const;

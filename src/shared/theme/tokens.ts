@@ -106,7 +106,7 @@ export const textStyles = {
   cellStrong: { fontFamily: bold, fontSize: 13, lineHeight: 18, fontVariant },
   value: { fontFamily: bold, fontSize: 22, lineHeight: 28, fontVariant },
   largeValue: { fontFamily: bold, fontSize: 30, lineHeight: 38, fontVariant },
-  display: { fontFamily: bold, fontSize: 52, lineHeight: 60, fontVariant },
+  display: { fontFamily: bold, fontSize: 48, lineHeight: 56, fontVariant },
 } as const;
 
 export type TextVariant = keyof typeof textStyles;

@@ -46,6 +46,7 @@ export function KeyboardScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, type Tone, tones } from '@/src/shared/theme/tokens';
+import { estimateTextWidth } from '@/src/shared/theme/text-width';
+import { colors, radii, spacing, textStyles, type Tone, tones } from '@/src/shared/theme/tokens';
 import { Typography } from '@/src/shared/ui/Typography';
 
 type ValueTileProps = {
@@ -10,6 +11,10 @@ type ValueTileProps = {
   value: string | ReactElement;
   tone?: Tone;
 };
+
+export function estimateTileWidth(value: string): number {
+  return estimateTextWidth(value, textStyles.value.fontSize) + 2 * (spacing.compact + 1);
+}
 
 /** A child of Columns, whose height it fills. */
 export function ValueTile({ label, value, tone = 'primary' }: ValueTileProps): ReactElement {

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import type { TableModel } from '@/src/shared/presentation/display-models';
 import { spacing } from '@/src/shared/theme/tokens';
 import { Card } from '@/src/shared/ui/Card';
-import { calculateTableLayout } from '@/src/shared/ui/results/table-layout';
+import { calculateTableLayout, MIN_COLUMN_GAP } from '@/src/shared/ui/results/table-layout';
 import { TableRow } from '@/src/shared/ui/results/TableRow';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
@@ -23,7 +23,7 @@ export function TableCard({ title, table }: { title?: string; table: TableModel 
             key={columnIndex}
             variant="captionStrong"
             align="right"
-            style={{ width: layout.columnWidths[columnIndex] }}
+            style={{ width: layout.columnWidths[columnIndex], paddingLeft: MIN_COLUMN_GAP }}
           >
             {heading}
           </Typography>

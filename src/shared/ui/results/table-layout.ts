@@ -2,7 +2,9 @@ import type { TableModel } from '@/src/shared/presentation/display-models';
 import { estimateTextWidth } from '@/src/shared/theme/text-width';
 import { textStyles } from '@/src/shared/theme/tokens';
 
-const COLUMN_GAP = 6;
+export const MIN_COLUMN_GAP = 6;
+/** A label wraps before the gaps shrink below this. */
+const PREFERRED_COLUMN_GAP = 11;
 
 export type TableLayout = {
   /** Null when the labels do not fit beside the cells, and each takes a line above them. */
@@ -29,15 +31,22 @@ export function calculateTableLayout(
     );
   const getMaxWordWidth = (texts: string[]): number =>
     getMaxWidth(texts.flatMap((text) => text.split(' ')));
+  const getColumnWidths = (getWidth: (texts: string[]) => number): number[] =>
+    columns.map(
+      (heading, index) =>
+        MIN_COLUMN_GAP + getWidth([heading, ...rows.map(({ cells }) => cells[index].text)]),
+    );
 
-  const minColumnWidths = columns.map(
-    (heading, columnIndex) =>
-      COLUMN_GAP + getMaxWordWidth([heading, ...rows.map(({ cells }) => cells[columnIndex].text)]),
-  );
-  const freeWidth = availableWidth - sumWidths(minColumnWidths);
   const labels = rows.map(({ label, unit }) => (unit ? `${label} ${unit}` : label));
+  const unwrappedWidths = getColumnWidths(getMaxWidth);
+  const isWrapping = sumWidths(unwrappedWidths) + getMaxWidth(labels) > availableWidth;
+  const minColumnWidths = isWrapping ? getColumnWidths(getMaxWordWidth) : unwrappedWidths;
+  const freeWidth = availableWidth - sumWidths(minColumnWidths);
+  const minLabelWidth = getMaxWordWidth(labels);
+  const gapReserve = (PREFERRED_COLUMN_GAP - MIN_COLUMN_GAP) * columns.length;
+  const preferredLabelWidth = Math.min(freeWidth - gapReserve, getMaxWidth(labels));
   const labelWidth =
-    freeWidth < getMaxWordWidth(labels) ? null : Math.min(freeWidth, getMaxWidth(labels));
+    freeWidth < minLabelWidth ? null : Math.max(minLabelWidth, preferredLabelWidth);
   const extraWidth = Math.max(0, freeWidth - (labelWidth ?? 0)) / columns.length;
 
   return {

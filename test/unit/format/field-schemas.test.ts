@@ -1,0 +1,86 @@
+import type { z } from 'zod';
+
+import {
+  buildChoiceSchema,
+  buildDateSchema,
+  buildDecimalSchema,
+  buildEmailSchema,
+  buildIntegerSchema,
+  buildTextSchema,
+  buildTimeSchema,
+  makeOptional,
+} from '@/src/shared/format/field-schemas';
+
+const heightSchema = buildDecimalSchema({ min: 50, max: 250, unit: 'cm' });
+
+function getMessages(schema: z.ZodType, input: unknown) {
+  return schema.safeParse(input).error?.issues.map(({ message }) => message);
+}
+
+describe('number fields', () => {
+  it.each([
+    ['50', 50],
+    ['250 cm', 250],
+  ])('accepts the limit %p', (text, expected) => {
+    expect(heightSchema.parse(text)).toBe(expected);
+  });
+
+  it.each(['', '49,9', '250.1'])('names the range for %p', (text) => {
+    expect(getMessages(heightSchema, text)).toEqual(['Enter a value from 50 to 250 cm.']);
+  });
+
+  it('gives only the parse error for text that is not a number', () => {
+    expect(getMessages(heightSchema, 'tall')).toEqual(['Enter only the number, in digits.']);
+  });
+
+  it('refuses a fraction in an integer field', () => {
+    expect(getMessages(buildIntegerSchema({ min: 10, max: 30 }), '15,5')).toEqual([
+      'Enter a whole number.',
+    ]);
+  });
+});
+
+describe('date fields', () => {
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 5, 0, 1) }));
+  afterEach(() => jest.useRealTimers());
+
+  it('accepts today', () => {
+    expect(buildDateSchema().parse('5.1.2027')).toBe('2027-01-05');
+  });
+
+  it('refuses tomorrow', () => {
+    expect(getMessages(buildDateSchema(), '6.1.2027')).toEqual([
+      'The date cannot be in the future.',
+    ]);
+  });
+});
+
+describe('optional fields', () => {
+  it('converts blank text to null', () => {
+    expect(makeOptional(heightSchema).parse('  ')).toBeNull();
+  });
+
+  it('validates text that is not blank', () => {
+    expect(getMessages(makeOptional(buildTimeSchema()), '25:00')).toEqual([
+      'Enter a time from 00:00 to 23:59.',
+    ]);
+  });
+});
+
+it('refuses required text that holds only spaces', () => {
+  expect(getMessages(buildTextSchema({ maxLength: 5 }), '  ')).toEqual(['Fill in this field.']);
+});
+
+it('does not count surrounding spaces towards the maximum length', () => {
+  expect(buildTextSchema({ maxLength: 5 }).parse(' Marta ')).toBe('Marta');
+});
+
+it('refuses oversized text before parsing it', () => {
+  expect(getMessages(buildEmailSchema(), '@'.repeat(1_000_000))).toEqual([
+    'Use 300 characters or fewer.',
+  ]);
+});
+
+it('asks for a choice that is still null', () => {
+  expect(getMessages(buildChoiceSchema(['M', 'F']), null)).toEqual(['Choose an option.']);
+});
