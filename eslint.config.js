@@ -22,13 +22,12 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/ignore': ['node_modules'] },
+    settings: { 'import/internal-regex': '^@/', 'import/ignore': ['node_modules'] },
     rules: {
       'import/order': [
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,8 +1,9 @@
-import { App } from '@/app/App';
 import { use, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 
+import { App } from '@/app/App';
 import { DevControls } from '@/dev/controls/DevControls';
+import { NetworkControls } from '@/dev/controls/NetworkControls';
 import { pickBrowserTextFile } from '@/dev/controls/pick-browser-text-file';
 import { pickPhoneTextFile } from '@/dev/controls/pick-phone-text-file';
 import { createDevServices } from '@/dev/dev-services';
@@ -13,7 +14,15 @@ const pickTextFile = Platform.OS === 'web' ? pickBrowserTextFile : pickPhoneText
 export function DevApp(): ReactElement {
   const services = use(servicesPromise);
   return (
-    <DevControls deviceLink={services.deviceLink} pickTextFile={pickTextFile}>
+    <DevControls
+      deviceLink={services.deviceLink}
+      pickTextFile={pickTextFile}
+      sections={
+        <>
+          <NetworkControls network={services.network} firestore={services.firebase.firestore} />
+        </>
+      }
+    >
       <App services={services} />
     </DevControls>
   );

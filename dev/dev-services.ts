@@ -1,13 +1,17 @@
-import type { Services } from '@/src/shared/services/services';
-import { createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 import { Platform } from 'react-native';
 
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '@/dev/emulators/connect-emulators';
+import {
+  createNetworkMonitor,
+  type SettableNetworkMonitor,
+} from '@/src/lib/network/network-monitor';
+import type { Services } from '@/src/shared/services/services';
+import { type FakeDeviceLink, createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 
-export type DevServices = Services & { deviceLink: ReturnType<typeof createFakeDeviceLink> };
+type DevServices = Services & { deviceLink: FakeDeviceLink; network: SettableNetworkMonitor };
 
 /** The imports are dynamic because each side throws when it is loaded on the other platform. */
-async function createPlatformServices(): Promise<Omit<Services, 'deviceLink'>> {
+async function createPlatformServices(): Promise<Omit<Services, 'deviceLink' | 'network'>> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('@/dev/browser/browser-services');
     return createBrowserServices(EMULATOR_FIREBASE_OPTIONS);
@@ -19,5 +23,6 @@ async function createPlatformServices(): Promise<Omit<Services, 'deviceLink'>> {
 export async function createDevServices(): Promise<DevServices> {
   const services = await createPlatformServices();
   connectEmulators(services.firebase);
-  return { ...services, deviceLink: createFakeDeviceLink() };
+  // The emulators need no internet connection, so only the Airplane mode control goes offline.
+  return { ...services, deviceLink: createFakeDeviceLink(), network: createNetworkMonitor() };
 }

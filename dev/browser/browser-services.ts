@@ -1,21 +1,19 @@
-import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
-import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
-import type { Services } from '@/src/shared/services/services';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserDatabaseDriver } from '@/dev/browser/browser-database-driver';
 import { browserStorage } from '@/dev/browser/browser-storage';
 import { BrowserDatePicker } from '@/dev/browser/BrowserDatePicker';
+import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
+import type { Services } from '@/src/shared/services/services';
 
 export function createBrowserServices(
   firebaseOptions: FirebaseOptions,
-): Omit<Services, 'deviceLink'> {
+): Omit<Services, 'deviceLink' | 'network'> {
   return {
     firebase: createFirebaseConnection(initializeApp(firebaseOptions), browserLocalPersistence),
     databaseDriver: browserDatabaseDriver,
     secureStorage: browserStorage,
-    network: createSystemNetworkMonitor(),
     DatePicker: BrowserDatePicker,
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
   };

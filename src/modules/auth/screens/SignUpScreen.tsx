@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -19,7 +19,6 @@ import {
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useServices } from '@/src/shared/services/services';
 import { Button } from '@/src/shared/ui/Button';
-import { Checkbox } from '@/src/shared/ui/Checkbox';
 import { FormSelectField } from '@/src/shared/ui/form/FormSelectField';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
@@ -47,7 +46,6 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
   const { t } = useTranslation('auth');
   const { auth } = useServices().firebase;
   const { openAccount } = useAccountActions();
-  const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', password: '', profession: null, licenceNo: '' },
@@ -89,16 +87,12 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
         name="password"
         label={t('password')}
         hint={t('passwordHint', { count: PASSWORD_MIN_LENGTH })}
-        secureTextEntry={!isPasswordVisible}
+        secureTextEntry
         autoCapitalize="none"
         autoCorrect={false}
         autoComplete="new-password"
       />
-      <Checkbox
-        label={t('showPassword')}
-        isChecked={isPasswordVisible}
-        onChange={setIsPasswordVisible}
-      />
+
       <AuthNotice error={signUp.error} />
       <Button
         label={t('signUp.submit')}
