@@ -9,7 +9,10 @@ export const messageSchema = ownedRecordSchema.extend({
   /** Only the server writes a patient's message. */
   sender: z.enum(['clinician', 'patient']),
   text: z.string().min(1).max(MESSAGE_MAX_LENGTH),
+  /** Orders the thread. For a patient's message, the time at which the server received it. */
   sentAt: instantSchema,
+  /** Only on a patient's message: the time of writing by the clock of the patient's phone. */
+  writtenAt: instantSchema.optional(),
 });
 
 export type Message = z.infer<typeof messageSchema>;

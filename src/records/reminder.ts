@@ -24,3 +24,9 @@ export const reminderSchema = ownedRecordSchema.extend({
 });
 
 export type Reminder = z.infer<typeof reminderSchema>;
+
+/** The outcome of delivering the reminder's current revision. */
+export function getDeliveryStatus(reminder: Reminder): 'pending' | 'delivered' | 'failed' {
+  if (reminder.deliveryUpdatedAt !== reminder.updatedAt) return 'pending';
+  return reminder.deliveryState ?? 'pending';
+}

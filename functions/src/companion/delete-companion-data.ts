@@ -1,0 +1,29 @@
+import { sendCompanionRequest } from '@/functions/src/companion/companion-client';
+import { firestore } from '@/functions/src/firebase-admin';
+
+/** One patient or, without patientId, the whole account. */
+type DeletionScope = { ownerId: string; patientId?: string };
+
+async function hasCompanionData({ ownerId, patientId }: DeletionScope): Promise<boolean> {
+  const [field, value] = patientId ? ['patientId', patientId] : ['ownerId', ownerId];
+  const queries = [
+    firestore.collection('reminders').where(field, '==', value),
+    firestore.collection('companionEvents').where(field, '==', value),
+    patientId
+      ? firestore.collection(`conversations/${patientId}/messages`)
+      : firestore.collectionGroup('messages').where('ownerId', '==', ownerId),
+  ];
+  const snapshots = await Promise.all(queries.map((query) => query.select().limit(1).get()));
+  return snapshots.some((snapshot) => !snapshot.empty);
+}
+
+/**
+ * Cancels the reminders in scope at the companion service, and erases its messages and links.
+ * Call it before deleting the documents, which show whether the service holds anything. Rejects
+ * if the service does not confirm.
+ */
+export async function deleteCompanionData(scope: DeletionScope): Promise<void> {
+  if (!(await hasCompanionData(scope))) return;
+  const path = scope.patientId ? `/patients/${scope.patientId}` : '';
+  await sendCompanionRequest({ method: 'DELETE', ownerId: scope.ownerId, path });
+}
