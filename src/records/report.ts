@@ -4,6 +4,16 @@ import { emailSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/r
 
 export const REPORT_CHUNK_MAX_LENGTH = 700_000;
 export const REPORT_MAX_CHUNK_COUNT = 6;
+export const REPORT_DAILY_LIMIT = 100;
+
+const failureReasonSchema = z.enum([
+  'mail_unavailable',
+  'recipient_refused',
+  'unverified_sender',
+  'daily_limit',
+  'invalid_pdf',
+  'interrupted',
+]);
 
 /** One request to email the PDF of a session. */
 export const reportSchema = ownedRecordSchema.extend({
@@ -17,7 +27,7 @@ export const reportSchema = ownedRecordSchema.extend({
   /** Only the server writes `sent`, `failed`, sentAt and failureReason. */
   sendState: z.enum(['queued', 'sent', 'failed']),
   sentAt: instantSchema.nullable(),
-  failureReason: z.string().max(64).nullable(),
+  failureReason: failureReasonSchema.nullable(),
 });
 
 /** A part of the PDF in base64. A Firestore document holds at most 1 MiB. */
@@ -29,3 +39,9 @@ export const reportChunkSchema = ownedRecordSchema.extend({
 
 export type Report = z.infer<typeof reportSchema>;
 export type ReportChunk = z.infer<typeof reportChunkSchema>;
+export type ReportFailureReason = z.infer<typeof failureReasonSchema>;
+
+/** The name of the exported file and of the attachment. It identifies no patient. */
+export function getReportFileName(sessionId: string): string {
+  return `Spirolume-report-${sessionId.slice(-12)}.pdf`;
+}
