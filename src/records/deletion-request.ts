@@ -1,0 +1,13 @@
+/** Its id is the clinician's uid, so the security rules can look it up and block further writes. */
+export type DeletionRequest = {
+  id: string;
+  ownerId: string;
+  clinicianId: string;
+  createdAt: string;
+  /** Only the server writes `done`. */
+  state: 'pending' | 'done';
+};
+
+export function createDeletionRequest(uid: string, createdAt: string): DeletionRequest {
+  return { id: uid, ownerId: uid, clinicianId: uid, createdAt, state: 'pending' };
+}

@@ -1,0 +1,127 @@
+import type { Patient } from '@/src/records/patient';
+import {
+  getPatientIdKey,
+  getPatientSortKey,
+  normalizeSearchText,
+} from '@/src/records/patient-keys';
+import type { Session } from '@/src/records/session';
+import type { SessionDetails } from '@/src/records/session-details';
+
+/** The top-level Firestore collection of each record type. A document's id is its record's id. */
+export const COLLECTIONS = {
+  clinician: 'clinicians',
+  patient: 'patients',
+  session: 'sessions',
+  bdTest: 'bdTests',
+  symptom: 'symptoms',
+  reminder: 'reminders',
+  report: 'reports',
+  supportRequest: 'supportRequests',
+  deletionRequest: 'deletionRequests',
+} as const;
+
+export const SUBCOLLECTIONS = {
+  trial: 'trials',
+  result: 'results',
+  reportChunk: 'chunks',
+  message: 'messages',
+} as const;
+
+/**
+ * Every write to a top-level document or a message sets this field to the server timestamp. Phones
+ * pull by it, so they never receive a write that omits it. Trials, results and chunks have none.
+ */
+export const SERVER_UPDATED_AT = 'serverUpdatedAt';
+
+const SEARCH_PREFIX_MAX_LENGTH = 20;
+const MAX_SEARCH_PREFIX_COUNT = 150;
+
+/** Replaces a deleted document permanently, so that no stale copy can recreate it. */
+type Tombstone = {
+  id: string;
+  ownerId: string;
+  isDeleted: true;
+  /** The server sets this once it has removed the children of a patient, session or report. */
+  isSwept: boolean;
+};
+
+type PatientDocument = Patient & {
+  sortKey: string;
+  patientIdKey: string;
+  searchPrefixes: string[];
+};
+
+export type ServerDocument = { path: string; data: Record<string, unknown> };
+
+export function getDocumentPath(recordType: keyof typeof COLLECTIONS, recordId: string): string {
+  return `${COLLECTIONS[recordType]}/${recordId}`;
+}
+
+export function getTrialsPath(sessionId: string): string {
+  return `${getDocumentPath('session', sessionId)}/${SUBCOLLECTIONS.trial}`;
+}
+
+/** The id of a result document is its param. */
+export function getResultsPath(sessionId: string): string {
+  return `${getDocumentPath('session', sessionId)}/${SUBCOLLECTIONS.result}`;
+}
+
+/** The id of a chunk document is its index. */
+export function getChunksPath(reportId: string): string {
+  return `${getDocumentPath('report', reportId)}/${SUBCOLLECTIONS.reportChunk}`;
+}
+
+export function getMessagesPath(patientId: string): string {
+  return `conversations/${patientId}/${SUBCOLLECTIONS.message}`;
+}
+
+export function createTombstone({ id, ownerId }: { id: string; ownerId: string }): Tombstone {
+  return { id, ownerId, isDeleted: true, isSwept: false };
+}
+
+export function isTombstone(data: unknown): data is Tombstone {
+  return (data as Partial<Tombstone> | undefined)?.isDeleted === true;
+}
+
+/** The value to look for in searchPrefixes. word must come from normalizeSearchText. */
+export function toSearchPrefix(word: string): string {
+  return [...word].slice(0, SEARCH_PREFIX_MAX_LENGTH).join('');
+}
+
+function listWordPrefixes(word: string): string[] {
+  const characters = [...toSearchPrefix(word)];
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+/** Each part of a hyphenated name or ID number also counts as a word. */
+function listSearchPrefixes({ patientIdNo, lastName, firstName }: Patient): string[] {
+  const text = normalizeSearchText(`${getPatientIdKey(patientIdNo)} ${lastName} ${firstName}`);
+  const words = [...text.split(' '), ...text.split(/[ '/-]/)];
+  return [...new Set(words.flatMap(listWordPrefixes))].slice(0, MAX_SEARCH_PREFIX_COUNT);
+}
+
+/** Adds the fields that the panel sorts, searches and finds duplicates by. */
+export function toPatientDocument(patient: Patient): PatientDocument {
+  return {
+    ...patient,
+    sortKey: getPatientSortKey(patient),
+    patientIdKey: getPatientIdKey(patient.patientIdNo),
+    searchPrefixes: listSearchPrefixes(patient),
+  };
+}
+
+export function toSessionDocument(session: Session): Session & { syncState: 'synced' } {
+  return { ...session, syncState: 'synced' };
+}
+
+/** The trial and result documents. They must be written in one commit with their session. */
+export function listDetailDocuments({
+  session,
+  trials,
+  results,
+}: SessionDetails): ServerDocument[] {
+  return [
+    ...trials.map((data) => ({ path: `${getTrialsPath(session.id)}/${data.id}`, data })),
+    ...results.map((data) => ({ path: `${getResultsPath(session.id)}/${data.param}`, data })),
+  ];
+}
