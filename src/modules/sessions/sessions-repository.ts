@@ -12,7 +12,8 @@ import type { SessionDetails } from '@/src/records/session-details';
 import type { Trial } from '@/src/records/trial';
 import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 
-type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> & Partial<Session>;
+export type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> &
+  Partial<Session>;
 
 export function listTrials(database: Database, sessionId: string): Trial[] {
   return database

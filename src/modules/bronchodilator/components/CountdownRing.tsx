@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCountdown } from '@/src/modules/bronchodilator/use-countdown';
+import type { BdTest } from '@/src/records/bd-test';
+import { formatMinutesSeconds } from '@/src/shared/format/dates';
+import { ProgressRing } from '@/src/shared/ui/ProgressRing';
+import { Typography } from '@/src/shared/ui/Typography';
+
+const TEXT_VARIANTS = { small: 'cellStrong', large: 'display' } as const;
+
+type CountdownRingProps = { bdTest: BdTest; size: keyof typeof TEXT_VARIANTS };
+
+export function CountdownRing({ bdTest, size }: CountdownRingProps): ReactElement {
+  const { t } = useTranslation('bronchodilator');
+  const { remainingS, progress, isComplete } = useCountdown(bdTest);
+
+  return (
+    <ProgressRing
+      size={size}
+      progress={progress}
+      label={t('wait.progress')}
+      color={isComplete ? 'success' : 'accent'}
+    >
+      <Typography variant={TEXT_VARIANTS[size]} color={isComplete ? 'success' : 'primary'}>
+        {isComplete ? t('wait.ready') : formatMinutesSeconds(remainingS)}
+      </Typography>
+    </ProgressRing>
+  );
+}
