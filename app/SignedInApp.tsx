@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 
 import { RootNavigator } from '@/app/RootNavigator';
 import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
+import { ReportsProvider } from '@/src/modules/reports/ReportsProvider';
 import { useServices } from '@/src/shared/services/services';
 
 /** Mounts the providers that live for as long as a clinician is signed in. */
 export function SignedInApp(): ReactElement {
-  const { deviceLink } = useServices();
+  const { deviceLink, reportFiles } = useServices();
   return (
     <DevicesProvider link={deviceLink}>
-      <RootNavigator />
+      <ReportsProvider files={reportFiles}>
+        <RootNavigator />
+      </ReportsProvider>
     </DevicesProvider>
   );
 }

@@ -8,6 +8,7 @@ import { sqlcipherDriver } from '@/src/lib/database/sqlcipher-driver';
 import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
 import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
+import { nativeReportFiles } from '@/src/lib/report-files/native-report-files';
 import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
 import type { Services } from '@/src/shared/services/services';
 
@@ -21,6 +22,7 @@ export function createNativeServices(firebaseOptions: FirebaseOptions): Services
     databaseDriver: sqlcipherDriver,
     secureStorage: keychainStorage,
     network: createSystemNetworkMonitor(),
+    reportFiles: nativeReportFiles,
     DatePicker: NativeDatePicker,
     openSystemSettings: openSettings,
   };

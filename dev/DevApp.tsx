@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { App } from '@/app/App';
 import { DevControls } from '@/dev/controls/DevControls';
+import { MailControls } from '@/dev/controls/MailControls';
 import { NetworkControls } from '@/dev/controls/NetworkControls';
 import { pickBrowserTextFile } from '@/dev/controls/pick-browser-text-file';
 import { pickPhoneTextFile } from '@/dev/controls/pick-phone-text-file';
@@ -20,6 +21,7 @@ export function DevApp(): ReactElement {
       sections={
         <>
           <NetworkControls network={services.network} firestore={services.firebase.firestore} />
+          <MailControls auth={services.firebase.auth} />
         </>
       }
     >

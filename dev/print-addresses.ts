@@ -7,6 +7,9 @@ console.log(`
 Spirolume is starting. Ctrl-C stops everything.
 
   Browser preview and development build  http://${DEV_HOST}:${PORTS.metro}
+  Online panel                           http://${DEV_HOST}:${PORTS.panel}
+  Mail inbox                             http://${DEV_HOST}:${PORTS.mailInbox}
+  Companion stand-in                     http://${DEV_HOST}:${PORTS.companion}
 
   Login with sample patients             ${investigator.email} / ${investigator.password}
   Login without patients                 ${empty.email} / ${empty.password}

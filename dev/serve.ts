@@ -12,6 +12,8 @@ const { result } = concurrently(
       command: `expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro}`,
       env: { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
     },
+    { name: 'mail', command: 'tsx dev/mail/main.ts' },
+    { name: 'pdf', command: 'tsx dev/pdf/main.ts' },
   ],
   { killOthersOn: ['failure', 'success'] },
 );

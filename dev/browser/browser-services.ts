@@ -2,6 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserDatabaseDriver } from '@/dev/browser/browser-database-driver';
+import { browserReportFiles } from '@/dev/browser/browser-report-files';
 import { browserStorage } from '@/dev/browser/browser-storage';
 import { BrowserDatePicker } from '@/dev/browser/BrowserDatePicker';
 import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
@@ -14,6 +15,7 @@ export function createBrowserServices(
     firebase: createFirebaseConnection(initializeApp(firebaseOptions), browserLocalPersistence),
     databaseDriver: browserDatabaseDriver,
     secureStorage: browserStorage,
+    reportFiles: browserReportFiles,
     DatePicker: BrowserDatePicker,
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
   };

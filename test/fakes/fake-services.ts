@@ -2,6 +2,7 @@ import { createNetworkMonitor } from '@/src/lib/network/network-monitor';
 import type { Services } from '@/src/shared/services/services';
 import { createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 import { createEmulatorConnection } from '@/test/fakes/emulator-connection';
+import { createFakeReportFiles } from '@/test/fakes/fake-report-files';
 import { createMemoryDatabaseDriver } from '@/test/fakes/memory-database-driver';
 import { createMemorySecureStorage } from '@/test/fakes/memory-secure-storage';
 
@@ -15,6 +16,7 @@ export function createFakeServices() {
     databaseDriver: createMemoryDatabaseDriver(),
     secureStorage: createMemorySecureStorage(),
     network: createNetworkMonitor(),
+    reportFiles: createFakeReportFiles(),
     DatePicker: () => null,
     openSystemSettings: jest.fn(async () => {}),
   } satisfies Services;

@@ -4,6 +4,7 @@ import type { DeviceLink } from '@/src/lib/bluetooth/device-link';
 import type { DatabaseDriver } from '@/src/lib/database/database-driver';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import type { NetworkMonitor } from '@/src/lib/network/network-monitor';
+import type { ReportFiles } from '@/src/lib/report-files/report-files';
 import type { SecureStorage } from '@/src/lib/secure-storage/secure-storage';
 import { useRequiredContext } from '@/src/shared/services/use-required-context';
 import type { DatePicker } from '@/src/shared/ui/date-picker-context';
@@ -15,6 +16,7 @@ export type Services = {
   databaseDriver: DatabaseDriver;
   secureStorage: SecureStorage;
   network: NetworkMonitor;
+  reportFiles: ReportFiles;
   DatePicker: DatePicker;
   openSystemSettings: () => Promise<void>;
 };
