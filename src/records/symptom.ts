@@ -7,6 +7,9 @@ import {
   ownedRecordSchema,
 } from '@/src/records/fields';
 
+export const SYMPTOM_NAMES = ['cough', 'dyspnoea', 'wheeze'] as const;
+export const SEVERITIES = [0, 1, 2, 3] as const;
+
 const severitySchema = z.int().min(0).max(3);
 
 export const symptomSchema = ownedRecordSchema.extend({

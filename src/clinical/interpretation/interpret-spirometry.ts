@@ -5,7 +5,7 @@ import type { Grade } from '@/src/records/session';
 export const MODERATE_LIMIT_Z = -2.5;
 export const SEVERE_LIMIT_Z = -4;
 
-const LOW_GRADES: readonly Grade[] = ['D', 'E', 'U', 'F'];
+export const LOW_GRADES: readonly Grade[] = ['D', 'E', 'U', 'F'];
 
 /** Absorbs binary representation error, so that a z-score equal to a limit compares as equal. */
 const Z_EPSILON = 1e-9;

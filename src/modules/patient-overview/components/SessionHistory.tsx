@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SessionCard } from '@/src/modules/patient-overview/components/SessionCard';
+import { listHistoryEntries } from '@/src/modules/patient-overview/overview-repository';
+import { usePagedQuery } from '@/src/shared/store/use-paged-query';
+import { useUnits } from '@/src/shared/store/use-units';
+import { Button } from '@/src/shared/ui/Button';
+import { Card } from '@/src/shared/ui/Card';
+import { Section } from '@/src/shared/ui/Section';
+import { Typography } from '@/src/shared/ui/Typography';
+
+export function SessionHistory({ patientId }: { patientId: string }): ReactElement {
+  const { t } = useTranslation('patients');
+  const units = useUnits();
+  const {
+    items: entries,
+    hasNextPage,
+    loadNextPage,
+  } = usePagedQuery({
+    key: ['sessionHistory', patientId],
+    topics: ['session', 'bdTest'],
+    firstPageSize: 5,
+    pageSize: 20,
+    read: (database, limit) => listHistoryEntries(database, patientId, limit),
+  });
+
+  return (
+    <Section title={t('sessions.title')}>
+      {entries.length === 0 && (
+        <Card>
+          <Typography variant="secondary">{t('sessions.empty')}</Typography>
+        </Card>
+      )}
+      {entries.map((entry) => (
+        <SessionCard key={entry.session.id} entry={entry} units={units} />
+      ))}
+      {hasNextPage && (
+        <Button label={t('sessions.showMore')} variant="text" onPress={loadNextPage} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PatientOverviewRow } from '@/src/modules/patient-overview/components/PatientOverviewRow';
+import type { OverviewScreenProps } from '@/src/modules/patient-overview/overview-routes';
+import { PatientList } from '@/src/modules/patients/components/PatientList';
+import { listStudyCodes } from '@/src/modules/patients/patients-repository';
+import { usePatientSearch } from '@/src/modules/patients/use-patient-search';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { Button } from '@/src/shared/ui/Button';
+import { ChipGroup } from '@/src/shared/ui/ChipGroup';
+import { Row } from '@/src/shared/ui/Row';
+import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { SearchField } from '@/src/shared/ui/SearchField';
+import { Stack } from '@/src/shared/ui/Stack';
+
+export function PatientListScreen({
+  navigation,
+}: OverviewScreenProps<'PatientList'>): ReactElement {
+  const { t } = useTranslation('patients');
+  const { text, query, changeText } = usePatientSearch();
+  const studyCodes = useLocalQuery({
+    key: ['studyCodes'],
+    topics: ['patient'],
+    read: listStudyCodes,
+  });
+  const [selectedCode, setSelectedCode] = useState<string | null>(null);
+  // The selected code disappears with the last patient who has it.
+  const studyCode = studyCodes.find((code) => code === selectedCode) ?? null;
+  const studyOptions = [
+    { value: null, label: t('list.allStudies') },
+    ...studyCodes.map((code) => ({ value: code, label: code })),
+  ];
+
+  function openPatientForm(): void {
+    navigation.navigate('PatientForm');
+  }
+
+  return (
+    <ScreenLayout
+      header="large"
+      title={t('list.title')}
+      action={<Button label={t('list.add')} icon="add" onPress={openPatientForm} />}
+      isScrollable={false}
+    >
+      <Stack gap="tiny">
+        <SearchField label={t('list.search')} value={text} onChangeText={changeText} />
+        <Row>
+          <Stack flex={1}>
+            {studyCodes.length > 0 && (
+              <ChipGroup<string | null>
+                isScrollable
+                label={t('list.studyFilter')}
+                options={studyOptions}
+                value={studyCode}
+                onChange={setSelectedCode}
+              />
+            )}
+          </Stack>
+        </Row>
+      </Stack>
+      <PatientList
+        filter={{ query, studyCode }}
+        onAdd={openPatientForm}
+        renderRow={(patientId) => (
+          <PatientOverviewRow
+            patientId={patientId}
+            onPress={() => navigation.navigate('PatientDetail', { patientId })}
+          />
+        )}
+      />
+    </ScreenLayout>
+  );
+}

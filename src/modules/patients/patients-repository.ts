@@ -1,0 +1,67 @@
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+
+import type { Database } from '@/src/lib/database/database-driver';
+import { patients, sessions } from '@/src/lib/database/tables';
+import { getPatientIdKey, getSearchTerms } from '@/src/records/patient-keys';
+
+export const PATIENT_PAGE_SIZE = 50;
+
+export type PatientFilter = { query: string; studyCode: string | null };
+
+/** Ordered by last name, then first name. */
+export function listPatientIds(
+  database: Database,
+  { query, studyCode }: PatientFilter,
+  limit: number,
+): string[] {
+  // Unlike LIKE, instr has no wildcard characters.
+  const termConditions = getSearchTerms(query).map(
+    (term) => sql`instr(${patients.searchText}, ${term}) > 0`,
+  );
+  return database
+    .select({ id: patients.id })
+    .from(patients)
+    .where(
+      and(studyCode === null ? undefined : eq(patients.studyCode, studyCode), ...termConditions),
+    )
+    .orderBy(patients.sortKey, patients.id)
+    .limit(limit)
+    .all()
+    .map((row) => row.id);
+}
+
+export function listStudyCodes(database: Database): string[] {
+  return database
+    .selectDistinct({ studyCode: patients.studyCode })
+    .from(patients)
+    .where(isNotNull(patients.studyCode))
+    .orderBy(patients.studyCode)
+    .all()
+    .flatMap((row) => row.studyCode ?? []);
+}
+
+/** Whether a patient other than ownPatientId has an equivalent patientIdNo. */
+export function hasDuplicateIdNo(
+  database: Database,
+  patientIdNo: string,
+  ownPatientId: string | undefined,
+): boolean {
+  const isOtherPatient = ownPatientId === undefined ? undefined : ne(patients.id, ownPatientId);
+  const duplicate = database
+    .select({ id: patients.id })
+    .from(patients)
+    .where(and(eq(patients.patientIdKey, getPatientIdKey(patientIdNo)), isOtherPatient))
+    .limit(1)
+    .get();
+  return duplicate !== undefined;
+}
+
+export function hasSessions(database: Database, patientId: string): boolean {
+  const session = database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.patientId, patientId))
+    .limit(1)
+    .get();
+  return session !== undefined;
+}
