@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { RootNavigator } from '@/app/RootNavigator';
+import { BdTestScheduler } from '@/src/modules/bronchodilator/BdTestScheduler';
 import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
 import { ReportsProvider } from '@/src/modules/reports/ReportsProvider';
 import { useServices } from '@/src/shared/services/services';
@@ -11,6 +12,7 @@ export function SignedInApp(): ReactElement {
   return (
     <DevicesProvider link={deviceLink}>
       <ReportsProvider files={reportFiles}>
+        <BdTestScheduler />
         <RootNavigator />
       </ReportsProvider>
     </DevicesProvider>

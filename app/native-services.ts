@@ -8,6 +8,7 @@ import { sqlcipherDriver } from '@/src/lib/database/sqlcipher-driver';
 import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
 import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
+import { createSystemNotifications } from '@/src/lib/notifications/system-notifications';
 import { nativeReportFiles } from '@/src/lib/report-files/native-report-files';
 import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
 import type { Services } from '@/src/shared/services/services';
@@ -23,6 +24,7 @@ export function createNativeServices(firebaseOptions: FirebaseOptions): Services
     secureStorage: keychainStorage,
     network: createSystemNetworkMonitor(),
     reportFiles: nativeReportFiles,
+    notifications: createSystemNotifications(),
     DatePicker: NativeDatePicker,
     openSystemSettings: openSettings,
   };

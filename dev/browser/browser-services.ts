@@ -2,6 +2,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserDatabaseDriver } from '@/dev/browser/browser-database-driver';
+import { createBrowserNotifications } from '@/dev/browser/browser-notifications';
 import { browserReportFiles } from '@/dev/browser/browser-report-files';
 import { browserStorage } from '@/dev/browser/browser-storage';
 import { BrowserDatePicker } from '@/dev/browser/BrowserDatePicker';
@@ -16,6 +17,7 @@ export function createBrowserServices(
     databaseDriver: browserDatabaseDriver,
     secureStorage: browserStorage,
     reportFiles: browserReportFiles,
+    notifications: createBrowserNotifications(),
     DatePicker: BrowserDatePicker,
     openSystemSettings: async () => window.alert('A phone opens its system settings here.'),
   };

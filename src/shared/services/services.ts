@@ -4,6 +4,7 @@ import type { DeviceLink } from '@/src/lib/bluetooth/device-link';
 import type { DatabaseDriver } from '@/src/lib/database/database-driver';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import type { NetworkMonitor } from '@/src/lib/network/network-monitor';
+import type { Notifications } from '@/src/lib/notifications/notifications';
 import type { ReportFiles } from '@/src/lib/report-files/report-files';
 import type { SecureStorage } from '@/src/lib/secure-storage/secure-storage';
 import { useRequiredContext } from '@/src/shared/services/use-required-context';
@@ -17,6 +18,7 @@ export type Services = {
   secureStorage: SecureStorage;
   network: NetworkMonitor;
   reportFiles: ReportFiles;
+  notifications: Notifications;
   DatePicker: DatePicker;
   openSystemSettings: () => Promise<void>;
 };
