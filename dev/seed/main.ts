@@ -1,0 +1,3 @@
+import { writeSeed } from '@/dev/seed/write-seed';
+
+void writeSeed(new Date());

@@ -1,0 +1,142 @@
+import type { SamplePatient } from '@/dev/seed/sample-types';
+
+/** Every person here is fictitious. */
+export const SAMPLE_PATIENTS: SamplePatient[] = [
+  {
+    fields: {
+      firstName: 'Marta',
+      lastName: 'Nowak',
+      patientIdNo: '40217',
+      email: 'marta.nowak@patients.example',
+    },
+    demographics: { sex: 'F', dob: '1968-08-12', heightCm: 166, weightKg: 71 },
+    clinicalFields: { diagnoses: ['asthma'], studyCode: 'AIRE-2', companionLinked: true },
+    lungFunction: { fev1L: 1.78, fvcL: 3.12, pefLps: 5.1 },
+    visits: [
+      { daysAgo: 352, test: 'forced', scale: 1.1 },
+      { daysAgo: 260, test: 'slow', scale: 1.08 },
+      { daysAgo: 165, test: 'forced', scale: 1.08 },
+      { daysAgo: 121, test: 'forced', scale: 1.06 },
+      { daysAgo: 78, test: 'forced', scale: 0.96, targetGrade: 'D', comment: 'Recent cold.' },
+      { daysAgo: 37, test: 'forced', scale: 1.035, targetGrade: 'B', isHomeTest: true },
+      { daysAgo: 21, test: 'bronchodilator', fev1GainL: 0.33 },
+      { daysAgo: 14, test: 'sit_to_stand', scenario: 'exertional_desaturation' },
+      { daysAgo: 9, test: 'spot_check', scenario: 'normal' },
+      { daysAgo: 5, test: 'peak' },
+      { daysAgo: 0, test: 'forced' },
+    ],
+  },
+  {
+    fields: { firstName: 'Anouk', lastName: 'Bakker', patientIdNo: '38842' },
+    demographics: { sex: 'F', dob: '1992-04-03', heightCm: 174, weightKg: 66 },
+    clinicalFields: { diagnoses: ['asthma'], studyCode: 'AIRE-2', companionLinked: true },
+    lungFunction: { fev1L: 3.49, fvcL: 4.38, pefLps: 7.5 },
+    visits: [
+      { daysAgo: 300, test: 'forced', scale: 0.9 },
+      { daysAgo: 140, test: 'forced', scale: 0.96, targetGrade: 'C' },
+      { daysAgo: 45, test: 'peak', isHomeTest: true },
+      { daysAgo: 2, test: 'forced' },
+    ],
+  },
+  {
+    fields: { firstName: 'Luca', lastName: 'Ferri', patientIdNo: '39105' },
+    demographics: { sex: 'M', dob: '1955-06-21', heightCm: 172, weightKg: 78 },
+    clinicalFields: { diagnoses: ['copd'], spo2Target: '88-92' },
+    lungFunction: { fev1L: 1.42, fvcL: 3.05, pefLps: 4.3 },
+    visits: [
+      { daysAgo: 330, test: 'forced', scale: 1.07 },
+      { daysAgo: 150, test: 'bronchodilator', scale: 1.03, fev1GainL: 0.08 },
+      { daysAgo: 62, test: 'spot_check', scenario: 'hypoxaemia', location: 'bedside' },
+      { daysAgo: 16, test: 'forced' },
+    ],
+  },
+  {
+    fields: { firstName: 'Jonas', lastName: 'Keller', patientIdNo: '40188' },
+    demographics: { sex: 'M', dob: '2017-11-01', heightCm: 134, weightKg: 28 },
+    clinicalFields: { diagnoses: ['cystic_fibrosis'], studyCode: 'CF-LONG' },
+    lungFunction: { fev1L: 1.57, fvcL: 1.92, pefLps: 3.6 },
+    visits: [
+      { daysAgo: 205, test: 'forced', scale: 0.95, targetGrade: 'F', comment: 'First attempt.' },
+      { daysAgo: 115, test: 'forced', scale: 0.97, targetGrade: 'E' },
+      { daysAgo: 24, test: 'forced', targetGrade: 'B' },
+    ],
+  },
+  {
+    fields: { firstName: 'Inês', lastName: 'Sousa', patientIdNo: '40260' },
+    demographics: { sex: 'F', dob: '1981-09-30', heightCm: 161, weightKg: null },
+    clinicalFields: { diagnoses: [] },
+    lungFunction: { fev1L: 2.8, fvcL: 3.45, pefLps: 6.5 },
+    visits: [],
+  },
+  {
+    fields: { firstName: 'Søren', lastName: 'Østergaard', patientIdNo: '37761' },
+    demographics: { sex: 'M', dob: '1952-02-17', heightCm: 181, weightKg: 84 },
+    clinicalFields: { diagnoses: ['ipf'] },
+    lungFunction: { fev1L: 2.3, fvcL: 2.72, pefLps: 7.1 },
+    visits: [
+      { daysAgo: 345, test: 'forced', scale: 1.14 },
+      { daysAgo: 172, test: 'forced', scale: 1.08 },
+      { daysAgo: 85, test: 'slow', scale: 1.05 },
+      { daysAgo: 8, test: 'forced' },
+      { daysAgo: 7, test: 'sit_to_stand', scenario: 'exertional_desaturation' },
+    ],
+  },
+  {
+    fields: { firstName: 'Aoife', lastName: 'O’Sullivan', patientIdNo: '39574' },
+    demographics: { sex: 'F', dob: '2002-05-09', heightCm: 163, weightKg: 53 },
+    clinicalFields: { diagnoses: ['cystic_fibrosis'], studyCode: 'CF-LONG', companionLinked: true },
+    lungFunction: { fev1L: 2.35, fvcL: 3.4, pefLps: 5.9 },
+    visits: [
+      { daysAgo: 158, test: 'forced', scale: 0.95 },
+      { daysAgo: 96, test: 'forced', scale: 0.8, location: 'bedside', comment: 'Exacerbation.' },
+      { daysAgo: 29, test: 'forced', scale: 0.97, targetGrade: 'C', isHomeTest: true },
+      { daysAgo: 1, test: 'forced', isHomeTest: true },
+    ],
+  },
+  {
+    fields: { firstName: 'Élodie', lastName: 'Marchand-Lefèvre', patientIdNo: '40033' },
+    demographics: { sex: 'F', dob: '1974-12-05', heightCm: 168, weightKg: 62 },
+    clinicalFields: { diagnoses: ['asthma', 'bronchiectasis'], studyCode: 'AIRE-2' },
+    lungFunction: { fev1L: 2.3, fvcL: 3.55, pefLps: 5.7 },
+    visits: [{ daysAgo: 11, test: 'bronchodilator', fev1GainL: 0.45 }],
+  },
+  {
+    fields: { firstName: 'Nikos', lastName: 'Papadakis', patientIdNo: '36920' },
+    demographics: { sex: 'M', dob: '1948-03-26', heightCm: 169, weightKg: 61 },
+    clinicalFields: { diagnoses: ['copd'], spo2Target: '88-92' },
+    lungFunction: { fev1L: 0.92, fvcL: 2.2, pefLps: 2.9 },
+    visits: [
+      { daysAgo: 230, test: 'forced', scale: 1.06, targetGrade: 'B' },
+      { daysAgo: 41, test: 'forced', targetGrade: 'E', location: 'home' },
+      { daysAgo: 3, test: 'spot_check', scenario: 'hypoxaemia', location: 'home' },
+    ],
+  },
+  {
+    fields: { firstName: 'Tomáš', lastName: 'Dvořák', patientIdNo: '40102' },
+    demographics: { sex: 'M', dob: '1987-07-14', heightCm: 184, weightKg: 88 },
+    clinicalFields: { diagnoses: [] },
+    lungFunction: { fev1L: 4.55, fvcL: 5.7, pefLps: 10.2 },
+    visits: [{ daysAgo: 55, test: 'forced', comment: 'Occupational screening.' }],
+  },
+  {
+    fields: { firstName: 'Linh', lastName: 'Nguyen', patientIdNo: '39890', ethnicity: 'se_asian' },
+    demographics: { sex: 'F', dob: '1963-10-19', heightCm: 155, weightKg: 52 },
+    clinicalFields: { diagnoses: ['other_ild'] },
+    lungFunction: { fev1L: 1.4, fvcL: 1.68, pefLps: 4.4 },
+    visits: [
+      { daysAgo: 190, test: 'forced', scale: 1.04 },
+      { daysAgo: 33, test: 'forced', targetGrade: 'B' },
+      { daysAgo: 32, test: 'spot_check', scenario: 'poor_perfusion' },
+    ],
+  },
+  {
+    fields: { firstName: 'Eero', lastName: 'Mäkinen', patientIdNo: '38415' },
+    demographics: { sex: 'M', dob: '1979-01-28', heightCm: 178, weightKg: 70 },
+    clinicalFields: { diagnoses: ['neuromuscular'] },
+    lungFunction: { fev1L: 2.75, fvcL: 3.25, pefLps: 6.2 },
+    visits: [
+      { daysAgo: 275, test: 'forced', scale: 1.09 },
+      { daysAgo: 70, test: 'forced' },
+    ],
+  },
+];
