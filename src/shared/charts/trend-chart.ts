@@ -14,7 +14,7 @@ import { applyScale, findRange, type Range } from '@/src/shared/charts/scale';
 import { createMarker, createStroke, createText } from '@/src/shared/charts/shapes';
 import {
   drawTrendLegend,
-  drawTrendMarker,
+  drawTrendMarkers,
   type TrendFlags,
 } from '@/src/shared/charts/trend-markers';
 import { formatCalendarDate } from '@/src/shared/format/dates';
@@ -76,11 +76,11 @@ function drawNormalBand(points: PlottedPoint[], { bounds, yScale }: Plot): Primi
   );
   if (limits.length === 0) return [];
 
-  const edge: [number, number][] = [
-    [bounds.left, limits[0][1]],
-    ...limits,
-    [bounds.right, limits[limits.length - 1][1]],
-  ];
+  // The band stops short of points whose age or height the equations do not cover.
+  const edge = [...limits];
+  if (points[0].lln !== null) edge.unshift([bounds.left, limits[0][1]]);
+  if (points[points.length - 1].lln !== null)
+    edge.push([bounds.right, limits[limits.length - 1][1]]);
   return [
     {
       kind: 'path',
@@ -139,7 +139,7 @@ export function buildTrendChart(options: TrendOptions): TrendChart {
       ...drawNormalBand(points, plot),
       drawTrendLine(points),
       ...selection,
-      ...points.map((point) => drawTrendMarker(point, point)),
+      ...drawTrendMarkers(points),
     ],
     summary: summarizeTrend(options),
   });

@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OpenBdTestList } from '@/src/modules/bronchodilator/components/OpenBdTestList';
 import { DemographicsCard } from '@/src/modules/patient-overview/components/DemographicsCard';
 import { SessionHistory } from '@/src/modules/patient-overview/components/SessionHistory';
 import type { OverviewScreenProps } from '@/src/modules/patient-overview/overview-routes';
 import { usePatientOverview } from '@/src/modules/patient-overview/use-patient-overview';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import { formatPatientId } from '@/src/modules/patients/patient-labels';
+import { ReminderSection } from '@/src/modules/reminders/components/ReminderSection';
+import { SymptomLog } from '@/src/modules/symptoms/components/SymptomLog';
+import { TrendCard } from '@/src/modules/trends/components/TrendCard';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import { Banner } from '@/src/shared/ui/Banner';
 import { IconButton } from '@/src/shared/ui/IconButton';
@@ -42,7 +46,11 @@ export function PatientDetailScreen({
         />
       )}
       <DemographicsCard patient={patient} />
+      <OpenBdTestList patientId={patientId} />
+      <TrendCard patientId={patientId} />
       <SessionHistory patientId={patientId} />
+      <SymptomLog patientId={patientId} />
+      <ReminderSection patient={patient} />
     </ScreenLayout>
   );
 }

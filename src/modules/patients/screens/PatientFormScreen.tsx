@@ -5,7 +5,6 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
-import { DeleteRecordButton } from '@/src/modules/patients/components/DeleteRecordButton';
 import { PatientFormFields } from '@/src/modules/patients/components/PatientFormFields';
 import { hasDuplicateIdNo } from '@/src/modules/patients/patients-repository';
 import { usePatientActions } from '@/src/modules/patients/use-patient-actions';
@@ -22,6 +21,7 @@ import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
+import { DeleteRecordButton } from '@/src/shared/ui/DeleteRecordButton';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { FieldError } from '@/src/shared/ui/FieldError';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
+import { SymptomFormFields } from '@/src/modules/symptoms/components/SymptomFormFields';
+import {
+  buildSymptomFormSchema,
+  getSymptomFormValues,
+  type SymptomFields,
+} from '@/src/modules/symptoms/symptom-form';
+import type { Patient } from '@/src/records/patient';
+import type { Symptom } from '@/src/records/symptom';
+import { formatCalendarDate } from '@/src/shared/format/dates';
+import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import { getChangedFields } from '@/src/shared/forms/changed-fields';
+import type { RootScreenProps } from '@/src/shared/navigation/routes';
+import { useStore } from '@/src/shared/store/store-context';
+import { useRecord } from '@/src/shared/store/use-local-query';
+import { useLocalWrite } from '@/src/shared/store/use-local-write';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { DeleteRecordButton } from '@/src/shared/ui/DeleteRecordButton';
+import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
+import { EmptyState } from '@/src/shared/ui/EmptyState';
+import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+
+type SymptomFormProps = { patient: Patient; symptom: Symptom | null };
+
+function SymptomForm({ patient, symptom }: SymptomFormProps): ReactElement {
+  const { t } = useTranslation('symptoms');
+  const store = useStore();
+  const navigation = useNavigation();
+  const [initialSymptom] = useState(symptom);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(buildSymptomFormSchema(patient.dob)),
+    defaultValues: getSymptomFormValues(initialSymptom),
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const { runWrite, writeError } = useLocalWrite();
+
+  function writeAndClose(operation: (writer: RecordWriter) => void): void {
+    // Validation is asynchronous, so the second submit of a double tap arrives after the first left.
+    if (!navigation.isFocused()) return;
+    store.runTransaction(operation);
+    guard.allowLeave();
+    navigation.goBack();
+  }
+
+  function saveSymptom(fields: SymptomFields): void {
+    writeAndClose((writer) => {
+      if (initialSymptom) {
+        writer.updateRecord('symptom', initialSymptom.id, getChangedFields(initialSymptom, fields));
+      } else {
+        const identity = { id: store.createId(), ownerId: store.ownerId, patientId: patient.id };
+        writer.saveRecord('symptom', { ...identity, ...fields });
+      }
+    });
+  }
+
+  return (
+    <ScreenLayout
+      header="close"
+      title={t(symptom ? 'form.editTitle' : 'form.newTitle')}
+      subtitle={formatIdentityLine(patient)}
+      gutter="narrow"
+      footer={
+        <>
+          {writeError ? <Banner tone="danger" message={writeError} /> : null}
+          <Button
+            label={t('form.save')}
+            onPress={handleSubmit((fields) => runWrite(() => saveSymptom(fields)))}
+          />
+        </>
+      }
+    >
+      <SymptomFormFields control={control} />
+      {symptom && (
+        <DeleteRecordButton
+          label={t('delete.action')}
+          title={t('delete.title', { date: formatCalendarDate(symptom.date) })}
+          message={t('delete.message')}
+          onDelete={() => writeAndClose((writer) => writer.deleteRecord('symptom', symptom.id))}
+        />
+      )}
+      <DiscardGuard guard={guard} />
+    </ScreenLayout>
+  );
+}
+
+export function SymptomFormScreen({ route }: RootScreenProps<'SymptomForm'>): ReactElement {
+  const { t } = useTranslation('symptoms');
+  const { patientId, symptomId } = route.params;
+  const patient = useRecord('patient', patientId);
+  const symptom = useRecord('symptom', symptomId);
+  if (patient === null) return <DeletedPatient />;
+  if (symptomId !== undefined && symptom === null) {
+    return (
+      <ScreenLayout title={t('form.editTitle')}>
+        <EmptyState
+          icon="delete-outline"
+          tone="neutral"
+          title={t('deleted.title')}
+          message={t('deleted.message')}
+        />
+      </ScreenLayout>
+    );
+  }
+  return <SymptomForm patient={patient} symptom={symptom} />;
+}

@@ -1,0 +1,29 @@
+import type { TrendParameter } from '@/src/clinical/trend/build-trend';
+import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
+import { listTrendSessions } from '@/src/modules/trends/trends-repository';
+import { presentTrend, type TrendModel } from '@/src/shared/presentation/present-trend';
+import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { usePreference } from '@/src/shared/store/use-preference';
+import { useUnits } from '@/src/shared/store/use-units';
+
+export function useTrendModel(
+  patientId: string,
+  parameter: TrendParameter,
+  period: TrendPeriod,
+): TrendModel {
+  const refSet = usePreference(refSetPreference);
+  const units = useUnits();
+  const now = new Date();
+  const periodStart = getPeriodStart(period, now);
+  return useLocalQuery({
+    key: ['trend', patientId, parameter, periodStart, refSet, units],
+    topics: ['session'],
+    read: (database) =>
+      presentTrend(
+        listTrendSessions(database, patientId, periodStart),
+        { parameter, period, refSet, now },
+        units,
+      ),
+  });
+}
