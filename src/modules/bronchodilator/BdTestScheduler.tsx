@@ -3,8 +3,9 @@ import { AppState } from 'react-native';
 
 import { getWaitDeadline, isBdTestExpired } from '@/src/clinical/bronchodilator/wait';
 import type { LocalNotification } from '@/src/lib/notifications/notifications';
-import { closeExpiredBdTests, type OpenBdTest } from '@/src/modules/bronchodilator/open-bd-tests';
+import { closeExpiredBdTests } from '@/src/modules/bronchodilator/open-bd-tests';
 import { useOpenBdTests } from '@/src/modules/bronchodilator/use-open-bd-tests';
+import type { BdTest } from '@/src/records/bd-test';
 import { formatTime } from '@/src/shared/format/dates';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useServices } from '@/src/shared/services/services';
@@ -15,29 +16,29 @@ const EXPIRY_POLL_INTERVAL_MS = 60_000;
 const translate = getTranslator('bronchodilator');
 
 /** The text can appear on a locked screen, so it has no patient data. */
-function buildNotifications({ bdTest, isLocal }: OpenBdTest): LocalNotification[] {
+function buildNotifications(bdTest: BdTest): LocalNotification[] {
   const deadline = getWaitDeadline(bdTest);
-  if (!isLocal || bdTest.dosedAt === null || deadline === null) return [];
+  if (bdTest.dosedAt === null || deadline === null) return [];
   const title = translate('notification.title');
   const body = translate('notification.body', { time: formatTime(bdTest.dosedAt) });
   return [{ id: bdTest.id, title, body, triggerAtMs: deadline.getTime() }];
 }
 
-function useWaitNotifications(openTests: OpenBdTest[]): void {
+function useWaitNotifications(openTests: BdTest[]): void {
   const { notifications } = useServices();
   useEffect(() => {
     void notifications.replaceAll(openTests.flatMap(buildNotifications));
   }, [notifications, openTests]);
 }
 
-function useExpiry(openTests: OpenBdTest[]): void {
+function useExpiry(openTests: BdTest[]): void {
   const store = useStore();
   useEffect(() => {
     if (openTests.length === 0) return;
 
     function checkExpiry(): void {
       const now = new Date();
-      if (!openTests.some(({ bdTest }) => isBdTestExpired(bdTest, now))) return;
+      if (!openTests.some((bdTest) => isBdTestExpired(bdTest, now))) return;
       try {
         store.runTransaction((writer) => closeExpiredBdTests(writer, now));
       } catch {

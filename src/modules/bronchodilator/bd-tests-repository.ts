@@ -2,7 +2,6 @@ import { DEFAULT_DOSE_PRESET } from '@/src/clinical/bronchodilator/presets';
 import { calculateActualWaitMin, isWaitComplete } from '@/src/clinical/bronchodilator/wait';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { markBdTestLocal } from '@/src/modules/bronchodilator/local-bd-tests';
 import { findSessionBdTest, recalculateVerdict } from '@/src/modules/sessions/session-pairs';
 import {
   insertSession,
@@ -37,7 +36,6 @@ export function insertBdTest(
     startedAt: pre.startedAt,
     closedAt: null,
   });
-  markBdTestLocal(writer, bdTestId);
   return pre;
 }
 
@@ -54,7 +52,7 @@ export function startPostSession(
 ): string {
   const { database } = writer;
   const bdTest = getRecord(database, 'bdTest', bdTestId);
-  if (bdTest.postId && findRecord(database, 'session', bdTest.postId)) return bdTest.postId;
+  if (bdTest.postId !== null) return bdTest.postId;
 
   const now = new Date();
   const isEarly = !isWaitComplete(bdTest, now);

@@ -1,11 +1,12 @@
-import { listOpenBdTests, type OpenBdTest } from '@/src/modules/bronchodilator/open-bd-tests';
+import { listOpenBdTests } from '@/src/modules/bronchodilator/open-bd-tests';
+import type { BdTest } from '@/src/records/bd-test';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
 /** The tests that await their dose or their post session. */
-export function useOpenBdTests(): OpenBdTest[] {
+export function useOpenBdTests(): BdTest[] {
   return useLocalQuery({
     key: ['openBdTests'],
-    topics: ['bdTest', 'session', 'preference:localBdTestIds'],
+    topics: ['bdTest', 'session'],
     read: listOpenBdTests,
   });
 }
