@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ReportSendCard } from '@/src/modules/reports/components/ReportSendCard';
+import { VerificationBanner } from '@/src/modules/reports/components/VerificationBanner';
+import { listReportSessionIds } from '@/src/modules/reports/report-snapshot';
+import { listReports, listUploadedQueuedReports } from '@/src/modules/reports/reports-repository';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { Section } from '@/src/shared/ui/Section';
+
+/** Lists each email of the session's report with its state. Renders nothing before the first. */
+export function ReportSendList({ sessionId }: { sessionId: string }): ReactElement | null {
+  const { t } = useTranslation('reports');
+  const { reports, uploadedIds } = useLocalQuery({
+    key: ['reportSends', sessionId],
+    topics: ['report', 'bdTest', 'outbox'],
+    read: (database) => ({
+      reports: listReports(database, listReportSessionIds(database, sessionId)),
+      uploadedIds: listUploadedQueuedReports(database).map((report) => report.id),
+    }),
+  });
+
+  if (reports.length === 0) return null;
+  return (
+    <Section title={t('sends.title')}>
+      {reports.some((report) => report.failureReason === 'unverified_sender') && (
+        <VerificationBanner />
+      )}
+      {reports.map((report) => (
+        <ReportSendCard
+          key={report.id}
+          report={report}
+          isQueuedOnServer={uploadedIds.includes(report.id)}
+        />
+      ))}
+    </Section>
+  );
+}

@@ -1,0 +1,110 @@
+import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import {
+  buildChartBlock,
+  buildZScoreSection,
+  COLUMN_CHART_WIDTH,
+  listAcceptedTrials,
+} from '@/src/modules/reports/document/chart-blocks';
+import {
+  buildColumns,
+  buildSection,
+  stackBlocks,
+  type Block,
+} from '@/src/modules/reports/document/layout';
+import { BLOCK_GAP_PX, COLUMN_WIDTH_PX } from '@/src/modules/reports/document/page-metrics';
+import type { ReportBody } from '@/src/modules/reports/document/report-body';
+import {
+  buildFields,
+  buildFieldSection,
+  buildHeadline,
+  buildNotice,
+} from '@/src/modules/reports/document/result-blocks';
+import { buildTable } from '@/src/modules/reports/document/table-block';
+import { findResult } from '@/src/records/result';
+import type { SessionDetails } from '@/src/records/session-details';
+import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
+import type { ForcedSeries } from '@/src/shared/charts/forced-series';
+import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
+import { formatDateTime } from '@/src/shared/format/dates';
+import type { Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
+import { presentComparison } from '@/src/shared/presentation/present-comparison';
+import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+
+const SERIES_STYLES = {
+  pre: { best: 'current', other: 'earlier' },
+  post: { best: 'post', other: 'earlierPost' },
+} as const;
+
+const translate = getTranslator('reports');
+
+function buildSeries(stage: 'pre' | 'post', details: SessionDetails): ForcedSeries[] {
+  return listAcceptedTrials(details).map(({ trial, isBest }) =>
+    isBest
+      ? { trial, style: SERIES_STYLES[stage].best, label: translate(`document.${stage}`) }
+      : { trial, style: SERIES_STYLES[stage].other },
+  );
+}
+
+function buildOverlaidCurves({ pre, post }: Comparison, units: Units): Block | null {
+  const series = [...buildSeries('pre', pre), ...(post ? buildSeries('post', post) : [])];
+  if (series.length === 0) return null;
+  const options = { width: COLUMN_CHART_WIDTH, units, series };
+  const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 325, hasInspiratoryLimb: true });
+  const predictedFvcL = findResult(pre.results, 'FVC')?.predicted;
+  const volumeTime = buildVolumeTimeChart({ ...options, height: flowVolume.height, predictedFvcL });
+  return buildColumns(buildChartBlock(flowVolume), buildChartBlock(volumeTime));
+}
+
+/** The title repeats the device serial, because the two sessions may use different spirometers. */
+function buildSessionBlocks(details: SessionDetails, units: Units): (Block | null)[] {
+  const { session } = details;
+  const model = presentSpirometry(details, units);
+  const title = [getTestTitle(session), formatDateTime(session.startedAt), session.deviceSerial];
+  const results = buildColumns(
+    buildTable(model.parameterTable),
+    buildFields(model.furtherParameterRows, 3, COLUMN_WIDTH_PX),
+  );
+  return [
+    buildFieldSection(
+      translate('document.preTest'),
+      session.type === 'bd_pre' ? model.preTestRows : [],
+      3,
+    ),
+    buildSection(
+      title.filter(Boolean).join(SEPARATOR),
+      stackBlocks([results, buildTable(model.trialTable)], BLOCK_GAP_PX),
+    ),
+  ];
+}
+
+export function buildBronchodilatorBody(comparison: Comparison, units: Units): ReportBody {
+  const { bdTest, pre, post } = comparison;
+  const model = presentComparison(comparison, units);
+  const dose = buildSection(
+    translate('document.bronchodilator'),
+    buildFields(model.doseRows, 2, COLUMN_WIDTH_PX),
+  );
+  return {
+    testTitle: translate('document.bronchodilatorTest'),
+    blocks: [
+      buildHeadline(model.headline),
+      ...model.notices.map(buildNotice),
+      buildColumns(
+        buildSection(translate('document.comparison'), buildTable(model.table)),
+        stackBlocks([buildZScoreSection(model.zScoreRows), dose], BLOCK_GAP_PX),
+      ),
+      buildOverlaidCurves(comparison, units),
+      buildFieldSection(
+        translate('document.interpretation'),
+        [...model.interpretationRows, ...model.guidelineRows],
+        2,
+      ),
+      ...buildSessionBlocks(pre, units),
+      ...(post ? buildSessionBlocks(post, units) : []),
+    ],
+    comment: bdTest.comment,
+    footnote: `${model.footnote} ${translate('document.abbreviations')}`,
+  };
+}

@@ -1,0 +1,106 @@
+import { APP_VERSION } from '@/src/config/app-version';
+import { buildBronchodilatorBody } from '@/src/modules/reports/document/bronchodilator-body';
+import {
+  buildPageHeader,
+  buildPatientBlock,
+  buildSignatureBlock,
+} from '@/src/modules/reports/document/identity-blocks';
+import {
+  buildSection,
+  buildText,
+  paginateBlocks,
+  splitIntoGroups,
+  stackBlocks,
+  type Block,
+} from '@/src/modules/reports/document/layout';
+import { buildOximetryBody } from '@/src/modules/reports/document/oximetry-body';
+import {
+  BLOCK_GAP_PX,
+  CONTENT_WIDTH_PX,
+  PAGE_HEIGHT_PX,
+  TABLE_ROW_SPACING_PX,
+  TOP_MARGIN_PX,
+} from '@/src/modules/reports/document/page-metrics';
+import type { ReportBody } from '@/src/modules/reports/document/report-body';
+import { buildSpirometryBody } from '@/src/modules/reports/document/spirometry-body';
+import { STYLESHEET } from '@/src/modules/reports/document/stylesheet';
+import type { ReportSnapshot } from '@/src/modules/reports/report-snapshot';
+import { html, type Html } from '@/src/shared/format/html';
+import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import { SEPARATOR } from '@/src/shared/presentation/labels';
+
+const PARAGRAPHS_PER_BLOCK = 8;
+const PAGE_NUMBER_WIDTH_PX = 150;
+
+const translate = getTranslator('reports');
+
+function buildBody({ details, comparison, units }: ReportSnapshot): ReportBody {
+  if (comparison) return buildBronchodilatorBody(comparison, units);
+  if (details.session.type === 'oximetry') return buildOximetryBody(details);
+  return buildSpirometryBody(details, units);
+}
+
+/** A comment of many lines may span pages. The signature stays on the page of its last lines. */
+function buildClosingBlocks(comment: string | null, signature: Block): Block[] {
+  if (!comment?.trim()) return [signature];
+  const paragraphs = comment
+    .trim()
+    .split(/\s*\n\s*/)
+    .map((paragraph) => buildText(paragraph));
+  paragraphs[0] = buildSection(translate('document.comment'), paragraphs[0]);
+  const blocks = splitIntoGroups(paragraphs, PARAGRAPHS_PER_BLOCK).map((group) =>
+    stackBlocks(group),
+  );
+  return [...blocks.slice(0, -1), stackBlocks([...blocks.slice(-1), signature], BLOCK_GAP_PX)];
+}
+
+function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string): Html[] {
+  const identityLine = formatIdentityLine(snapshot.patient);
+  const footnote = buildText(body.footnote, 'caption');
+  const identity = buildText(identityLine, 'caption', CONTENT_WIDTH_PX - PAGE_NUMBER_WIDTH_PX);
+  const footerHeightPx = TABLE_ROW_SPACING_PX + footnote.heightPx + identity.heightPx;
+  const blocks = [
+    buildPageHeader(title, snapshot.clinician.clinicName ?? '', snapshot.header.logoUri),
+    buildPatientBlock(snapshot),
+    ...body.blocks.filter((block) => block !== null),
+    ...buildClosingBlocks(body.comment, buildSignatureBlock(snapshot)),
+  ];
+  const pages = paginateBlocks(
+    blocks,
+    buildPageHeader(title, identityLine, null),
+    PAGE_HEIGHT_PX - TOP_MARGIN_PX - footerHeightPx,
+  );
+
+  return pages.map((pageBlocks, pageIndex) => {
+    const pageLabel = [
+      translate('document.appVersion', { version: APP_VERSION }),
+      translate('document.page', { pageNumber: pageIndex + 1, pageCount: pages.length }),
+    ].join(SEPARATOR);
+    return html`<section class="page">
+      ${pageBlocks.map(({ content }) => html`<div class="block">${content}</div>`)}
+      <footer>
+        ${footnote.content}
+        <p class="caption page-number">${pageLabel}</p>
+        ${identity.content}
+      </footer>
+    </section>`;
+  });
+}
+
+/** The result depends only on snapshot, so equal HTML means that a stored PDF is still current. */
+export function buildReportHtml(snapshot: ReportSnapshot): string {
+  const body = buildBody(snapshot);
+  const title = translate('document.title', { testTitle: body.testTitle });
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        ${STYLESHEET}
+      </head>
+      <body>
+        ${renderPages(snapshot, body, title)}
+      </body>
+    </html>`.markup;
+}
