@@ -1,9 +1,13 @@
 // Starts the servers of the dev entry. The emulators must already be running.
+import { execSync } from 'node:child_process';
+
 import concurrently from 'concurrently';
 
 import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 
 const metroHost = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
+
+execSync('tsx dev/seed/main.ts', { stdio: 'inherit' });
 
 const { result } = concurrently(
   [
