@@ -1,1 +1,10 @@
-export const oximetryRoutes = <></>;
+import { RootStack } from '@/app/root-stack';
+import { OximetryLiveScreen } from '@/src/modules/oximetry/screens/OximetryLiveScreen';
+import { OximetrySetupScreen } from '@/src/modules/oximetry/screens/OximetrySetupScreen';
+
+export const oximetryRoutes = (
+  <>
+    <RootStack.Screen name="OximetrySetup" component={OximetrySetupScreen} />
+    <RootStack.Screen name="OximetryLive" component={OximetryLiveScreen} />
+  </>
+);

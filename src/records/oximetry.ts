@@ -5,14 +5,16 @@ import { trialFieldsSchema } from '@/src/records/trial-fields';
 
 export const OXIMETRY_MIN_DURATION_S = 30;
 export const OXIMETRY_MAX_DURATION_S = 300;
+export const MAX_OXYGEN_FLOW_LPM = 60;
+export const MAX_REPETITION_COUNT = 120;
 
 export const oximetryContextSchema = z.object({
   protocol: z.enum(['spot_check', 'sit_to_stand']),
   plannedDurationS: z.int().min(OXIMETRY_MIN_DURATION_S).max(OXIMETRY_MAX_DURATION_S),
   /** Null on room air. */
-  oxygenFlowLpm: z.number().positive().max(60).nullable(),
+  oxygenFlowLpm: z.number().positive().max(MAX_OXYGEN_FLOW_LPM).nullable(),
   spo2Target: z.enum(SPO2_TARGETS),
-  repetitionCount: z.int().min(0).max(120).nullable(),
+  repetitionCount: z.int().min(0).max(MAX_REPETITION_COUNT).nullable(),
   /** Why the recording is shorter than planned; null when it is complete. */
   partialReason: z.enum(['stopped', 'disconnected', 'backgrounded', 'interrupted']).nullable(),
 });

@@ -7,7 +7,7 @@ const GOOD_SIGNAL_MIN_PERCENT = 80;
 const LIMITED_SIGNAL_MIN_PERCENT = 50;
 const SUMMARY_MIN_DURATION_S = 15;
 
-const START_SIGNAL_DURATION_S = 5;
+export const START_SIGNAL_DURATION_S = 5;
 
 export type SignalQuality = {
   level: 'good' | 'limited' | 'insufficient';

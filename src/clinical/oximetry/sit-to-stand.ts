@@ -1,5 +1,6 @@
 import { getReading, type Reading } from '@/src/clinical/oximetry/classify-sample';
-import type { OximetrySample } from '@/src/records/oximetry';
+import { calculateMedian } from '@/src/clinical/oximetry/median';
+import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
 
 /** Each phase includes startS and excludes endS. */
 export const SIT_TO_STAND_PHASES = {
@@ -33,18 +34,16 @@ export function getSitToStandPhase(elapsedS: number): SitToStandPhase {
   return elapsedS < SIT_TO_STAND_PHASES.exercise.endS ? 'exercise' : 'recovery';
 }
 
+/** True when a recording of durationS has repetitions to report. */
+export function includesExercise({ protocol }: OximetryContext, durationS: number): boolean {
+  return protocol === 'sit_to_stand' && durationS > SIT_TO_STAND_PHASES.exercise.startS;
+}
+
 function getTimedReadings(samples: readonly OximetrySample[]): TimedReading[] {
   return samples.flatMap((sample, timeS) => {
     const reading = getReading(sample);
     return reading ? [{ ...reading, timeS }] : [];
   });
-}
-
-function calculateMedian(values: number[]): number | null {
-  if (values.length === 0) return null;
-  const sortedValues = [...values].sort((left, right) => left - right);
-  const middle = (sortedValues.length - 1) / 2;
-  return (sortedValues[Math.floor(middle)] + sortedValues[Math.ceil(middle)]) / 2;
 }
 
 /** Rounds to 0.001 point, so that representation error cannot move a fall across a limit. */

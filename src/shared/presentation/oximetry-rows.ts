@@ -76,9 +76,16 @@ function formatRecoveryTime({ recoveryTimeS, fallPoints }: SitToStandFigures): s
 }
 
 export function buildSitToStandRows(
-  figures: SitToStandFigures,
-  context: OximetryContext,
+  figures: SitToStandFigures | null,
+  { repetitionCount }: OximetryContext,
 ): KeyValueModel[] {
+  const repetitionsRow = {
+    label: translate('row.repetitions'),
+    value: formatNumber(repetitionCount, 0),
+  };
+  // The clinician counts the repetitions, so they are reported whatever the signal quality.
+  if (figures === null) return repetitionCount === null ? [] : [repetitionsRow];
+
   const { peakHeartRateBpm } = figures;
   const peakHeartRate =
     peakHeartRateBpm === null
@@ -89,7 +96,7 @@ export function buildSitToStandRows(
     { label: translate('row.nadir'), value: formatSitToStandSpo2(figures.nadirSpo2Percent) },
     { label: translate('row.fall'), value: formatFall(figures) },
     { label: translate('row.peakHeartRate'), value: peakHeartRate },
-    { label: translate('row.repetitions'), value: formatNumber(context.repetitionCount, 0) },
+    repetitionsRow,
     { label: translate('row.recoveryTime'), value: formatRecoveryTime(figures) },
   ];
 }

@@ -91,9 +91,7 @@ export function presentOximetry({ session, trials }: SessionDetails): OximetryMo
       ? TILE_STATISTICS.map((statistic) => buildTile(statistic, evaluation, context))
       : [],
     summaryRows: buildSummaryRows(evaluation, context),
-    sitToStandRows: evaluation.sitToStand
-      ? buildSitToStandRows(evaluation.sitToStand, context)
-      : [],
+    sitToStandRows: buildSitToStandRows(evaluation.sitToStand, context),
     recordingRows: buildRecordingRows(evaluation, context),
     notices: [...buildNotices(evaluation, context), ...buildProvenanceNotices(session)],
     footnote: translate('footnote'),

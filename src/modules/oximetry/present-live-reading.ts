@@ -1,0 +1,65 @@
+import { classifySample, getReading } from '@/src/clinical/oximetry/classify-sample';
+import { getTargetFlag } from '@/src/clinical/oximetry/spo2-target';
+import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
+import { convertReading } from '@/src/modules/oximetry/convert-reading';
+import type { OximetryContext } from '@/src/records/oximetry';
+import { formatNumber } from '@/src/shared/format/numbers';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+import { formatSpo2 } from '@/src/shared/presentation/oximetry-format';
+import type { Tone } from '@/src/shared/theme/tokens';
+
+const translate = getTranslator('oximetry');
+
+const STATUS_TONES = {
+  good: 'success',
+  below_target: 'warning',
+  above_target: 'warning',
+  below_range: 'danger',
+  finger_out: 'info',
+  poor_perfusion: 'info',
+  device_flag: 'info',
+  out_of_range: 'warning',
+  missing: 'info',
+  no_data: 'neutral',
+} satisfies Record<string, Tone>;
+
+/** A value is null when the oximeter gives none that can be trusted. */
+type LiveReadingModel = {
+  spo2: string | null;
+  heartRate: string | null;
+  perfusionIndex: string | null;
+  message: string;
+  tone: Tone;
+};
+
+function getLiveStatus(
+  reading: OximeterReading | null,
+  context: OximetryContext,
+): keyof typeof STATUS_TONES {
+  if (reading === null) return 'no_data';
+  if (reading.signalState === 'finger_out') return 'finger_out';
+  const sample = classifySample(convertReading(reading));
+  if (sample.status === 'excluded') return sample.reason;
+  if (sample.status === 'below_range') return 'below_range';
+  return getTargetFlag(sample.spo2Percent, context) ?? 'good';
+}
+
+function formatPerfusionIndex(indexPercent: number | null): string | null {
+  if (indexPercent === null || indexPercent < 0 || indexPercent > 100) return null;
+  return `${formatNumber(indexPercent, 1)}%`;
+}
+
+export function presentLiveReading(
+  reading: OximeterReading | null,
+  context: OximetryContext,
+): LiveReadingModel {
+  const values = reading && getReading(convertReading(reading));
+  const status = getLiveStatus(reading, context);
+  return {
+    spo2: values && formatSpo2(values.spo2Percent, context.spo2Target),
+    heartRate: values && formatNumber(values.heartRateBpm, 0),
+    perfusionIndex: reading && formatPerfusionIndex(reading.perfusionIndexPercent),
+    message: translate(`liveStatus.${status}`),
+    tone: STATUS_TONES[status],
+  };
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
+import { useDevice } from '@/src/modules/devices/use-device';
+import { DeletedPatientNotice } from '@/src/modules/oximetry/components/DeletedPatientNotice';
+import { OxygenFields } from '@/src/modules/oximetry/components/OxygenFields';
+import { ProtocolFields } from '@/src/modules/oximetry/components/ProtocolFields';
+import { getDefaultSetupValues, setupFormSchema } from '@/src/modules/oximetry/setup-form';
+import type { Patient, Spo2Target } from '@/src/records/patient';
+import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import type { RootScreenProps } from '@/src/shared/navigation/routes';
+import { useStore } from '@/src/shared/store/store-context';
+import { useRecord } from '@/src/shared/store/use-local-query';
+import { useLocalWrite } from '@/src/shared/store/use-local-write';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
+import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+
+type ScreenProps = RootScreenProps<'OximetrySetup'>;
+
+function SetupForm({
+  navigation,
+  route,
+  patient,
+}: ScreenProps & { patient: Patient }): ReactElement {
+  const { t } = useTranslation('oximetry');
+  const store = useStore();
+  const { status } = useDevice('oximeter');
+  const { runWrite, writeError } = useLocalWrite();
+  const { control, handleSubmit, formState, getValues, reset } = useForm({
+    resolver: zodResolver(setupFormSchema),
+    defaultValues: getDefaultSetupValues(patient.spo2Target),
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+
+  function saveTarget(spo2Target: Spo2Target): void {
+    if (spo2Target === patient.spo2Target) return;
+    const changes = { spo2Target, updatedAt: new Date().toISOString() };
+    store.runTransaction((writer) => writer.updateRecord('patient', patient.id, changes));
+  }
+
+  const submitForm = handleSubmit((context) =>
+    runWrite(() => {
+      saveTarget(context.spo2Target);
+      // Clears isDirty, so that the result can replace this screen without a question.
+      reset(getValues());
+      navigation.navigate('OximetryLive', { ...route.params, context });
+    }),
+  );
+
+  return (
+    <ScreenLayout
+      gutter="narrow"
+      title={t('title')}
+      subtitle={formatIdentityLine(patient)}
+      footer={
+        <>
+          {writeError ? <Banner tone="danger" message={writeError} /> : null}
+          <Button
+            label={t('setup.start')}
+            isDisabled={status !== 'connected'}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <DeviceStatusRow kind="oximeter" />
+      <ProtocolFields control={control} />
+      <OxygenFields control={control} />
+      <DiscardGuard guard={guard} />
+    </ScreenLayout>
+  );
+}
+
+export function OximetrySetupScreen(props: ScreenProps): ReactElement {
+  const patient = useRecord('patient', props.route.params.patientId);
+  return patient ? <SetupForm {...props} patient={patient} /> : <DeletedPatientNotice />;
+}
