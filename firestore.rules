@@ -437,8 +437,8 @@ service cloud.firestore {
 
     match /supportRequests/{requestId} {
       function isValidSupportRequest(data) {
-        return writesOnly([], ['subject', 'message', 'appVersion', 'createdAt', 'sentAt'])
-          && data.sentAt == null
+        return writesOnly([], ['subject', 'message', 'appVersion', 'createdAt', 'sendState', 'sentAt'])
+          && data.sendState == 'queued' && data.sentAt == null
           && isText(data.subject, 120) && isText(data.message, 4000) && isText(data.appVersion, 20)
           && isInstant(data.createdAt);
       }

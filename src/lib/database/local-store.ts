@@ -9,6 +9,8 @@ type LocalStoreOptions = { database: Database; ownerId: string; createId: () => 
 export type LocalStore = LocalStoreOptions & {
   /** operation must be synchronous: Drizzle does not roll back an async callback. */
   runTransaction: <Value>(operation: (writer: RecordWriter) => Value) => Value;
+  /** Commits, but leaves notifying the subscribers to the next runTransaction. For bulk writes. */
+  runSilentTransaction: LocalStore['runTransaction'];
   subscribe: (listener: ChangeListener) => () => void;
   /** Increases whenever a committed transaction has changed one of topics. */
   getVersion: (topics: readonly ChangeTopic[]) => number;
@@ -17,19 +19,33 @@ export type LocalStore = LocalStoreOptions & {
 export function createLocalStore(options: LocalStoreOptions): LocalStore {
   const listeners = new Set<ChangeListener>();
   const changeCounts = new Map<ChangeTopic, number>();
+  const unpublishedTopics = new Set<ChangeTopic>();
 
   function getChangeCount(topic: ChangeTopic): number {
     return changeCounts.get(topic) ?? 0;
   }
 
+  function runSilentTransaction<Value>(operation: (writer: RecordWriter) => Value): Value {
+    const writer = new RecordWriter(options.database);
+    const value = options.database.transaction(() => operation(writer));
+    writer.changedTopics.forEach((topic) => unpublishedTopics.add(topic));
+    return value;
+  }
+
+  function publishChanges(): void {
+    const changedTopics = new Set(unpublishedTopics);
+    unpublishedTopics.clear();
+    changedTopics.forEach((topic) => changeCounts.set(topic, getChangeCount(topic) + 1));
+    listeners.forEach((listener) => listener(changedTopics));
+  }
+
   return {
     ...options,
+    runSilentTransaction,
 
     runTransaction(operation) {
-      const writer = new RecordWriter(options.database);
-      const value = options.database.transaction(() => operation(writer));
-      writer.changedTopics.forEach((topic) => changeCounts.set(topic, getChangeCount(topic) + 1));
-      listeners.forEach((listener) => listener(writer.changedTopics));
+      const value = runSilentTransaction(operation);
+      publishChanges();
       return value;
     },
 

@@ -50,12 +50,17 @@ function listRecordIds(database: Database, recordType: RecordType, condition: SQ
   return rows.map((row) => row.id as string);
 }
 
-/** Returns key followed by the keys of all records that belong to it. */
-export function listRecordTree(database: Database, key: RecordKey): RecordKey[] {
+/** Returns key and the keys of all records that belong to it, less the subtrees of excludedIds. */
+export function listRecordTree(
+  database: Database,
+  key: RecordKey,
+  excludedIds: readonly string[] = [],
+): RecordKey[] {
+  if (excludedIds.includes(key.recordId)) return [];
   const { children = [] } = RECORD_TABLES[key.recordType];
   const descendantKeys = children.flatMap(({ recordType, parentColumn }) =>
     listRecordIds(database, recordType, eq(parentColumn, key.recordId)).flatMap((recordId) =>
-      listRecordTree(database, { recordType, recordId }),
+      listRecordTree(database, { recordType, recordId }, excludedIds),
     ),
   );
   return [key, ...descendantKeys];

@@ -28,7 +28,19 @@ export type StoredRecords = {
 
 export type RecordType = keyof StoredRecords;
 
-/** The types that have outbox entries. The others are uploaded with their parent. */
-export type SyncedRecordType = Exclude<RecordType, 'trial' | 'sessionResults' | 'reportChunk'>;
+/** The types that have outbox entries, parents first. The others are uploaded with their parent. */
+export const SYNCED_RECORD_TYPES = [
+  'clinician',
+  'patient',
+  'session',
+  'bdTest',
+  'symptom',
+  'reminder',
+  'message',
+  'report',
+  'supportRequest',
+] as const;
+
+export type SyncedRecordType = (typeof SYNCED_RECORD_TYPES)[number];
 
 export type OutboxKey = { recordType: SyncedRecordType; recordId: string };

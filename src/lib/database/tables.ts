@@ -1,4 +1,12 @@
-import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+import {
+  index,
+  integer,
+  primaryKey,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
 
 import type { StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
 import type { Grade, Session } from '@/src/records/session';
@@ -151,11 +159,23 @@ export const outbox = sqliteTable(
     recordType: text().$type<SyncedRecordType>().notNull(),
     recordId: text().notNull(),
     operation: text({ enum: ['save', 'delete'] }).notNull(),
+    /** The fields edited since the last acknowledgement, and the types of edited child records. */
+    changedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
     attemptCount: integer().notNull().default(0),
     nextAttemptAtMs: integer().notNull().default(0),
     errorCode: text(),
   },
-  (table) => [uniqueIndex('outbox_by_record').on(table.recordType, table.recordId)],
+  (table) => [
+    uniqueIndex('outbox_by_record').on(table.recordType, table.recordId),
+    index('outbox_by_revision').on(table.recordType, table.revision),
+  ],
+);
+
+/** The deleted records, so that a server copy which arrives late cannot bring one back. */
+export const tombstones = sqliteTable(
+  'tombstones',
+  { recordType: text().$type<SyncedRecordType>().notNull(), recordId: text().notNull() },
+  (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
 );
 
 /** Values that belong to this phone and are never uploaded. */

@@ -27,12 +27,14 @@ CREATE TABLE `outbox` (
 	`recordType` text NOT NULL,
 	`recordId` text NOT NULL,
 	`operation` text NOT NULL,
+	`changedFields` text NOT NULL,
 	`attemptCount` integer DEFAULT 0 NOT NULL,
 	`nextAttemptAtMs` integer DEFAULT 0 NOT NULL,
 	`errorCode` text
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_by_record` ON `outbox` (`recordType`,`recordId`);--> statement-breakpoint
+CREATE INDEX `outbox_by_revision` ON `outbox` (`recordType`,`revision`);--> statement-breakpoint
 CREATE TABLE `patients` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sortKey` text NOT NULL,
@@ -105,6 +107,12 @@ CREATE TABLE `symptoms` (
 );
 --> statement-breakpoint
 CREATE INDEX `symptoms_by_patient` ON `symptoms` (`patientId`,`date`);--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`recordType` text NOT NULL,
+	`recordId` text NOT NULL,
+	PRIMARY KEY(`recordType`, `recordId`)
+);
+--> statement-breakpoint
 CREATE TABLE `trials` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sessionId` text NOT NULL,

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConnectionBanner } from '@/src/modules/sync/components/ConnectionBanner';
+import { useSyncProblems } from '@/src/modules/sync/use-sync-problems';
+import type { RootNavigation } from '@/src/shared/navigation/routes';
+import { Banner } from '@/src/shared/ui/Banner';
+
+/** Shows one banner at most. The screen behind Review repeats the connection's. */
+export function SyncBanner(): ReactElement {
+  const { t } = useTranslation('sync');
+  const navigation = useNavigation<RootNavigation>();
+  const problems = useSyncProblems();
+  const problemKind = (['orphanedSessions', 'duplicatePatients', 'malformedPaths'] as const).find(
+    (kind) => problems[kind].length > 0,
+  );
+
+  if (problemKind === undefined) return <ConnectionBanner />;
+  return (
+    <Banner
+      tone="warning"
+      message={t(`banner.${problemKind}`, { count: problems[problemKind].length })}
+      action={{ label: t('banner.review'), onPress: () => navigation.navigate('SyncProblems') }}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSyncSummary, type OverallStatus } from '@/src/modules/sync/use-sync-summary';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { Row } from '@/src/shared/ui/Row';
+import { Typography } from '@/src/shared/ui/Typography';
+
+const STATUS_ICONS: Record<OverallStatus, IconName> = {
+  offline: 'cloud-off',
+  signedOut: 'sync-disabled',
+  uploadFailed: 'sync-problem',
+  pullFailed: 'sync-problem',
+  waiting: 'cloud-upload',
+  pulling: 'sync',
+  unfinished: 'smartphone',
+  synced: 'cloud-done',
+};
+
+export function SyncStatus(): ReactElement {
+  const { t } = useTranslation('sync');
+  const { status, waitingCount, unsyncedSessionCount } = useSyncSummary();
+  return (
+    <Row gap="tiny">
+      <Icon name={STATUS_ICONS[status]} size="small" color="textSecondary" />
+      <Typography variant="caption">
+        {t(`status.${status}`, { waitingCount, unsyncedSessionCount })}
+      </Typography>
+    </Row>
+  );
+}

@@ -1,0 +1,135 @@
+import { and, count, eq, gt, inArray, lte, min, not, sql, type SQL } from 'drizzle-orm';
+
+import type { Database } from '@/src/lib/database/database-driver';
+import { findOutboxEntry, type OutboxEntry } from '@/src/lib/database/outbox-entries';
+import { SYNCED_RECORD_TYPES, type OutboxKey } from '@/src/lib/database/record-types';
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import {
+  bdTests,
+  messages,
+  outbox,
+  reports,
+  sessions,
+  tombstones,
+} from '@/src/lib/database/tables';
+import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
+
+export type SyncState = 'local' | 'synced' | 'error';
+
+export type OutboxSummary = {
+  /** The changes that upload as soon as the server accepts them, failed ones included. */
+  waitingCount: number;
+  failedCount: number;
+  /** The sessions that the server lacks or holds an older copy of, unfinished ones included. */
+  unsyncedSessionCount: number;
+};
+
+const deletedPatientIds = sql`(
+  select ${tombstones.recordId} from ${tombstones} where ${tombstones.recordType} = 'patient')`;
+
+const isSessionHeld = sql`(
+  ${sessions.status} = 'in_progress'
+  or ${sessions.patientId} in ${deletedPatientIds}
+  or exists (select 1 from ${bdTests} where ${bdTests.closedAt} is null
+    and ${bdTests.id} = json_extract(${sessions.record}, '$.bdPairId')))`;
+
+/** An unfinished test, or one whose patient was deleted elsewhere, stays on this phone. */
+const isEntryHeld = sql`(case ${outbox.recordType}
+  when 'session' then exists (select 1 from ${sessions}
+    where ${sessions.id} = ${outbox.recordId} and ${isSessionHeld})
+  when 'bdTest' then exists (select 1 from ${bdTests} where ${bdTests.id} = ${outbox.recordId}
+    and (${bdTests.closedAt} is null or ${bdTests.patientId} in ${deletedPatientIds}))
+  when 'report' then exists (select 1 from ${reports}
+    join ${sessions} on ${sessions.id} = ${reports.sessionId}
+    where ${reports.id} = ${outbox.recordId} and ${isSessionHeld})
+  else false end)`;
+
+/** A message never overtakes an earlier one to the same patient. */
+const followsFailedMessage = sql`(${outbox.recordType} = 'message' and exists (
+  select 1 from ${outbox} earlierEntry
+  join ${messages} earlierMessage on earlierMessage.id = earlierEntry.recordId
+  join ${messages} on ${messages.id} = ${outbox.recordId}
+  where earlierEntry.recordType = 'message' and earlierEntry.revision < ${outbox.revision}
+    and earlierEntry.attemptCount > 0 and earlierMessage.patientId = ${messages.patientId}))`;
+
+const isUploadable = and(not(isEntryHeld), not(followsFailedMessage));
+
+/** Returns at most maxCount entries, parents before their children. */
+export function listDueEntries(database: Database, nowMs: number, maxCount: number): OutboxEntry[] {
+  const isDue = and(lte(outbox.nextAttemptAtMs, nowMs), isUploadable);
+  return SYNCED_RECORD_TYPES.flatMap((recordType) =>
+    database
+      .select()
+      .from(outbox)
+      .where(and(eq(outbox.recordType, recordType), isDue))
+      .orderBy(outbox.revision)
+      .limit(maxCount)
+      .all(),
+  ).slice(0, maxCount);
+}
+
+/** Returns null when there is nothing to upload. */
+export function findNextAttemptMs(database: Database): number | null {
+  const [{ nextAttemptMs }] = database
+    .select({ nextAttemptMs: min(outbox.nextAttemptAtMs) })
+    .from(outbox)
+    .where(isUploadable)
+    .all();
+  return nextAttemptMs;
+}
+
+/** False once the record has been edited again, deleted or acknowledged. */
+export function isCurrentEntry(database: Database, entry: OutboxEntry): boolean {
+  return findOutboxEntry(database, entry)?.revision === entry.revision;
+}
+
+export function deleteEntries(writer: RecordWriter, entries: OutboxEntry[]): void {
+  const revisions = entries.map(({ revision }) => revision);
+  writer.database.delete(outbox).where(inArray(outbox.revision, revisions)).run();
+  writer.changedTopics.add('outbox');
+}
+
+export function markEntryFailed(writer: RecordWriter, entry: OutboxEntry, errorCode: string): void {
+  const attemptCount = entry.attemptCount + 1;
+  writer.database
+    .update(outbox)
+    .set({ attemptCount, errorCode, nextAttemptAtMs: Date.now() + getBackoffDelayMs(attemptCount) })
+    .where(eq(outbox.revision, entry.revision))
+    .run();
+  writer.changedTopics.add('outbox');
+}
+
+export function resetBackoff(writer: RecordWriter): void {
+  writer.database
+    .update(outbox)
+    .set({ nextAttemptAtMs: 0 })
+    .where(gt(outbox.nextAttemptAtMs, 0))
+    .run();
+}
+
+export function getSyncState(database: Database, key: OutboxKey): SyncState {
+  const entry = findOutboxEntry(database, key);
+  if (entry === null) return 'synced';
+  return entry.errorCode === null ? 'local' : 'error';
+}
+
+function countEntries(database: Database, ...conditions: SQL[]): number {
+  const [{ entryCount }] = database
+    .select({ entryCount: count() })
+    .from(outbox)
+    .where(and(...conditions))
+    .all();
+  return entryCount;
+}
+
+export function getOutboxSummary(database: Database): OutboxSummary {
+  return {
+    waitingCount: countEntries(database, not(isEntryHeld)),
+    failedCount: countEntries(database, gt(outbox.attemptCount, 0), not(isEntryHeld)),
+    unsyncedSessionCount: countEntries(
+      database,
+      eq(outbox.recordType, 'session'),
+      eq(outbox.operation, 'save'),
+    ),
+  };
+}

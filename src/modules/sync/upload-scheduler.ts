@@ -1,0 +1,44 @@
+import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
+import { findNextAttemptMs, resetBackoff } from '@/src/modules/sync/outbox-repository';
+import type { SyncClient } from '@/src/modules/sync/sync-client';
+import { uploadOutbox } from '@/src/modules/sync/upload-outbox';
+
+/** Uploads now, after each save and when a backoff ends, until the client is aborted. */
+export function startUploads(client: SyncClient): void {
+  const { store, signal } = client;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let isUploading = false;
+  let isFirstRun = true;
+  let storeFailureCount = 0;
+
+  function scheduleUpload(delayMs: number): void {
+    clearTimeout(timer);
+    if (!signal.aborted) timer = setTimeout(runUpload, Math.max(0, delayMs));
+  }
+
+  async function runUpload(): Promise<void> {
+    isUploading = true;
+    try {
+      if (isFirstRun) store.runSilentTransaction(resetBackoff);
+      isFirstRun = false;
+      await uploadOutbox(client);
+      storeFailureCount = 0;
+      const nextAttemptMs = findNextAttemptMs(store.database);
+      if (nextAttemptMs !== null) scheduleUpload(nextAttemptMs - Date.now());
+    } catch {
+      // The store could not record the outcome, as on a full disk, so the entries are still queued.
+      storeFailureCount += 1;
+      scheduleUpload(getBackoffDelayMs(storeFailureCount));
+    }
+    isUploading = false;
+  }
+
+  const unsubscribe = store.subscribe((changedTopics) => {
+    if (changedTopics.has('outbox') && !isUploading) scheduleUpload(0);
+  });
+  signal.addEventListener('abort', () => {
+    unsubscribe();
+    clearTimeout(timer);
+  });
+  scheduleUpload(0);
+}
