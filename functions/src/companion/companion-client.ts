@@ -2,7 +2,7 @@ import { companionSecret, companionUrl } from '@/functions/src/companion/compani
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-type CompanionRequest = {
+export type CompanionRequest = {
   method: 'PUT' | 'DELETE';
   /** The clinician whose data the request changes. */
   ownerId: string;

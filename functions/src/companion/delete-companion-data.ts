@@ -1,5 +1,7 @@
+import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
 import { sendCompanionRequest } from '@/functions/src/companion/companion-client';
 import { firestore } from '@/functions/src/firebase-admin';
+import { COLLECTIONS, getMessagesPath, SUBCOLLECTIONS } from '@/src/records/server-documents';
 
 /** One patient or, without patientId, the whole account. */
 type DeletionScope = { ownerId: string; patientId?: string };
@@ -7,11 +9,11 @@ type DeletionScope = { ownerId: string; patientId?: string };
 async function hasCompanionData({ ownerId, patientId }: DeletionScope): Promise<boolean> {
   const [field, value] = patientId ? ['patientId', patientId] : ['ownerId', ownerId];
   const queries = [
-    firestore.collection('reminders').where(field, '==', value),
-    firestore.collection('companionEvents').where(field, '==', value),
+    firestore.collection(COLLECTIONS.reminder).where(field, '==', value),
+    firestore.collection(EVENT_RECEIPTS_COLLECTION).where(field, '==', value),
     patientId
-      ? firestore.collection(`conversations/${patientId}/messages`)
-      : firestore.collectionGroup('messages').where('ownerId', '==', ownerId),
+      ? firestore.collection(getMessagesPath(patientId))
+      : firestore.collectionGroup(SUBCOLLECTIONS.message).where('ownerId', '==', ownerId),
   ];
   const snapshots = await Promise.all(queries.map((query) => query.select().limit(1).get()));
   return snapshots.some((snapshot) => !snapshot.empty);
