@@ -1,6 +1,8 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useState, type PropsWithChildren, type ReactElement } from 'react';
 
 import { AuthNavigator } from '@/app/AuthNavigator';
+import { DeletionProgressScreen } from '@/src/modules/account-deletion/screens/DeletionProgressScreen';
+import { usePendingDeletions } from '@/src/modules/account-deletion/use-pending-deletions';
 import { AccountContext } from '@/src/modules/auth/account-context';
 import { MissingDatabaseKeyError } from '@/src/modules/auth/account-database';
 import { DatabaseRecoveryActions } from '@/src/modules/auth/components/DatabaseRecoveryActions';
@@ -34,10 +36,27 @@ function DatabaseGate({
 
 /** Renders children once a clinician is signed in and their database is open. */
 export function AccountGate({ children }: PropsWithChildren): ReactElement {
-  const { data: account, status, refetch } = useStoredAccount();
+  const accountQuery = useStoredAccount();
+  const deletionsQuery = usePendingDeletions();
+  const [isDeletionDismissed, setIsDeletionDismissed] = useState(false);
 
-  if (status === 'pending') return <LoadingState />;
-  if (status === 'error') return <StorageErrorScreen onRetry={refetch} />;
+  async function reloadStorage(): Promise<void> {
+    // In this order, or an erased account would open again without its deletion request.
+    await accountQuery.refetch();
+    await deletionsQuery.refetch();
+  }
+
+  function dismissDeletion(): void {
+    setIsDeletionDismissed(true);
+    void reloadStorage();
+  }
+
+  if (accountQuery.isError || deletionsQuery.isError) return <StorageErrorScreen onRetry={reloadStorage} />;
+  if (accountQuery.isPending || deletionsQuery.isPending) return <LoadingState />;
+
+  const account = accountQuery.data;
+  const deletion = deletionsQuery.data.find(({ uid }) => (account ? uid === account.uid : !isDeletionDismissed));
+  if (deletion) return <DeletionProgressScreen deletion={deletion} onContinue={dismissDeletion} />;
   if (account === null) return <AuthNavigator />;
   return <DatabaseGate account={account}>{children}</DatabaseGate>;
 }

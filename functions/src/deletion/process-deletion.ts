@@ -1,0 +1,52 @@
+import { onDocumentCreated } from 'firebase-functions/firestore';
+
+import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
+import { deleteDocuments } from '@/functions/src/deletion/delete-documents';
+import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-options';
+import { auth, firestore } from '@/functions/src/firebase-admin';
+import { addServerTimestamp } from '@/functions/src/server-writes';
+import type { DeletionRequest } from '@/src/records/deletion-request';
+import { COLLECTIONS, getDocumentPath, SUBCOLLECTIONS } from '@/src/records/server-documents';
+
+/** These show what the companion service holds, so they stay until it has confirmed the deletion. */
+const COMPANION_COLLECTIONS: string[] = [COLLECTIONS.reminder, SUBCOLLECTIONS.message, 'companionEvents'];
+
+/** Asks the database, so that a collection which only a function writes is never missed. */
+async function listCollectionIds(): Promise<string[]> {
+  const topLevelIds = (await firestore.listCollections()).map(({ id }) => id);
+  return [...topLevelIds, ...Object.values(SUBCOLLECTIONS)].filter((id) => id !== COLLECTIONS.deletionRequest);
+}
+
+async function deleteOwnedDocuments(ownerId: string, collectionIds: string[]): Promise<void> {
+  const subcollectionIds: string[] = Object.values(SUBCOLLECTIONS);
+  for (const id of collectionIds) {
+    // Only the subcollections have a collection group index.
+    const source = subcollectionIds.includes(id) ? firestore.collectionGroup(id) : firestore.collection(id);
+    await deleteDocuments(source.where('ownerId', '==', ownerId));
+  }
+}
+
+async function deleteAuthUser(uid: string): Promise<void> {
+  try {
+    await auth.deleteUser(uid);
+  } catch (error) {
+    if ((error as { code?: string }).code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/** Idempotent. After a failure the request stays `pending`, for the scheduled retry. */
+export async function deleteAccount(uid: string): Promise<void> {
+  await deleteAuthUser(uid);
+  const collectionIds = await listCollectionIds();
+  await deleteOwnedDocuments(uid, collectionIds.filter((id) => !COMPANION_COLLECTIONS.includes(id)));
+  await deleteCompanionData({ ownerId: uid });
+  // Covers every collection again, because another function may have written during the first pass.
+  await deleteOwnedDocuments(uid, await listCollectionIds());
+  const state: DeletionRequest['state'] = 'done';
+  await firestore.doc(getDocumentPath('deletionRequest', uid)).update(addServerTimestamp({ state }));
+}
+
+export const processDeletion = onDocumentCreated(
+  { ...DELETION_OPTIONS, document: `${COLLECTIONS.deletionRequest}/{uid}` },
+  (event) => deleteAccount(event.params.uid),
+);
