@@ -51,11 +51,14 @@ export function AccountGate({ children }: PropsWithChildren): ReactElement {
     void reloadStorage();
   }
 
-  if (accountQuery.isError || deletionsQuery.isError) return <StorageErrorScreen onRetry={reloadStorage} />;
+  if (accountQuery.isError || deletionsQuery.isError)
+    return <StorageErrorScreen onRetry={reloadStorage} />;
   if (accountQuery.isPending || deletionsQuery.isPending) return <LoadingState />;
 
   const account = accountQuery.data;
-  const deletion = deletionsQuery.data.find(({ uid }) => (account ? uid === account.uid : !isDeletionDismissed));
+  const deletion = deletionsQuery.data.find(({ uid }) =>
+    account ? uid === account.uid : !isDeletionDismissed,
+  );
   if (deletion) return <DeletionProgressScreen deletion={deletion} onContinue={dismissDeletion} />;
   if (account === null) return <AuthNavigator />;
   return <DatabaseGate account={account}>{children}</DatabaseGate>;

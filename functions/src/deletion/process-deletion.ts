@@ -9,19 +9,27 @@ import type { DeletionRequest } from '@/src/records/deletion-request';
 import { COLLECTIONS, getDocumentPath, SUBCOLLECTIONS } from '@/src/records/server-documents';
 
 /** These show what the companion service holds, so they stay until it has confirmed the deletion. */
-const COMPANION_COLLECTIONS: string[] = [COLLECTIONS.reminder, SUBCOLLECTIONS.message, 'companionEvents'];
+const COMPANION_COLLECTIONS: string[] = [
+  COLLECTIONS.reminder,
+  SUBCOLLECTIONS.message,
+  'companionEvents',
+];
 
 /** Asks the database, so that a collection which only a function writes is never missed. */
 async function listCollectionIds(): Promise<string[]> {
   const topLevelIds = (await firestore.listCollections()).map(({ id }) => id);
-  return [...topLevelIds, ...Object.values(SUBCOLLECTIONS)].filter((id) => id !== COLLECTIONS.deletionRequest);
+  return [...topLevelIds, ...Object.values(SUBCOLLECTIONS)].filter(
+    (id) => id !== COLLECTIONS.deletionRequest,
+  );
 }
 
 async function deleteOwnedDocuments(ownerId: string, collectionIds: string[]): Promise<void> {
   const subcollectionIds: string[] = Object.values(SUBCOLLECTIONS);
   for (const id of collectionIds) {
     // Only the subcollections have a collection group index.
-    const source = subcollectionIds.includes(id) ? firestore.collectionGroup(id) : firestore.collection(id);
+    const source = subcollectionIds.includes(id)
+      ? firestore.collectionGroup(id)
+      : firestore.collection(id);
     await deleteDocuments(source.where('ownerId', '==', ownerId));
   }
 }
@@ -38,12 +46,17 @@ async function deleteAuthUser(uid: string): Promise<void> {
 export async function deleteAccount(uid: string): Promise<void> {
   await deleteAuthUser(uid);
   const collectionIds = await listCollectionIds();
-  await deleteOwnedDocuments(uid, collectionIds.filter((id) => !COMPANION_COLLECTIONS.includes(id)));
+  await deleteOwnedDocuments(
+    uid,
+    collectionIds.filter((id) => !COMPANION_COLLECTIONS.includes(id)),
+  );
   await deleteCompanionData({ ownerId: uid });
   // Covers every collection again, because another function may have written during the first pass.
   await deleteOwnedDocuments(uid, await listCollectionIds());
   const state: DeletionRequest['state'] = 'done';
-  await firestore.doc(getDocumentPath('deletionRequest', uid)).update(addServerTimestamp({ state }));
+  await firestore
+    .doc(getDocumentPath('deletionRequest', uid))
+    .update(addServerTimestamp({ state }));
 }
 
 export const processDeletion = onDocumentCreated(

@@ -21,8 +21,15 @@ export type ParentType = (typeof PARENT_TYPES)[number];
 
 type Parent = { id: string; ownerId: string };
 
-function queryChildren(collectionPath: string, parentField: string, { id, ownerId }: Parent): Query {
-  return firestore.collection(collectionPath).where('ownerId', '==', ownerId).where(parentField, '==', id);
+function queryChildren(
+  collectionPath: string,
+  parentField: string,
+  { id, ownerId }: Parent,
+): Query {
+  return firestore
+    .collection(collectionPath)
+    .where('ownerId', '==', ownerId)
+    .where(parentField, '==', id);
 }
 
 /** Each new tombstone triggers the sweep of its own children. */
@@ -49,7 +56,10 @@ async function sweepPatient(patient: Parent): Promise<void> {
 async function sweepSession(session: Parent): Promise<void> {
   await deleteDocuments(firestore.collection(getTrialsPath(session.id)));
   await deleteDocuments(firestore.collection(getResultsPath(session.id)));
-  await replaceWithTombstones(queryChildren(COLLECTIONS.report, 'sessionId', session), session.ownerId);
+  await replaceWithTombstones(
+    queryChildren(COLLECTIONS.report, 'sessionId', session),
+    session.ownerId,
+  );
 }
 
 const SWEEPS: Record<ParentType, (parent: Parent) => Promise<void>> = {

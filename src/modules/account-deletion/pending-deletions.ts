@@ -6,7 +6,11 @@ import { idSchema, instantSchema } from '@/src/records/fields';
 
 const STORAGE_KEY = 'pending-deletions';
 
-const pendingDeletionSchema = z.object({ uid: idSchema, email: z.string(), createdAt: instantSchema });
+const pendingDeletionSchema = z.object({
+  uid: idSchema,
+  email: z.string(),
+  createdAt: instantSchema,
+});
 
 /** A request that the server has not acknowledged. It is in the keychain to outlive the database. */
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
@@ -19,7 +23,10 @@ async function listOtherDeletions(storage: SecureStorage, uid: string): Promise<
   return (await listPendingDeletions(storage)).filter((deletion) => deletion.uid !== uid);
 }
 
-export async function addPendingDeletion(storage: SecureStorage, deletion: PendingDeletion): Promise<void> {
+export async function addPendingDeletion(
+  storage: SecureStorage,
+  deletion: PendingDeletion,
+): Promise<void> {
   const otherDeletions = await listOtherDeletions(storage, deletion.uid);
   await storage.setItem(STORAGE_KEY, JSON.stringify([deletion, ...otherDeletions]));
 }

@@ -2,7 +2,10 @@ import { signOut } from 'firebase/auth';
 import { doc, serverTimestamp } from 'firebase/firestore';
 
 import { commitTransaction } from '@/src/lib/firebase/commit-transaction';
-import { removePendingDeletion, type PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
+import {
+  removePendingDeletion,
+  type PendingDeletion,
+} from '@/src/modules/account-deletion/pending-deletions';
 import { createDeletionRequest } from '@/src/records/deletion-request';
 import { getDocumentPath, SERVER_UPDATED_AT } from '@/src/records/server-documents';
 import type { Services } from '@/src/shared/services/services';
@@ -21,7 +24,10 @@ export async function sendDeletionRequest(
   const reference = doc(firestore, getDocumentPath('deletionRequest', uid));
   await commitTransaction(firestore, TIMEOUT_MS, async (transaction) => {
     if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, { ...createDeletionRequest(uid, createdAt), [SERVER_UPDATED_AT]: serverTimestamp() });
+    transaction.set(reference, {
+      ...createDeletionRequest(uid, createdAt),
+      [SERVER_UPDATED_AT]: serverTimestamp(),
+    });
   });
   await removePendingDeletion(secureStorage, uid);
   await signOut(auth);

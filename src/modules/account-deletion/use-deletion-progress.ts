@@ -6,7 +6,8 @@ import { sendDeletionRequest } from '@/src/modules/account-deletion/send-deletio
 import { useServices } from '@/src/shared/services/services';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 
-export type DeletionStatus = 'erasing' | 'eraseFailed' | 'offline' | 'sending' | 'sendFailed' | 'needsSignIn' | 'sent';
+export type DeletionStatus =
+  'erasing' | 'eraseFailed' | 'offline' | 'sending' | 'sendFailed' | 'needsSignIn' | 'sent';
 
 type DeletionProgress = { status: DeletionStatus; retryErase: () => void };
 

@@ -1,6 +1,10 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { addPendingDeletion, listPendingDeletions, type PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
+import {
+  addPendingDeletion,
+  listPendingDeletions,
+  type PendingDeletion,
+} from '@/src/modules/account-deletion/pending-deletions';
 import { useAccount } from '@/src/modules/auth/account-context';
 import { useServices } from '@/src/shared/services/services';
 
@@ -8,7 +12,11 @@ const QUERY_KEY = ['pendingDeletions'];
 
 export function usePendingDeletions(): UseQueryResult<PendingDeletion[]> {
   const { secureStorage } = useServices();
-  return useQuery({ queryKey: QUERY_KEY, queryFn: () => listPendingDeletions(secureStorage), staleTime: Infinity });
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => listPendingDeletions(secureStorage),
+    staleTime: Infinity,
+  });
 }
 
 /** The returned function only stores the request. AccountGate then closes the database. */

@@ -53,8 +53,14 @@ export function createSyncEngine({ store, firebase, network }: SyncEngineOptions
     restartSync();
   }
 
+  /** The monitor also reports changes that leave the phone online. They must not abort an upload. */
+  function handleNetworkChange(): void {
+    const isRunning = getState().pullState !== 'stopped';
+    if (network.isOnline() !== isRunning) restartSync();
+  }
+
   function startSync(): () => void {
-    const unsubscribeNetwork = network.subscribe(restartSync);
+    const unsubscribeNetwork = network.subscribe(handleNetworkChange);
     const unsubscribeAuth = onAuthStateChanged(firebase.auth, (user) =>
       setAuthState(user?.uid === store.ownerId ? 'signedIn' : 'signedOut'),
     );

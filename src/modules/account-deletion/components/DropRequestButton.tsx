@@ -2,7 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { removePendingDeletion, type PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
+import {
+  removePendingDeletion,
+  type PendingDeletion,
+} from '@/src/modules/account-deletion/pending-deletions';
 import { useServices } from '@/src/shared/services/services';
 import { Button } from '@/src/shared/ui/Button';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
@@ -21,7 +24,11 @@ export function DropRequestButton({ deletion, onDropped }: DropRequestButtonProp
 
   return (
     <>
-      <Button label={t('deletionProgress.drop')} variant="text" onPress={() => setIsConfirming(true)} />
+      <Button
+        label={t('deletionProgress.drop')}
+        variant="text"
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmDialog
         isVisible={isConfirming}
         title={t('deletionProgress.dropTitle')}

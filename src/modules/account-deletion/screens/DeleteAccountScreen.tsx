@@ -30,13 +30,24 @@ export function DeleteAccountScreen(): ReactElement {
     <ScreenLayout
       title={t('deleteAccount.title')}
       subtitle={email}
-      footer={<Button label={t('deleteAccount.submit')} variant="danger" onPress={() => setIsConfirming(true)} />}
+      footer={
+        <Button
+          label={t('deleteAccount.submit')}
+          variant="danger"
+          onPress={() => setIsConfirming(true)}
+        />
+      }
     >
       <Banner tone="warning" message={t('deleteAccount.warning')} />
       {!isOnline && <Banner tone="neutral" icon="cloud-off" message={t('deleteAccount.offline')} />}
       <DividedCard>
         {CONSEQUENCES.map(({ scope, icon }) => (
-          <ListRow key={scope} leading={<Icon name={icon} />} title={t(`deleteAccount.${scope}Title`)} subtitle={t(`deleteAccount.${scope}Text`)} />
+          <ListRow
+            key={scope}
+            leading={<Icon name={icon} />}
+            title={t(`deleteAccount.${scope}Title`)}
+            subtitle={t(`deleteAccount.${scope}Text`)}
+          />
         ))}
       </DividedCard>
       <ConfirmDialog

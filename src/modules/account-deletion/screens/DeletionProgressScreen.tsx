@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DropRequestButton } from '@/src/modules/account-deletion/components/DropRequestButton';
 import type { PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
-import { useDeletionProgress, type DeletionStatus } from '@/src/modules/account-deletion/use-deletion-progress';
+import {
+  useDeletionProgress,
+  type DeletionStatus,
+} from '@/src/modules/account-deletion/use-deletion-progress';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
 import type { Tone } from '@/src/shared/theme/tokens';
 import { Banner } from '@/src/shared/ui/Banner';
@@ -22,7 +25,10 @@ const STATUS_TONES: Record<DeletionStatus, Tone> = {
 type DeletionProgressScreenProps = { deletion: PendingDeletion; onContinue: () => void };
 
 /** It has no exit while the request can still be sent: another sign-in would replace its user. */
-export function DeletionProgressScreen({ deletion, onContinue }: DeletionProgressScreenProps): ReactElement {
+export function DeletionProgressScreen({
+  deletion,
+  onContinue,
+}: DeletionProgressScreenProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
   const { status, retryErase } = useDeletionProgress(deletion);
 
@@ -30,7 +36,9 @@ export function DeletionProgressScreen({ deletion, onContinue }: DeletionProgres
     <BrandLayout title={t('deletionProgress.title')} subtitle={deletion.email}>
       <Banner tone={STATUS_TONES[status]} message={t(`deletionProgress.${status}`)} />
       {status === 'eraseFailed' && <Button label={t('common:retry')} onPress={retryErase} />}
-      {(status === 'sent' || status === 'needsSignIn') && <Button label={t('common:continue')} onPress={onContinue} />}
+      {(status === 'sent' || status === 'needsSignIn') && (
+        <Button label={t('common:continue')} onPress={onContinue} />
+      )}
       {status === 'needsSignIn' && <DropRequestButton deletion={deletion} onDropped={onContinue} />}
     </BrandLayout>
   );
