@@ -1,10 +1,10 @@
 import { getTabOptions, Tabs } from '@/app/tabs/tab-bar';
-import { LoadingState } from '@/src/shared/ui/LoadingState';
+import { SettingsScreen } from '@/src/modules/settings/screens/SettingsScreen';
 
 export const settingsTab = (
   <Tabs.Screen
     name="SettingsTab"
-    component={LoadingState}
+    component={SettingsScreen}
     options={getTabOptions('settings', 'settings')}
   />
 );
