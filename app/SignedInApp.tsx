@@ -3,18 +3,23 @@ import type { ReactElement } from 'react';
 import { RootNavigator } from '@/app/RootNavigator';
 import { BdTestScheduler } from '@/src/modules/bronchodilator/BdTestScheduler';
 import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
+import { useRecordingRecovery } from '@/src/modules/oximetry/use-recording-recovery';
 import { ReportsProvider } from '@/src/modules/reports/ReportsProvider';
+import { SyncProvider } from '@/src/modules/sync/SyncProvider';
 import { useServices } from '@/src/shared/services/services';
 
 /** Mounts the providers that live for as long as a clinician is signed in. */
 export function SignedInApp(): ReactElement {
   const { deviceLink, reportFiles } = useServices();
+  useRecordingRecovery();
   return (
-    <DevicesProvider link={deviceLink}>
-      <ReportsProvider files={reportFiles}>
-        <BdTestScheduler />
-        <RootNavigator />
-      </ReportsProvider>
-    </DevicesProvider>
+    <SyncProvider>
+      <DevicesProvider link={deviceLink}>
+        <ReportsProvider files={reportFiles}>
+          <BdTestScheduler />
+          <RootNavigator />
+        </ReportsProvider>
+      </DevicesProvider>
+    </SyncProvider>
   );
 }
