@@ -5,13 +5,14 @@ import { chatTab } from '@/app/tabs/chat-tab';
 import { patientsTab } from '@/app/tabs/patients-tab';
 import { settingsTab } from '@/app/tabs/settings-tab';
 import { Tabs } from '@/app/tabs/tab-bar';
-import { testTab } from '@/app/tabs/test-tab';
+import { useTestTab } from '@/app/tabs/test-tab';
 import { colors, textStyles } from '@/src/shared/theme/tokens';
 
 const TAB_BAR_HEIGHT = 60;
 
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  const testTab = useTestTab();
   return (
     <Tabs.Navigator
       screenOptions={{

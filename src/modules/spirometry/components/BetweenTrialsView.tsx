@@ -1,0 +1,179 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EndTestDialog } from '@/src/modules/spirometry/components/EndTestDialog';
+import { FindingControls } from '@/src/modules/spirometry/components/FindingControls';
+import { ProgressCard } from '@/src/modules/spirometry/components/ProgressCard';
+import { ReadyButtons } from '@/src/modules/spirometry/components/ReadyButtons';
+import { ReviewButtons } from '@/src/modules/spirometry/components/ReviewButtons';
+import { TrialPreparation } from '@/src/modules/spirometry/components/TrialPreparation';
+import { TrialReview } from '@/src/modules/spirometry/components/TrialReview';
+import { TrialStepper } from '@/src/modules/spirometry/components/TrialStepper';
+import type {
+  ManoeuvreDefinition,
+  TestState,
+} from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import {
+  previewAcceptance,
+  REVIEW_ACTIONS,
+  type ReviewAction,
+} from '@/src/modules/spirometry/review-actions';
+import { useSessionEdits } from '@/src/modules/spirometry/use-session-edits';
+import type { TrialRecording } from '@/src/modules/spirometry/use-trial-recording';
+import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
+import { formatDecision } from '@/src/shared/presentation/trial-messages';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+
+type BetweenTrialsViewProps = {
+  definition: ManoeuvreDefinition;
+  state: TestState;
+  identityLine: string;
+  trialRecording: TrialRecording;
+  onFinished: () => void;
+};
+
+/** Reviews an undecided or reopened trial. Without one, it prepares the next trial. */
+export function BetweenTrialsView({
+  definition,
+  state,
+  identityLine,
+  trialRecording,
+  onFinished,
+}: BetweenTrialsViewProps): ReactElement {
+  const { t } = useTranslation('spirometry');
+  const { session, trials } = state;
+  const { status, startTrial, retrySave } = trialRecording;
+  const edits = useSessionEdits(session, onFinished);
+  const [reopenedTrialId, setReopenedTrialId] = useState<string | null>(null);
+  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+
+  const isUnsaved = status.name === 'unsaved';
+  const shownTrial = isUnsaved
+    ? status.trial
+    : (trials.find(({ id }) => id === reopenedTrialId) ??
+      trials.find(({ accepted }) => accepted === null));
+  const shownState = useMemo(() => previewAcceptance(state, shownTrial), [state, shownTrial]);
+  const progress = definition.assessProgress(shownState);
+  const { trialLimit, safetyWarning } = progress;
+
+  function requestFinish(): void {
+    if (progress.isComplete) edits.finishSession();
+    else setIsConfirmingEnd(true);
+  }
+
+  function applyAction(trialId: string, action: ReviewAction): void {
+    const { decision, nextStep } = REVIEW_ACTIONS[action];
+    edits.decideTrial(trialId, decision, () => {
+      setReopenedTrialId(null);
+      if (nextStep === 'startTrial') startTrial();
+      if (nextStep === 'finishTest') requestFinish();
+    });
+  }
+
+  function getTitle(): string {
+    if (!shownTrial) return getTestTitle(session);
+    const title = t('trialTitle', { index: shownTrial.index, trialLimit });
+    return shownTrial.accepted === null ? title : title + SEPARATOR + formatDecision(shownTrial);
+  }
+
+  function renderButtons(): ReactElement {
+    if (isUnsaved) {
+      return (
+        <Banner
+          tone="danger"
+          message={t('review.notSaved')}
+          action={{ label: t('review.retry'), onPress: retrySave }}
+        />
+      );
+    }
+    if (!shownTrial) {
+      return (
+        <ReadyButtons
+          progress={progress}
+          trialCount={trials.length}
+          trialRecording={trialRecording}
+          onFinish={requestFinish}
+        />
+      );
+    }
+    return (
+      <ReviewButtons
+        trial={shownTrial}
+        progress={progress}
+        onAction={(action) => applyAction(shownTrial.id, action)}
+        onClose={() => setReopenedTrialId(null)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ScreenLayout
+        // The key resets the scroll position and the selected chart for each trial.
+        key={shownTrial?.id}
+        header="close"
+        gutter="narrow"
+        title={getTitle()}
+        subtitle={identityLine}
+        action={
+          trials.length > 0 &&
+          !isUnsaved && (
+            <Button
+              variant="link"
+              label={t('end.action')}
+              onPress={() => setIsConfirmingEnd(true)}
+            />
+          )
+        }
+        footer={
+          <>
+            {edits.writeError ? <Banner tone="danger" message={edits.writeError} /> : null}
+            {renderButtons()}
+          </>
+        }
+      >
+        {safetyWarning ? (
+          <Banner tone="danger" title={t('progress.stopTitle')} message={safetyWarning} />
+        ) : null}
+        {shownTrial && (
+          <TrialReview definition={definition} state={shownState} trial={shownTrial} />
+        )}
+        {!shownTrial && trials.length < trialLimit && (
+          <TrialPreparation
+            instruction={definition.instruction}
+            discardReason={status.name === 'discarded' ? status.reason : null}
+          />
+        )}
+        {shownState.trials.length > 0 && (
+          <>
+            <ProgressCard
+              state={shownState}
+              progress={progress}
+              isPreview={shownTrial?.accepted === null}
+              onWaiverChange={edits.setPlateauWaived}
+            />
+            <TrialStepper
+              trials={trials}
+              trialLimit={trialLimit}
+              currentIndex={shownTrial?.index ?? trials.length + 1}
+              onSelect={isUnsaved ? undefined : setReopenedTrialId}
+            />
+          </>
+        )}
+        {shownTrial?.kind === 'forced' && !isUnsaved && (
+          <FindingControls trial={shownTrial} onChange={edits.reassessTrial} />
+        )}
+      </ScreenLayout>
+      {isConfirmingEnd && (
+        <EndTestDialog
+          definition={definition}
+          state={state}
+          edits={edits}
+          onCancel={() => setIsConfirmingEnd(false)}
+        />
+      )}
+    </>
+  );
+}

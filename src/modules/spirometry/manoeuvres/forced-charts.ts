@@ -1,0 +1,89 @@
+import {
+  createFlowVolumePlot,
+  createVolumeTimePlot,
+  type LivePlot,
+} from '@/src/modules/spirometry/live/live-plots';
+import {
+  estimateExpectedValues,
+  getPredictedFvcL,
+} from '@/src/modules/spirometry/manoeuvres/expected-values';
+import type {
+  ReviewChart,
+  TestState,
+} from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import type { ErrorCode, ForcedTrial } from '@/src/records/forced-trial';
+import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
+import type { ForcedSeries } from '@/src/shared/charts/forced-series';
+import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
+import { getTranslator } from '@/src/shared/i18n/i18n';
+
+const REVIEW_CHART_HEIGHT = 170;
+const REVIEW_LOOP_MAX_HEIGHT = 230;
+/** The end of a blow is a few pixels of the flow-volume curve and most of the volume-time curve. */
+const END_OF_BLOW_CODES: ErrorCode[] = ['NO_PLATEAU', 'EARLY_TERMINATION', 'LEAK'];
+
+const t = getTranslator('spirometry');
+
+function buildBackgroundSeries(
+  { trials, baselineTrial }: TestState<ForcedTrial>,
+  foregroundTrialId?: string,
+): ForcedSeries[] {
+  const series = trials
+    .filter(({ id, accepted }) => accepted && id !== foregroundTrialId)
+    .map((trial): ForcedSeries => ({ trial, style: baselineTrial ? 'earlierPost' : 'earlier' }));
+  if (baselineTrial)
+    series.push({ trial: baselineTrial, style: 'current', label: t('live.bestPre') });
+  return series;
+}
+
+export function createForcedLivePlots(state: TestState<ForcedTrial>): LivePlot[] {
+  const { session, units } = state;
+  const options = {
+    ...estimateExpectedValues(session),
+    units,
+    series: buildBackgroundSeries(state),
+  };
+  return [
+    createFlowVolumePlot(options),
+    createVolumeTimePlot({ ...options, predictedFvcL: getPredictedFvcL(session) }),
+  ];
+}
+
+export function createForcedReviewCharts(
+  trial: ForcedTrial,
+  state: TestState<ForcedTrial>,
+): ReviewChart[] {
+  const { session, units, baselineTrial } = state;
+  const foreground: ForcedSeries = baselineTrial
+    ? { trial, style: 'post', label: t('live.post') }
+    : { trial, style: 'current' };
+  const series = [
+    ...buildBackgroundSeries(state, trial.id),
+    { ...foreground, hasFaultMarkers: true },
+  ];
+  return [
+    {
+      label: t('review.flowVolume'),
+      buildChart: (width) =>
+        buildFlowVolumeChart({
+          width,
+          maxHeight: REVIEW_LOOP_MAX_HEIGHT,
+          units,
+          series,
+          hasInspiratoryLimb: trial.fivcL !== null,
+        }),
+    },
+    {
+      label: t('review.volumeTime'),
+      isPreferred: END_OF_BLOW_CODES.includes(trial.errorCodes[0]),
+      buildChart: (width) =>
+        buildVolumeTimeChart({
+          width,
+          height: REVIEW_CHART_HEIGHT,
+          units,
+          series,
+          predictedFvcL: getPredictedFvcL(session),
+        }),
+    },
+  ];
+}

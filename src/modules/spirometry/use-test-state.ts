@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import type { Database } from '@/src/lib/database/database-driver';
+import { findSessionBdTest } from '@/src/modules/sessions/session-pairs';
+import { findSessionDetails, listTrials } from '@/src/modules/sessions/sessions-repository';
+import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
+import type { TestState } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import type { ForcedTrial } from '@/src/records/forced-trial';
+import type { Session } from '@/src/records/session';
+import { filterTrialsByKind } from '@/src/records/trial';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { useUnits } from '@/src/shared/store/use-units';
+
+function findBaselineTrial(database: Database, session: Session): ForcedTrial | null {
+  if (session.type !== 'bd_post') return null;
+  const bdTest = findSessionBdTest(database, session);
+  const pre = bdTest && findSessionDetails(database, bdTest.preId);
+  if (!pre) return null;
+  const { demographics, isPlateauWaived } = pre.session;
+  const preTrials = filterTrialsByKind(pre.trials, 'forced');
+  return selectReportedValues(preTrials, demographics.ageYears, isPlateauWaived).bestTrial;
+}
+
+export function useTestState(session: Session, trialKind: FlowTrial['kind']): TestState {
+  const units = useUnits();
+  const trials = useLocalQuery({
+    key: ['testTrials', session.id, trialKind],
+    topics: ['trial'],
+    read: (database) => filterTrialsByKind(listTrials(database, session.id), trialKind),
+  });
+  const baselineTrial = useLocalQuery({
+    key: ['baselineTrial', session.id],
+    topics: ['sessionResults'],
+    read: (database) => findBaselineTrial(database, session),
+  });
+  return useMemo(
+    () => ({ session, trials, baselineTrial, units }),
+    [session, trials, baselineTrial, units],
+  );
+}

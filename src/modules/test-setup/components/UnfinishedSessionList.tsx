@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listInProgressSessions } from '@/src/modules/sessions/sessions-repository';
+import { abandonSession } from '@/src/modules/spirometry/session-ending';
+import { countTrials } from '@/src/modules/spirometry/trials-repository';
+import type { Session } from '@/src/records/session';
+import { formatDateTime } from '@/src/shared/format/dates';
+import { formatFullName } from '@/src/shared/format/patient-text';
+import type { RootNavigation } from '@/src/shared/navigation/routes';
+import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
+import { useStore } from '@/src/shared/store/store-context';
+import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
+import { useLocalWrite } from '@/src/shared/store/use-local-write';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { Card } from '@/src/shared/ui/Card';
+import { Columns } from '@/src/shared/ui/Columns';
+import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
+import { Section } from '@/src/shared/ui/Section';
+import { Stack } from '@/src/shared/ui/Stack';
+import { Typography } from '@/src/shared/ui/Typography';
+
+function UnfinishedSessionCard({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation(['spirometry', 'results']);
+  const navigation = useNavigation<RootNavigation>();
+  const store = useStore();
+  const { runWrite, writeError } = useLocalWrite();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const patient = useRecord('patient', session.patientId);
+  const trialCount = useLocalQuery({
+    key: ['trialCount', session.id],
+    topics: ['trial'],
+    read: (database) => countTrials(database, session.id),
+  });
+  const name = patient ? formatFullName(patient) : t('results:screen.deletedPatient');
+  const details = [
+    getTestTitle(session, 'short'),
+    t('unfinished.trialCount', { count: trialCount }),
+    formatDateTime(session.startedAt),
+  ];
+
+  return (
+    <Card variant="highlighted">
+      <Stack gap="none">
+        <Typography variant="bodyStrong">{name}</Typography>
+        <Typography variant="secondary">{details.join(SEPARATOR)}</Typography>
+      </Stack>
+      <Columns>
+        <Button
+          variant="dangerText"
+          label={t('unfinished.abandon')}
+          aria-label={t('unfinished.abandonFor', { name })}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button
+          variant="secondary"
+          label={t('unfinished.resume')}
+          aria-label={t('unfinished.resumeFor', { name })}
+          onPress={() => navigation.navigate('SpirometryTest', { sessionId: session.id })}
+        />
+      </Columns>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        isDestructive
+        title={t('unfinished.abandonTitle', { name })}
+        message={t('unfinished.abandonMessage', { count: trialCount })}
+        confirmLabel={t('unfinished.abandonConfirm')}
+        error={writeError}
+        onConfirm={() =>
+          runWrite(() => store.runTransaction((writer) => abandonSession(writer, session)))
+        }
+        onCancel={() => setIsConfirming(false)}
+      >
+        {session.bdPairId !== null && trialCount > 0 && (
+          <Banner tone="warning" message={t('unfinished.closesBdTest')} />
+        )}
+      </ConfirmDialog>
+    </Card>
+  );
+}
+
+export function UnfinishedSessionList(): ReactElement | null {
+  const { t } = useTranslation('spirometry');
+  const sessions = useLocalQuery({
+    key: ['resumableSessions'],
+    topics: ['session'],
+    read: (database) => listInProgressSessions(database).filter(({ type }) => type !== 'oximetry'),
+  });
+  if (sessions.length === 0) return null;
+
+  return (
+    <Section variant="overline" title={t('unfinished.title')}>
+      {sessions.map((session) => (
+        <UnfinishedSessionCard key={session.id} session={session} />
+      ))}
+    </Section>
+  );
+}
