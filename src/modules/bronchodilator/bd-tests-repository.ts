@@ -8,12 +8,10 @@ import {
   saveSessionChanges,
   type NewSessionFields,
 } from '@/src/modules/sessions/sessions-repository';
-import type { BdTest } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
 
 type NewBdTest = { bdTestId: string; sessionFields: Omit<NewSessionFields, 'type'> };
 type NewPostSession = { bdTestId: string; sessionId: string; overrideReason: string | null };
-export type Dose = Pick<BdTest, 'drug' | 'doseMcg' | 'waitMin'> & { dosedAt: string };
 
 /** Starts a bronchodilator test, and returns its pre session. */
 export function insertBdTest(

@@ -1,7 +1,7 @@
 import { secondsInMinute } from 'date-fns/constants';
 import { useSyncExternalStore } from 'react';
 
-import { getRemainingWaitMs } from '@/src/clinical/bronchodilator/wait';
+import { getRemainingWaitMs, isWaitComplete } from '@/src/clinical/bronchodilator/wait';
 import type { BdTest } from '@/src/records/bd-test';
 
 /** Shorter than a second, so that timer drift never skips a displayed second. */
@@ -21,4 +21,9 @@ export function useCountdown(bdTest: BdTest): Countdown {
   );
   const progress = 1 - remainingS / (bdTest.waitMin * secondsInMinute);
   return { remainingS, progress, isComplete: remainingS === 0 };
+}
+
+/** Renders its caller again only when the wait ends. */
+export function useIsWaitComplete(bdTest: BdTest): boolean {
+  return useSyncExternalStore(subscribeToClock, () => isWaitComplete(bdTest, new Date()));
 }

@@ -30,8 +30,9 @@ export function findComparison(database: Database, bdTestId: string): Comparison
 export function recalculateVerdict(writer: RecordWriter, bdTestId: string): void {
   const comparison = findComparison(writer.database, bdTestId);
   if (comparison === null) throw new Error(`bdTestId "${bdTestId}" has a session without details`);
-  const { verdict } = comparison.decision;
-  if (verdict !== comparison.bdTest.verdict) writer.updateRecord('bdTest', bdTestId, { verdict });
+  writer.updateRecord('bdTest', bdTestId, { verdict: comparison.decision.verdict });
+  // Even unchanged, these fields must follow the sessions when two phones correct the same test.
+  writer.queueUpload({ recordType: 'bdTest', recordId: bdTestId }, ['patientId', 'verdict']);
 }
 
 /** Deletes session. A bronchodilator test is deleted whole, with both of its sessions. */

@@ -8,13 +8,13 @@ import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
  * Returns null until the details are on this phone. The trials have their own query, so that saving
  * a comment does not parse their samples again.
  */
-export function useSessionDetails(sessionId: string): SessionDetails | null {
+export function useSessionDetails(sessionId: string | null): SessionDetails | null {
   const session = useRecord('session', sessionId);
   const sessionResults = useRecord('sessionResults', sessionId);
   const trials = useLocalQuery({
     key: ['sessionDetailsTrials', sessionId],
     topics: ['trial'],
-    read: (database) => listTrials(database, sessionId),
+    read: (database) => (sessionId === null ? [] : listTrials(database, sessionId)),
   });
   return useMemo(
     () => session && sessionResults && { session, trials, results: sessionResults.results },

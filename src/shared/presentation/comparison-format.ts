@@ -21,7 +21,11 @@ export function formatActualWait({ actualWaitMin, waitMin }: BdTest): string | n
   return translate('minutes', { value: formatNearLimits(actualWaitMin, 0, limits) });
 }
 
+export function formatDrugName(drug: string): string {
+  return `${drug.charAt(0).toUpperCase()}${drug.slice(1)}`;
+}
+
 /** "Salbutamol 400 µg" */
 export function formatDose({ drug, doseMcg }: Pick<BdTest, 'drug' | 'doseMcg'>): string {
-  return `${drug.charAt(0).toUpperCase()}${drug.slice(1)} ${translate('dose', { doseMcg })}`;
+  return `${formatDrugName(drug)} ${translate('dose', { doseMcg })}`;
 }

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BdTestLink } from '@/src/modules/results/components/BdTestLink';
+import { findResult } from '@/src/records/result';
+import type { SessionDetails } from '@/src/records/session-details';
+import { ChartView } from '@/src/shared/charts/ChartView';
+import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
+import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
+import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+import { useUnits } from '@/src/shared/store/use-units';
+import { Card } from '@/src/shared/ui/Card';
+import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
+import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
+import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
+import { NoticeList } from '@/src/shared/ui/results/NoticeList';
+import { TableCard } from '@/src/shared/ui/results/TableCard';
+import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
+import { Typography } from '@/src/shared/ui/Typography';
+
+const SPIROGRAM_HEIGHT = 240;
+
+export function SpirometrySections({ details }: { details: SessionDetails }): ReactElement {
+  const { t } = useTranslation('results');
+  const units = useUnits();
+  const model = presentSpirometry(details, units);
+  const { bdPairId } = details.session;
+  const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
+
+  return (
+    <>
+      <HeadlineCard headline={model.headline} />
+      <NoticeList notices={model.notices} />
+      {bdPairId !== null && <BdTestLink bdTestId={bdPairId} />}
+      {details.results.length > 0 && <TableCard table={model.parameterTable} />}
+      <ZScoreCard rows={model.zScoreRows} />
+      <ForcedCurvesCard
+        series={buildSessionSeries(details)}
+        predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
+        units={units}
+      />
+      {volumeSamples && (
+        <Card padding="compact">
+          <ChartView
+            buildChart={(width) =>
+              buildSpirogramChart({ width, height: SPIROGRAM_HEIGHT, units, volumeSamples })
+            }
+          />
+        </Card>
+      )}
+      <KeyValueCard title={t('section.furtherParameters')} rows={model.furtherParameterRows} />
+      {details.trials.length > 0 && (
+        <TableCard title={t('section.trials')} table={model.trialTable} />
+      )}
+      <Typography variant="caption">{model.footnote}</Typography>
+      <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
+    </>
+  );
+}

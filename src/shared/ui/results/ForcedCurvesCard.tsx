@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { ChartView } from '@/src/shared/charts/ChartView';
+import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
+import type { ForcedSeries } from '@/src/shared/charts/forced-series';
+import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
+import type { Units } from '@/src/shared/format/units';
+import { Card } from '@/src/shared/ui/Card';
+
+const FLOW_VOLUME_OPTIONS = { maxHeight: 420, hasInspiratoryLimb: true };
+const VOLUME_TIME_HEIGHT = 200;
+
+type ForcedCurvesCardProps = {
+  series: readonly ForcedSeries[];
+  predictedFvcL: number | null;
+  units: Units;
+};
+
+/** The flow-volume loop above the volume-time curve. Renders nothing without series. */
+export function ForcedCurvesCard(props: ForcedCurvesCardProps): ReactElement | null {
+  if (props.series.length === 0) return null;
+
+  return (
+    <Card padding="compact">
+      <ChartView
+        buildChart={(width) => buildFlowVolumeChart({ ...props, ...FLOW_VOLUME_OPTIONS, width })}
+      />
+      <ChartView
+        buildChart={(width) =>
+          buildVolumeTimeChart({ ...props, height: VOLUME_TIME_HEIGHT, width })
+        }
+      />
+    </Card>
+  );
+}
