@@ -1,8 +1,10 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { outbox, reportChunks, reports } from '@/src/lib/database/tables';
+import { outbox, reports } from '@/src/lib/database/tables';
+import { listPairedSessionIds } from '@/src/modules/sessions/session-pairs';
 import {
   getReportFileName,
   REPORT_CHUNK_MAX_LENGTH,
@@ -14,29 +16,6 @@ type NewReport = Pick<Report, 'id' | 'ownerId' | 'sessionId' | 'sentTo'> & { pdf
 
 export class ReportSizeError extends RangeError {}
 
-function createQueuedFields(): Pick<
-  Report,
-  'requestedAt' | 'sendState' | 'sentAt' | 'failureReason'
-> {
-  return {
-    requestedAt: new Date().toISOString(),
-    sendState: 'queued',
-    sentAt: null,
-    failureReason: null,
-  };
-}
-
-/** A sent report cannot be retried, so its PDF only takes up storage. */
-function deleteSentChunks(writer: RecordWriter): void {
-  const sentChunks = writer.database
-    .select({ id: reportChunks.id })
-    .from(reportChunks)
-    .innerJoin(reports, eq(reports.id, reportChunks.reportId))
-    .where(eq(reports.sendState, 'sent'))
-    .all();
-  sentChunks.forEach(({ id }) => writer.deleteLocalCopy('reportChunk', id));
-}
-
 /** Queues an email. The PDF is stored with it, so a later edit cannot change what is sent. */
 export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: NewReport): void {
   const chunkCount = Math.ceil(pdfBase64.length / REPORT_CHUNK_MAX_LENGTH);
@@ -45,9 +24,15 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
       `chunkCount must be at most ${REPORT_MAX_CHUNK_COUNT}, received ${chunkCount}`,
     );
   }
-  deleteSentChunks(writer);
-  const pdfPath = getReportFileName(fields.sessionId);
-  writer.saveRecord('report', { ...fields, ...createQueuedFields(), pdfPath, chunkCount });
+  writer.saveRecord('report', {
+    ...fields,
+    pdfPath: getReportFileName(fields.sessionId),
+    chunkCount,
+    requestedAt: new Date().toISOString(),
+    sendState: 'queued',
+    sentAt: null,
+    failureReason: null,
+  });
   for (let index = 0; index < chunkCount; index += 1) {
     writer.saveRecord('reportChunk', {
       id: `${fields.id}-${index}`,
@@ -60,15 +45,24 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
 }
 
 export function requeueReport(writer: RecordWriter, reportId: string): void {
-  writer.updateRecord('report', reportId, createQueuedFields());
+  const report = getRecord(writer.database, 'report', reportId);
+  if (report.sendState !== 'failed') return;
+  // The security rules need a later requestedAt, even if the phone's clock has been set back.
+  const requestedAtMs = Math.max(Date.now(), Date.parse(report.requestedAt) + 1);
+  writer.updateRecord('report', reportId, {
+    sendState: 'queued',
+    requestedAt: new Date(requestedAtMs).toISOString(),
+  });
 }
 
-/** The latest request comes first. */
-export function listReports(database: Database, sessionIds: string[]): Report[] {
+/** Both sessions of a bronchodilator test share one list. The latest request comes first. */
+export function listReports(database: Database, sessionId: string): Report[] {
+  const session = findRecord(database, 'session', sessionId);
+  if (session === null) return [];
   return database
     .select({ record: reports.record })
     .from(reports)
-    .where(inArray(reports.sessionId, sessionIds))
+    .where(inArray(reports.sessionId, listPairedSessionIds(database, session)))
     .all()
     .map((row) => row.record)
     .sort((left, right) => Date.parse(right.requestedAt) - Date.parse(left.requestedAt));

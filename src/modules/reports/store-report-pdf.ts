@@ -4,8 +4,8 @@ import type { PdfCache } from '@/src/modules/reports/pdf-cache';
 import { readReportSnapshot } from '@/src/modules/reports/report-snapshot';
 import { getReportFileName } from '@/src/records/report';
 
-/** lastSessionId is the post session of a bronchodilator test that has one. */
-type StoredPdf = { fileName: string; lastSessionId: string };
+/** reportSessionId is the pre session for a bronchodilator test, which is only deleted whole. */
+type StoredPdf = { fileName: string; reportSessionId: string };
 
 /** Stores the PDF of the session's current data. */
 export async function storeReportPdf(
@@ -14,17 +14,15 @@ export async function storeReportPdf(
   sessionId: string,
 ): Promise<StoredPdf> {
   const snapshot = readReportSnapshot(database, sessionId);
-  const { patient, details, comparison } = snapshot;
-  const lastSessionId = (comparison?.post ?? details).session.id;
-  const fileName = getReportFileName(lastSessionId);
+  const reportSessionId = snapshot.details.session.id;
+  const fileName = getReportFileName(reportSessionId);
   await pdfCache.storePdf({
     fileName,
     html: buildReportHtml(snapshot),
     sourceKeys: [
-      { recordType: 'patient', recordId: patient.id },
-      { recordType: 'session', recordId: details.session.id },
-      { recordType: 'session', recordId: lastSessionId },
+      { recordType: 'patient', recordId: snapshot.patient.id },
+      { recordType: 'session', recordId: reportSessionId },
     ],
   });
-  return { fileName, lastSessionId };
+  return { fileName, reportSessionId };
 }

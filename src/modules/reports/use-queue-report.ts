@@ -21,10 +21,10 @@ export function useQueueReport(sessionId: string): UseMutationResult<void, Error
     async mutationFn(sentTo: string) {
       const { database, ownerId } = store;
       if (findRecord(database, 'report', id)) return;
-      const { fileName, lastSessionId } = await storeReportPdf(database, pdfCache, sessionId);
+      const { fileName, reportSessionId } = await storeReportPdf(database, pdfCache, sessionId);
       const pdfBase64 = await reportFiles.readPdfBase64(fileName);
       store.runTransaction((writer) =>
-        insertReport(writer, { id, ownerId, sessionId: lastSessionId, sentTo, pdfBase64 }),
+        insertReport(writer, { id, ownerId, sessionId: reportSessionId, sentTo, pdfBase64 }),
       );
     },
   });

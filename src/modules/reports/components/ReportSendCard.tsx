@@ -49,7 +49,7 @@ export function ReportSendCard({ report, isQueuedOnServer }: ReportSendCardProps
         </Stack>
         <SendStateBadge sendState={sendState} />
       </Row>
-      {failureReason && (
+      {sendState === 'failed' && failureReason && (
         <Banner
           tone="danger"
           message={t(`sends.failure.${failureReason}`, { dailyLimit: REPORT_DAILY_LIMIT })}

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ReportSendCard } from '@/src/modules/reports/components/ReportSendCard';
 import { VerificationBanner } from '@/src/modules/reports/components/VerificationBanner';
-import { listReportSessionIds } from '@/src/modules/reports/report-snapshot';
 import { listReports, listUploadedQueuedReports } from '@/src/modules/reports/reports-repository';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { Section } from '@/src/shared/ui/Section';
@@ -15,7 +14,7 @@ export function ReportSendList({ sessionId }: { sessionId: string }): ReactEleme
     key: ['reportSends', sessionId],
     topics: ['report', 'bdTest', 'outbox'],
     read: (database) => ({
-      reports: listReports(database, listReportSessionIds(database, sessionId)),
+      reports: listReports(database, sessionId),
       uploadedIds: listUploadedQueuedReports(database).map((report) => report.id),
     }),
   });

@@ -3,7 +3,6 @@ import {
   buildChartBlock,
   buildZScoreSection,
   COLUMN_CHART_WIDTH,
-  listAcceptedTrials,
 } from '@/src/modules/reports/document/chart-blocks';
 import {
   buildColumns,
@@ -17,13 +16,14 @@ import {
   buildFields,
   buildFieldSection,
   buildHeadline,
+  buildMeasurementList,
   buildNotice,
 } from '@/src/modules/reports/document/result-blocks';
 import { buildTable } from '@/src/modules/reports/document/table-block';
 import { findResult } from '@/src/records/result';
 import type { SessionDetails } from '@/src/records/session-details';
 import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
-import type { ForcedSeries } from '@/src/shared/charts/forced-series';
+import { buildComparisonSeries, buildSessionSeries } from '@/src/shared/charts/session-series';
 import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import { formatDateTime } from '@/src/shared/format/dates';
 import type { Units } from '@/src/shared/format/units';
@@ -32,23 +32,10 @@ import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
 import { presentComparison } from '@/src/shared/presentation/present-comparison';
 import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
 
-const SERIES_STYLES = {
-  pre: { best: 'current', other: 'earlier' },
-  post: { best: 'post', other: 'earlierPost' },
-} as const;
-
 const translate = getTranslator('reports');
 
-function buildSeries(stage: 'pre' | 'post', details: SessionDetails): ForcedSeries[] {
-  return listAcceptedTrials(details).map(({ trial, isBest }) =>
-    isBest
-      ? { trial, style: SERIES_STYLES[stage].best, label: translate(`document.${stage}`) }
-      : { trial, style: SERIES_STYLES[stage].other },
-  );
-}
-
 function buildOverlaidCurves({ pre, post }: Comparison, units: Units): Block | null {
-  const series = [...buildSeries('pre', pre), ...(post ? buildSeries('post', post) : [])];
+  const series = buildComparisonSeries({ pre, post });
   if (series.length === 0) return null;
   const options = { width: COLUMN_CHART_WIDTH, units, series };
   const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 325, hasInspiratoryLimb: true });
@@ -62,9 +49,15 @@ function buildSessionBlocks(details: SessionDetails, units: Units): (Block | nul
   const { session } = details;
   const model = presentSpirometry(details, units);
   const title = [getTestTitle(session), formatDateTime(session.startedAt), session.deviceSerial];
+  const series = buildSessionSeries(details);
   const results = buildColumns(
-    buildTable(model.parameterTable),
-    buildFields(model.furtherParameterRows, 3, COLUMN_WIDTH_PX),
+    stackBlocks(
+      [buildTable(model.parameterTable), buildMeasurementList(model.furtherParameterRows)],
+      BLOCK_GAP_PX,
+    ),
+    buildChartBlock(
+      buildFlowVolumeChart({ width: COLUMN_CHART_WIDTH, maxHeight: 255, units, series }),
+    ),
   );
   return [
     buildFieldSection(

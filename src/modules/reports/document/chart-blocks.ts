@@ -1,9 +1,5 @@
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
 import { buildSection, buildText, type Block } from '@/src/modules/reports/document/layout';
 import { COLUMN_WIDTH_PX, CONTENT_WIDTH_PX } from '@/src/modules/reports/document/page-metrics';
-import type { ForcedTrial } from '@/src/records/forced-trial';
-import type { SessionDetails } from '@/src/records/session-details';
-import { filterTrialsByKind } from '@/src/records/trial';
 import type { Chart } from '@/src/shared/charts/chart';
 import { renderChartSvg } from '@/src/shared/charts/render-chart-svg';
 import { buildZScoreChart } from '@/src/shared/charts/z-score-chart';
@@ -33,20 +29,4 @@ export function buildZScoreSection(rows: ZScoreRowModel[]): Block | null {
     buildChartBlock(buildZScoreChart({ width: COLUMN_CHART_WIDTH, rows })),
     hasPostMarkers ? buildText(translate('document.markerKey'), 'caption') : null,
   );
-}
-
-/** The accepted trials of a forced session. isBest marks the one that its flows come from. */
-export function listAcceptedTrials({
-  session,
-  trials,
-}: SessionDetails): { trial: ForcedTrial; isBest: boolean }[] {
-  const forcedTrials = filterTrialsByKind(trials, 'forced');
-  const { bestTrial } = selectReportedValues(
-    forcedTrials,
-    session.demographics.ageYears,
-    session.isPlateauWaived,
-  );
-  return forcedTrials
-    .filter((trial) => trial.accepted)
-    .map((trial) => ({ trial, isBest: trial.index === bestTrial?.index }));
 }

@@ -1,6 +1,7 @@
 import {
   buildSection,
   buildText,
+  estimateTextHeight,
   splitIntoGroups,
   stackBlocks,
   type Block,
@@ -11,6 +12,7 @@ import {
   FIELD_GAP_PX,
   GRADE_SIZE_PX,
   TABLE_ROW_SPACING_PX,
+  TEXT_STYLES,
 } from '@/src/modules/reports/document/page-metrics';
 import { html } from '@/src/shared/format/html';
 import { getTranslator } from '@/src/shared/i18n/i18n';
@@ -59,6 +61,29 @@ export function buildFieldSection(
   columnCount: number,
 ): Block | null {
   return fields.length > 0 ? buildSection(title, buildFields(fields, columnCount)) : null;
+}
+
+/** One line of running text for each field. */
+export function buildFieldLines(fields: KeyValueModel[], widthPx: number): Block {
+  return stackBlocks(
+    fields.map(({ label, value }) => ({
+      content: html`<p><span class="label">${label}:</span> ${value}</p>`,
+      heightPx: estimateTextHeight(`${label}: ${value}`, 'body', widthPx),
+    })),
+  );
+}
+
+/** Two lists side by side, for measurements that each fit on one line. */
+export function buildMeasurementList(fields: KeyValueModel[]): Block {
+  const rowCount = Math.ceil(fields.length / 2);
+  const items = fields.map(
+    ({ label, value }) => html`<p><span class="label">${label}</span> ${value}</p>`,
+  );
+  const style = `grid-template-rows: repeat(${rowCount}, auto)`;
+  return {
+    content: html`<div class="measurements" style="${style}">${items}</div>`,
+    heightPx: rowCount * TEXT_STYLES.body.lineHeight,
+  };
 }
 
 export function buildHeadline({ title, sentences, badges, grade }: HeadlineModel): Block {

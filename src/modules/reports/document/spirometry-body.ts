@@ -1,10 +1,8 @@
-import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
 import {
   buildChartBlock,
   buildZScoreSection,
   COLUMN_CHART_WIDTH,
   FULL_CHART_WIDTH,
-  listAcceptedTrials,
 } from '@/src/modules/reports/document/chart-blocks';
 import {
   buildColumns,
@@ -15,17 +13,16 @@ import {
 import { BLOCK_GAP_PX, COLUMN_WIDTH_PX } from '@/src/modules/reports/document/page-metrics';
 import type { ReportBody } from '@/src/modules/reports/document/report-body';
 import {
-  buildFields,
-  buildFieldSection,
+  buildFieldLines,
   buildHeadline,
+  buildMeasurementList,
   buildNotice,
 } from '@/src/modules/reports/document/result-blocks';
 import { buildTable } from '@/src/modules/reports/document/table-block';
 import { findResult } from '@/src/records/result';
 import type { SessionDetails } from '@/src/records/session-details';
-import { filterTrialsByKind } from '@/src/records/trial';
 import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
-import type { ForcedSeries } from '@/src/shared/charts/forced-series';
+import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart, buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
@@ -40,20 +37,16 @@ function buildForcedCurves(
   furtherRows: KeyValueModel[],
   units: Units,
 ): Block | null {
-  const series = listAcceptedTrials(details).map(({ trial, isBest }): ForcedSeries =>
-    isBest
-      ? { trial, style: 'current', label: translate('document.bestTrial', { index: trial.index }) }
-      : { trial, style: 'earlier', label: translate('document.otherTrials') },
-  );
+  const series = buildSessionSeries(details);
   if (series.length === 0) return null;
 
   const options = { width: COLUMN_CHART_WIDTH, units, series };
   const predictedFvcL = findResult(details.results, 'FVC')?.predicted;
-  const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 325, hasInspiratoryLimb: true });
-  const volumeTime = buildVolumeTimeChart({ ...options, height: 200, predictedFvcL });
+  const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 310, hasInspiratoryLimb: true });
+  const volumeTime = buildVolumeTimeChart({ ...options, height: 185, predictedFvcL });
   const furtherParameters = buildSection(
     translate('document.furtherParameters'),
-    buildFields(furtherRows, 5, COLUMN_WIDTH_PX),
+    buildMeasurementList(furtherRows),
   );
   return buildColumns(
     buildChartBlock(flowVolume),
@@ -64,10 +57,10 @@ function buildForcedCurves(
   );
 }
 
-function buildSpirogram({ trials }: SessionDetails, units: Units): Block | null {
-  const summary = summarizeSlowTrials(filterTrialsByKind(trials, 'slow'));
-  if (!summary) return null;
-  const { index, volumeSamples } = summary.bestTrial;
+function buildSpirogram(details: SessionDetails, units: Units): Block | null {
+  const bestTrial = findBestSlowTrial(details);
+  if (!bestTrial) return null;
+  const { index, volumeSamples } = bestTrial;
   return buildSection(
     translate('document.spirogram', { index }),
     buildChartBlock(
@@ -79,9 +72,16 @@ function buildSpirogram({ trials }: SessionDetails, units: Units): Block | null 
 /** For a forced, slow or peak flow session. */
 export function buildSpirometryBody(details: SessionDetails, units: Units): ReportBody {
   const model = presentSpirometry(details, units);
+  const preTest = buildSection(
+    translate('document.preTest'),
+    buildFieldLines(model.preTestRows, COLUMN_WIDTH_PX),
+  );
   const results = buildColumns(
     buildSection(translate('document.results'), buildTable(model.parameterTable)),
-    buildZScoreSection(model.zScoreRows),
+    stackBlocks([
+      buildZScoreSection(model.zScoreRows),
+      model.preTestRows.length > 0 ? preTest : null,
+    ]),
   );
   return {
     testTitle: getTestTitle(details.session),
@@ -92,7 +92,6 @@ export function buildSpirometryBody(details: SessionDetails, units: Units): Repo
       buildForcedCurves(details, model.furtherParameterRows, units),
       buildSpirogram(details, units),
       buildSection(translate('document.trials'), buildTable(model.trialTable)),
-      buildFieldSection(translate('document.preTest'), model.preTestRows, 3),
     ],
     comment: details.session.comment,
     footnote: `${model.footnote} ${translate('document.abbreviations')}`,

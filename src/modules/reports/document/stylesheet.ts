@@ -29,13 +29,15 @@ body {
 .caption { ${formatFont(caption)}; color: ${colors.textSecondary}; font-weight: normal; }
 h2 { height: ${metrics.HEADING_HEIGHT_PX}px; font-size: 12px; color: ${colors.primary}; }
 
-header { display: flex; align-items: center; gap: ${metrics.BOX_PADDING_PX}px; border-bottom: 2px solid ${colors.primary}; }
+header { display: flex; padding-bottom: ${metrics.BOX_PADDING_PX - 2}px; align-items: center; gap: ${metrics.BOX_PADDING_PX}px; border-bottom: 2px solid ${colors.primary}; }
 header img { max-width: ${metrics.LOGO_SIZE_PX.width}px; max-height: ${metrics.LOGO_SIZE_PX.height}px; }
 header h1 { flex: 0 0 ${metrics.TITLE_WIDTH_PX}px; margin-left: auto; text-align: right; color: ${colors.primary}; }
 footer { margin-top: auto; padding-top: ${metrics.TABLE_ROW_SPACING_PX - 1}px; border-top: 1px solid ${colors.borderStrong}; }
 footer .page-number { float: right; }
 
 .fields { display: grid; column-gap: ${metrics.FIELD_GAP_PX.column}px; padding-bottom: ${metrics.FIELD_GAP_PX.row}px; }
+.measurements { display: grid; grid-auto-flow: column; column-gap: ${metrics.COLUMN_GAP_PX}px; white-space: nowrap; }
+.measurements p { display: flex; justify-content: space-between; }
 .headline {
   display: flex; align-items: center; justify-content: space-between; gap: ${metrics.BOX_PADDING_PX}px;
   padding: ${metrics.BOX_PADDING_PX - 1}px ${metrics.BOX_PADDING_PX}px;
@@ -60,7 +62,7 @@ table { width: 100%; table-layout: fixed; border-spacing: 0; }
 th, td { padding: 2px 0 1px; border-bottom: 1px solid ${colors.borderStrong}; text-align: right; vertical-align: top; }
 thead th { border-color: ${colors.outline}; color: ${colors.textSecondary}; }
 tbody th, .note { text-align: left; }
-th span { font-weight: normal; color: ${colors.textSecondary}; }
+.label { font-weight: normal; color: ${colors.textSecondary}; }
 .note { padding-left: ${metrics.COLUMN_GAP_PX}px; }
 td.strong { font-weight: bold; }
 td.warning { font-weight: bold; color: ${colors.warning}; }

@@ -23,7 +23,7 @@ const translate = getTranslator('reports');
 function buildRow({ label, unit, cells, note }: TableRowModel): Block {
   return {
     content: html`<tr>
-      <th>${label} <span>${unit}</span></th>
+      <th>${label} <span class="label">${unit}</span></th>
       ${cells.map(({ text, emphasis }) => html`<td class="${emphasis}">${text}</td>`)}
       ${note && html`<td class="note">${note}</td>`}
     </tr>`,

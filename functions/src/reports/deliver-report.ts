@@ -1,0 +1,66 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { auth, firestore } from '@/functions/src/firebase-admin';
+import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
+import { sendMail } from '@/functions/src/mail/send-mail';
+import { emailSchema } from '@/src/records/fields';
+import {
+  getReportFileName,
+  REPORT_DAILY_LIMIT,
+  reportSchema,
+  type Report,
+  type ReportFailureReason,
+} from '@/src/records/report';
+import { getChunksPath } from '@/src/records/server-documents';
+
+const PDF_SIGNATURE = '%PDF-';
+
+/** mailReport checks sentTo itself, so that a bad address fails the report with its own reason. */
+const storedReportSchema = reportSchema.extend({ sentTo: z.string() });
+
+/** Returns null if a chunk is missing or the content is not a PDF. */
+async function readPdf({ id, chunkCount }: Report): Promise<Buffer | null> {
+  const chunks = await firestore.collection(getChunksPath(id)).orderBy('index').get();
+  const pdf = Buffer.from(chunks.docs.map((chunk) => chunk.get('data')).join(''), 'base64');
+  const isPdf = pdf.toString('latin1', 0, PDF_SIGNATURE.length) === PDF_SIGNATURE;
+  return chunks.size === chunkCount && isPdf ? pdf : null;
+}
+
+function formatBody(senderEmail: string): string {
+  return [
+    `${senderEmail} has sent you a clinical test report from Spirolume. It is attached as a PDF.`,
+    'Reply to this email to contact them.',
+    'The report is confidential. If it was not meant for you, please tell the sender and delete it.',
+  ].join('\n\n');
+}
+
+async function mailReport(report: Report): Promise<'sent' | ReportFailureReason> {
+  if (!emailSchema.safeParse(report.sentTo).success) return 'recipient_refused';
+  const [sender, pdf] = await Promise.all([auth.getUser(report.ownerId), readPdf(report)]);
+  if (!sender.email || !sender.emailVerified) return 'unverified_sender';
+  if (!pdf) return 'invalid_pdf';
+  return sendMail({
+    to: report.sentTo,
+    replyTo: sender.email,
+    subject: 'Spirolume test report',
+    text: formatBody(sender.email),
+    attachments: [{ filename: getReportFileName(report.sessionId), content: pdf }],
+  });
+}
+
+/** Mails a queued report at most once, and sets it to `sent` or `failed`. */
+export async function deliverReport(reference: DocumentReference): Promise<void> {
+  const claim = await claimSend(reference, REPORT_DAILY_LIMIT);
+  if (!claim) return;
+  const outcome =
+    claim.status === 'granted'
+      ? await mailReport(storedReportSchema.parse(claim.data))
+      : claim.status;
+  if (outcome !== 'sent') {
+    return releaseSend(reference, { sendState: 'failed', failureReason: outcome });
+  }
+  const sentAt = new Date().toISOString();
+  await releaseSend(reference, { sendState: 'sent', sentAt, failureReason: null });
+  await firestore.recursiveDelete(firestore.collection(getChunksPath(reference.id)));
+}

@@ -1,0 +1,34 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+
+import { auth } from '@/functions/src/firebase-admin';
+import { supportEmail } from '@/functions/src/mail/mail-settings';
+import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
+import { sendMail } from '@/functions/src/mail/send-mail';
+import { SUPPORT_DAILY_LIMIT, supportRequestSchema } from '@/src/records/support-request';
+
+/**
+ * Mails a queued request, which stays queued if that fails. An interrupted send is repeated,
+ * because a duplicate in the support mailbox does less harm than a lost request.
+ */
+export async function deliverSupportRequest(reference: DocumentReference): Promise<void> {
+  const claim = await claimSend(reference, SUPPORT_DAILY_LIMIT);
+  if (!claim) return;
+  if (claim.status === 'daily_limit') return releaseSend(reference, { sendState: 'refused' });
+
+  const request = supportRequestSchema.parse(claim.data);
+  const { email = '', emailVerified } = await auth.getUser(request.ownerId);
+  const outcome = await sendMail({
+    to: supportEmail.value(),
+    replyTo: email,
+    subject: `Spirolume support: ${request.subject.replace(/\s+/g, ' ')}`,
+    text: [
+      `Account: ${email} (${emailVerified ? 'verified' : 'not verified'}), uid ${request.ownerId}`,
+      `App version: ${request.appVersion}`,
+      `Written: ${request.createdAt}`,
+      '',
+      request.message,
+    ].join('\n'),
+  });
+  const sentFields = { sendState: 'sent', sentAt: new Date().toISOString() };
+  await releaseSend(reference, outcome === 'sent' ? sentFields : {});
+}
