@@ -18,6 +18,7 @@ const { result } = concurrently(
     },
     { name: 'mail', command: 'tsx dev/mail/main.ts' },
     { name: 'pdf', command: 'tsx dev/pdf/main.ts' },
+    { name: 'companion', command: 'tsx dev/companion/main.ts' },
   ],
   { killOthersOn: ['failure', 'success'] },
 );

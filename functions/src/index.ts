@@ -5,3 +5,13 @@ export {
   retryCompanionDeliveries,
 } from '@/functions/src/companion/delivery-triggers';
 export { receiveCompanionEvent } from '@/functions/src/companion/receive-companion-event';
+export { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
+export { sendReport } from '@/functions/src/reports/send-report';
+export { sendSupportRequest } from '@/functions/src/support/send-support-request';
+export {
+  deletePatientData,
+  deleteReportData,
+  deleteSessionData,
+} from '@/functions/src/deletion/tombstone-triggers';
+export { processDeletion } from '@/functions/src/deletion/process-deletion';
+export { retryDeletions } from '@/functions/src/deletion/retry-deletions';
