@@ -10,7 +10,6 @@ import {
   buildMessageEvent,
   postEvent,
 } from '@/dev/companion/patient-events';
-import { runScheduledRetry } from '@/dev/companion/run-scheduled-retry';
 import type { CompanionEvent } from '@/functions/src/companion/companion-event';
 import { firestore } from '@/functions/src/firebase-admin';
 import { patientSchema, type Patient } from '@/src/records/patient';
@@ -46,9 +45,8 @@ export function createPageRouter(state: CompanionState): Router {
       const notice = query.notice?.toString();
       response.send(renderCompanionPage({ state, patients, patient, notice }));
     })
-    .post('/failure', async ({ body }, response) => {
+    .post('/failure', ({ body }, response) => {
       state.isFailing = body.isFailing === 'true';
-      if (!state.isFailing) await runScheduledRetry();
       response.redirect(303, `/?${new URLSearchParams({ patientId: body.patientId })}`);
     })
     .post('/events', async ({ body }, response) => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatRepeatDays } from '@/src/modules/reminders/reminder-days';
+import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import { getDeliveryStatus, type Reminder } from '@/src/records/reminder';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { Badge } from '@/src/shared/ui/Badge';
@@ -29,9 +30,11 @@ type ReminderCardProps = { reminder: Reminder; onPress: () => void };
 
 function useDeliveryStatus(reminder: Reminder): keyof typeof DELIVERY_BADGES {
   const isOnline = useIsOnline();
+  const syncState = useSyncState('reminder', reminder.id);
   const status = getDeliveryStatus(reminder);
   if (status !== 'pending') return status;
-  return isOnline ? 'pending' : 'offline';
+  if (!isOnline) return 'offline';
+  return syncState === 'error' ? 'failed' : 'pending';
 }
 
 export function ReminderCard({ reminder, onPress }: ReminderCardProps): ReactElement {

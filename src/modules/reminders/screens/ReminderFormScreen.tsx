@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DeleteReminderButton } from '@/src/modules/reminders/components/DeleteReminderButton';
+import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import { ReminderFields } from '@/src/modules/reminders/components/ReminderFields';
 import {
   getInitialValues,
@@ -18,6 +18,7 @@ import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
+import { DeleteRecordButton } from '@/src/shared/ui/DeleteRecordButton';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
@@ -59,10 +60,16 @@ export function ReminderFormScreen({
     });
   }
 
+  function deleteReminder(id: string): void {
+    store.runTransaction((writer) => writer.deleteRecord('reminder', id));
+    closeForm();
+  }
+
+  if (patient === null) return <DeletedPatient />;
   if (isDeleted) {
     return (
       <ScreenLayout title={title}>
-        <EmptyState icon="notifications-off" title={t('form.deletedTitle')} />
+        <EmptyState icon="notifications-off" tone="neutral" title={t('form.deletedTitle')} />
       </ScreenLayout>
     );
   }
@@ -80,7 +87,14 @@ export function ReminderFormScreen({
       }
     >
       <ReminderFields form={form} timeZone={timeZone} />
-      {reminder && <DeleteReminderButton reminderId={reminder.id} onDeleted={closeForm} />}
+      {reminder && (
+        <DeleteRecordButton
+          label={t('delete.action')}
+          title={t('delete.title')}
+          message={t('delete.message')}
+          onDelete={() => deleteReminder(reminder.id)}
+        />
+      )}
       <DiscardGuard guard={guard} />
     </ScreenLayout>
   );

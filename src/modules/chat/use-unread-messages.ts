@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import {
+  countUnreadConversations,
+  countUnreadMessages,
+  markConversationRead,
+} from '@/src/modules/chat/unread-messages';
+import { useStore } from '@/src/shared/store/store-context';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+
+function useUnreadMessageCount(patientId: string): number {
+  return useLocalQuery({
+    key: ['unreadMessageCount', patientId],
+    topics: ['message'],
+    read: (database) => countUnreadMessages(database, patientId),
+  });
+}
+
+export function useUnreadConversationCount(): number {
+  return useLocalQuery({
+    key: ['unreadConversationCount'],
+    topics: ['message'],
+    read: countUnreadConversations,
+  });
+}
+
+function useIsAppVisible(): boolean {
+  const [appState, setAppState] = useState(AppState.currentState);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', setAppState);
+    return () => subscription.remove();
+  }, []);
+  return appState !== 'background';
+}
+
+/** Marks the patient's messages as read while the screen is focused and the app is visible. */
+export function useMarkConversationRead(patientId: string): void {
+  const store = useStore();
+  const unreadCount = useUnreadMessageCount(patientId);
+  const isFocused = useIsFocused();
+  const isAppVisible = useIsAppVisible();
+
+  useEffect(() => {
+    if (unreadCount === 0 || !isFocused || !isAppVisible) return;
+    try {
+      store.runTransaction((writer) => markConversationRead(writer, patientId));
+    } catch {
+      // With a full disk the thread must stay readable; its messages remain unread.
+    }
+  }, [store, patientId, unreadCount, isFocused, isAppVisible]);
+}
