@@ -72,7 +72,6 @@ export function SymptomLog({ patientId }: { patientId: string }): ReactElement {
       action={
         <Button
           variant="link"
-          icon="add"
           label={t('log.add')}
           aria-label={t('log.addLabel')}
           onPress={openForm}
