@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry } from '@/src/modules/patient-overview/overview-repository';
 import { openSession } from '@/src/modules/sessions/open-session';
+import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
+import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import type { SessionType } from '@/src/records/session';
 import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
@@ -33,6 +35,9 @@ export function SessionCard({
   const { title, subtitle, grade, values } = bdTest
     ? buildBdTestListEntry(bdTest, session, post, new Date())
     : buildSessionListEntry(session, units, new Date());
+  // A pair shows as synced only when both of its sessions are.
+  const isSynced = useSyncState('session', session.id) === 'synced';
+  const syncSessionId = post && isSynced ? post.id : session.id;
 
   function openEntry(): void {
     if (bdTest === null) openSession(navigation, session);
@@ -58,6 +63,7 @@ export function SessionCard({
               {label} <Typography variant="cellStrong">{value}</Typography>
             </Typography>
           ))}
+          <SyncStateIcon sessionId={syncSessionId} />
         </>
       }
     />

@@ -6,6 +6,8 @@ import type { OverviewScreenProps } from '@/src/modules/patient-overview/overvie
 import { PatientList } from '@/src/modules/patients/components/PatientList';
 import { listStudyCodes } from '@/src/modules/patients/patients-repository';
 import { usePatientSearch } from '@/src/modules/patients/use-patient-search';
+import { SyncBanner } from '@/src/modules/sync/components/SyncBanner';
+import { SyncStatus } from '@/src/modules/sync/components/SyncStatus';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
@@ -57,8 +59,11 @@ export function PatientListScreen({
               />
             )}
           </Stack>
+          <SyncStatus />
         </Row>
       </Stack>
+      {/* During a search the keyboard leaves too little room for both the banner and the matches. */}
+      {text === '' && <SyncBanner />}
       <PatientList
         filter={{ query, studyCode }}
         onAdd={openPatientForm}
