@@ -17,7 +17,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
       { daysAgo: 260, test: 'slow', scale: 1.08 },
       { daysAgo: 165, test: 'forced', scale: 1.08 },
       { daysAgo: 121, test: 'forced', scale: 1.06 },
-      { daysAgo: 78, test: 'forced', scale: 0.96, targetGrade: 'D', comment: 'Recent cold.' },
+      { daysAgo: 78, test: 'forced', scale: 0.96, targetGrade: 'E', comment: 'Recent cold.' },
       { daysAgo: 37, test: 'forced', scale: 1.035, targetGrade: 'B', isHomeTest: true },
       { daysAgo: 21, test: 'bronchodilator', fev1GainL: 0.33 },
       { daysAgo: 14, test: 'sit_to_stand', scenario: 'exertional_desaturation' },
@@ -106,7 +106,7 @@ export const SAMPLE_PATIENTS: SamplePatient[] = [
     clinicalFields: { diagnoses: ['copd'], spo2Target: '88-92' },
     lungFunction: { fev1L: 0.92, fvcL: 2.2, pefLps: 2.9 },
     visits: [
-      { daysAgo: 230, test: 'forced', scale: 1.06, targetGrade: 'B' },
+      { daysAgo: 230, test: 'forced', scale: 1.06, targetGrade: 'D' },
       { daysAgo: 41, test: 'forced', targetGrade: 'E', location: 'home' },
       { daysAgo: 3, test: 'spot_check', scenario: 'hypoxaemia', location: 'home' },
     ],

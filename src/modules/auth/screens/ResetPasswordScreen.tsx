@@ -4,19 +4,16 @@ import { sendPasswordResetEmail } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
-import { buildEmailSchema } from '@/src/shared/format/field-schemas';
+import { resetPasswordFormSchema } from '@/src/shared/forms/account-forms';
 import { useServices } from '@/src/shared/services/services';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
-
-const formSchema = z.object({ email: buildEmailSchema() });
 
 export function ResetPasswordScreen({
   navigation,
@@ -25,7 +22,7 @@ export function ResetPasswordScreen({
   const { t } = useTranslation('auth');
   const { auth } = useServices().firebase;
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(resetPasswordFormSchema),
     defaultValues: { email: route.params.email },
   });
   const request = useMutation({

@@ -3,35 +3,29 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { signInAccount } from '@/src/modules/auth/auth-requests';
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
-import { buildEmailSchema } from '@/src/shared/format/field-schemas';
-import { getTranslator } from '@/src/shared/i18n/i18n';
+import { signInFormSchema } from '@/src/shared/forms/account-forms';
 import { useServices } from '@/src/shared/services/services';
 import { Button } from '@/src/shared/ui/Button';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
-
-const formSchema = z.object({
-  email: buildEmailSchema(),
-  password: z.string().min(1, getTranslator('auth')('passwordRequired')),
-});
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
   const { auth } = useServices().firebase;
   const { openAccount } = useAccountActions();
   const { control, handleSubmit, getValues } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(signInFormSchema),
     defaultValues: { email: '', password: '' },
   });
   const signIn = useMutation({
-    mutationFn: (values: z.output<typeof formSchema>) =>
+    mutationFn: (values: z.output<typeof signInFormSchema>) =>
       signInAccount(auth, values).then(openAccount),
   });
   const submitForm = handleSubmit((values) => signIn.mutate(values));
