@@ -37,6 +37,8 @@ export type OximetryEvaluation = OximetrySummary & {
   aboveTargetDurationS: number;
   /** Null for a spot check, and when the signal is insufficient. */
   sitToStand: SitToStandFigures | null;
+  /** Sit-to-stand found no desaturation, but a phase has too little signal to rule it out. */
+  isExertionInconclusive: boolean;
 };
 
 /** Heuristic: desaturation is ruled out only with a good signal in this share of each phase. */
@@ -50,10 +52,7 @@ function coversEveryPhase(samples: readonly OximetrySample[]): boolean {
 }
 
 /** The most serious finding comes first, so that a reassuring one never hides a low reading. */
-function selectFinding(
-  figures: Omit<OximetryEvaluation, 'finding'>,
-  samples: readonly OximetrySample[],
-): OximetryFinding {
+function selectFinding(figures: Omit<OximetryEvaluation, 'finding'>): OximetryFinding {
   const { belowRangeDurationS, validDurationS, signalQuality, sitToStand, targetFlag } = figures;
   if (signalQuality.level === 'insufficient') {
     return belowRangeDurationS > 0 ? 'below_range_readings' : 'insufficient_signal';
@@ -63,7 +62,7 @@ function selectFinding(
   if (belowRangeDurationS > 0) return 'below_range_readings';
   if (targetFlag) return targetFlag;
   if (!sitToStand) return 'target_met';
-  return coversEveryPhase(samples) ? 'no_desaturation' : 'exertion_inconclusive';
+  return figures.isExertionInconclusive ? 'exertion_inconclusive' : 'no_desaturation';
 }
 
 export function getOximetryContext({ id, oximetryContext }: Session): OximetryContext {
@@ -88,6 +87,8 @@ export function evaluateOximetry(
   // A recording that is below 70% throughout has no valid second, but its heart rate was measured.
   const heartRateBpm =
     summary.heartRateBpm ?? calculateStatistics(readings.map((reading) => reading.heartRateBpm));
+  const sitToStand =
+    isReportable && context.protocol === 'sit_to_stand' ? analyzeSitToStand(samples) : null;
   const figures = {
     ...summary,
     spo2Percent,
@@ -96,8 +97,8 @@ export function evaluateOximetry(
     targetFlag: spo2Percent && getTargetFlag(spo2Percent.mean, context),
     belowTargetDurationS: flags.filter((flag) => flag === 'below_target').length,
     aboveTargetDurationS: flags.filter((flag) => flag === 'above_target').length,
-    sitToStand:
-      isReportable && context.protocol === 'sit_to_stand' ? analyzeSitToStand(samples) : null,
+    sitToStand,
+    isExertionInconclusive: sitToStand?.isDesaturation === false && !coversEveryPhase(samples),
   };
-  return { ...figures, finding: selectFinding(figures, samples) };
+  return { ...figures, finding: selectFinding(figures) };
 }

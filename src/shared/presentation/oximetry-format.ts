@@ -9,12 +9,14 @@ import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
 
 const translate = getTranslator('oximetry');
 
-/** "95%"; "93.6%" next to a limit of spo2Target; "< 70%" below the valid range. */
+const TIME_BELOW_LIMITS_PERCENT = [88, 90];
+
+/** "95%"; "93.6%" next to a limit that the result reports on; "< 70%" below the valid range. */
 export function formatSpo2(spo2Percent: number | null, spo2Target: Spo2Target): string {
   if (spo2Percent === null) return MISSING_VALUE;
   if (spo2Percent < SPO2_MIN_VALID_PERCENT) return translate('belowRange');
   const { minPercent, maxPercent } = SPO2_TARGET_RANGES[spo2Target];
-  return `${formatNearLimits(spo2Percent, 0, { lower: [minPercent], upper: [maxPercent] })}%`;
+  return `${formatNearLimits(spo2Percent, 0, { lower: [minPercent, ...TIME_BELOW_LIMITS_PERCENT], upper: [maxPercent] })}%`;
 }
 
 export function formatSpo2Target(spo2Target: Spo2Target): string {

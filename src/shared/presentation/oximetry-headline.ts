@@ -61,7 +61,7 @@ function buildSentences(evaluation: OximetryEvaluation, context: OximetryContext
       ? translate('sentence.belowRange', { duration: formatDuration(belowRangeDurationS) })
       : null,
     signalQuality.level === 'insufficient' ? translate('sentence.insufficient') : null,
-    finding === 'exertion_inconclusive'
+    evaluation.isExertionInconclusive
       ? translate('sentence.inconclusive')
       : sitToStand && describeFall(sitToStand),
     ...(finding === 'desaturation' ? [] : describeTarget(evaluation, context)),

@@ -16,6 +16,10 @@ describe('a spot check', () => {
     });
   });
 
+  it('does not round a minimum of 89.6% up to 90%', () => {
+    expect(buildModel({}, [55, 97], [5, 89.6]).tiles[0].value).toBe('89.6%');
+  });
+
   it('mentions a dip that the mean hides', () => {
     expect(buildModel({}, [55, 97], [5, 88]).headline.sentences).toContain(
       'SpO2 was below the target for 5 s.',
@@ -94,6 +98,18 @@ describe('a sit-to-stand test', () => {
       'Peak heart rate': '72 bpm',
       Repetitions: '22',
       'Return to baseline': '20 s',
+    });
+  });
+
+  it('says that a test without signal during exercise is inconclusive, even below the target', () => {
+    const { headline } = buildModel(context, [30, 91], [60, null], [120, 91]);
+
+    expect(headline.sentences[0]).toMatch(/^Too little .* to rule out desaturation/);
+  });
+
+  it('reports the repetitions with an insufficient signal', () => {
+    expect(getValuesByLabel(buildModel(context, [210, null]).sitToStandRows)).toEqual({
+      Repetitions: '22',
     });
   });
 
