@@ -1,0 +1,70 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getOximetryContext, getOximetrySamples } from '@/src/clinical/oximetry/evaluate-oximetry';
+import { includesExercise } from '@/src/clinical/oximetry/sit-to-stand';
+import { RepetitionsDialog } from '@/src/modules/oximetry/components/RepetitionsDialog';
+import { TraceCard } from '@/src/modules/oximetry/components/TraceCard';
+import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
+import type { Session } from '@/src/records/session';
+import type { SessionDetails } from '@/src/records/session-details';
+import type { RootScreenProps } from '@/src/shared/navigation/routes';
+import { presentOximetry } from '@/src/shared/presentation/present-oximetry';
+import { Button } from '@/src/shared/ui/Button';
+import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
+import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
+import { NoticeList } from '@/src/shared/ui/results/NoticeList';
+import { TileRow } from '@/src/shared/ui/results/TileRow';
+import { Typography } from '@/src/shared/ui/Typography';
+
+function RepetitionsButton({ session }: { session: Session }): ReactElement {
+  const { t } = useTranslation('oximetry');
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const { repetitionCount } = getOximetryContext(session);
+
+  return (
+    <>
+      <Button
+        label={t(repetitionCount === null ? 'repetitions.enter' : 'repetitions.change')}
+        variant="secondary"
+        onPress={() => setIsDialogVisible(true)}
+      />
+      {isDialogVisible && (
+        <RepetitionsDialog
+          sessionId={session.id}
+          repetitionCount={repetitionCount}
+          onClose={() => setIsDialogVisible(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function OximetrySections({ details }: { details: SessionDetails }): ReactElement {
+  const { t } = useTranslation('oximetry');
+  const model = useMemo(() => presentOximetry(details), [details]);
+  const context = getOximetryContext(details.session);
+  const samples = getOximetrySamples(details.trials);
+
+  return (
+    <>
+      <HeadlineCard headline={model.headline} />
+      <NoticeList notices={model.notices} />
+      <TileRow tiles={model.tiles} />
+      <TraceCard samples={samples} context={context} hasHeartRate />
+      <KeyValueCard rows={model.summaryRows} />
+      <KeyValueCard title={t('section.sitToStand')} rows={model.sitToStandRows} />
+      {includesExercise(context, samples.length) && <RepetitionsButton session={details.session} />}
+      <KeyValueCard title={t('section.recording')} rows={model.recordingRows} />
+      <Typography variant="caption">{model.footnote}</Typography>
+    </>
+  );
+}
+
+export function OximetryResultScreen({ route }: RootScreenProps<'OximetryResult'>): ReactElement {
+  return (
+    <ResultLayout sessionId={route.params.sessionId}>
+      {(details) => <OximetrySections details={details} />}
+    </ResultLayout>
+  );
+}

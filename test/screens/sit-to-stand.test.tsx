@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import * as Speech from 'expo-speech';
+
+import { pressButton, typeText } from '@/test/screens/support/actions';
+import { advanceSeconds, renderRecording } from '@/test/screens/support/oximetry';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+/** The seconds between announcements, from the start of the rest to the end of the recovery. */
+const STEP_DURATIONS_S = [25, 5, 45, 15, 120];
+
+function renderSitToStand(elapsedS: number) {
+  return renderRecording(elapsedS, {
+    protocol: 'sit_to_stand',
+    oximetryScenario: 'exertional_desaturation',
+  });
+}
+
+async function enterRepetitions(text: string) {
+  await pressButton('Enter repetitions');
+  await typeText('Repetitions', text);
+  await pressButton('Save');
+}
+
+beforeEach(() => {
+  [Speech.speak, Haptics.impactAsync, useKeepAwake].forEach((mock) =>
+    jest.mocked(mock).mockClear(),
+  );
+});
+
+describe('coaching', () => {
+  it('speaks each step when it begins', async () => {
+    await renderSitToStand(0);
+
+    for (const durationS of STEP_DURATIONS_S) await advanceSeconds(durationS);
+
+    expect(jest.mocked(Speech.speak).mock.calls.map(([text]) => text)).toEqual([
+      'Sit still and breathe normally.',
+      'Get ready to stand.',
+      'Go. Stand up and sit down as often as you can.',
+      'Keep going for the last 15 seconds.',
+      'Stop. Sit down and keep the hand still.',
+      'The test is over. Sit and rest.',
+    ]);
+  });
+
+  it('plays a haptic for each step, even when muted', async () => {
+    await renderSitToStand(0);
+    await pressButton('Mute spoken prompts');
+
+    for (const durationS of STEP_DURATIONS_S) await advanceSeconds(durationS);
+
+    expect(Haptics.impactAsync).toHaveBeenCalledTimes(6);
+  });
+
+  it('counts down the current phase', async () => {
+    await renderSitToStand(40);
+
+    expect(screen.getByText('0:50 left')).toBeVisible();
+  });
+
+  it('keeps the screen awake', async () => {
+    await renderSitToStand(0);
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+});
+
+describe('the repetitions', () => {
+  it('are asked for before the result', async () => {
+    await renderSitToStand(210);
+
+    await enterRepetitions('23');
+
+    expect(screen.getByRole('heading', { name: 'Desaturation on exertion' })).toBeVisible();
+  });
+
+  it('are kept when they are entered during the recovery', async () => {
+    await renderSitToStand(95);
+
+    await enterRepetitions('23');
+    await advanceSeconds(115);
+
+    expect(screen.getByText('23')).toBeVisible();
+  });
+
+  it('survive the end of the recording while they are being typed', async () => {
+    await renderSitToStand(205);
+    await pressButton('Enter repetitions');
+    await typeText('Repetitions', '23');
+
+    await advanceSeconds(10);
+
+    expect(screen.getByLabelText('Repetitions')).toHaveDisplayValue('23');
+  });
+
+  it('can be added to the result later', async () => {
+    await renderSitToStand(210);
+    await pressButton('Skip to the result');
+
+    await enterRepetitions('23');
+
+    expect(screen.getByText('23')).toBeVisible();
+  });
+
+  it('are refused above 120', async () => {
+    await renderSitToStand(95);
+
+    await enterRepetitions('230');
+
+    expect(screen.getByText('Enter a value from 0 to 120.')).toBeVisible();
+  });
+
+  it('are not asked for after a stop during the rest', async () => {
+    await renderSitToStand(20);
+
+    await pressButton('Stop');
+    await pressButton('Stop and keep');
+
+    expect(screen.getByRole('heading', { name: 'Sit-to-stand inconclusive' })).toBeVisible();
+  });
+});
