@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { chatTab } from '@/app/tabs/chat-tab';
+import { useChatTab } from '@/app/tabs/chat-tab';
 import { patientsTab } from '@/app/tabs/patients-tab';
 import { settingsTab } from '@/app/tabs/settings-tab';
 import { Tabs } from '@/app/tabs/tab-bar';
@@ -13,6 +13,7 @@ const TAB_BAR_HEIGHT = 60;
 export function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   const testTab = useTestTab();
+  const chatTab = useChatTab();
   return (
     <Tabs.Navigator
       screenOptions={{

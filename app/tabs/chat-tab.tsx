@@ -15,11 +15,3 @@ export function useChatTab(): ReactElement {
   const options = { ...getTabOptions('chat', 'chat-bubble-outline'), ...badgeOptions };
   return <Tabs.Screen name="ChatTab" component={ConversationListScreen} options={options} />;
 }
-
-export const chatTab = (
-  <Tabs.Screen
-    name="ChatTab"
-    component={ConversationListScreen}
-    options={getTabOptions('chat', 'chat-bubble-outline')}
-  />
-);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { getTabOptions, Tabs } from '@/app/tabs/tab-bar';
 import { useOpenBdTests } from '@/src/modules/bronchodilator/use-open-bd-tests';
@@ -6,7 +7,12 @@ import { TestSetupScreen } from '@/src/modules/test-setup/screens/TestSetupScree
 
 /** A hook of the navigator, because the badge must show before the tab's screen has mounted. */
 export function useTestTab(): ReactElement {
+  const { t } = useTranslation('spirometry');
   const openTestCount = useOpenBdTests().length;
-  const options = { ...getTabOptions('test', 'air'), tabBarBadge: openTestCount || undefined };
+  const badgeOptions = openTestCount > 0 && {
+    tabBarBadge: openTestCount,
+    tabBarAccessibilityLabel: t('setup.tabWaiting', { count: openTestCount }),
+  };
+  const options = { ...getTabOptions('test', 'air'), ...badgeOptions };
   return <Tabs.Screen name="TestTab" component={TestSetupScreen} options={options} />;
 }

@@ -60,7 +60,7 @@ export function EndTestDialog({
       {...dialogProps}
       title={t('end.title')}
       message={progress.isComplete ? undefined : warning}
-      confirmLabel={t(progress.isComplete ? 'end.finish' : 'end.finishAnyway')}
+      confirmLabel={t(progress.isComplete ? 'end.confirm' : 'end.finishAnyway')}
       onConfirm={edits.finishSession}
     >
       <ProgressCard state={state} progress={progress} onWaiverChange={edits.setPlateauWaived} />

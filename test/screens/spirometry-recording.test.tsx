@@ -1,0 +1,270 @@
+import { act, screen } from '@testing-library/react-native';
+import * as Haptics from 'expo-haptics';
+import * as Speech from 'expo-speech';
+
+import { findRecord } from '@/src/lib/database/record-rows';
+import { outbox } from '@/src/lib/database/tables';
+import { buildBdTest } from '@/test/builders/bd-test-builder';
+import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { storeSessionDetails } from '@/test/builders/stored-session';
+import { buildForcedTrial } from '@/test/builders/trial-builder';
+import { setStoreReadOnly } from '@/test/fakes/memory-store';
+import { generateHalfBreath } from '@/test/fakes/signals/flow-segments';
+import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
+import { advanceTime, changeAppState, pressButton, pressTab } from '@/test/screens/support/actions';
+import { renderApp } from '@/test/screens/support/render-app';
+import { recordTrial, renderSpirometryTest } from '@/test/screens/support/spirometry';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+/** The blast comes at 2.2 s, and air flows for several seconds after it. */
+const OBSTRUCTED_BLOW = generateForcedFlow({ fvcL: 3, fev1L: 1.7 });
+
+function listSpokenPrompts() {
+  return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
+}
+
+/** A render gives a new props object to each element that it creates. */
+function listElementProps() {
+  return screen.UNSAFE_root.findAll(() => true).map(({ props }: { props: object }) => props);
+}
+
+beforeEach(() => jest.mocked(Speech.speak).mockClear());
+
+describe('a live trial', () => {
+  it('speaks the prompts in the order of the manoeuvre', async () => {
+    await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
+
+    await pressButton('Start trial 1');
+    while (screen.queryByText('Cancel trial')) await advanceTime(240);
+
+    expect(listSpokenPrompts()).toEqual([
+      'Hold still',
+      'Breathe normally',
+      'Inhale fully',
+      'Blast out!',
+      'Keep going',
+      'Inhale fully again',
+    ]);
+  });
+
+  it('shows a prompt without speaking it when muted', async () => {
+    await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
+    await pressButton('Start trial 1');
+
+    await pressButton('Mute spoken prompts');
+    await advanceTime(3000);
+
+    expect(screen.getByText('Keep going')).toBeVisible();
+    expect(listSpokenPrompts()).not.toContain('Keep going');
+  });
+
+  it('renders nothing while packets arrive under one prompt', async () => {
+    await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
+    await pressButton('Start trial 1');
+    await advanceTime(3000);
+    const earlierProps = new Set(listElementProps());
+
+    await advanceTime(2000);
+
+    expect(screen.getByLabelText('Time').props.jestAnimatedProps.value.text).toBe('2.8 s');
+    expect(listElementProps().filter((props: object) => !earlierProps.has(props)).length).toBe(0);
+  });
+
+  it('extends the axes for a blow far above the predicted values', async () => {
+    await renderSpirometryTest({
+      simulator: { flowQueue: [generateForcedFlow({ fvcL: 6, fev1L: 5, pefLps: 14 })] },
+    });
+    await pressButton('Start trial 1');
+    expect(screen.UNSAFE_queryAllByProps({ content: '15' })).toHaveLength(0);
+
+    await advanceTime(3000);
+
+    expect(screen.UNSAFE_queryAllByProps({ content: '15' })).not.toHaveLength(0);
+  });
+
+  it('draws the best pre-bronchodilator curve behind a post trial', async () => {
+    const bdTest = buildBdTest({ postId: 'session-1' });
+    const pre = buildForcedDetails({
+      session: { id: bdTest.preId, type: 'bd_pre', bdPairId: bdTest.id },
+    });
+    await renderSpirometryTest({
+      session: { type: 'bd_post', bdPairId: bdTest.id },
+      seed(writer) {
+        storeSessionDetails(writer, pre);
+        writer.saveRecord('bdTest', bdTest);
+      },
+    });
+
+    await pressButton('Start trial 1');
+
+    expect(screen.getByLabelText(/^Flow-volume.*Best pre:.*FVC 3\.12 L/)).toBeVisible();
+  });
+
+  it.each([
+    ['none', 'success'],
+    ['COUGH', 'warning'],
+    ['lost_packet', 'error'],
+  ] as const)('signals the fault "%s" with a %s haptic', async (nextFault, expected) => {
+    await renderSpirometryTest({ simulator: { nextFault } });
+
+    await recordTrial();
+
+    expect(Haptics.notificationAsync).toHaveBeenLastCalledWith(expected);
+  });
+
+  it('records the serial and calibration of the spirometer on the session', async () => {
+    jest.setSystemTime(new Date(2026, 5, 13, 12));
+    const { getSession } = await renderSpirometryTest();
+
+    await recordTrial();
+
+    expect(getSession()).toMatchObject({
+      deviceSerial: 'SIM-S-0001',
+      deviceLastCalibration: '2026-06-01',
+    });
+  });
+
+  it('measures a blow too weak to be recognised when it is ended manually', async () => {
+    const { getTrials } = await renderSpirometryTest({
+      simulator: { flowQueue: [generateHalfBreath(0.4, 2)] },
+    });
+    await pressButton('Start trial 1');
+    await advanceTime(20_000);
+
+    await pressButton('End trial now');
+
+    expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(0.4, 2) }]);
+  });
+});
+
+describe('a trial that does not count', () => {
+  it('disconnect during a trial: that trial is discarded, and reconnecting continues the session', async () => {
+    const { getTrials } = await renderSpirometryTest({
+      trials: [buildForcedTrial()],
+      simulator: { nextFault: 'disconnect' },
+    });
+    await recordTrial();
+    expect(screen.getByText(/The spirometer disconnected/)).toBeVisible();
+
+    await advanceTime(3000);
+    await recordTrial('Start trial 2');
+
+    expect(getTrials()).toMatchObject([
+      { index: 1, accepted: true },
+      { index: 2, accepted: null },
+    ]);
+  });
+
+  it.each([
+    ['a packet is lost', { nextFault: 'lost_packet' as const }, /did not reach this phone/],
+    ['no blow comes', { flowQueue: [[0]] }, /No blow was detected/],
+  ])('is discarded with the reason when %s', async (_cause, simulator, expectedReason) => {
+    const { getTrials } = await renderSpirometryTest({ simulator });
+
+    await recordTrial();
+
+    expect(screen.getByText(expectedReason)).toBeVisible();
+    expect(getTrials()).toEqual([]);
+  });
+
+  it('is discarded alone when the app goes to the background', async () => {
+    const { getTrials } = await renderSpirometryTest({
+      trials: [buildForcedTrial()],
+      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
+    });
+    await pressButton('Start trial 2');
+    await advanceTime(3000);
+
+    await changeAppState('background');
+    await advanceTime(30_000);
+
+    expect(screen.getByText(/You left the test screen/)).toBeVisible();
+    expect(getTrials()).toHaveLength(1);
+  });
+
+  it('stops streaming when another screen covers the test', async () => {
+    const { navigation, deviceLink } = await renderSpirometryTest();
+    await pressButton('Start trial 1');
+
+    await act(async () => navigation.navigate('DevicePairing'));
+
+    expect(deviceLink.isStreaming('spirometer')).toBe(false);
+  });
+
+  it('is not stored when it is cancelled', async () => {
+    const { getTrials } = await renderSpirometryTest({
+      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
+    });
+    await pressButton('Start trial 1');
+    await advanceTime(3000);
+
+    await pressButton('Cancel trial');
+    await advanceTime(30_000);
+
+    expect(getTrials()).toEqual([]);
+  });
+});
+
+describe('keeping a session', () => {
+  it('keeps a trial on screen after a failed write, and stores it on retry', async () => {
+    const { store, getTrials } = await renderSpirometryTest({
+      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
+    });
+    setStoreReadOnly(store, true);
+    await recordTrial();
+    expect(screen.getByText('3.00 L')).toBeVisible();
+
+    setStoreReadOnly(store, false);
+    await pressButton('Retry');
+
+    expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(3, 2) }]);
+  });
+
+  it('resumes after a restart at the trial that awaits its decision', async () => {
+    const { store, unmount } = await renderSpirometryTest({
+      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
+    });
+    await recordTrial();
+    unmount();
+
+    await renderApp({ store });
+    await pressTab('Test');
+    await pressButton('Resume the test of Marta Nowak');
+
+    expect(screen.getByText('3.00 L')).toBeVisible();
+    expect(screen.getByText('Accept and blow again')).toBeVisible();
+  });
+
+  it('asks before going back, and stays on request', async () => {
+    const { navigation } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
+
+    await act(async () => navigation.goBack());
+    await pressButton('Stay');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('SpirometryTest');
+  });
+
+  it('keeps a session with trials open after leaving', async () => {
+    const { navigation, getSession } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(navigation.getCurrentRoute()?.name).not.toBe('SpirometryTest');
+    expect(getSession().status).toBe('in_progress');
+  });
+
+  it('leaves nothing behind of a session without trials', async () => {
+    const { store } = await renderSpirometryTest();
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
+    expect(store.database.select().from(outbox).all()).toEqual([]);
+  });
+});

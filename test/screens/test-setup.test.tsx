@@ -1,0 +1,221 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { findRecord } from '@/src/lib/database/record-rows';
+import { bdTests } from '@/src/lib/database/tables';
+import { listInProgressSessions } from '@/src/modules/sessions/sessions-repository';
+import type { Patient } from '@/src/records/patient';
+import { buildBdTest } from '@/test/builders/bd-test-builder';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { storeSessionDetails } from '@/test/builders/stored-session';
+import { buildForcedTrial } from '@/test/builders/trial-builder';
+import {
+  advanceTime,
+  pressButton,
+  pressControl,
+  pressTab,
+  typeText,
+} from '@/test/screens/support/actions';
+import { renderApp } from '@/test/screens/support/render-app';
+import { createPairedStore, renderSpirometryTest } from '@/test/screens/support/spirometry';
+
+const OUTDATED_HEIGHT = { heightConfirmedOn: '2020-01-01' };
+
+async function renderTestTab(patientOverrides?: Partial<Patient>) {
+  const patient = buildPatient(patientOverrides);
+  const app = await renderApp({ store: await createPairedStore(patient) });
+  await act(async () =>
+    app.navigation.navigate('Tabs', { screen: 'TestTab', params: { patientId: patient.id } }),
+  );
+  await advanceTime(100);
+  return { ...app, listSessions: () => listInProgressSessions(app.store.database) };
+}
+
+async function renderPreTestCheck(patientOverrides?: Partial<Patient>) {
+  const app = await renderTestTab(patientOverrides);
+  await pressButton('Continue');
+  return app;
+}
+
+async function pressButtonTwice(name: string) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+describe('the Test tab', () => {
+  it('starts the first blow four taps from Patient detail with a remembered device', async () => {
+    const { services } = await renderApp({ store: await createPairedStore() });
+    await pressButton(/^Marta Nowak/);
+
+    for (const name of ['New test', 'Continue', 'None apply, continue', 'Start trial 1']) {
+      await pressButton(name);
+    }
+
+    expect(services.deviceLink.isStreaming('spirometer')).toBe(true);
+  });
+
+  it('asks for a patient when there is no current one', async () => {
+    await renderApp({ store: await createPairedStore() });
+    await pressTab('Test');
+
+    await pressButton('Continue');
+    await pressButton(/^Marta Nowak/);
+
+    expect(screen.getByText(/166 cm · ID 40217/)).toBeVisible();
+  });
+
+  it('remembers the location after a restart', async () => {
+    const { store, unmount } = await renderTestTab();
+    await pressControl('radio', 'Bedside');
+    unmount();
+
+    await renderApp({ store });
+    await pressTab('Test');
+
+    expect(screen.getByRole('radio', { name: 'Bedside' })).toBeChecked();
+  });
+
+  it('starts one session of the chosen type and location on a double tap', async () => {
+    const { listSessions } = await renderTestTab();
+    await pressControl('radio', 'Peak flow');
+    await pressControl('radio', 'Home');
+
+    await pressButtonTwice('Continue');
+
+    expect(listSessions()).toMatchObject([{ type: 'peak', location: 'home' }]);
+  });
+
+  it('counts the waiting bronchodilator tests on its badge', async () => {
+    const bdTest = buildBdTest({ startedAt: new Date().toISOString() });
+    const session = { id: bdTest.preId, type: 'bd_pre', bdPairId: bdTest.id } as const;
+
+    await renderApp({
+      store: await createPairedStore(),
+      seed(writer) {
+        storeSessionDetails(writer, buildForcedDetails({ session }));
+        writer.saveRecord('bdTest', bdTest);
+      },
+    });
+
+    expect(screen.getByRole('button', { name: 'Test, 1 waiting' })).toHaveTextContent(/1/);
+  });
+
+  it('keeps the trials of an abandoned session', async () => {
+    const { getSession, getTrials } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
+    await pressButton('Close');
+    await pressButton('Leave');
+    await pressTab('Test');
+
+    await pressButton('Abandon the test of Marta Nowak');
+    await pressButton('Abandon test');
+
+    expect(getSession().status).toBe('abandoned');
+    expect(getTrials()).toHaveLength(1);
+  });
+
+  it('keeps no bronchodilator test that was left before its first trial', async () => {
+    const { store } = await renderTestTab();
+    await pressControl('radio', 'Bronchodilator');
+    await pressButton('Continue');
+    await pressButton('None apply, continue');
+    expect(store.database.select().from(bdTests).all()).toHaveLength(1);
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(store.database.select().from(bdTests).all()).toEqual([]);
+  });
+
+  it('leads from pairing back to the test', async () => {
+    await renderApp({
+      seed: (writer) => writer.saveRecord('patient', buildPatient()),
+      route: {
+        name: 'PreTestCheck',
+        params: { patientId: 'patient-1', location: 'office', sessionType: 'forced' },
+      },
+    });
+    await pressButton('None apply, continue');
+
+    await pressButton('Connect the spirometer');
+    await advanceTime(1000);
+    await pressButton('Connect to Simulated spirometer');
+    await pressButton('Back to the test');
+
+    expect(screen.getByText('Start trial 1')).toBeVisible();
+  });
+});
+
+describe('the pre-test check', () => {
+  it('stores a changed height on the patient and in the session', async () => {
+    const { store, listSessions } = await renderPreTestCheck(OUTDATED_HEIGHT);
+
+    await typeText('Height (cm)', '164,5');
+    await pressButton('None apply, continue');
+
+    expect(findRecord(store.database, 'patient', 'patient-1')?.heightCm).toBe(164.5);
+    expect(listSessions()).toMatchObject([
+      { demographics: { heightCm: 164.5 }, preTestCheck: { isHeightCurrent: true } },
+    ]);
+  });
+
+  it('counts an unchanged height as current once it is confirmed', async () => {
+    const { listSessions } = await renderPreTestCheck(OUTDATED_HEIGHT);
+
+    await pressControl('checkbox', 'Measured today, and unchanged');
+    await pressButton('None apply, continue');
+
+    expect(listSessions()[0].preTestCheck?.isHeightCurrent).toBe(true);
+  });
+
+  it('records skipped questions as unanswered', async () => {
+    const { listSessions } = await renderPreTestCheck(OUTDATED_HEIGHT);
+
+    await pressButton('Skip');
+
+    expect(listSessions()[0].preTestCheck).toEqual({
+      isHeightCurrent: false,
+      contraindications: null,
+      lastBronchodilator: null,
+      hoursSinceBronchodilator: null,
+    });
+  });
+
+  it('refuses a height out of range', async () => {
+    const { listSessions } = await renderPreTestCheck();
+
+    await typeText('Height (cm)', '300');
+    await pressButton('None apply, continue');
+
+    expect(screen.getByText(/50 to 250 cm/)).toBeVisible();
+    expect(listSessions()).toEqual([]);
+  });
+
+  it('records a contraindication without blocking the test', async () => {
+    const { listSessions } = await renderPreTestCheck();
+
+    await pressControl('checkbox', 'Aneurysm');
+    await pressButton('Continue anyway');
+
+    expect(listSessions()[0].preTestCheck?.contraindications).toEqual(['aneurysm']);
+  });
+
+  it('warns of a bronchodilator within its withholding time', async () => {
+    await renderPreTestCheck();
+
+    await pressControl('radio', 'SABA');
+    await typeText('Hours since the dose', '2,5');
+
+    expect(screen.getByText(/This dose may still be acting/)).toBeVisible();
+  });
+
+  it('starts one session on a double tap', async () => {
+    const { listSessions } = await renderPreTestCheck();
+
+    await pressButtonTwice('None apply, continue');
+
+    expect(listSessions()).toHaveLength(1);
+  });
+});
