@@ -18,7 +18,7 @@ export const bdTestSchema = ownedRecordSchema.extend({
   doseMcg: z.number().positive().max(MAX_DOSE_MCG),
   waitMin: z.int().min(SHORTEST_WAIT_MIN).max(LONGEST_WAIT_MIN),
   dosedAt: instantSchema.nullable(),
-  /** From dosedAt to the start of the post session. */
+  /** From dosedAt to the first post trial; to the start of the post session until that ends. */
   actualWaitMin: z.number().min(0).nullable(),
   /** Set when the post session started before the wait ended. */
   overrideReason: z.string().min(1).max(OVERRIDE_REASON_MAX_LENGTH).nullable(),

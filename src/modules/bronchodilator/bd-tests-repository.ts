@@ -5,9 +5,11 @@ import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { findSessionBdTest, recalculateVerdict } from '@/src/modules/sessions/session-pairs';
 import {
   insertSession,
+  listTrials,
   saveSessionChanges,
   type NewSessionFields,
 } from '@/src/modules/sessions/sessions-repository';
+import type { BdTest } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
 
 type NewBdTest = { bdTestId: string; sessionFields: Omit<NewSessionFields, 'type'> };
@@ -82,6 +84,18 @@ export function closeBdTestWithoutPost(writer: RecordWriter, bdTestId: string): 
   writer.updateRecord('bdTest', bdTestId, { ...NO_POST_SESSION, closedAt });
 }
 
+/** The wait ends at the first trial, which a restart or a flat device can delay. */
+function closeBdTestWithPost(writer: RecordWriter, { id, dosedAt }: BdTest, post: Session): void {
+  const firstTrialAt = listTrials(writer.database, post.id).at(0)?.recordedAt ?? post.startedAt;
+  writer.updateRecord('bdTest', id, {
+    postId: post.id,
+    actualWaitMin:
+      dosedAt === null ? null : calculateActualWaitMin(dosedAt, new Date(firstTrialAt)),
+    closedAt: new Date().toISOString(),
+  });
+  recalculateVerdict(writer, id);
+}
+
 /**
  * Updates the bronchodilator test of session, if it has one. Call it in the same transaction, after
  * session has been completed, abandoned or deleted.
@@ -97,8 +111,6 @@ export function applySessionEnd(writer: RecordWriter, session: Session): void {
   } else if (status === 'deleted') {
     writer.updateRecord('bdTest', bdTest.id, NO_POST_SESSION);
   } else {
-    const closedAt = new Date().toISOString();
-    writer.updateRecord('bdTest', bdTest.id, { postId: session.id, closedAt });
-    recalculateVerdict(writer, bdTest.id);
+    closeBdTestWithPost(writer, bdTest, session);
   }
 }

@@ -14,6 +14,7 @@ import { DownloadState } from '@/src/modules/results/components/DownloadState';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
 import { TestDetailsCard } from '@/src/modules/results/components/TestDetailsCard';
 import { UnfinishedTestView } from '@/src/modules/results/components/UnfinishedTestView';
+import { useHasActiveReport } from '@/src/modules/results/use-has-active-report';
 import { useSessionDetails } from '@/src/modules/sessions/use-session-details';
 import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
 import type { SessionDetails } from '@/src/records/session-details';
@@ -35,6 +36,7 @@ export function ResultLayout({ sessionId, title, children }: ResultLayoutProps):
   const navigation = useNavigation<RootNavigation>();
   const session = useRecord('session', sessionId);
   const details = useSessionDetails(sessionId);
+  const hasActiveReport = useHasActiveReport(sessionId);
   const commentRef = useRef<CommentFieldHandle>(null);
 
   if (session === null) return <DeletedTestView />;
@@ -61,10 +63,11 @@ export function ResultLayout({ sessionId, title, children }: ResultLayoutProps):
         />
       }
     >
+      {hasActiveReport && <ReportSendList sessionId={sessionId} />}
       {children(details)}
       <TestDetailsCard session={session} />
       <CommentField key={sessionId} ref={commentRef} session={session} />
-      <ReportSendList sessionId={sessionId} />
+      {!hasActiveReport && <ReportSendList sessionId={sessionId} />}
       <Button
         label={t('correction.title')}
         variant="secondary"

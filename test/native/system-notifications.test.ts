@@ -1,0 +1,120 @@
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import { createSystemNotifications } from '@/src/lib/notifications/system-notifications';
+
+jest.mock('expo-notifications', () => ({
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  cancelScheduledNotificationAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
+
+const library = ExpoNotifications as unknown as Record<keyof typeof ExpoNotifications, jest.Mock>;
+const scheduledIds = new Set<string>();
+
+function buildNotification(id: string, delayMs = 900_000) {
+  return { id, title: 'Title', body: 'Body', triggerAtMs: Date.now() + delayMs };
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  scheduledIds.clear();
+  library.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  library.getPresentedNotificationsAsync.mockResolvedValue([]);
+  library.scheduleNotificationAsync.mockImplementation(({ identifier }) =>
+    scheduledIds.add(identifier),
+  );
+  library.cancelScheduledNotificationAsync.mockImplementation((id) => scheduledIds.delete(id));
+  library.getAllScheduledNotificationsAsync.mockImplementation(() =>
+    [...scheduledIds].map((identifier) => ({ identifier })),
+  );
+});
+
+it('schedules a notification at its instant', async () => {
+  const notification = buildNotification('first');
+
+  await createSystemNotifications().replaceAll([notification]);
+
+  expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
+    identifier: 'first',
+    content: { title: 'Title', body: 'Body', sound: true },
+    trigger: { type: 'date', date: notification.triggerAtMs, channelId: 'bronchodilator-wait' },
+  });
+});
+
+it('creates the channel on Android only', async () => {
+  await createSystemNotifications().replaceAll([buildNotification('first')]);
+
+  const channelIds = library.setNotificationChannelAsync.mock.calls.map(([id]) => id);
+  expect(channelIds).toEqual(Platform.OS === 'android' ? ['bronchodilator-wait'] : []);
+});
+
+it('shows a notification while the app is in the foreground', async () => {
+  createSystemNotifications();
+
+  const [{ handleNotification }] = library.setNotificationHandler.mock.calls[0];
+
+  expect(await handleNotification()).toMatchObject({ shouldShowBanner: true });
+});
+
+it('does not repeat a notification whose instant has passed', async () => {
+  await createSystemNotifications().replaceAll([buildNotification('first', -1000)]);
+
+  expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
+it('cancels only the notification that is no longer listed', async () => {
+  const { replaceAll } = createSystemNotifications();
+  await replaceAll([buildNotification('first'), buildNotification('second')]);
+
+  await replaceAll([buildNotification('second')]);
+
+  expect([...scheduledIds]).toEqual(['second']);
+});
+
+it('dismisses a delivered notification on cancelAll', async () => {
+  library.getPresentedNotificationsAsync.mockResolvedValue([{ request: { identifier: 'first' } }]);
+
+  await createSystemNotifications().cancelAll();
+
+  expect(library.dismissNotificationAsync).toHaveBeenCalledWith('first');
+});
+
+it('cancels a notification that was still being scheduled', async () => {
+  const { replaceAll, cancelAll } = createSystemNotifications();
+
+  await Promise.all([replaceAll([buildNotification('first')]), cancelAll()]);
+
+  expect(scheduledIds.size).toBe(0);
+});
+
+it('does not ask for permission before the first notification', async () => {
+  await createSystemNotifications().replaceAll([]);
+
+  expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
+});
+
+it('does not ask again after a denial', async () => {
+  const { replaceAll } = createSystemNotifications();
+
+  await replaceAll([buildNotification('first')]);
+  await replaceAll([buildNotification('second')]);
+
+  expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
+});
+
+it('resolves when the system refuses to schedule', async () => {
+  library.scheduleNotificationAsync.mockRejectedValue(new Error('Source is not authorized'));
+
+  const replacement = createSystemNotifications().replaceAll([buildNotification('first')]);
+
+  await expect(replacement).resolves.toBeUndefined();
+});
