@@ -11,7 +11,7 @@ export const supportRequestSchema = ownedRecordSchema.extend({
   message: z.string().min(1).max(SUPPORT_MESSAGE_MAX_LENGTH),
   appVersion: z.string().max(20),
   createdAt: instantSchema,
-  /** Only the server writes `sent`, `refused` (over SUPPORT_DAILY_LIMIT) and sentAt. */
+  /** Only the server writes `sent`, `refused` (malformed, or over the daily limit) and sentAt. */
   sendState: z.enum(['queued', 'sent', 'refused']),
   sentAt: instantSchema.nullable(),
 });

@@ -13,9 +13,11 @@ import { SUPPORT_DAILY_LIMIT, supportRequestSchema } from '@/src/records/support
 export async function deliverSupportRequest(reference: DocumentReference): Promise<void> {
   const claim = await claimSend(reference, SUPPORT_DAILY_LIMIT);
   if (!claim) return;
-  if (claim.status === 'daily_limit') return releaseSend(reference, { sendState: 'refused' });
+  const { data: request } = supportRequestSchema.safeParse(claim.data);
+  if (!request || claim.status === 'daily_limit') {
+    return releaseSend(reference, { sendState: 'refused' });
+  }
 
-  const request = supportRequestSchema.parse(claim.data);
   const { email = '', emailVerified } = await auth.getUser(request.ownerId);
   const outcome = await sendMail({
     to: supportEmail.value(),

@@ -12,7 +12,7 @@ import {
   type Report,
 } from '@/src/records/report';
 
-type NewReport = Pick<Report, 'id' | 'ownerId' | 'sessionId' | 'sentTo'> & { pdfBase64: string };
+type NewReport = Pick<Report, 'id' | 'sessionId' | 'sentTo'> & { pdfBase64: string };
 
 export class ReportSizeError extends RangeError {}
 
@@ -24,8 +24,10 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
       `chunkCount must be at most ${REPORT_MAX_CHUNK_COUNT}, received ${chunkCount}`,
     );
   }
+  const { ownerId } = getRecord(writer.database, 'session', fields.sessionId);
   writer.saveRecord('report', {
     ...fields,
+    ownerId,
     pdfPath: getReportFileName(fields.sessionId),
     chunkCount,
     requestedAt: new Date().toISOString(),
@@ -36,7 +38,7 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
   for (let index = 0; index < chunkCount; index += 1) {
     writer.saveRecord('reportChunk', {
       id: `${fields.id}-${index}`,
-      ownerId: fields.ownerId,
+      ownerId,
       reportId: fields.id,
       index,
       data: pdfBase64.slice(index * REPORT_CHUNK_MAX_LENGTH, (index + 1) * REPORT_CHUNK_MAX_LENGTH),

@@ -19,12 +19,12 @@ export function useQueueReport(sessionId: string): UseMutationResult<void, Error
     // Mutations with the same scope run one after the other.
     scope: { id },
     async mutationFn(sentTo: string) {
-      const { database, ownerId } = store;
+      const { database } = store;
       if (findRecord(database, 'report', id)) return;
       const { fileName, reportSessionId } = await storeReportPdf(database, pdfCache, sessionId);
       const pdfBase64 = await reportFiles.readPdfBase64(fileName);
       store.runTransaction((writer) =>
-        insertReport(writer, { id, ownerId, sessionId: reportSessionId, sentTo, pdfBase64 }),
+        insertReport(writer, { id, sessionId: reportSessionId, sentTo, pdfBase64 }),
       );
     },
   });

@@ -1,6 +1,7 @@
 import { APP_VERSION } from '@/src/config/app-version';
 import { buildBronchodilatorBody } from '@/src/modules/reports/document/bronchodilator-body';
 import {
+  buildLetterhead,
   buildPageHeader,
   buildPatientBlock,
   buildSignatureBlock,
@@ -41,18 +42,30 @@ function buildBody({ details, comparison, units }: ReportSnapshot): ReportBody {
   return buildSpirometryBody(details, units);
 }
 
-/** A comment of many lines may span pages. The signature stays on the page of its last lines. */
-function buildClosingBlocks(comment: string | null, signature: Block): Block[] {
-  if (!comment?.trim()) return [signature];
-  const paragraphs = comment
+/** Returns several blocks for a comment of many lines, so that it can span pages. */
+function buildCommentBlocks(comment: string | null): Block[] {
+  if (!comment?.trim()) return [];
+  const [first, ...others] = comment
     .trim()
     .split(/\s*\n\s*/)
     .map((paragraph) => buildText(paragraph));
-  paragraphs[0] = buildSection(translate('document.comment'), paragraphs[0]);
-  const blocks = splitIntoGroups(paragraphs, PARAGRAPHS_PER_BLOCK).map((group) =>
-    stackBlocks(group),
+  const paragraphs = [buildSection(translate('document.comment'), first), ...others];
+  return splitIntoGroups(paragraphs, PARAGRAPHS_PER_BLOCK).map((group) => stackBlocks(group));
+}
+
+function listBlocks(snapshot: ReportSnapshot, body: ReportBody, title: string): Block[] {
+  const blocks = [
+    buildLetterhead(snapshot, title),
+    buildPatientBlock(snapshot),
+    ...body.blocks.filter((block) => block !== null),
+    ...buildCommentBlocks(body.comment),
+  ];
+  // The signature joins the last block, so that it is never alone on a page.
+  const signedBlock = stackBlocks(
+    [...blocks.slice(-1), buildSignatureBlock(snapshot)],
+    BLOCK_GAP_PX,
   );
-  return [...blocks.slice(0, -1), stackBlocks([...blocks.slice(-1), signature], BLOCK_GAP_PX)];
+  return [...blocks.slice(0, -1), signedBlock];
 }
 
 function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string): Html[] {
@@ -60,14 +73,8 @@ function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string):
   const footnote = buildText(body.footnote, 'caption');
   const identity = buildText(identityLine, 'caption', CONTENT_WIDTH_PX - PAGE_NUMBER_WIDTH_PX);
   const footerHeightPx = TABLE_ROW_SPACING_PX + footnote.heightPx + identity.heightPx;
-  const blocks = [
-    buildPageHeader(title, snapshot.clinician.clinicName ?? '', snapshot.header.logoUri),
-    buildPatientBlock(snapshot),
-    ...body.blocks.filter((block) => block !== null),
-    ...buildClosingBlocks(body.comment, buildSignatureBlock(snapshot)),
-  ];
   const pages = paginateBlocks(
-    blocks,
+    listBlocks(snapshot, body, title),
     buildPageHeader(title, identityLine, null),
     PAGE_HEIGHT_PX - TOP_MARGIN_PX - footerHeightPx,
   );

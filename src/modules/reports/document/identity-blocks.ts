@@ -42,6 +42,11 @@ export function buildPageHeader(title: string, text: string, logoUri: string | n
   };
 }
 
+export function buildLetterhead({ clinician, header }: ReportSnapshot, title: string): Block {
+  const defaultName = header.logoUri ? '' : translate('document.appName');
+  return buildPageHeader(title, clinician.clinicName ?? defaultName, header.logoUri);
+}
+
 export function buildPatientBlock({ patient, details }: ReportSnapshot): Block {
   const { patientIdNo, dob, studyCode } = patient;
   const fields = [

@@ -30,7 +30,7 @@ function buildSummary({ tiles, summaryRows }: OximetryModel): Block | null {
   const tileRow = { content: html`<div class="tiles">${items}</div>`, heightPx: TILE_HEIGHT_PX };
   return buildSection(
     translate('document.spo2'),
-    stackBlocks([tileRow, buildFields(summaryRows, 3)], BLOCK_GAP_PX),
+    stackBlocks([tileRow, buildFields(summaryRows, 4)], BLOCK_GAP_PX),
   );
 }
 
@@ -51,7 +51,7 @@ export function buildOximetryBody(details: SessionDetails): ReportBody {
       buildChartBlock(buildSpo2Chart({ ...options, height: 210 })),
       buildChartBlock(buildHeartRateChart({ ...options, height: 160 })),
       buildFieldSection(translate('document.sitToStand'), model.sitToStandRows, 6),
-      buildFieldSection(translate('document.recording'), model.recordingRows, 6),
+      buildFieldSection(translate('document.recording'), model.recordingRows, 4),
     ],
     comment: session.comment,
     footnote: model.footnote,

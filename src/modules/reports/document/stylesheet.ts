@@ -1,6 +1,6 @@
 import * as metrics from '@/src/modules/reports/document/page-metrics';
 import type { Html } from '@/src/shared/format/html';
-import { colors, tones } from '@/src/shared/theme/tokens';
+import { chartColors, colors, tones } from '@/src/shared/theme/tokens';
 
 const { title, subtitle, body, caption } = metrics.TEXT_STYLES;
 
@@ -71,6 +71,8 @@ td.highlight { font-weight: bold; color: ${colors.primary}; }
 svg { display: block; width: 100%; height: 100%; font-family: inherit; }
 svg [stroke='${colors.border}'] { stroke: ${colors.borderStrong}; }
 svg [stroke='${colors.borderStrong}'] { stroke: ${colors.outline}; }
+/* Darker than on screen, so that the range below the LLN differs in greyscale too. */
+svg [stroke='${chartColors.belowNormal}'] { stroke: ${chartColors.threshold}; stroke-opacity: 0.6; }
 .signature { display: grid; grid-template-columns: 2fr 1fr; gap: ${metrics.FIELD_GAP_PX.column}px; align-items: end; height: ${metrics.SIGNATURE_HEIGHT_PX}px; }
 .signature p { border-top: 1px solid ${colors.text}; }
 `;
