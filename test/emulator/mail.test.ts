@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
 import { REFUSED_DOMAIN, startMailCatcher, type MailCatcher } from '@/dev/mail/mail-catcher';
-import { firestore } from '@/functions/src/firebase-admin';
+import { auth, firestore } from '@/functions/src/firebase-admin';
 import { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
 import { insertSupportRequest } from '@/src/modules/support/support-repository';
 import { closeConnections } from '@/test/emulator/support/accounts';
@@ -141,6 +141,15 @@ describe('sendQueuedMail', () => {
     await runSchedule();
 
     expect(listMessages()).toHaveLength(1);
+  });
+
+  it('writes no quota for a deleted account', async () => {
+    await sender.queueReport();
+    await auth.deleteUser(sender.account.uid);
+
+    await runSchedule();
+
+    expect(await readServerDocument(`mailQuotas/${sender.account.uid}-reports`)).toBeUndefined();
   });
 
   it('fails a report whose send crashed, without sending it again', async () => {

@@ -1,3 +1,4 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import {
   FieldValue,
   type DocumentData,
@@ -5,7 +6,7 @@ import {
   type Transaction,
 } from 'firebase-admin/firestore';
 
-import { firestore } from '@/functions/src/firebase-admin';
+import { auth, firestore } from '@/functions/src/firebase-admin';
 import { MAIL_FUNCTION_OPTIONS } from '@/functions/src/mail/mail-settings';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 
@@ -16,6 +17,7 @@ type Quota = { ownerId: string; collection: string; utcDate: string; dailyLimit:
 
 type SendClaim = {
   data: DocumentData;
+  sender: UserRecord;
   /** `interrupted`: an earlier holder crashed, before or after its message was accepted. */
   status: 'granted' | 'interrupted' | 'daily_limit';
 };
@@ -33,7 +35,8 @@ async function consumeQuota(transaction: Transaction, quota: Quota): Promise<boo
 
 /**
  * Leases a queued document to the caller, who must then call releaseSend. Returns null if it is
- * not queued or is leased already. Retries on the same day count once against dailyLimit.
+ * not queued, is leased already, or belongs to a deleted account. Retries on the same day count
+ * once against dailyLimit.
  */
 export function claimSend(
   reference: DocumentReference,
@@ -42,6 +45,8 @@ export function claimSend(
   return firestore.runTransaction(async (transaction) => {
     const data = (await transaction.get(reference)).data();
     if (data?.sendState !== 'queued' || data.leaseExpiresAtMs > Date.now()) return null;
+    const [sender] = (await auth.getUsers([{ uid: data.ownerId }])).users;
+    if (!sender) return null;
 
     const utcDate = new Date().toISOString().slice(0, 10);
     const quota = { ownerId: data.ownerId, collection: reference.parent.id, utcDate, dailyLimit };
@@ -50,8 +55,8 @@ export function claimSend(
       leaseExpiresAtMs: Date.now() + LEASE_DURATION_MS,
       countedOn: isWithinLimit ? utcDate : null,
     });
-    if (data.leaseExpiresAtMs !== undefined) return { data, status: 'interrupted' };
-    return { data, status: isWithinLimit ? 'granted' : 'daily_limit' };
+    if (data.leaseExpiresAtMs !== undefined) return { data, sender, status: 'interrupted' };
+    return { data, sender, status: isWithinLimit ? 'granted' : 'daily_limit' };
   });
 }
 

@@ -1,7 +1,8 @@
+import type { UserRecord } from 'firebase-admin/auth';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { auth, firestore } from '@/functions/src/firebase-admin';
+import { firestore } from '@/functions/src/firebase-admin';
 import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
 import { sendMail } from '@/functions/src/mail/send-mail';
 import { emailSchema } from '@/src/records/fields';
@@ -35,10 +36,13 @@ function formatBody(senderEmail: string): string {
   ].join('\n\n');
 }
 
-async function mailReport(report: Report): Promise<'sent' | ReportFailureReason> {
+async function mailReport(
+  report: Report,
+  sender: UserRecord,
+): Promise<'sent' | ReportFailureReason> {
   if (!emailSchema.safeParse(report.sentTo).success) return 'recipient_refused';
-  const [sender, pdf] = await Promise.all([auth.getUser(report.ownerId), readPdf(report)]);
   if (!sender.email || !sender.emailVerified) return 'unverified_sender';
+  const pdf = await readPdf(report);
   if (!pdf) return 'invalid_pdf';
   return sendMail({
     to: report.sentTo,
@@ -55,7 +59,7 @@ export async function deliverReport(reference: DocumentReference): Promise<void>
   if (!claim) return;
   const outcome =
     claim.status === 'granted'
-      ? await mailReport(storedReportSchema.parse(claim.data))
+      ? await mailReport(storedReportSchema.parse(claim.data), claim.sender)
       : claim.status;
   if (outcome !== 'sent') {
     return releaseSend(reference, { sendState: 'failed', failureReason: outcome });

@@ -1,6 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
 
-import { auth } from '@/functions/src/firebase-admin';
 import { supportEmail } from '@/functions/src/mail/mail-settings';
 import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
 import { sendMail } from '@/functions/src/mail/send-mail';
@@ -18,7 +17,7 @@ export async function deliverSupportRequest(reference: DocumentReference): Promi
     return releaseSend(reference, { sendState: 'refused' });
   }
 
-  const { email = '', emailVerified } = await auth.getUser(request.ownerId);
+  const { email = '', emailVerified } = claim.sender;
   const outcome = await sendMail({
     to: supportEmail.value(),
     replyTo: email,
