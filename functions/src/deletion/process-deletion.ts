@@ -2,7 +2,8 @@ import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
 import { deleteDocuments } from '@/functions/src/deletion/delete-documents';
-import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-options';
+import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-settings';
+import { logDeferral } from '@/functions/src/deletion/log-deferral';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 import type { DeletionRequest } from '@/src/records/deletion-request';
@@ -61,5 +62,5 @@ export async function deleteAccount(uid: string): Promise<void> {
 
 export const processDeletion = onDocumentCreated(
   { ...DELETION_OPTIONS, document: `${COLLECTIONS.deletionRequest}/{uid}` },
-  (event) => deleteAccount(event.params.uid),
+  (event) => deleteAccount(event.params.uid).catch(logDeferral),
 );

@@ -1,6 +1,6 @@
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-options';
+import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-settings';
 import { deleteAccount } from '@/functions/src/deletion/process-deletion';
 import { PARENT_TYPES, sweepTombstone } from '@/functions/src/deletion/sweep-tombstone';
 import { firestore } from '@/functions/src/firebase-admin';

@@ -1,6 +1,7 @@
 import { onDocumentUpdated } from 'firebase-functions/firestore';
 
-import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-options';
+import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-settings';
+import { logDeferral } from '@/functions/src/deletion/log-deferral';
 import { sweepTombstone, type ParentType } from '@/functions/src/deletion/sweep-tombstone';
 import { getDocumentPath, isTombstone } from '@/src/records/server-documents';
 
@@ -8,7 +9,8 @@ function createSweepTrigger(parentType: ParentType): ReturnType<typeof onDocumen
   const document = getDocumentPath(parentType, '{recordId}');
   return onDocumentUpdated({ ...DELETION_OPTIONS, document }, async (event) => {
     const data = event.data?.after.data();
-    if (isTombstone(data) && !data.isSwept) await sweepTombstone(parentType, data);
+    if (isTombstone(data) && !data.isSwept)
+      await sweepTombstone(parentType, data).catch(logDeferral);
   });
 }
 

@@ -1,4 +1,3 @@
-import type { QueryDocumentSnapshot } from 'firebase/firestore';
 import { ZodError } from 'zod';
 
 import { getPreference } from '@/src/lib/database/preferences';
@@ -20,7 +19,7 @@ import type { Session } from '@/src/records/session';
 const SLICE_DURATION_MS = 8;
 const MAX_MALFORMED_PATH_COUNT = 100;
 
-type PulledDocument = QueryDocumentSnapshot;
+type PulledDocument = { id: string; ref: { path: string }; data: () => unknown };
 type Outcome = 'applied' | 'malformed' | 'needsDownload';
 
 function applyDocument(

@@ -28,8 +28,8 @@ export async function createServerPatient(
 }
 
 /** A forced session with a unique id. Its trials have no samples, which keeps tests fast. */
-export function buildUniqueSession(patient: Patient): SessionDetails {
-  return buildForcedDetails({ patient, session: { id: randomUUID() }, trials: buildEqualTrials() });
+export function buildUniqueSession(patient: Patient, id: string = randomUUID()): SessionDetails {
+  return buildForcedDetails({ patient, session: { id }, trials: buildEqualTrials() });
 }
 
 export async function createServerSession(patient: Patient): Promise<SessionDetails> {

@@ -1,0 +1,132 @@
+import type { LocalStore } from '@/src/lib/database/local-store';
+import { findOutboxEntry } from '@/src/lib/database/outbox-entries';
+import { getPreference } from '@/src/lib/database/preferences';
+import { findRecord } from '@/src/lib/database/record-rows';
+import type { RecordType } from '@/src/lib/database/record-types';
+import { outbox } from '@/src/lib/database/tables';
+import type { Patient } from '@/src/records/patient';
+import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
+import { createMemoryStore } from '@/test/fakes/memory-store';
+
+const records = buildAccountRecords();
+const { patient, session } = records;
+
+let store: LocalStore;
+
+beforeEach(async () => {
+  store = await createMemoryStore();
+});
+
+function listEntries() {
+  return store.database.select().from(outbox).orderBy(outbox.revision).all();
+}
+
+function listStoredTypes() {
+  return (Object.keys(records) as RecordType[]).filter((recordType) =>
+    findRecord(store.database, recordType, records[recordType].id),
+  );
+}
+
+function editPatient(changes: Partial<Patient>) {
+  store.runTransaction((writer) => writer.updateRecord('patient', patient.id, changes));
+}
+
+describe('a transaction', () => {
+  it('stores a record together with its outbox entry', () => {
+    store.runTransaction((writer) => writer.saveRecord('patient', patient));
+
+    expect(findRecord(store.database, 'patient', patient.id)).toEqual(patient);
+    expect(listEntries()).toMatchObject([{ recordId: patient.id, operation: 'save' }]);
+  });
+
+  it('stores neither when it throws', () => {
+    expect(() =>
+      store.runTransaction((writer) => {
+        writer.saveRecord('patient', patient);
+        throw new Error('disk full');
+      }),
+    ).toThrow('disk full');
+
+    expect([listStoredTypes(), listEntries()]).toEqual([[], []]);
+  });
+
+  it('queues nothing for a local copy or a preference', () => {
+    store.runTransaction((writer) => {
+      writer.saveLocalCopy('patient', patient);
+      writer.savePreference(refSetPreference, 'ERS');
+    });
+
+    expect(getPreference(store.database, refSetPreference)).toBe('ERS');
+    expect(listEntries()).toEqual([]);
+  });
+
+  it('changes the version of its own topics only', () => {
+    store.runTransaction((writer) => writer.saveRecord('patient', patient));
+
+    expect([store.getVersion(['patient']), store.getVersion(['session'])]).toEqual([1, 0]);
+  });
+
+  it('notifies subscribers of a silent transaction with the next one', () => {
+    const listener = jest.fn();
+    store.subscribe(listener);
+
+    store.runSilentTransaction((writer) => writer.saveLocalCopy('patient', patient));
+    store.runTransaction((writer) => writer.saveLocalCopy('session', session));
+
+    expect(listener.mock.calls).toEqual([[new Set(['patient', 'session'])]]);
+  });
+});
+
+describe('with every record type synced', () => {
+  beforeEach(() => {
+    store.runTransaction((writer) => storeAccountRecords(writer, records));
+    store.database.delete(outbox).run();
+  });
+
+  it('collects the fields that successive edits alter in one entry', () => {
+    editPatient({ heightCm: 170, diagnoses: [...patient.diagnoses] });
+    editPatient({ weightKg: 80 });
+
+    expect(listEntries()).toMatchObject([{ changedFields: ['heightCm', 'weightKg'] }]);
+  });
+
+  it('gives each edit a later revision', () => {
+    editPatient({ heightCm: 170 });
+    const [{ revision }] = listEntries();
+
+    editPatient({ heightCm: 171 });
+
+    expect(listEntries()[0].revision).toBeGreaterThan(revision);
+  });
+
+  it('queues the session of a saved trial', () => {
+    store.runTransaction((writer) => writer.saveRecord('trial', records.trial));
+
+    expect(listEntries()).toMatchObject([{ recordType: 'session', recordId: session.id }]);
+  });
+
+  it('deletes everything that belongs to a patient, and queues one tombstone', () => {
+    store.runTransaction((writer) => writer.deleteRecord('patient', patient.id));
+
+    expect(listStoredTypes()).toEqual(['clinician', 'supportRequest']);
+    expect(listEntries()).toMatchObject([{ recordId: patient.id, operation: 'delete' }]);
+  });
+
+  it("queues a tombstone for a deleted patient's unsynced session", () => {
+    store.runTransaction((writer) => {
+      writer.updateRecord('session', session.id, { comment: 'Tired' });
+      writer.deleteRecord('patient', patient.id);
+    });
+
+    expect(
+      findOutboxEntry(store.database, { recordType: 'session', recordId: session.id }),
+    ).toMatchObject({ operation: 'delete' });
+  });
+
+  it('refuses to update a deleted record', () => {
+    store.runTransaction((writer) => writer.deleteRecord('patient', patient.id));
+
+    expect(() => editPatient({ heightCm: 170 })).toThrow(patient.id);
+  });
+});

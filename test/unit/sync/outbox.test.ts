@@ -1,0 +1,150 @@
+import type { LocalStore } from '@/src/lib/database/local-store';
+import { findRecord } from '@/src/lib/database/record-rows';
+import { applyServerCopy, applyTombstone } from '@/src/modules/sync/apply-server-copy';
+import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
+import {
+  deleteEntries,
+  findNextAttemptMs,
+  getOutboxSummary,
+  listDueEntries,
+  markEntryFailed,
+  resetBackoff,
+} from '@/src/modules/sync/outbox-repository';
+import { findNextBatch } from '@/src/modules/sync/upload-batch';
+import { buildAccountRecords } from '@/test/builders/account-records';
+import { buildBdPair } from '@/test/builders/bd-test-builder';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { buildSession } from '@/test/builders/session-builder';
+import { buildEqualTrials } from '@/test/builders/session-details-builder';
+import { storeSessionDetails } from '@/test/builders/stored-session';
+import { createMemoryStore } from '@/test/fakes/memory-store';
+
+const patient = buildPatient();
+
+let store: LocalStore;
+
+beforeEach(async () => {
+  store = await createMemoryStore();
+});
+
+function listDue(nowMs = Date.now()) {
+  return listDueEntries(store.database, nowMs, 10);
+}
+
+function listDueTypes(nowMs?: number) {
+  return listDue(nowMs).map(({ recordType }) => recordType);
+}
+
+it('uploads a patient before their session, even when the patient was edited later', () => {
+  store.runTransaction((writer) => {
+    writer.saveRecord('session', buildSession());
+    writer.saveRecord('patient', patient);
+  });
+
+  expect(listDueTypes()).toEqual(['patient', 'session']);
+});
+
+it('keeps a session in progress on the phone, and counts it as unsynced but not as waiting', () => {
+  store.runTransaction((writer) =>
+    writer.saveRecord('session', buildSession({ status: 'in_progress' })),
+  );
+
+  expect(findNextAttemptMs(store.database)).toBeNull();
+  expect(getOutboxSummary(store.database)).toEqual({
+    waitingCount: 0,
+    failedCount: 0,
+    unsyncedSessionCount: 1,
+  });
+});
+
+it('leaves a large report for a batch of its own', () => {
+  const { report, reportChunk } = buildAccountRecords();
+  store.runTransaction((writer) => {
+    writer.saveRecord('patient', patient);
+    writer.saveRecord('report', report);
+    writer.saveRecord('reportChunk', { ...reportChunk, data: 'A'.repeat(600_000) });
+  });
+
+  expect(findNextBatch(store.database, Date.now(), 9)?.entries).toMatchObject([
+    { recordType: 'patient' },
+  ]);
+});
+
+it('keeps an edit queued when a different server copy arrives before its acknowledgement', () => {
+  store.runTransaction((writer) => {
+    writer.saveLocalCopy('patient', patient);
+    writer.updateRecord('patient', patient.id, { heightCm: 170 });
+  });
+  const entriesInFlight = listDue();
+
+  store.runTransaction((writer) => {
+    applyServerCopy(writer, 'patient', { ...patient, heightCm: 180 });
+    deleteEntries(writer, entriesInFlight);
+  });
+
+  expect(listDue()).toMatchObject([{ changedFields: ['heightCm'] }]);
+});
+
+describe('an open bronchodilator test', () => {
+  const { bdTest, pre } = buildBdPair({ preTrials: buildEqualTrials(), postTrials: null });
+
+  beforeEach(() => {
+    store.runTransaction((writer) => {
+      storeSessionDetails(writer, pre);
+      writer.saveRecord('bdTest', bdTest);
+    });
+  });
+
+  it('stays on the phone with its completed pre session', () => {
+    expect(listDueTypes()).toEqual([]);
+  });
+
+  it('uploads once it is closed', () => {
+    store.runTransaction((writer) =>
+      writer.updateRecord('bdTest', bdTest.id, { closedAt: '2026-06-01T10:00:00.000Z' }),
+    );
+
+    expect(listDueTypes()).toEqual(['session', 'bdTest']);
+  });
+
+  it('survives the deletion of its patient on another device', () => {
+    store.runTransaction((writer) =>
+      applyTombstone(writer, { recordType: 'patient', recordId: patient.id }),
+    );
+
+    expect(findRecord(store.database, 'bdTest', bdTest.id)).toEqual(bdTest);
+    expect(findRecord(store.database, 'session', bdTest.preId)).toEqual(pre.session);
+  });
+});
+
+describe('a failed entry', () => {
+  beforeEach(() => {
+    jest.useFakeTimers();
+    store.runTransaction((writer) => {
+      writer.saveRecord('patient', patient);
+      markEntryFailed(writer, listDue()[0], 'unavailable');
+    });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  it('is due again after 2 s', () => {
+    expect(listDueTypes(Date.now() + 1999)).toEqual([]);
+    expect(listDueTypes(Date.now() + 2000)).toEqual(['patient']);
+  });
+
+  it('is due at once after Retry now', () => {
+    store.runTransaction(resetBackoff);
+
+    expect(listDueTypes()).toEqual(['patient']);
+  });
+});
+
+it.each([
+  [2, 4000],
+  [8, 256_000],
+  [9, 300_000],
+  [5000, 300_000],
+])('backs off after %d failures for %d ms', (failureCount, expectedDelayMs) => {
+  expect(getBackoffDelayMs(failureCount)).toBe(expectedDelayMs);
+});
