@@ -71,6 +71,14 @@ describe('the Patients tab', () => {
     expect(screen.getByText(/You are offline. 2 changes will upload/)).toBeOnTheScreen();
   });
 
+  it('says that the list is incomplete until the first pull has finished', async () => {
+    stallFirebaseAuth();
+
+    await renderApp({ services });
+
+    expect(screen.getByText(/The list is not complete yet/)).toBeOnTheScreen();
+  });
+
   it('offers Retry now after a failed upload', async () => {
     stallFirebaseAuth();
 
@@ -162,7 +170,7 @@ describe('a phone with an unsynced test', () => {
     services.network.setOnline(false);
     await launchApp('Marta Nowak');
     await pressTab('Settings');
-    await pressButton(/Delete/);
+    await pressButton(/Request data deletion/);
     await pressButton('Delete my account and data');
     await pressButton('Delete everything');
     await screen.findByText(/will be sent when you are back online/);

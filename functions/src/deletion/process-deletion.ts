@@ -1,5 +1,6 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
+import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
 import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
 import { deleteDocuments } from '@/functions/src/deletion/delete-documents';
 import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-settings';
@@ -13,7 +14,7 @@ import { COLLECTIONS, getDocumentPath, SUBCOLLECTIONS } from '@/src/records/serv
 const COMPANION_COLLECTIONS: string[] = [
   COLLECTIONS.reminder,
   SUBCOLLECTIONS.message,
-  'companionEvents',
+  EVENT_RECEIPTS_COLLECTION,
 ];
 
 /** Asks the database, so that a collection which only a function writes is never missed. */

@@ -1,5 +1,6 @@
 import type { Query } from 'firebase-admin/firestore';
 
+import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
 import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
 import { deleteDocuments, drainQuery } from '@/functions/src/deletion/delete-documents';
 import { firestore } from '@/functions/src/firebase-admin';
@@ -48,7 +49,11 @@ async function sweepPatient(patient: Parent): Promise<void> {
   await deleteDocuments(queryChildren(COLLECTIONS.symptom, 'patientId', patient));
 
   await deleteCompanionData({ ownerId, patientId });
-  for (const path of [COLLECTIONS.reminder, getMessagesPath(patientId), 'companionEvents']) {
+  for (const path of [
+    COLLECTIONS.reminder,
+    getMessagesPath(patientId),
+    EVENT_RECEIPTS_COLLECTION,
+  ]) {
     await deleteDocuments(queryChildren(path, 'patientId', patient));
   }
 }

@@ -18,6 +18,13 @@ const cursorSchema = z.object({
   movedAtMs: z.number().nullable(),
 });
 
+/** True once every record type has been pulled to its end on this phone. */
+export const isRestoredPreference: Preference<boolean> = {
+  key: 'isRestored',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
 function getCursorPreference(
   recordType: SyncedRecordType,
 ): Preference<z.infer<typeof cursorSchema>> {

@@ -1,6 +1,7 @@
 import { SYNCED_RECORD_TYPES } from '@/src/lib/database/record-types';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
 import { listenForChanges, pullChanges } from '@/src/modules/sync/pull-changes';
+import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 import type { SyncClient } from '@/src/modules/sync/sync-client';
 
 export type PullState = 'pulling' | 'listening' | 'failed';
@@ -28,6 +29,7 @@ export function startPulls(client: SyncClient, onStateChange: (state: PullState)
         await pullChanges(attemptClient, recordType);
         listenForChanges(attemptClient, recordType, () => failAttempt(attempt));
       }
+      client.store.runTransaction((writer) => writer.savePreference(isRestoredPreference, true));
       failureCount = 0;
       onStateChange('listening');
     } catch {

@@ -8,6 +8,8 @@ import {
 } from '@/src/modules/sync/problems-repository';
 import type { Patient } from '@/src/records/patient';
 import { findResult } from '@/src/records/result';
+import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { storeSessionDetails } from '@/test/builders/stored-session';
 import { closeConnections, createTestAccount } from '@/test/emulator/support/accounts';
 import { createPhone, type Phone } from '@/test/emulator/support/phone';
 import {
@@ -109,6 +111,9 @@ it('takes the later of two corrections whole, with its results', async () => {
 });
 
 it('removes a result that a correction drops', async () => {
+  // A change of age group reassesses the trials, which needs their samples.
+  const details = buildForcedDetails({ patient, session: { id: sessionId } });
+  first.store.runTransaction((writer) => storeSessionDetails(writer, details));
   applyCorrection(first, sessionId, { ...patient, dob: '2021-01-01', heightCm: 110 });
   await syncBothPhones();
   expect(findResult(getDetails(second).results, 'FEV075')).toBeDefined();

@@ -5,6 +5,7 @@ import { setLogLevel } from 'firebase/firestore';
 import { firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 import { reportChunks } from '@/src/lib/database/tables';
+import { commitTransaction } from '@/src/lib/firebase/commit-transaction';
 import { getOutboxSummary } from '@/src/modules/sync/outbox-repository';
 import { uploadOutbox } from '@/src/modules/sync/upload-outbox';
 import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
@@ -82,6 +83,12 @@ it('keeps a session queued when the app dies during its upload', async () => {
   expect(phone.getSyncState('session', sessionId)).toBe('local');
   await phone.upload();
   expect(await countServerDocuments('sessions')).toBe(1);
+});
+
+it('gives up on a transaction that gets no response', async () => {
+  const commit = commitTransaction(phone.firebase.firestore, 50, () => new Promise(() => {}));
+
+  await expect(commit).rejects.toMatchObject({ code: 'deadline-exceeded' });
 });
 
 it('uploads an edit that is made during an upload', async () => {

@@ -2,9 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccount } from '@/src/modules/auth/account-context';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
+import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 import { useSyncEngine } from '@/src/modules/sync/SyncProvider';
 import { useSyncSummary } from '@/src/modules/sync/use-sync-summary';
+import { usePreference } from '@/src/shared/store/use-preference';
 import { Banner } from '@/src/shared/ui/Banner';
 
 function SignedOutBanner(): ReactElement {
@@ -23,7 +26,15 @@ function SignedOutBanner(): ReactElement {
   );
 }
 
-/** Says why changes are not being exchanged with the server. Renders nothing while they are. */
+function RestoreBanner(): ReactElement | null {
+  const { t } = useTranslation('sync');
+  const isRestored = usePreference(isRestoredPreference);
+  const isNewAccount = useAccount().signUpProfile !== null;
+  if (isRestored || isNewAccount) return null;
+  return <Banner icon="cloud-download" message={t('banner.restoring')} />;
+}
+
+/** Says why this phone and the server differ. Renders nothing during a routine sync. */
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { status, waitingCount, failedCount } = useSyncSummary();
@@ -50,6 +61,8 @@ export function ConnectionBanner(): ReactElement | null {
       );
     case 'pullFailed':
       return <Banner tone="warning" message={t('banner.pullFailed')} action={retryAction} />;
+    case 'pulling':
+      return <RestoreBanner />;
     default:
       return null;
   }
