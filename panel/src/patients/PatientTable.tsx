@@ -31,7 +31,7 @@ function PatientRow({ patient }: { patient: Patient }): ReactElement {
         </div>
       </th>
       <td className="user-text">{patient.patientIdNo}</td>
-      <td>{formatCalendarDate(patient.dob)}</td>
+      <td className="single-line">{formatCalendarDate(patient.dob)}</td>
       <td>{patient.diagnoses.map((diagnosis) => t(`diagnosis.${diagnosis}`)).join(', ')}</td>
       <td>{patient.studyCode && <Badge label={patient.studyCode} tone="neutral" />}</td>
     </tr>

@@ -47,14 +47,14 @@ export function SessionRow({ session, hasPatientCell }: SessionRowProps): ReactE
           )}
         </div>
       </th>
-      <td>{formatDateTime(session.startedAt)}</td>
+      <td className="single-line">{formatDateTime(session.startedAt)}</td>
       <td>
         <div className="row">
           {t(`location.${session.location}`)}
           {!session.isSupervised && <Badge label={t('flag.unsupervised')} tone="warning" />}
         </div>
       </td>
-      <td>
+      <td className="single-line">
         {values.map(({ label, value }) => (
           <p key={label}>
             <span className="caption">{label}</span> <strong>{value}</strong>

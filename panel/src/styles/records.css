@@ -47,6 +47,14 @@ tbody tr {
   inset: 0;
 }
 
+.single-line {
+  white-space: nowrap;
+}
+
+.record-table .user-text {
+  min-width: 6rem;
+}
+
 .user-text {
   overflow-wrap: anywhere;
 }
