@@ -1,4 +1,4 @@
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 
 import { buildAxis, getTickCount, roundRange } from '@/src/shared/charts/axis';
 import type { Position, Primitive } from '@/src/shared/charts/chart';
@@ -81,14 +81,15 @@ function drawNormalBand(points: PlottedPoint[], { bounds, yScale }: Plot): Primi
   if (points[0].lln !== null) edge.unshift([bounds.left, limits[0][1]]);
   if (points[points.length - 1].lln !== null)
     edge.push([bounds.right, limits[limits.length - 1][1]]);
+  const edgePathData = line().digits(1)(edge) ?? '';
   return [
     {
       kind: 'path',
-      d: area().y0(bounds.top).digits(1)(edge) ?? '',
+      d: `${edgePathData}V${bounds.top}H${edge[0][0].toFixed(1)}Z`,
       fill: chartColors.normal,
       fillOpacity: 0.4,
     },
-    { kind: 'path', d: line().digits(1)(edge) ?? '', ...createStroke(colors.outline, 1, '1 4') },
+    { kind: 'path', d: edgePathData, ...createStroke(colors.outline, 1, '1 4') },
     createText(
       t('normalRange'),
       { x: bounds.right - 4, y: bounds.top + 10 },
@@ -125,9 +126,9 @@ function summarizeTrend({ points, parameterLabel, unit }: TrendOptions): string 
 export function buildTrendChart(options: TrendOptions): TrendChart {
   const plot = fitPlot(options);
   const points = options.points.map((point) => ({
-    ...point,
     x: applyScale(plot.xScale, point.timeMs),
     y: applyScale(plot.yScale, point.value),
+    ...point,
   }));
   const selection = points
     .filter(({ id }) => id === options.selectedId)

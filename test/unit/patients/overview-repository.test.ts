@@ -1,7 +1,5 @@
-import {
-  findPatientOverview,
-  listHistoryEntries,
-} from '@/src/modules/patient-overview/overview-repository';
+import { listHistoryEntries } from '@/src/modules/patient-overview/history-repository';
+import { findPatientOverview } from '@/src/modules/patient-overview/overview-repository';
 import type { BdTest } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
 import { buildBdPair } from '@/test/builders/bd-test-builder';

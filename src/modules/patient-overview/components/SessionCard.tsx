@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { HistoryEntry } from '@/src/modules/patient-overview/overview-repository';
+import type { HistoryEntry } from '@/src/modules/patient-overview/history-repository';
 import { openSession } from '@/src/modules/sessions/open-session';
 import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
 import { useSyncState } from '@/src/modules/sync/use-sync-state';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SessionCard } from '@/src/modules/patient-overview/components/SessionCard';
-import { listHistoryEntries } from '@/src/modules/patient-overview/overview-repository';
+import { listHistoryEntries } from '@/src/modules/patient-overview/history-repository';
 import { usePagedQuery } from '@/src/shared/store/use-paged-query';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Button } from '@/src/shared/ui/Button';
