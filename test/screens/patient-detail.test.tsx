@@ -105,7 +105,7 @@ describe('the session list', () => {
     await openDetail([], (writer) => storeSessionDetails(writer, details));
 
     expect(screen.getByRole('button', { name: /Oximetry/ })).toHaveTextContent(
-      /Mean SpO2 95%Min SpO2 94%/,
+      /Mean SpO2 95% · Min SpO2 94%/,
     );
   });
 

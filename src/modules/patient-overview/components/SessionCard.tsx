@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry } from '@/src/modules/patient-overview/history-repository';
@@ -9,11 +9,16 @@ import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import type { SessionType } from '@/src/records/session';
 import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
+import type { ListEntryModel } from '@/src/shared/presentation/display-models';
+import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { buildBdTestListEntry, buildSessionListEntry } from '@/src/shared/presentation/list-entry';
+import { spacing } from '@/src/shared/theme/tokens';
+import { Card } from '@/src/shared/ui/Card';
 import { GradeBadge } from '@/src/shared/ui/GradeBadge';
 import type { IconName } from '@/src/shared/ui/Icon';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
-import { ListCard } from '@/src/shared/ui/ListCard';
+import { Row } from '@/src/shared/ui/Row';
+import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
 const TYPE_ICONS: Record<SessionType, IconName> = {
@@ -26,6 +31,23 @@ const TYPE_ICONS: Record<SessionType, IconName> = {
 };
 
 type SessionCardProps = { entry: HistoryEntry; units: Units };
+
+/** Values that do not fit beside the title move below it. */
+function EntryHeadline({ title, values }: Pick<ListEntryModel, 'title' | 'values'>): ReactElement {
+  return (
+    <Row isWrapping gap="none" justify="space-between" style={styles.wrappingRow}>
+      <Typography variant="bodyStrong">{title}</Typography>
+      <Typography variant="caption">
+        {values.map(({ label, value }, index) => (
+          <Fragment key={label}>
+            {index > 0 && SEPARATOR}
+            {label} <Typography variant="cellStrong">{value}</Typography>
+          </Fragment>
+        ))}
+      </Typography>
+    </Row>
+  );
+}
 
 export function SessionCard({
   entry: { session, bdTest, post },
@@ -47,27 +69,25 @@ export function SessionCard({
   }
 
   return (
-    <ListCard
-      title={title}
-      subtitle={subtitle}
-      onPress={openEntry}
-      leading={
+    <Card onPress={openEntry} style={styles.card}>
+      <Row gap="compact">
         <View style={styles.leading}>
           {grade ? <GradeBadge grade={grade} /> : <IconSquare icon={TYPE_ICONS[session.type]} />}
         </View>
-      }
-      trailing={
-        <>
-          {values.map(({ label, value }) => (
-            <Typography key={label} variant="caption" align="right">
-              {label} <Typography variant="cellStrong">{value}</Typography>
-            </Typography>
-          ))}
-          <SyncStateIcon sessionId={syncSessionId} />
-        </>
-      }
-    />
+        <Stack flex={1} gap="none">
+          <EntryHeadline title={title} values={values} />
+          <Row justify="space-between">
+            <Typography variant="secondary">{subtitle}</Typography>
+            <SyncStateIcon sessionId={syncSessionId} />
+          </Row>
+        </Stack>
+      </Row>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({ leading: { minWidth: 40, alignItems: 'center' } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.compact },
+  leading: { minWidth: 40, alignItems: 'center' },
+  wrappingRow: { columnGap: spacing.small },
+});
