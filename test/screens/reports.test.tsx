@@ -145,6 +145,22 @@ describe('Email report', () => {
     expect(screen.getByText('Queued')).toBeVisible();
   });
 
+  it('offers no Retry for a PDF made before a correction', async () => {
+    const { store } = await renderResult();
+    await emailReport();
+    await receiveFailure(store, 'mail_unavailable');
+
+    const corrections = [
+      { correctedAt: new Date(Date.now() + 1).toISOString(), previousDemographics: null },
+    ];
+    await act(async () =>
+      store.runTransaction((writer) => writer.updateRecord('session', sessionId, { corrections })),
+    );
+
+    expect(screen.getByText(/made before the test was corrected/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Retry sending/ })).toBeNull();
+  });
+
   it('removes an email that is waiting offline', async () => {
     const { store, services } = await renderResult();
     await act(async () => services.network.setOnline(false));

@@ -1,6 +1,7 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { findOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { outbox, reports } from '@/src/lib/database/tables';
@@ -78,4 +79,16 @@ export function listUploadedQueuedReports(database: Database): Report[] {
     .where(and(eq(reports.sendState, 'queued'), isNull(outbox.revision)))
     .all()
     .map((row) => row.record);
+}
+
+/**
+ * Call this in the transaction that corrects a session, so that no PDF with the earlier details is
+ * uploaded. Each withdrawn email stays listed on this phone as failed.
+ */
+export function withdrawQueuedReports(writer: RecordWriter, sessionId: string): void {
+  for (const report of listReports(writer.database, sessionId)) {
+    if (!findOutboxEntry(writer.database, { recordType: 'report', recordId: report.id })) continue;
+    writer.deleteLocalCopy('report', report.id);
+    writer.saveLocalCopy('report', { ...report, sendState: 'failed' });
+  }
 }

@@ -1,6 +1,6 @@
 import { getTlsOptions } from '@/functions/src/mail/tls-options';
 import type { LocalStore } from '@/src/lib/database/local-store';
-import { deleteOutboxEntry } from '@/src/lib/database/outbox-entries';
+import { deleteOutboxEntry, findOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { getRecord } from '@/src/lib/database/record-rows';
 import { reportChunks } from '@/src/lib/database/tables';
 import { createNetworkMonitor } from '@/src/lib/network/network-monitor';
@@ -9,6 +9,7 @@ import {
   insertReport,
   ReportSizeError,
   requeueReport,
+  withdrawQueuedReports,
 } from '@/src/modules/reports/reports-repository';
 import { createReportStore } from '@/test/unit/reports/report-store';
 
@@ -59,6 +60,17 @@ describe('a queued report', () => {
 
   it('is refused when it needs more than 6 chunks', () => {
     expect(() => queueReport('A'.repeat(4_200_004))).toThrow(ReportSizeError);
+  });
+
+  it('is not uploaded once it is withdrawn', () => {
+    queueReport();
+
+    store.runTransaction((writer) => withdrawQueuedReports(writer, 'session-1'));
+
+    expect(
+      findOutboxEntry(store.database, { recordType: 'report', recordId: reportId }),
+    ).toBeNull();
+    expect(getReport().sendState).toBe('failed');
   });
 
   it('gets a later requestedAt on retry although the clock was set back', () => {

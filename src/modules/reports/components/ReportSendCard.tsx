@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { SendStateBadge } from '@/src/modules/reports/components/SendStateBadge';
 import { requeueReport } from '@/src/modules/reports/reports-repository';
+import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import { REPORT_DAILY_LIMIT, type Report } from '@/src/records/report';
 import { formatDateTime } from '@/src/shared/format/dates';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { useStore } from '@/src/shared/store/store-context';
+import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
@@ -16,17 +18,19 @@ import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-type ReportSendCardProps = { report: Report; isQueuedOnServer: boolean };
-
-export function ReportSendCard({ report, isQueuedOnServer }: ReportSendCardProps): ReactElement {
+export function ReportSendCard({ report }: { report: Report }): ReactElement {
   const { id, sentTo: email, sendState, failureReason } = report;
   const { t } = useTranslation(['reports', 'common']);
   const store = useStore();
   const isOnline = useIsOnline();
   const { runWrite, writeError } = useLocalWrite();
+  const isUploaded = useSyncState('report', id) === 'synced';
+  const corrections = useRecord('session', report.sessionId)?.corrections ?? [];
+  const isOutdated = corrections.some(({ correctedAt }) => correctedAt > report.requestedAt);
+  const isRetryable = sendState === 'failed' && !isOutdated;
   // The server may already be sending a report that it has, so removing it would not stop it.
   const isRemovable =
-    sendState === 'failed' || (sendState === 'queued' && !isOnline && !isQueuedOnServer);
+    sendState === 'failed' || (sendState === 'queued' && !isOnline && !isUploaded);
 
   function retrySend(): void {
     runWrite(() => store.runTransaction((writer) => requeueReport(writer, id)));
@@ -49,12 +53,13 @@ export function ReportSendCard({ report, isQueuedOnServer }: ReportSendCardProps
         </Stack>
         <SendStateBadge sendState={sendState} />
       </Row>
-      {sendState === 'failed' && failureReason && (
+      {isRetryable && failureReason && (
         <Banner
           tone="danger"
           message={t(`sends.failure.${failureReason}`, { dailyLimit: REPORT_DAILY_LIMIT })}
         />
       )}
+      {isOutdated && <Banner tone="warning" message={t('sends.outdated')} />}
       {writeError && <Banner tone="danger" message={writeError} />}
       {isRemovable && (
         <Columns>
@@ -64,7 +69,7 @@ export function ReportSendCard({ report, isQueuedOnServer }: ReportSendCardProps
             variant="dangerText"
             onPress={removeSend}
           />
-          {sendState === 'failed' && (
+          {isRetryable && (
             <Button
               label={t('common:retry')}
               aria-label={t('sends.retryLabel', { email })}

@@ -3,20 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { ReportSendCard } from '@/src/modules/reports/components/ReportSendCard';
 import { VerificationBanner } from '@/src/modules/reports/components/VerificationBanner';
-import { listReports, listUploadedQueuedReports } from '@/src/modules/reports/reports-repository';
+import { listReports } from '@/src/modules/reports/reports-repository';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { Section } from '@/src/shared/ui/Section';
 
 /** Lists each email of the session's report with its state. Renders nothing before the first. */
 export function ReportSendList({ sessionId }: { sessionId: string }): ReactElement | null {
   const { t } = useTranslation('reports');
-  const { reports, uploadedIds } = useLocalQuery({
+  const reports = useLocalQuery({
     key: ['reportSends', sessionId],
-    topics: ['report', 'bdTest', 'outbox'],
-    read: (database) => ({
-      reports: listReports(database, sessionId),
-      uploadedIds: listUploadedQueuedReports(database).map((report) => report.id),
-    }),
+    topics: ['report', 'bdTest'],
+    read: (database) => listReports(database, sessionId),
   });
 
   if (reports.length === 0) return null;
@@ -26,11 +23,7 @@ export function ReportSendList({ sessionId }: { sessionId: string }): ReactEleme
         <VerificationBanner />
       )}
       {reports.map((report) => (
-        <ReportSendCard
-          key={report.id}
-          report={report}
-          isQueuedOnServer={uploadedIds.includes(report.id)}
-        />
+        <ReportSendCard key={report.id} report={report} />
       ))}
     </Section>
   );
