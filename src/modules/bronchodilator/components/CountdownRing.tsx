@@ -7,9 +7,10 @@ import { formatMinutesSeconds } from '@/src/shared/format/dates';
 import { ProgressRing } from '@/src/shared/ui/ProgressRing';
 import { Typography } from '@/src/shared/ui/Typography';
 
-const TEXT_VARIANTS = { small: 'cellStrong', large: 'display' } as const;
+const TIME_VARIANTS = { small: 'cellStrong', large: 'display' } as const;
+const READY_VARIANTS = { small: 'cellStrong', large: 'largeValue' } as const;
 
-type CountdownRingProps = { bdTest: BdTest; size: keyof typeof TEXT_VARIANTS };
+type CountdownRingProps = { bdTest: BdTest; size: keyof typeof TIME_VARIANTS };
 
 export function CountdownRing({ bdTest, size }: CountdownRingProps): ReactElement {
   const { t } = useTranslation('bronchodilator');
@@ -22,9 +23,15 @@ export function CountdownRing({ bdTest, size }: CountdownRingProps): ReactElemen
       label={t('wait.progress')}
       color={isComplete ? 'success' : 'accent'}
     >
-      <Typography variant={TEXT_VARIANTS[size]} color={isComplete ? 'success' : 'primary'}>
-        {isComplete ? t('wait.ready') : formatMinutesSeconds(remainingS)}
-      </Typography>
+      {isComplete ? (
+        <Typography variant={READY_VARIANTS[size]} color="success">
+          {t('wait.ready')}
+        </Typography>
+      ) : (
+        <Typography variant={TIME_VARIANTS[size]} color="primary">
+          {formatMinutesSeconds(remainingS)}
+        </Typography>
+      )}
     </ProgressRing>
   );
 }

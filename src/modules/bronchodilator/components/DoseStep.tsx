@@ -31,12 +31,13 @@ export function DoseStep({ bdTest, pre }: { bdTest: BdTest; pre: SessionDetails 
   const navigation = useNavigation<RootNavigation>();
   const store = useStore();
   const units = useUnits();
-  const reopening = useLocalWrite();
-  const { form, submitDose, writeError = reopening.writeError } = useDoseForm(bdTest, pre);
+  const { runWrite, writeError: reopenError } = useLocalWrite();
+  const { form, submitDose, writeError: doseError } = useDoseForm(bdTest, pre);
+  const writeError = doseError ?? reopenError;
   const guard = useDiscardGuard(form.formState.isDirty);
 
   function addBlows(): void {
-    reopening.runWrite(() => {
+    runWrite(() => {
       store.runTransaction((writer) => reopenPreSession(writer, bdTest.id));
       guard.allowLeave();
       navigation.replace('SpirometryTest', { sessionId: bdTest.preId });

@@ -35,6 +35,7 @@ export function SpirometrySections({ details }: { details: SessionDetails }): Re
       {details.results.length > 0 && <TableCard table={model.parameterTable} />}
       <ZScoreCard rows={model.zScoreRows} />
       <ForcedCurvesCard
+        hasInspiratoryLimb
         series={buildSessionSeries(details)}
         predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
         units={units}

@@ -7,23 +7,26 @@ import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import type { Units } from '@/src/shared/format/units';
 import { Card } from '@/src/shared/ui/Card';
 
-const FLOW_VOLUME_OPTIONS = { maxHeight: 420, hasInspiratoryLimb: true };
+const FLOW_VOLUME_MAX_HEIGHT = 420;
 const VOLUME_TIME_HEIGHT = 200;
 
 type ForcedCurvesCardProps = {
   series: readonly ForcedSeries[];
   predictedFvcL: number | null;
   units: Units;
+  hasInspiratoryLimb?: boolean;
 };
 
-/** The flow-volume loop above the volume-time curve. Renders nothing without series. */
+/** The flow-volume curve above the volume-time curve. Renders nothing without series. */
 export function ForcedCurvesCard(props: ForcedCurvesCardProps): ReactElement | null {
   if (props.series.length === 0) return null;
 
   return (
     <Card padding="compact">
       <ChartView
-        buildChart={(width) => buildFlowVolumeChart({ ...props, ...FLOW_VOLUME_OPTIONS, width })}
+        buildChart={(width) =>
+          buildFlowVolumeChart({ ...props, maxHeight: FLOW_VOLUME_MAX_HEIGHT, width })
+        }
       />
       <ChartView
         buildChart={(width) =>
