@@ -45,13 +45,13 @@ export function advanceProgress(
   onsetVolumeL: number,
 ): BlowProgress {
   const exhaledVolumeL = Math.max(previous.exhaledVolumeL, recording.volumeL - onsetVolumeL);
+  const elapsedS = toSeconds(recording.sampleCount - 1 - onsetIndex);
+  // Until 1 s, the last second includes the breath in, which would cancel the volume exhaled.
+  const estimate = elapsedS < 1 ? 0 : estimatePlateauProgress(recording, exhaledVolumeL);
   return {
     blowStartIndex: Math.max(0, onsetIndex),
     exhaledVolumeL,
-    elapsedS: toSeconds(recording.sampleCount - 1 - onsetIndex),
-    plateauProgress: Math.max(
-      previous.plateauProgress,
-      estimatePlateauProgress(recording, exhaledVolumeL),
-    ),
+    elapsedS,
+    plateauProgress: Math.max(previous.plateauProgress, estimate),
   };
 }

@@ -89,6 +89,12 @@ describe('createForcedCoach', () => {
     expect(values).toEqual([...values].sort((left, right) => left - right));
   });
 
+  it('leaves the meter under half full while 0.47 L came out in the last second', () => {
+    const { finalState } = runCoach([...generateHalfBreath(-4, 1.6), ...EXPIRATION.slice(0, 200)]);
+
+    expect(finalState.plateauProgress).toBeCloseTo(0.4, 1);
+  });
+
   it('does not fill the meter without a plateau', () => {
     const { finalState } = runCoach(generateForcedFlow({ fvcL: 4, fev1L: 3, fault: 'NO_PLATEAU' }));
 
