@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
+import { setUpTests } from 'react-native-reanimated';
 
 import { findRecord } from '@/src/lib/database/record-rows';
 import { outbox } from '@/src/lib/database/tables';
@@ -19,6 +20,8 @@ jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(async () => {}),
 }));
+
+setUpTests();
 
 /** The blast comes at 2.2 s, and air flows for several seconds after it. */
 const OBSTRUCTED_BLOW = generateForcedFlow({ fvcL: 3, fev1L: 1.7 });
@@ -70,7 +73,10 @@ describe('a live trial', () => {
 
     await advanceTime(2000);
 
-    expect(screen.getByLabelText('Time').props.jestAnimatedProps.value.text).toBe('2.8 s');
+    expect(screen.getByLabelText('Time')).toHaveAnimatedProps({
+      text: '2.8 s',
+      defaultValue: '2.8 s',
+    });
     expect(listElementProps().filter((props: object) => !earlierProps.has(props)).length).toBe(0);
   });
 
@@ -108,7 +114,7 @@ describe('a live trial', () => {
     ['none', 'success'],
     ['COUGH', 'warning'],
     ['lost_packet', 'error'],
-  ] as const)('signals the fault "%s" with a %s haptic', async (nextFault, expected) => {
+  ] as const)('signals the fault "%s" with the %s haptic', async (nextFault, expected) => {
     await renderSpirometryTest({ simulator: { nextFault } });
 
     await recordTrial();

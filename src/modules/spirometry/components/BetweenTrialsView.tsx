@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DiscardBanner } from '@/src/modules/spirometry/components/DiscardBanner';
 import { EndTestDialog } from '@/src/modules/spirometry/components/EndTestDialog';
 import { FindingControls } from '@/src/modules/spirometry/components/FindingControls';
 import { ProgressCard } from '@/src/modules/spirometry/components/ProgressCard';
@@ -140,12 +141,7 @@ export function BetweenTrialsView({
         {shownTrial && (
           <TrialReview definition={definition} state={shownState} trial={shownTrial} />
         )}
-        {!shownTrial && trials.length < trialLimit && (
-          <TrialPreparation
-            instruction={definition.instruction}
-            discardReason={status.name === 'discarded' ? status.reason : null}
-          />
-        )}
+        {!shownTrial && status.name === 'discarded' && <DiscardBanner reason={status.reason} />}
         {shownState.trials.length > 0 && (
           <>
             <ProgressCard
@@ -164,6 +160,9 @@ export function BetweenTrialsView({
         )}
         {shownTrial?.kind === 'forced' && !isUnsaved && (
           <FindingControls trial={shownTrial} onChange={edits.reassessTrial} />
+        )}
+        {!shownTrial && trials.length < trialLimit && (
+          <TrialPreparation instruction={definition.instruction} />
         )}
       </ScreenLayout>
       {isConfirmingEnd && (

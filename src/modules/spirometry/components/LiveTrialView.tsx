@@ -63,7 +63,7 @@ export function LiveTrialView({
       }
     >
       <PromptCard recorder={recorder} hasPlateauMeter={definition.hasPlateauMeter} />
-      <Card variant="leading" padding="compact" gap="none" style={styles.charts}>
+      <Card variant="leading" padding="compact" gap="tiny" style={styles.charts}>
         {plots.map((plot, plotIndex) => (
           <LiveChart key={plotIndex} plot={plot} recorder={recorder} paint={paint} />
         ))}

@@ -17,8 +17,8 @@ import type { ForcedSeries } from '@/src/shared/charts/forced-series';
 import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
-const REVIEW_CHART_HEIGHT = 170;
-const REVIEW_LOOP_MAX_HEIGHT = 230;
+const REVIEW_CHART_HEIGHT = 190;
+const FULL_LOOP_HEIGHT = 300;
 /** The end of a blow is a few pixels of the flow-volume curve and most of the volume-time curve. */
 const END_OF_BLOW_CODES: ErrorCode[] = ['NO_PLATEAU', 'EARLY_TERMINATION', 'LEAK'];
 
@@ -54,6 +54,7 @@ export function createForcedReviewCharts(
   state: TestState<ForcedTrial>,
 ): ReviewChart[] {
   const { session, units, baselineTrial } = state;
+  const hasInspiratoryLimb = trial.errorCodes.includes('INCOMPLETE_INSPIRATION');
   const foreground: ForcedSeries = baselineTrial
     ? { trial, style: 'post', label: t('live.post') }
     : { trial, style: 'current' };
@@ -67,10 +68,10 @@ export function createForcedReviewCharts(
       buildChart: (width) =>
         buildFlowVolumeChart({
           width,
-          maxHeight: REVIEW_LOOP_MAX_HEIGHT,
+          maxHeight: hasInspiratoryLimb ? FULL_LOOP_HEIGHT : REVIEW_CHART_HEIGHT,
           units,
           series,
-          hasInspiratoryLimb: trial.fivcL !== null,
+          hasInspiratoryLimb,
         }),
     },
     {

@@ -97,8 +97,8 @@ export function PreTestForm({ patient, newTest }: PreTestFormProps): ReactElemen
       }
     >
       <HeightFields control={control} patient={patient} />
-      <ContraindicationFields control={control} />
       <BronchodilatorFields control={control} />
+      <ContraindicationFields control={control} />
       <DiscardGuard guard={guard} />
     </ScreenLayout>
   );
