@@ -43,7 +43,7 @@ describe('coaching', () => {
     expect(jest.mocked(Speech.speak).mock.calls.map(([text]) => text)).toEqual([
       'Sit still and breathe normally.',
       'Get ready to stand.',
-      'Go. Stand up and sit down as often as you can.',
+      'Go. Stand and sit as often as you can.',
       'Keep going for the last 15 seconds.',
       'Stop. Sit down and keep the hand still.',
       'The test is over. Sit and rest.',

@@ -98,7 +98,7 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
       )}
       {isCountDue && (
         <Button
-          label={t('repetitions.later')}
+          label={t('repetitions.skip')}
           variant="secondary"
           onPress={() => openResult(navigation, sessionId)}
         />

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
-import { DeletedPatientNotice } from '@/src/modules/oximetry/components/DeletedPatientNotice';
 import { LiveReadingCard } from '@/src/modules/oximetry/components/LiveReadingCard';
 import { RecordingActions } from '@/src/modules/oximetry/components/RecordingActions';
 import { StepCard } from '@/src/modules/oximetry/components/StepCard';
@@ -11,6 +10,7 @@ import { TraceCard } from '@/src/modules/oximetry/components/TraceCard';
 import type { RecordingPlan } from '@/src/modules/oximetry/oximetry-recorder';
 import { getRecordingStep } from '@/src/modules/oximetry/recording-step';
 import { useOximetryRecorder } from '@/src/modules/oximetry/use-oximetry-recorder';
+import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import type { Patient } from '@/src/records/patient';
 import { MuteButton } from '@/src/shared/feedback/MuteButton';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
@@ -54,9 +54,5 @@ function LiveRecording({ patient, plan }: { patient: Patient; plan: RecordingPla
 
 export function OximetryLiveScreen({ route }: RootScreenProps<'OximetryLive'>): ReactElement {
   const patient = useRecord('patient', route.params.patientId);
-  return patient ? (
-    <LiveRecording patient={patient} plan={route.params} />
-  ) : (
-    <DeletedPatientNotice />
-  );
+  return patient ? <LiveRecording patient={patient} plan={route.params} /> : <DeletedPatient />;
 }

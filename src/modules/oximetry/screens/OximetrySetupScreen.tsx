@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
 import { useDevice } from '@/src/modules/devices/use-device';
-import { DeletedPatientNotice } from '@/src/modules/oximetry/components/DeletedPatientNotice';
 import { OxygenFields } from '@/src/modules/oximetry/components/OxygenFields';
 import { ProtocolFields } from '@/src/modules/oximetry/components/ProtocolFields';
 import { getDefaultSetupValues, setupFormSchema } from '@/src/modules/oximetry/setup-form';
+import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import type { Patient, Spo2Target } from '@/src/records/patient';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
@@ -79,5 +79,5 @@ function SetupForm({
 
 export function OximetrySetupScreen(props: ScreenProps): ReactElement {
   const patient = useRecord('patient', props.route.params.patientId);
-  return patient ? <SetupForm {...props} patient={patient} /> : <DeletedPatientNotice />;
+  return patient ? <SetupForm {...props} patient={patient} /> : <DeletedPatient />;
 }
