@@ -2,6 +2,7 @@ import { and, count, eq, gt, inArray, lte, min, not, sql, type SQL } from 'drizz
 
 import type { Database } from '@/src/lib/database/database-driver';
 import { findOutboxEntry, type OutboxEntry } from '@/src/lib/database/outbox-entries';
+import { findRecord } from '@/src/lib/database/record-rows';
 import { SYNCED_RECORD_TYPES, type OutboxKey } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import {
@@ -12,6 +13,7 @@ import {
   sessions,
   tombstones,
 } from '@/src/lib/database/tables';
+import { listPairedSessionIds } from '@/src/modules/sessions/session-pairs';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
 
 export type SyncState = 'local' | 'synced' | 'error';
@@ -107,10 +109,24 @@ export function resetBackoff(writer: RecordWriter): void {
     .run();
 }
 
+/** A session of a bronchodilator test stands for the whole test. */
+function listLinkedKeys(database: Database, key: OutboxKey): OutboxKey[] {
+  const session =
+    key.recordType === 'session' ? findRecord(database, 'session', key.recordId) : null;
+  if (!session?.bdPairId) return [key];
+  const sessionKeys = listPairedSessionIds(database, session).map((recordId) => ({
+    ...key,
+    recordId,
+  }));
+  return [...sessionKeys, { recordType: 'bdTest', recordId: session.bdPairId }];
+}
+
 export function getSyncState(database: Database, key: OutboxKey): SyncState {
-  const entry = findOutboxEntry(database, key);
-  if (entry === null) return 'synced';
-  return entry.errorCode === null ? 'local' : 'error';
+  const entries = listLinkedKeys(database, key).flatMap(
+    (linkedKey) => findOutboxEntry(database, linkedKey) ?? [],
+  );
+  if (entries.length === 0) return 'synced';
+  return entries.some(({ errorCode }) => errorCode !== null) ? 'error' : 'local';
 }
 
 function countEntries(database: Database, ...conditions: SQL[]): number {

@@ -1,4 +1,5 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
+import { deleteOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { findRecord } from '@/src/lib/database/record-rows';
 import { applyServerCopy, applyTombstone } from '@/src/modules/sync/apply-server-copy';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
@@ -6,6 +7,7 @@ import {
   deleteEntries,
   findNextAttemptMs,
   getOutboxSummary,
+  getSyncState,
   listDueEntries,
   markEntryFailed,
   resetBackoff,
@@ -105,6 +107,13 @@ describe('an open bronchodilator test', () => {
     );
 
     expect(listDueTypes()).toEqual(['session', 'bdTest']);
+  });
+
+  it('keeps its sessions local while its own record is queued', () => {
+    const key = { recordType: 'session', recordId: bdTest.preId } as const;
+    deleteOutboxEntry(store.database, key);
+
+    expect(getSyncState(store.database, key)).toBe('local');
   });
 
   it('survives the deletion of its patient on another device', () => {
