@@ -5,6 +5,7 @@ import type { Database } from '@/src/lib/database/database-driver';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { sessions } from '@/src/lib/database/tables';
+import { withdrawQueuedReports } from '@/src/modules/reports/reports-repository';
 import {
   findSessionBdTest,
   listPairedSessionIds,
@@ -55,6 +56,7 @@ export function saveCorrection(
   const [missingId] = listMissingSessionIds(database, session);
   if (missingId) throw new Error(`sessionId "${missingId}" has no trials on this phone`);
 
+  withdrawQueuedReports(writer, session.id);
   const correctedAt = new Date().toISOString();
   for (const sessionId of listPairedSessionIds(database, session)) {
     correctStoredSession(writer, sessionId, { ...correction, correctedAt });

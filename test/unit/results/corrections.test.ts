@@ -1,6 +1,7 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import { startPostSession } from '@/src/modules/bronchodilator/bd-tests-repository';
+import { insertReport, listReports } from '@/src/modules/reports/reports-repository';
 import { getSharedCorrections } from '@/src/modules/results/correction-form';
 import {
   listOutdatedSessions,
@@ -69,6 +70,17 @@ describe('correcting one session of a bronchodilator test', () => {
       pre: { session: moved },
       post: { session: moved },
     });
+  });
+
+  it('withdraws a queued email, whose PDF has the uncorrected values', () => {
+    const { pre, post } = seedPositiveTest();
+    const report = { id: 'report-1', sessionId: pre.id, sentTo: 'gp@clinic.example' };
+    store.runTransaction((writer) => insertReport(writer, { ...report, pdfBase64: 'JVBERi0=' }));
+
+    correctDetails(post, { heightCm: 184 });
+
+    const sendStates = listReports(store.database, pre.id).map(({ sendState }) => sendState);
+    expect(sendStates).toEqual(['failed']);
   });
 
   it('is refused while the other session is not downloaded', () => {
