@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { terminate } from 'firebase/firestore';
 import { FlatList, Share } from 'react-native';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
@@ -6,13 +7,15 @@ import { listLatestMessages } from '@/src/modules/chat/messages-repository';
 import { countUnreadMessages } from '@/src/modules/chat/unread-messages';
 import type { Message } from '@/src/records/message';
 import { buildMessage } from '@/test/builders/message-builder';
-import { buildPatient } from '@/test/builders/patient-builder';
+import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
+import { createFakeServices } from '@/test/fakes/fake-services';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
 import { changeAppState, pressButton, pressTab, typeText } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
-function openThread({ companionLinked = true } = {}) {
+function openThread({ companionLinked = true, services = createFakeServices() } = {}) {
   return renderApp({
+    services,
     seed: (writer) => writer.saveLocalCopy('patient', buildPatient({ companionLinked })),
     route: { name: 'ChatThread', params: { patientId: 'patient-1' } },
   });
@@ -119,6 +122,20 @@ describe('composer', () => {
 });
 
 describe('thread', () => {
+  it('shows a banner while messages cannot be received', async () => {
+    const services = createFakeServices();
+    // The sync starts for the signed-in owner, and a terminated client fails every read.
+    jest.spyOn(services.firebase.auth, 'onAuthStateChanged').mockImplementation((listener) => {
+      (listener as (user: object) => void)({ uid: OWNER_ID });
+      return jest.fn();
+    });
+    await terminate(services.firebase.firestore);
+
+    await openThread({ services });
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/New messages cannot be received/);
+  });
+
   it('shares the link code of a patient who is not linked', async () => {
     const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
     await openThread({ companionLinked: false });

@@ -2,8 +2,8 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
+import { ChatConnectionBanner } from '@/src/modules/chat/components/ChatConnectionBanner';
 import { LinkNotice } from '@/src/modules/chat/components/LinkNotice';
-import { ListenerErrorBanner } from '@/src/modules/chat/components/ListenerErrorBanner';
 import { MessageComposer } from '@/src/modules/chat/components/MessageComposer';
 import { MessageList } from '@/src/modules/chat/components/MessageList';
 import { useMarkConversationRead } from '@/src/modules/chat/use-unread-messages';
@@ -40,7 +40,7 @@ export function ChatThreadScreen({ route }: RootScreenProps<'ChatThread'>): Reac
         />
       }
     >
-      <ListenerErrorBanner />
+      <ChatConnectionBanner />
       {!patient.companionLinked && <LinkNotice patient={patient} />}
       <MessageList ref={listRef} patientId={patientId} />
     </ScreenLayout>

@@ -3,8 +3,8 @@ import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChatConnectionBanner } from '@/src/modules/chat/components/ChatConnectionBanner';
 import { ConversationCard } from '@/src/modules/chat/components/ConversationCard';
-import { ListenerErrorBanner } from '@/src/modules/chat/components/ListenerErrorBanner';
 import {
   CONVERSATION_PAGE_SIZE,
   listConversations,
@@ -55,7 +55,7 @@ export function ConversationListScreen(): ReactElement {
         )
       }
     >
-      <ListenerErrorBanner />
+      <ChatConnectionBanner />
       {isEmpty ? (
         <EmptyState
           icon="chat-bubble-outline"
