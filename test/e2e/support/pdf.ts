@@ -1,10 +1,11 @@
+// package.json pins unpdf, because version 1.4 cannot list drawing operations on Node 20.
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+
 /** Grid lines, frames and markers have far fewer path values than this. */
 const CURVE_MIN_VALUE_COUNT = 400;
 
 /** Returns the text of each page, and the number of curves that the first page strokes. */
 export async function readPdf(bytes: Buffer) {
-  // unpdf is an ES module.
-  const { extractText, getDocumentProxy, getResolvedPDFJS } = await import('unpdf');
   const { OPS } = await getResolvedPDFJS();
   const pdf = await getDocumentProxy(new Uint8Array(bytes));
   const { text } = await extractText(pdf);
