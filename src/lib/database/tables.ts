@@ -113,11 +113,13 @@ export const messages = sqliteTable(
     patientId: text().notNull(),
     sender: text().$type<StoredRecords['message']['sender']>().notNull(),
     sentAt: text().notNull(),
+    /** Not part of the record: a patient's message has been shown on this phone. */
+    isRead: integer({ mode: 'boolean' }).notNull().default(false),
     record: text({ mode: 'json' }).$type<StoredRecords['message']>().notNull(),
   },
   (table) => [
     index('messages_by_patient').on(table.patientId, table.sentAt),
-    index('messages_by_sender').on(table.sender, table.patientId, table.sentAt),
+    index('messages_by_read_state').on(table.sender, table.isRead, table.patientId),
   ],
 );
 

@@ -114,6 +114,15 @@ describe('unread messages', () => {
     ]);
   });
 
+  it('keeps a message read when the sync stores it again', () => {
+    storeMessages({ id: 'message-1', sender: 'patient' });
+    markRead('patient-1');
+
+    storeMessages({ id: 'message-1', sender: 'patient' });
+
+    expect(countUnreadMessages(store.database, 'patient-1')).toBe(0);
+  });
+
   it('counts each unread conversation once, and no conversation that was read', () => {
     storeMessages(
       { patientId: 'patient-1', sender: 'patient' },
