@@ -8,6 +8,7 @@ const repositoryRoot = path.resolve(import.meta.dirname, '../..');
 export default defineConfig({
   plugins: [react()],
   resolve: { alias: { '@': repositoryRoot } },
+  publicDir: path.join(repositoryRoot, 'assets/images'),
   cacheDir: path.join(repositoryRoot, 'output/vite-cache'),
   // The panel is served on loopback only, where dev/addresses.ts needs no host.
   define: { 'process.env.EXPO_PUBLIC_DEV_HOST': 'undefined' },

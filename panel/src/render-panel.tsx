@@ -10,7 +10,6 @@ import { createRoot } from 'react-dom/client';
 import { I18nextProvider } from 'react-i18next';
 import { RouterProvider } from 'react-router/dom';
 
-import iconUrl from '@/assets/images/sources/favicon.svg';
 import { createPanelRouter } from '@/panel/src/panel-router';
 import { applyThemeVariables } from '@/panel/src/styles/theme-variables';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
@@ -21,7 +20,6 @@ export function renderPanel(firebase: FirebaseConnection): void {
   applyThemeVariables(document.documentElement);
   createRoot(document.getElementById('root')!).render(
     <StrictMode>
-      <link rel="icon" href={iconUrl} />
       <I18nextProvider i18n={i18n}>
         <QueryClientProvider client={createQueryClient()}>
           <RouterProvider router={createPanelRouter(firebase)} />

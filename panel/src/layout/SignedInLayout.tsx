@@ -27,7 +27,7 @@ export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): React
             </NavLink>
           </nav>
           <div className="row">
-            <span className="secondary user-text">{email}</span>
+            <span className="secondary account-email">{email}</span>
             <button type="button" className="button text" onClick={onSignOut}>
               {t('auth:signOut')}
             </button>

@@ -69,6 +69,13 @@
   color: var(--color-primary);
 }
 
+.account-email {
+  max-width: 26vw;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
 .logo {
   display: flex;
   align-items: center;
