@@ -8,7 +8,8 @@ import { listDueEntries } from '@/src/modules/sync/outbox-repository';
 /** The rules allow 20 look-ups in a commit: two for each entry and two for the account. */
 export const MAX_BATCH_ENTRY_COUNT = 9;
 
-const MAX_BATCH_BYTE_COUNT = 500_000;
+/** Encoding a batch blocks the screens, for a time that grows with its size. */
+const MAX_BATCH_BYTE_COUNT = 200_000;
 const BASE_TIMEOUT_MS = 20_000;
 /** Allows for a weak mobile signal and for Firestore's encoding, which triples an array's size. */
 const SLOWEST_UPLOAD_BYTES_PER_MS = 10;

@@ -7,7 +7,7 @@ import { endInterruptedSessions } from '@/src/modules/sync-problems/end-interrup
 import type { Session } from '@/src/records/session';
 import { formatCalendarDate, formatDateTime } from '@/src/shared/format/dates';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
-import { formatDemographics, getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
+import { formatDemographics, getTestTitle } from '@/src/shared/presentation/labels';
 import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
@@ -40,9 +40,8 @@ export function OrphanedSessionCard({ session }: { session: Session }): ReactEle
       <Stack gap="tiny">
         <Typography variant="cardTitle">{getTestTitle(session)}</Typography>
         <Typography variant="secondary">{formatDateTime(session.startedAt)}</Typography>
-        <Typography variant="secondary">
-          {[bornText, formatDemographics(demographics)].join(SEPARATOR)}
-        </Typography>
+        <Typography variant="secondary">{bornText}</Typography>
+        <Typography variant="secondary">{formatDemographics(demographics)}</Typography>
       </Stack>
       {writeError && !isConfirming ? <Banner tone="danger" message={writeError} /> : null}
       <Button

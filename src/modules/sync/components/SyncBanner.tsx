@@ -7,8 +7,7 @@ import { useSyncProblems } from '@/src/modules/sync/use-sync-problems';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { Banner } from '@/src/shared/ui/Banner';
 
-/** Shows one banner at most. The screen behind Review repeats the connection's. */
-export function SyncBanner(): ReactElement {
+function ProblemBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation<RootNavigation>();
   const problems = useSyncProblems();
@@ -16,12 +15,21 @@ export function SyncBanner(): ReactElement {
     (kind) => problems[kind].length > 0,
   );
 
-  if (problemKind === undefined) return <ConnectionBanner />;
+  if (problemKind === undefined) return null;
   return (
     <Banner
       tone="warning"
       message={t(`banner.${problemKind}`, { count: problems[problemKind].length })}
       action={{ label: t('banner.review'), onPress: () => navigation.navigate('SyncProblems') }}
     />
+  );
+}
+
+export function SyncBanner(): ReactElement {
+  return (
+    <>
+      <ConnectionBanner />
+      <ProblemBanner />
+    </>
   );
 }
