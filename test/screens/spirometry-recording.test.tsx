@@ -3,17 +3,13 @@ import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 import { setUpTests } from 'react-native-reanimated';
 
-import { findRecord } from '@/src/lib/database/record-rows';
-import { outbox } from '@/src/lib/database/tables';
 import { buildBdTest } from '@/test/builders/bd-test-builder';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
-import { setStoreReadOnly } from '@/test/fakes/memory-store';
 import { generateHalfBreath } from '@/test/fakes/signals/flow-segments';
 import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
-import { advanceTime, changeAppState, pressButton, pressTab } from '@/test/screens/support/actions';
-import { renderApp } from '@/test/screens/support/render-app';
+import { advanceTime, changeAppState, pressButton } from '@/test/screens/support/actions';
 import { recordTrial, renderSpirometryTest } from '@/test/screens/support/spirometry';
 
 jest.mock('expo-haptics', () => ({
@@ -212,65 +208,5 @@ describe('a trial that does not count', () => {
     await advanceTime(30_000);
 
     expect(getTrials()).toEqual([]);
-  });
-});
-
-describe('keeping a session', () => {
-  it('keeps a trial on screen after a failed write, and stores it on retry', async () => {
-    const { store, getTrials } = await renderSpirometryTest({
-      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
-    });
-    setStoreReadOnly(store, true);
-    await recordTrial();
-    expect(screen.getByText('3.00 L')).toBeVisible();
-
-    setStoreReadOnly(store, false);
-    await pressButton('Retry');
-
-    expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(3, 2) }]);
-  });
-
-  it('resumes after a restart at the trial that awaits its decision', async () => {
-    const { store, unmount } = await renderSpirometryTest({
-      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
-    });
-    await recordTrial();
-    unmount();
-
-    await renderApp({ store });
-    await pressTab('Test');
-    await pressButton('Resume the test of Marta Nowak');
-
-    expect(screen.getByText('3.00 L')).toBeVisible();
-    expect(screen.getByText('Accept and blow again')).toBeVisible();
-  });
-
-  it('asks before going back, and stays on request', async () => {
-    const { navigation } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
-
-    await act(async () => navigation.goBack());
-    await pressButton('Stay');
-
-    expect(navigation.getCurrentRoute()?.name).toBe('SpirometryTest');
-  });
-
-  it('keeps a session with trials open after leaving', async () => {
-    const { navigation, getSession } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
-
-    await pressButton('Close');
-    await pressButton('Leave');
-
-    expect(navigation.getCurrentRoute()?.name).not.toBe('SpirometryTest');
-    expect(getSession().status).toBe('in_progress');
-  });
-
-  it('leaves nothing behind of a session without trials', async () => {
-    const { store } = await renderSpirometryTest();
-
-    await pressButton('Close');
-    await pressButton('Leave');
-
-    expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
-    expect(store.database.select().from(outbox).all()).toEqual([]);
   });
 });

@@ -165,37 +165,6 @@ describe('the clinician’s decisions', () => {
   });
 });
 
-describe('ending a test', () => {
-  it.each([
-    ['Accept trial 3', 'Finish', 'A'],
-    ['Reject trial 3', 'Finish anyway', 'B'],
-  ])(
-    'asks about an undecided trial: "%s" and "%s" give grade %s',
-    async (decision, confirmation, grade) => {
-      const { getSession } = await renderSpirometryTest({
-        trials: [...buildEqualTrials({}, 2), UNDECIDED_TRIAL],
-      });
-
-      await pressButton('End test');
-      await pressButton(decision);
-      await pressButton(confirmation);
-
-      expect(getSession()).toMatchObject({ status: 'completed', grade });
-    },
-  );
-
-  it('warns before it finishes at a poor grade', async () => {
-    const { getSession } = await renderSpirometryTest({
-      trials: [...buildEqualTrials({ accepted: false }, 7), UNDECIDED_TRIAL],
-    });
-
-    await pressButton('Accept and finish');
-
-    expect(screen.getByText(/does not meet the standard/)).toBeVisible();
-    expect(getSession().status).toBe('in_progress');
-  });
-});
-
 describe('slow spirometry', () => {
   it('reports the largest VC of three trials', async () => {
     const flowQueue = [3.1, 3.3, 3.2].map((vcL) => generateSlowFlow({ vcL }));

@@ -1,0 +1,143 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { findRecord } from '@/src/lib/database/record-rows';
+import { outbox } from '@/src/lib/database/tables';
+import { buildEqualTrials } from '@/test/builders/session-details-builder';
+import { buildForcedTrial } from '@/test/builders/trial-builder';
+import { setStoreReadOnly } from '@/test/fakes/memory-store';
+import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
+import { pressButton, pressControl, pressTab } from '@/test/screens/support/actions';
+import { renderApp } from '@/test/screens/support/render-app';
+import {
+  createPairedStore,
+  recordThreeTrials,
+  recordTrial,
+  renderSpirometryTest,
+} from '@/test/screens/support/spirometry';
+
+const THREE_LITRE_BLOW = generateForcedFlow({ fvcL: 3, fev1L: 2.4 });
+const UNDECIDED_TRIAL = buildForcedTrial({ accepted: null });
+
+describe('keeping a session', () => {
+  it('keeps a trial on screen after a failed write, and stores it on retry', async () => {
+    const { store, getTrials } = await renderSpirometryTest({
+      simulator: { flowQueue: [THREE_LITRE_BLOW] },
+    });
+    setStoreReadOnly(store, true);
+    await recordTrial();
+    expect(screen.getByText('3.00 L')).toBeVisible();
+
+    setStoreReadOnly(store, false);
+    await pressButton('Retry');
+
+    expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(3, 2) }]);
+  });
+
+  it('resumes after a restart at the trial that awaits its decision', async () => {
+    const { store, unmount } = await renderSpirometryTest({
+      simulator: { flowQueue: [THREE_LITRE_BLOW] },
+    });
+    await recordTrial();
+    unmount();
+
+    await renderApp({ store });
+    await pressTab('Test');
+    await pressButton('Resume the test of Marta Nowak');
+
+    expect(screen.getByText('3.00 L')).toBeVisible();
+    expect(screen.getByText('Accept and blow again')).toBeVisible();
+  });
+
+  it('asks before going back, and stays on request', async () => {
+    const { navigation } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
+
+    await act(async () => navigation.goBack());
+    await pressButton('Stay');
+
+    expect(navigation.getCurrentRoute()?.name).toBe('SpirometryTest');
+  });
+
+  it('keeps a session with trials open after leaving', async () => {
+    const { navigation, getSession } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(navigation.getCurrentRoute()?.name).not.toBe('SpirometryTest');
+    expect(getSession().status).toBe('in_progress');
+  });
+
+  it('leaves nothing behind of a session without trials', async () => {
+    const { store } = await renderSpirometryTest();
+
+    await pressButton('Close');
+    await pressButton('Leave');
+
+    expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
+    expect(store.database.select().from(outbox).all()).toEqual([]);
+  });
+});
+
+describe('ending a test', () => {
+  it.each([
+    ['Accept trial 3', 'Finish', 'A'],
+    ['Reject trial 3', 'Finish anyway', 'B'],
+  ])(
+    'asks about an undecided trial: "%s" and "%s" give grade %s',
+    async (decision, confirmation, grade) => {
+      const { getSession } = await renderSpirometryTest({
+        trials: [...buildEqualTrials({}, 2), UNDECIDED_TRIAL],
+      });
+
+      await pressButton('End test');
+      await pressButton(decision);
+      await pressButton(confirmation);
+
+      expect(getSession()).toMatchObject({ status: 'completed', grade });
+    },
+  );
+
+  it('warns before it finishes at a poor grade', async () => {
+    const { getSession } = await renderSpirometryTest({
+      trials: [...buildEqualTrials({ accepted: false }, 7), UNDECIDED_TRIAL],
+    });
+
+    await pressButton('Accept and finish');
+
+    expect(screen.getByText(/does not meet the standard/)).toBeVisible();
+    expect(getSession().status).toBe('in_progress');
+  });
+});
+
+describe('consecutive sessions', () => {
+  it('leave the number of store and app state listeners unchanged', async () => {
+    const store = await createPairedStore();
+    const storeListeners = new Set<unknown>();
+    const subscribe: typeof store.subscribe = (listener) => {
+      const unsubscribe = store.subscribe(listener);
+      storeListeners.add(unsubscribe);
+      return () => {
+        storeListeners.delete(unsubscribe);
+        unsubscribe();
+      };
+    };
+    await renderApp({ store: { ...store, subscribe } });
+    await pressTab('Test');
+    await pressButton(/^Choose a patient/);
+    await pressButton(/^Marta Nowak/);
+    await pressControl('radio', 'Peak flow');
+
+    const listenerCounts = [];
+    for (let sessionCount = 0; sessionCount < 2; sessionCount++) {
+      await pressButton('Continue');
+      await recordThreeTrials();
+      await pressButton('Back');
+      const { results } = jest.mocked(AppState.addEventListener).mock;
+      const appStateListeners = results.filter(({ value }) => value.remove.mock.calls.length === 0);
+      listenerCounts.push(storeListeners.size + appStateListeners.length);
+    }
+
+    expect(listenerCounts[1]).toBe(listenerCounts[0]);
+  });
+});
