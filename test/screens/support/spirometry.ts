@@ -72,7 +72,7 @@ export async function renderSpirometryTest({
   };
 }
 
-export async function waitForTrialEnd() {
+async function waitForTrialEnd() {
   for (let elapsedMs = 0; screen.queryByText('Cancel trial'); elapsedMs += STEP_MS) {
     if (elapsedMs >= TRIAL_TIMEOUT_MS) throw new Error(`The trial did not end in ${elapsedMs} ms`);
     await advanceTime(STEP_MS);
