@@ -138,6 +138,19 @@ describe('editing a patient', () => {
     expect(navigation.getCurrentRoute()?.name).toBe(expectedRoute);
   });
 
+  it('edits the patient in its header after a second tap opened it for another one', async () => {
+    const { store, navigation } = await openEditForm();
+    const otherPatient = buildPatient({ id: 'patient-2', patientIdNo: 'CD-34' });
+    act(() => store.runTransaction((writer) => writer.saveLocalCopy('patient', otherPatient)));
+    await act(async () => navigation.navigate('PatientForm', { patientId: otherPatient.id }));
+
+    await typeText('Height', '190');
+    await pressButton('Save');
+
+    expect(findRecord(store.database, 'patient', otherPatient.id)?.heightCm).toBe(190);
+    expect(findRecord(store.database, 'patient', PATIENT.id)).toEqual(PATIENT);
+  });
+
   it('asks before discarding an edit', async () => {
     await openEditForm();
     await typeText('Last name', 'Kowalska');

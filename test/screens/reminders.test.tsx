@@ -108,6 +108,17 @@ describe('reminder form', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
   });
 
+  it('keeps a change to another field that arrived while the form was open', async () => {
+    const { store, listStoredReminders } = await openReminder();
+    const serverCopy = { ...listStoredReminders()[0], active: false };
+    act(() => store.runTransaction((writer) => writer.saveLocalCopy('reminder', serverCopy)));
+
+    await typeText('Time', '09:00');
+    await pressButton('Save');
+
+    expect(listStoredReminders()).toMatchObject([{ timeLocal: '09:00', active: false }]);
+  });
+
   it('deactivates a reminder', async () => {
     await openReminder();
 

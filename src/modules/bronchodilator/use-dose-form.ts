@@ -9,7 +9,6 @@ import {
 } from '@/src/modules/bronchodilator/dose-form';
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 
 export type DoseForm = UseFormReturn<DoseFormValues, unknown, Dose>;
@@ -21,18 +20,14 @@ export function useDoseForm(
   pre: SessionDetails,
   onSaved?: () => void,
 ): DoseFormState {
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const form = useForm({
     resolver: zodResolver(buildDoseSchema(bdTest, pre)),
     defaultValues: getDoseFormValues(bdTest),
   });
 
   function saveDose(dose: Dose): void {
-    runWrite(() => {
-      store.runTransaction((writer) => writer.updateRecord('bdTest', bdTest.id, dose));
-      onSaved?.();
-    });
+    commitWrite((writer) => writer.updateRecord('bdTest', bdTest.id, dose), onSaved);
   }
 
   return { form, submitDose: form.handleSubmit(saveDose), writeError };

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import { findRecord, getRecord } from '@/src/lib/database/record-rows';
+import { getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { reminders } from '@/src/lib/database/tables';
 import type { ReminderFormValues } from '@/src/modules/reminders/reminder-form';
@@ -18,8 +18,7 @@ export function listReminders(database: Database, patientId: string): Reminder[]
     .sort((left, right) => left.timeLocal.localeCompare(right.timeLocal));
 }
 
-/** Creates or edits a reminder. The new updatedAt makes its delivery pending. */
-export function saveReminder(
+export function insertReminder(
   writer: RecordWriter,
   fields: ReminderFormValues & Pick<Reminder, 'id' | 'patientId' | 'timeZone'>,
 ): void {
@@ -27,8 +26,16 @@ export function saveReminder(
     ownerId: getRecord(writer.database, 'patient', fields.patientId).ownerId,
     deliveryState: null,
     deliveryUpdatedAt: null,
-    ...findRecord(writer.database, 'reminder', fields.id),
     ...fields,
     updatedAt: new Date().toISOString(),
   });
+}
+
+/** The new updatedAt makes the reminder's delivery pending. */
+export function saveReminderChanges(
+  writer: RecordWriter,
+  reminderId: string,
+  changes: Partial<ReminderFormValues>,
+): void {
+  writer.updateRecord('reminder', reminderId, { ...changes, updatedAt: new Date().toISOString() });
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 
+import type { RecordWriter } from '@/src/lib/database/record-writer';
 import {
   buildCorrectionSchema,
   getCorrectionFormValues,
@@ -18,8 +19,8 @@ import type { Session } from '@/src/records/session';
 import { getChangedFields } from '@/src/shared/forms/changed-fields';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
-import { useDiscardGuard, type DiscardGuardState } from '@/src/shared/ui/use-discard-guard';
+import type { DiscardGuardState } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 export type CorrectionControl = Control<CorrectionFormValues, unknown, EnteredDemographics>;
 
@@ -43,7 +44,6 @@ export function useCorrectionForm(options: CorrectionOptions): CorrectionFormSta
   const { session, patient, shouldCorrectPatient } = options;
   const navigation = useNavigation<RootNavigation>();
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
   const isMove = patient.id !== session.patientId;
   const initialDemographics = isMove ? patient : session.demographics;
   const schema = buildCorrectionSchema(session, initialDemographics.dob);
@@ -51,20 +51,20 @@ export function useCorrectionForm(options: CorrectionOptions): CorrectionFormSta
     resolver: zodResolver(schema),
     defaultValues: getCorrectionFormValues(initialDemographics),
   });
-  const guard = useDiscardGuard(formState.isDirty || isMove);
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(formState.isDirty || isMove);
   const { data: entered } = schema.safeParse(useWatch({ control }));
   const patientChanges = entered && !isMove ? getSharedCorrections(patient, session, entered) : {};
+  const isPatientCorrected = shouldCorrectPatient && hasFields(patientChanges);
 
-  function saveAndLeave(demographics: EnteredDemographics): void {
-    const isPatientCorrected = shouldCorrectPatient && hasFields(patientChanges);
-    store.runTransaction((writer) => {
-      if (!isMove && !hasFields(getChangedFields(session.demographics, demographics))) return;
-      saveCorrection(writer, session, { patientId: patient.id, demographics });
-      if (!isPatientCorrected) return;
-      const updatedAt = new Date().toISOString();
-      writer.updateRecord('patient', patient.id, { ...patientChanges, updatedAt });
-    });
-    guard.allowLeave();
+  function writeCorrection(writer: RecordWriter, demographics: EnteredDemographics): void {
+    if (!isMove && !hasFields(getChangedFields(session.demographics, demographics))) return;
+    saveCorrection(writer, session, { patientId: patient.id, demographics });
+    if (!isPatientCorrected) return;
+    const updatedAt = new Date().toISOString();
+    writer.updateRecord('patient', patient.id, { ...patientChanges, updatedAt });
+  }
+
+  function openNextScreen(): void {
     const correctedPatient = { ...patient, ...patientChanges };
     if (isPatientCorrected && listOutdatedSessions(store.database, correctedPatient).length > 0) {
       navigation.replace('CorrectEarlierSessions', { patientId: patient.id });
@@ -77,10 +77,9 @@ export function useCorrectionForm(options: CorrectionOptions): CorrectionFormSta
     control,
     guard,
     canCorrectPatient: hasFields(patientChanges),
-    submitCorrection: handleSubmit((demographics) => {
-      // The screen has lost focus when the second press of a double tap is validated.
-      if (navigation.isFocused()) runWrite(() => saveAndLeave(demographics));
-    }),
+    submitCorrection: handleSubmit((demographics) =>
+      saveAndLeave((writer) => writeCorrection(writer, demographics), openNextScreen),
+    ),
     writeError,
   };
 }

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { mutePreference } from '@/src/shared/feedback/mute-preference';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { Icon } from '@/src/shared/ui/Icon';
@@ -12,12 +11,11 @@ import { Row } from '@/src/shared/ui/Row';
 /** A header action that switches spoken prompts off and on for every test. */
 export function MuteButton(): ReactElement {
   const { t } = useTranslation('ui');
-  const store = useStore();
   const isMuted = usePreference(mutePreference);
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
 
   function toggleMute(): void {
-    store.runTransaction((writer) => writer.savePreference(mutePreference, !isMuted));
+    commitWrite((writer) => writer.savePreference(mutePreference, !isMuted));
   }
 
   return (
@@ -26,7 +24,7 @@ export function MuteButton(): ReactElement {
       <IconButton
         icon={isMuted ? 'volume-off' : 'volume-up'}
         label={t(isMuted ? 'unmute' : 'mute')}
-        onPress={() => runWrite(toggleMute)}
+        onPress={toggleMute}
       />
     </Row>
   );

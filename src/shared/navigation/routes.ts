@@ -24,6 +24,12 @@ export type TabParamList = {
   SettingsTab: undefined;
 };
 
+/** The params of Tabs that return to the patient list. */
+export const PATIENT_LIST_PARAMS: NavigatorScreenParams<TabParamList> = {
+  screen: 'PatientsTab',
+  params: { screen: 'PatientList', pop: true },
+};
+
 /** Every route but Tabs covers the tab bar. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

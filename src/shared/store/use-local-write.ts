@@ -1,8 +1,18 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { useStore } from '@/src/shared/store/store-context';
+
+/** Runs operation in one transaction, and calls onSaved with its result only if it committed. */
+export type CommitWrite = <Value>(
+  operation: (writer: RecordWriter) => Value,
+  onSaved?: (value: Value) => void,
+) => void;
+
 type LocalWrite = {
-  /** Runs a synchronous write, and whatever follows its success, such as navigation. */
+  commitWrite: CommitWrite;
+  /** For an operation that opens its own transaction. Prefer commitWrite. */
   runWrite: (operation: () => void) => void;
   /** The text to show while the latest write has failed. */
   writeError: string | undefined;
@@ -10,7 +20,20 @@ type LocalWrite = {
 
 export function useLocalWrite(): LocalWrite {
   const { t } = useTranslation();
+  const store = useStore();
   const [hasFailed, setHasFailed] = useState(false);
+
+  const commitWrite: CommitWrite = (operation, onSaved) => {
+    let value;
+    try {
+      value = store.runTransaction(operation);
+    } catch {
+      setHasFailed(true);
+      return;
+    }
+    setHasFailed(false);
+    onSaved?.(value);
+  };
 
   function runWrite(operation: () => void): void {
     try {
@@ -21,5 +44,5 @@ export function useLocalWrite(): LocalWrite {
     }
   }
 
-  return { runWrite, writeError: hasFailed ? t('writeFailed') : undefined };
+  return { commitWrite, runWrite, writeError: hasFailed ? t('writeFailed') : undefined };
 }

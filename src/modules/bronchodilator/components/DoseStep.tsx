@@ -14,8 +14,6 @@ import type { SessionDetails } from '@/src/records/session-details';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { buildForcedHeadline } from '@/src/shared/presentation/spirometry-headline';
 import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
-import { useStore } from '@/src/shared/store/store-context';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
@@ -24,24 +22,21 @@ import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { NoticeList } from '@/src/shared/ui/results/NoticeList';
 import { Section } from '@/src/shared/ui/Section';
-import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 export function DoseStep({ bdTest, pre }: { bdTest: BdTest; pre: SessionDetails }): ReactElement {
   const { t } = useTranslation(['bronchodilator', 'comparison']);
   const navigation = useNavigation<RootNavigation>();
-  const store = useStore();
   const units = useUnits();
-  const { runWrite, writeError: reopenError } = useLocalWrite();
   const { form, submitDose, writeError: doseError } = useDoseForm(bdTest, pre);
+  const { guard, saveAndLeave, writeError: reopenError } = useSaveAndLeave(form.formState.isDirty);
   const writeError = doseError ?? reopenError;
-  const guard = useDiscardGuard(form.formState.isDirty);
 
   function addBlows(): void {
-    runWrite(() => {
-      store.runTransaction((writer) => reopenPreSession(writer, bdTest.id));
-      guard.allowLeave();
-      navigation.replace('SpirometryTest', { sessionId: bdTest.preId });
-    });
+    saveAndLeave(
+      (writer) => reopenPreSession(writer, bdTest.id),
+      () => navigation.replace('SpirometryTest', { sessionId: bdTest.preId }),
+    );
   }
 
   return (

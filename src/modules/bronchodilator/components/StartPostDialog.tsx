@@ -32,7 +32,7 @@ export function StartPostDialog({ bdTest, onClose }: StartPostDialogProps): Reac
   const { t } = useTranslation('bronchodilator');
   const navigation = useNavigation<RootNavigation>();
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const patient = useRecord('patient', bdTest.patientId);
   const isEarly = !useIsWaitComplete(bdTest);
   const { control, handleSubmit } = useForm({
@@ -41,12 +41,14 @@ export function StartPostDialog({ bdTest, onClose }: StartPostDialogProps): Reac
   });
 
   function startPost(overrideReason: string | null): void {
-    runWrite(() => {
-      const fields = { bdTestId: bdTest.id, sessionId: store.createId(), overrideReason };
-      const sessionId = store.runTransaction((writer) => startPostSession(writer, fields));
-      // The second press of a double tap gets the first one's session, which is already open.
-      if (sessionId === fields.sessionId) navigation.replace('SpirometryTest', { sessionId });
-    });
+    const fields = { bdTestId: bdTest.id, sessionId: store.createId(), overrideReason };
+    commitWrite(
+      (writer) => startPostSession(writer, fields),
+      (sessionId) => {
+        // The second press of a double tap gets the first one's session, which is already open.
+        if (sessionId === fields.sessionId) navigation.replace('SpirometryTest', { sessionId });
+      },
+    );
   }
 
   return (

@@ -12,18 +12,13 @@ import type { WaitText } from '@/src/modules/bronchodilator/wait-text';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
-import type { RootNavigation } from '@/src/shared/navigation/routes';
+import { PATIENT_LIST_PARAMS, type RootNavigation } from '@/src/shared/navigation/routes';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
 import { ListCard } from '@/src/shared/ui/ListCard';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
-
-const PATIENT_LIST_PARAMS = {
-  screen: 'PatientsTab',
-  params: { screen: 'PatientList', pop: true },
-} as const;
 
 type WaitStepProps = { bdTest: BdTest; pre: SessionDetails; waitText: WaitText };
 

@@ -27,7 +27,7 @@ type MessageComposerProps = { patientId: string; onSent: () => void };
 export function MessageComposer({ patientId, onSent }: MessageComposerProps): ReactElement {
   const { t } = useTranslation('chat');
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const [draft, setDraft] = useState('');
   // Both presses of a double tap before the next render write the same message.
   const [messageId, setMessageId] = useState(() => store.createId());
@@ -40,18 +40,18 @@ export function MessageComposer({ patientId, onSent }: MessageComposerProps): Re
     setValidationError(undefined);
   }
 
+  function startNextDraft(): void {
+    setDraft('');
+    setMessageId(store.createId());
+    onSent();
+  }
+
   function sendMessage(): void {
     const result = messageTextSchema.safeParse(draft);
     setValidationError(result.error?.issues[0].message);
     if (!result.success) return;
-    runWrite(() => {
-      store.runTransaction((writer) =>
-        insertClinicianMessage(writer, { id: messageId, patientId, text: result.data }),
-      );
-      setDraft('');
-      setMessageId(store.createId());
-      onSent();
-    });
+    const fields = { id: messageId, patientId, text: result.data };
+    commitWrite((writer) => insertClinicianMessage(writer, fields), startNextDraft);
   }
 
   return (

@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { saveContextChanges } from '@/src/modules/oximetry/recordings-repository';
 import { MAX_REPETITION_COUNT } from '@/src/records/oximetry';
 import { buildIntegerSchema } from '@/src/shared/format/field-schemas';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
@@ -28,18 +27,14 @@ export function RepetitionsDialog({
   onClose,
 }: RepetitionsDialogProps): ReactElement {
   const { t } = useTranslation(['oximetry', 'common']);
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { repetitionCount: String(repetitionCount ?? '') },
   });
 
   const submitForm = handleSubmit((changes) =>
-    runWrite(() => {
-      store.runTransaction((writer) => saveContextChanges(writer, sessionId, changes));
-      onClose();
-    }),
+    commitWrite((writer) => saveContextChanges(writer, sessionId, changes), onClose),
   );
 
   return (

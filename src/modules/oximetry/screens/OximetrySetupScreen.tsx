@@ -9,10 +9,10 @@ import { OxygenFields } from '@/src/modules/oximetry/components/OxygenFields';
 import { ProtocolFields } from '@/src/modules/oximetry/components/ProtocolFields';
 import { getDefaultSetupValues, setupFormSchema } from '@/src/modules/oximetry/setup-form';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
-import type { Patient, Spo2Target } from '@/src/records/patient';
+import type { OximetryContext } from '@/src/records/oximetry';
+import type { Patient } from '@/src/records/patient';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
-import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
@@ -29,29 +29,28 @@ function SetupForm({
   patient,
 }: ScreenProps & { patient: Patient }): ReactElement {
   const { t } = useTranslation('oximetry');
-  const store = useStore();
   const { status } = useDevice('oximeter');
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const { control, handleSubmit, formState, getValues, reset } = useForm({
     resolver: zodResolver(setupFormSchema),
     defaultValues: getDefaultSetupValues(patient.spo2Target),
   });
   const guard = useDiscardGuard(formState.isDirty);
 
-  function saveTarget(spo2Target: Spo2Target): void {
-    if (spo2Target === patient.spo2Target) return;
-    const changes = { spo2Target, updatedAt: new Date().toISOString() };
-    store.runTransaction((writer) => writer.updateRecord('patient', patient.id, changes));
+  function openRecording(context: OximetryContext): void {
+    // Clears isDirty, so that the result can replace this screen without a question.
+    reset(getValues());
+    navigation.navigate('OximetryLive', { ...route.params, context });
   }
 
-  const submitForm = handleSubmit((context) =>
-    runWrite(() => {
-      saveTarget(context.spo2Target);
-      // Clears isDirty, so that the result can replace this screen without a question.
-      reset(getValues());
-      navigation.navigate('OximetryLive', { ...route.params, context });
-    }),
-  );
+  const submitForm = handleSubmit((context) => {
+    if (context.spo2Target === patient.spo2Target) return openRecording(context);
+    const changes = { spo2Target: context.spo2Target, updatedAt: new Date().toISOString() };
+    commitWrite(
+      (writer) => writer.updateRecord('patient', patient.id, changes),
+      () => openRecording(context),
+    );
+  });
 
   return (
     <ScreenLayout

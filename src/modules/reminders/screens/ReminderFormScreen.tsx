@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -10,92 +11,91 @@ import {
   reminderFormSchema,
   type ReminderFormValues,
 } from '@/src/modules/reminders/reminder-form';
-import { saveReminder } from '@/src/modules/reminders/reminders-repository';
+import { insertReminder, saveReminderChanges } from '@/src/modules/reminders/reminders-repository';
+import type { Patient } from '@/src/records/patient';
+import type { Reminder } from '@/src/records/reminder';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import { getChangedFields } from '@/src/shared/forms/changed-fields';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
-import { DeleteRecordButton } from '@/src/shared/ui/DeleteRecordButton';
+import { DestructiveButton } from '@/src/shared/ui/DestructiveButton';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
-import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
-export function ReminderFormScreen({
-  navigation,
-  route,
-}: RootScreenProps<'ReminderForm'>): ReactElement {
-  const { patientId, reminderId } = route.params;
+type ReminderFormProps = { patient: Patient; reminder: Reminder | null };
+
+function ReminderForm({ patient, reminder }: ReminderFormProps): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
-  const patient = useRecord('patient', patientId);
-  const reminder = useRecord('reminder', reminderId);
+  const navigation = useNavigation();
+  const { createId } = useStore();
+  const [initialReminder] = useState(reminder);
   const form = useForm({
     resolver: zodResolver(reminderFormSchema),
-    defaultValues: getInitialValues(reminder),
+    defaultValues: getInitialValues(initialReminder),
   });
-  const isDeleted = patient === null || (reminderId !== undefined && reminder === null);
-  const guard = useDiscardGuard(form.formState.isDirty && !isDeleted);
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(form.formState.isDirty);
   const timeZone = reminder?.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
-  const title = t(reminderId ? 'form.editTitle' : 'form.newTitle');
+
+  function saveReminder(values: ReminderFormValues): void {
+    saveAndLeave((writer) => {
+      if (initialReminder) {
+        saveReminderChanges(writer, initialReminder.id, getChangedFields(initialReminder, values));
+      } else {
+        insertReminder(writer, { ...values, id: createId(), patientId: patient.id, timeZone });
+      }
+    });
+  }
 
   function closeForm(): void {
     guard.allowLeave();
     navigation.goBack();
   }
 
-  function submitForm(values: ReminderFormValues): void {
-    // The second press of a double tap arrives after the first has closed the form.
-    if (!navigation.isFocused()) return;
-    const id = reminderId ?? store.createId();
-    runWrite(() => {
-      store.runTransaction((writer) =>
-        saveReminder(writer, { ...values, id, patientId, timeZone }),
-      );
-      closeForm();
-    });
-  }
-
-  function deleteReminder(id: string): void {
-    store.runTransaction((writer) => writer.deleteRecord('reminder', id));
-    closeForm();
-  }
-
-  if (patient === null) return <DeletedPatient />;
-  if (isDeleted) {
-    return (
-      <ScreenLayout title={title}>
-        <EmptyState icon="notifications-off" tone="neutral" title={t('form.deletedTitle')} />
-      </ScreenLayout>
-    );
-  }
-
   return (
     <ScreenLayout
-      title={title}
+      title={t(reminder ? 'form.editTitle' : 'form.newTitle')}
       subtitle={formatIdentityLine(patient)}
       gutter="narrow"
       footer={
         <>
           {writeError ? <Banner tone="danger" message={writeError} /> : null}
-          <Button label={t('common:save')} onPress={form.handleSubmit(submitForm)} />
+          <Button label={t('common:save')} onPress={form.handleSubmit(saveReminder)} />
         </>
       }
     >
       <ReminderFields form={form} timeZone={timeZone} />
       {reminder && (
-        <DeleteRecordButton
+        <DestructiveButton
           label={t('delete.action')}
           title={t('delete.title')}
           message={t('delete.message')}
-          onDelete={() => deleteReminder(reminder.id)}
+          operation={(writer) => writer.deleteRecord('reminder', reminder.id)}
+          onSaved={closeForm}
         />
       )}
       <DiscardGuard guard={guard} />
     </ScreenLayout>
   );
+}
+
+export function ReminderFormScreen({ route }: RootScreenProps<'ReminderForm'>): ReactElement {
+  const { t } = useTranslation('reminders');
+  const { patientId, reminderId } = route.params;
+  const patient = useRecord('patient', patientId);
+  const reminder = useRecord('reminder', reminderId);
+
+  if (patient === null) return <DeletedPatient />;
+  if (reminderId !== undefined && reminder === null) {
+    return (
+      <ScreenLayout title={t('form.editTitle')}>
+        <EmptyState icon="notifications-off" tone="neutral" title={t('form.deletedTitle')} />
+      </ScreenLayout>
+    );
+  }
+  return <ReminderForm key={reminderId} patient={patient} reminder={reminder} />;
 }

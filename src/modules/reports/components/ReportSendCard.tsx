@@ -7,7 +7,6 @@ import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import { REPORT_DAILY_LIMIT, type Report } from '@/src/records/report';
 import { formatDateTime } from '@/src/shared/format/dates';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
-import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
@@ -21,9 +20,8 @@ import { Typography } from '@/src/shared/ui/Typography';
 export function ReportSendCard({ report }: { report: Report }): ReactElement {
   const { id, sentTo: email, sendState, failureReason } = report;
   const { t } = useTranslation(['reports', 'common']);
-  const store = useStore();
   const isOnline = useIsOnline();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const isUploaded = useSyncState('report', id) === 'synced';
   const corrections = useRecord('session', report.sessionId)?.corrections ?? [];
   const isOutdated = corrections.some(({ correctedAt }) => correctedAt > report.requestedAt);
@@ -33,11 +31,11 @@ export function ReportSendCard({ report }: { report: Report }): ReactElement {
     sendState === 'failed' || (sendState === 'queued' && !isOnline && !isUploaded);
 
   function retrySend(): void {
-    runWrite(() => store.runTransaction((writer) => requeueReport(writer, id)));
+    commitWrite((writer) => requeueReport(writer, id));
   }
 
   function removeSend(): void {
-    runWrite(() => store.runTransaction((writer) => writer.deleteRecord('report', id)));
+    commitWrite((writer) => writer.deleteRecord('report', id));
   }
 
   return (

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,6 @@ import { CLINIC_NAME_MAX_LENGTH, type Clinician } from '@/src/records/clinician'
 import { buildTextSchema, makeOptional } from '@/src/shared/format/field-schemas';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
@@ -21,7 +19,7 @@ import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { Typography } from '@/src/shared/ui/Typography';
-import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 const CLINICIAN_NAME_MAX_LENGTH = 80;
 
@@ -33,10 +31,7 @@ const formSchema = z.object({
 
 function ReportHeaderForm({ clinician }: { clinician: Clinician }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const navigation = useNavigation();
-  const store = useStore();
   const { clinicianName, logoUri } = usePreference(reportHeaderPreference);
-  const { runWrite, writeError } = useLocalWrite();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -47,16 +42,12 @@ function ReportHeaderForm({ clinician }: { clinician: Clinician }): ReactElement
   });
   const { isDirty, dirtyFields } = formState;
   const { field: logoField } = useController({ control, name: 'logoUri' });
-  const guard = useDiscardGuard(isDirty);
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(isDirty);
 
   const submitForm = handleSubmit(({ clinicName, ...header }) =>
-    runWrite(() => {
-      store.runTransaction((writer) => {
-        if (dirtyFields.clinicName) writer.updateRecord('clinician', clinician.id, { clinicName });
-        writer.savePreference(reportHeaderPreference, header);
-      });
-      guard.allowLeave();
-      if (navigation.isFocused()) navigation.goBack();
+    saveAndLeave((writer) => {
+      if (dirtyFields.clinicName) writer.updateRecord('clinician', clinician.id, { clinicName });
+      writer.savePreference(reportHeaderPreference, header);
     }),
   );
 

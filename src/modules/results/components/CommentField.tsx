@@ -2,11 +2,11 @@ import debounce from 'lodash.debounce';
 import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import { COMMENT_MAX_LENGTH } from '@/src/records/fields';
 import type { Session } from '@/src/records/session';
 import { useBackgroundListener } from '@/src/shared/feedback/use-background-listener';
-import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Card } from '@/src/shared/ui/Card';
@@ -25,11 +25,10 @@ type CommentFieldProps = { session: Session; ref: Ref<CommentFieldHandle> };
 /** Saves without a button. Both sessions of a bronchodilator test share the test's comment. */
 export function CommentField({ session, ref }: CommentFieldProps): ReactElement {
   const { t } = useTranslation('results');
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const bdTest = useRecord('bdTest', session.bdPairId);
   const [draft, setDraft] = useState<string | null>(null);
-  const [scheduleWrite] = useState(() => debounce(runWrite, SAVE_DELAY_MS, SAVE_OPTIONS));
+  const [scheduleWrite] = useState(() => debounce(commitWrite, SAVE_DELAY_MS, SAVE_OPTIONS));
   const text = draft ?? (bdTest ?? session).comment ?? '';
   const excessLength = text.length - COMMENT_MAX_LENGTH;
   const error = excessLength > 0 ? t('comment.tooLong', { count: excessLength }) : writeError;
@@ -39,18 +38,19 @@ export function CommentField({ session, ref }: CommentFieldProps): ReactElement 
   useBackgroundListener(scheduleWrite.flush);
   useEffect(() => scheduleWrite.flush, [scheduleWrite]);
 
-  function saveComment(newText: string): void {
+  function saveComment(writer: RecordWriter, newText: string): void {
     const comment = newText.trim() === '' ? null : newText;
-    store.runTransaction((writer) => {
-      if (bdTest) writer.updateRecord('bdTest', bdTest.id, { comment });
-      else saveSessionChanges(writer, session.id, { comment });
-    });
-    setDraft((latestDraft) => (latestDraft === newText ? null : latestDraft));
+    if (bdTest) writer.updateRecord('bdTest', bdTest.id, { comment });
+    else saveSessionChanges(writer, session.id, { comment });
   }
 
   function changeText(newText: string): void {
     setDraft(newText);
-    if (newText.length <= COMMENT_MAX_LENGTH) scheduleWrite(() => saveComment(newText));
+    if (newText.length > COMMENT_MAX_LENGTH) return;
+    scheduleWrite(
+      (writer) => saveComment(writer, newText),
+      () => setDraft((latestDraft) => (latestDraft === newText ? null : latestDraft)),
+    );
   }
 
   return (

@@ -49,7 +49,7 @@ export function SupportScreen(): ReactElement {
   const { t } = useTranslation('reports');
   const { email } = useAccount();
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   // One id for each draft, so that a double tap saves one request.
   const [draftId, setDraftId] = useState(store.createId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -65,17 +65,17 @@ export function SupportScreen(): ReactElement {
   const guard = useDiscardGuard(formState.isDirty);
   const isAtLimit = hasReachedDailyLimit(requests);
 
-  const submitForm = handleSubmit((values) =>
-    runWrite(() => {
-      store.runTransaction((writer) =>
-        insertSupportRequest(writer, { id: draftId, ownerId: store.ownerId, ...values }),
-      );
-      setDraftId(store.createId());
-      setHasSubmitted(true);
-      reset();
-      Keyboard.dismiss();
-    }),
-  );
+  function startNextDraft(): void {
+    setDraftId(store.createId());
+    setHasSubmitted(true);
+    reset();
+    Keyboard.dismiss();
+  }
+
+  const submitForm = handleSubmit((values) => {
+    const fields = { id: draftId, ownerId: store.ownerId, ...values };
+    commitWrite((writer) => insertSupportRequest(writer, fields), startNextDraft);
+  });
 
   const footer = (
     <Stack gap="small">

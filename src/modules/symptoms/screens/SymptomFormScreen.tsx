@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import { SymptomFormFields } from '@/src/modules/symptoms/components/SymptomFormFields';
 import {
@@ -20,14 +19,13 @@ import { getChangedFields } from '@/src/shared/forms/changed-fields';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
-import { DeleteRecordButton } from '@/src/shared/ui/DeleteRecordButton';
+import { DestructiveButton } from '@/src/shared/ui/DestructiveButton';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
-import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 type SymptomFormProps = { patient: Patient; symptom: Symptom | null };
 
@@ -40,19 +38,15 @@ function SymptomForm({ patient, symptom }: SymptomFormProps): ReactElement {
     resolver: zodResolver(buildSymptomFormSchema(patient.dob)),
     defaultValues: getSymptomFormValues(initialSymptom),
   });
-  const guard = useDiscardGuard(formState.isDirty);
-  const { runWrite, writeError } = useLocalWrite();
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(formState.isDirty);
 
-  function writeAndClose(operation: (writer: RecordWriter) => void): void {
-    // Validation is asynchronous, so the second submit of a double tap arrives after the first left.
-    if (!navigation.isFocused()) return;
-    store.runTransaction(operation);
+  function closeForm(): void {
     guard.allowLeave();
     navigation.goBack();
   }
 
   function saveSymptom(fields: SymptomFields): void {
-    writeAndClose((writer) => {
+    saveAndLeave((writer) => {
       if (initialSymptom) {
         writer.updateRecord('symptom', initialSymptom.id, getChangedFields(initialSymptom, fields));
       } else {
@@ -71,20 +65,18 @@ function SymptomForm({ patient, symptom }: SymptomFormProps): ReactElement {
       footer={
         <>
           {writeError ? <Banner tone="danger" message={writeError} /> : null}
-          <Button
-            label={t('form.save')}
-            onPress={handleSubmit((fields) => runWrite(() => saveSymptom(fields)))}
-          />
+          <Button label={t('form.save')} onPress={handleSubmit(saveSymptom)} />
         </>
       }
     >
       <SymptomFormFields control={control} />
       {symptom && (
-        <DeleteRecordButton
+        <DestructiveButton
           label={t('delete.action')}
           title={t('delete.title', { date: formatCalendarDate(symptom.date) })}
           message={t('delete.message')}
-          onDelete={() => writeAndClose((writer) => writer.deleteRecord('symptom', symptom.id))}
+          operation={(writer) => writer.deleteRecord('symptom', symptom.id)}
+          onSaved={closeForm}
         />
       )}
       <DiscardGuard guard={guard} />
@@ -110,5 +102,5 @@ export function SymptomFormScreen({ route }: RootScreenProps<'SymptomForm'>): Re
       </ScreenLayout>
     );
   }
-  return <SymptomForm patient={patient} symptom={symptom} />;
+  return <SymptomForm key={symptomId} patient={patient} symptom={symptom} />;
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
@@ -15,11 +14,10 @@ import { Typography } from '@/src/shared/ui/Typography';
 export function MalformedRecordList({ paths }: { paths: string[] }): ReactElement {
   const { t } = useTranslation('sync');
   const navigation = useNavigation<RootNavigation>();
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
 
   function clearPaths(): void {
-    store.runTransaction((writer) => writer.savePreference(malformedPathsPreference, []));
+    commitWrite((writer) => writer.savePreference(malformedPathsPreference, []));
   }
 
   return (
@@ -34,7 +32,7 @@ export function MalformedRecordList({ paths }: { paths: string[] }): ReactElemen
           variant="secondary"
           onPress={() => navigation.navigate('Support')}
         />
-        <Button label={t('problems.dismiss')} variant="text" onPress={() => runWrite(clearPaths)} />
+        <Button label={t('problems.dismiss')} variant="text" onPress={clearPaths} />
       </Card>
     </Section>
   );

@@ -23,12 +23,11 @@ import type { Patient } from '@/src/records/patient';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
-import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 type PreTestFormProps = { patient: Patient; newTest: NewForcedTest };
 
@@ -36,13 +35,12 @@ export function PreTestForm({ patient, newTest }: PreTestFormProps): ReactElemen
   const { t } = useTranslation('spirometry');
   const navigation = useNavigation<RootNavigation>();
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(preTestFormSchema),
     defaultValues: getInitialFormInput(patient),
   });
   const { isDirty, dirtyFields } = formState;
-  const guard = useDiscardGuard(isDirty);
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(isDirty);
   const hasContraindication = useWatch({ control, name: 'contraindications' }).length > 0;
 
   function getAnswers({
@@ -57,15 +55,10 @@ export function PreTestForm({ patient, newTest }: PreTestFormProps): ReactElemen
   }
 
   function startTest(answers: PreTestAnswers): void {
-    // The first tap of a double tap has already replaced this screen.
-    if (!navigation.isFocused()) return;
-    runWrite(() => {
-      const session = store.runTransaction((writer) =>
-        insertCheckedSession(writer, newTest, answers, store.createId),
-      );
-      guard.allowLeave();
-      navigation.replace('SpirometryTest', { sessionId: session.id });
-    });
+    saveAndLeave(
+      (writer) => insertCheckedSession(writer, newTest, answers, store.createId),
+      (session) => navigation.replace('SpirometryTest', { sessionId: session.id }),
+    );
   }
 
   const submitCheck = handleSubmit((values) => startTest(getAnswers(values)));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listInProgressSessions } from '@/src/modules/sessions/sessions-repository';
@@ -10,14 +10,12 @@ import { formatDateTime } from '@/src/shared/format/dates';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
-import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Columns } from '@/src/shared/ui/Columns';
-import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
+import { DestructiveButton } from '@/src/shared/ui/DestructiveButton';
 import { Section } from '@/src/shared/ui/Section';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
@@ -25,9 +23,6 @@ import { Typography } from '@/src/shared/ui/Typography';
 function UnfinishedSessionCard({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation(['spirometry', 'results']);
   const navigation = useNavigation<RootNavigation>();
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
-  const [isConfirming, setIsConfirming] = useState(false);
   const patient = useRecord('patient', session.patientId);
   const trialCount = useLocalQuery({
     key: ['trialCount', session.id],
@@ -48,12 +43,18 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
         <Typography variant="secondary">{details.join(SEPARATOR)}</Typography>
       </Stack>
       <Columns>
-        <Button
-          variant="dangerText"
+        <DestructiveButton
           label={t('unfinished.abandon')}
           aria-label={t('unfinished.abandonFor', { name })}
-          onPress={() => setIsConfirming(true)}
-        />
+          title={t('unfinished.abandonTitle', { name })}
+          message={t('unfinished.abandonMessage', { count: trialCount })}
+          confirmLabel={t('unfinished.abandonConfirm')}
+          operation={(writer) => abandonSession(writer, session)}
+        >
+          {session.bdPairId !== null && trialCount > 0 && (
+            <Banner tone="warning" message={t('unfinished.closesBdTest')} />
+          )}
+        </DestructiveButton>
         <Button
           variant="secondary"
           label={t('unfinished.resume')}
@@ -61,22 +62,6 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
           onPress={() => navigation.navigate('SpirometryTest', { sessionId: session.id })}
         />
       </Columns>
-      <ConfirmDialog
-        isVisible={isConfirming}
-        isDestructive
-        title={t('unfinished.abandonTitle', { name })}
-        message={t('unfinished.abandonMessage', { count: trialCount })}
-        confirmLabel={t('unfinished.abandonConfirm')}
-        error={writeError}
-        onConfirm={() =>
-          runWrite(() => store.runTransaction((writer) => abandonSession(writer, session)))
-        }
-        onCancel={() => setIsConfirming(false)}
-      >
-        {session.bdPairId !== null && trialCount > 0 && (
-          <Banner tone="warning" message={t('unfinished.closesBdTest')} />
-        )}
-      </ConfirmDialog>
     </Card>
   );
 }

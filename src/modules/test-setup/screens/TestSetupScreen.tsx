@@ -48,7 +48,7 @@ type TestSetupScreenProps = CompositeScreenProps<
 export function TestSetupScreen({ navigation, route }: TestSetupScreenProps): ReactElement {
   const { t } = useTranslation(['spirometry', 'common']);
   const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const patient = useRecord('patient', route.params?.patientId);
   const location = usePreference(locationPreference);
   const [testType, setTestType] = useState<TestType>('forced');
@@ -60,9 +60,7 @@ export function TestSetupScreen({ navigation, route }: TestSetupScreenProps): Re
   }
 
   function saveLocation(value: TestLocation): void {
-    runWrite(() =>
-      store.runTransaction((writer) => writer.savePreference(locationPreference, value)),
-    );
+    commitWrite((writer) => writer.savePreference(locationPreference, value));
   }
 
   function openTest(): void {
@@ -74,11 +72,10 @@ export function TestSetupScreen({ navigation, route }: TestSetupScreenProps): Re
     if (testType === 'forced' || testType === 'bd_pre') {
       return navigation.navigate('PreTestCheck', { ...newTest, sessionType: testType });
     }
-    runWrite(() => {
-      const id = store.createId();
-      store.runTransaction((writer) => insertSession(writer, { ...newTest, id, type: testType }));
-      navigation.navigate('SpirometryTest', { sessionId: id });
-    });
+    commitWrite(
+      (writer) => insertSession(writer, { ...newTest, id: store.createId(), type: testType }),
+      (session) => navigation.navigate('SpirometryTest', { sessionId: session.id }),
+    );
   }
 
   return (
