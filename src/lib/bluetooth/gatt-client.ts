@@ -52,9 +52,10 @@ export async function openGattClient(manager: BleManager, deviceId: string): Pro
     deviceId,
     deviceName: peripheral.name,
     async discoverCharacteristics(serviceUuid) {
-      const { serviceUUIDs } =
-        await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
-      if (!serviceUUIDs?.includes(serviceUuid)) return [];
+      await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
+      // On iOS, serviceUUIDs of the discovered device is always null.
+      const services = await manager.servicesForDevice(deviceId);
+      if (!services.some(({ uuid }) => uuid === serviceUuid)) return [];
       const characteristics = await manager.characteristicsForDevice(deviceId, serviceUuid);
       return characteristics.map(({ uuid }) => uuid);
     },

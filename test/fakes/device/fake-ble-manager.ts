@@ -70,7 +70,11 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
       return { remove: () => disconnectListeners.delete(entry) };
     },
     async discoverAllServicesAndCharacteristicsForDevice(deviceId: string) {
-      return { serviceUUIDs: [getConnectedPeripheral(deviceId).serviceUuid] };
+      // iOS sets serviceUUIDs only in scan results.
+      return { id: getConnectedPeripheral(deviceId).id, serviceUUIDs: null };
+    },
+    async servicesForDevice(deviceId: string) {
+      return [{ uuid: getConnectedPeripheral(deviceId).serviceUuid }];
     },
     async characteristicsForDevice(deviceId: string) {
       return Object.keys(getConnectedPeripheral(deviceId).values).map((uuid) => ({ uuid }));
