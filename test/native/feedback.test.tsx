@@ -5,6 +5,7 @@ import { fireEvent, renderHook, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { playHaptic } from '@/src/shared/feedback/haptics';
@@ -56,12 +57,12 @@ describe('useSpokenPrompt', () => {
     });
   });
 
-  it('speaks in British English', () => {
+  it('asks for English in the form that the platform parses', () => {
     renderPrompt('Rest');
 
     expect(Speech.speak).toHaveBeenCalledWith(
       'Rest',
-      expect.objectContaining({ language: 'en-GB' }),
+      expect.objectContaining({ language: Platform.select({ ios: 'en-GB', android: 'en' }) }),
     );
   });
 

@@ -1,11 +1,16 @@
 import * as Speech from 'expo-speech';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { mutePreference } from '@/src/shared/feedback/mute-preference';
 import { usePreference } from '@/src/shared/store/use-preference';
 
-// The app configures no audio session, so iOS manages a separate one for speech.
-const SPEECH_OPTIONS = { language: 'en-GB', useApplicationAudioSession: false };
+const SPEECH_OPTIONS = {
+  // Android reads the whole tag as a language code, and would use the phone's language for 'en-GB'.
+  language: Platform.OS === 'android' ? 'en' : 'en-GB',
+  // The app configures no audio session, so iOS manages a separate one for speech.
+  useApplicationAudioSession: false,
+};
 
 /**
  * Speaks prompt whenever it changes. Both platforms queue utterances, so the previous one is
