@@ -8,31 +8,52 @@ import {
 } from 'expo-sqlite';
 
 import type { DatabaseDriver } from '@/src/lib/database/database-driver';
+import { createFinalizingClient } from '@/src/lib/database/finalizing-client';
 
-async function unlockDatabase(client: SQLiteDatabase, keyHex: string): Promise<void> {
+/** These files remain after the app is killed, and deleteDatabaseAsync does not remove them. */
+const JOURNAL_SUFFIXES = ['-wal', '-shm', '-journal'];
+
+function getDatabaseFile(name: string): File {
+  return new File(`file://${defaultDatabaseDirectory}`, name);
+}
+
+function unlockDatabase(client: SQLiteDatabase, keyHex: string): void {
   // The x'...' form is a raw key, which skips SQLCipher's slow passphrase derivation.
-  await client.execAsync(`PRAGMA key = "x'${keyHex}'"`);
+  client.execSync(`PRAGMA key = "x'${keyHex}'"`);
   // Plain SQLite ignores PRAGMA key, and would store patient data unencrypted.
-  if ((await client.getFirstAsync('PRAGMA cipher_version')) === null) {
+  if (client.getFirstSync('PRAGMA cipher_version') === null) {
     throw new Error('PRAGMA cipher_version returned no row: build expo-sqlite with useSQLCipher');
   }
   // SQLCipher reports a wrong key on the first read.
-  await client.getFirstAsync('SELECT count(*) FROM sqlite_master');
+  client.getFirstSync('SELECT count(*) FROM sqlite_master');
 }
 
+/** Every call on a connection is synchronous, so none can overlap a close on another thread. */
 export const sqlcipherDriver: DatabaseDriver = {
-  hasDatabase: async (name) => new File(`file://${defaultDatabaseDirectory}`, name).exists,
+  hasDatabase: async (name) => getDatabaseFile(name).exists,
 
   async openDatabase(name, keyHex) {
-    const client = await openDatabaseAsync(name);
+    // By default, the library returns any open connection to name, which already has a key.
+    const client = await openDatabaseAsync(name, { useNewConnection: true });
     try {
-      await unlockDatabase(client, keyHex);
+      unlockDatabase(client, keyHex);
+      // A commit blocks JavaScript until the disk has synced: once with WAL, at least twice without.
+      client.execSync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
     } catch (error) {
-      await client.closeAsync();
+      client.closeSync();
       throw error;
     }
-    return { database: drizzle(client), close: () => client.closeAsync() };
+    return {
+      database: drizzle(createFinalizingClient(client)),
+      close: async () => client.closeSync(),
+    };
   },
 
-  deleteDatabase: (name) => deleteDatabaseAsync(name),
+  async deleteDatabase(name) {
+    await deleteDatabaseAsync(name);
+    for (const suffix of JOURNAL_SUFFIXES) {
+      const journalFile = getDatabaseFile(name + suffix);
+      if (journalFile.exists) journalFile.delete();
+    }
+  },
 };

@@ -55,6 +55,15 @@ export async function openAccountDatabase(
   return { store: createLocalStore({ database, ownerId: uid, createId: randomUUID }), close };
 }
 
+/** Uninstalling on iOS deletes the database but leaves the keychain. */
+export async function isReinstalled(
+  { databaseDriver, secureStorage }: StorageServices,
+  uid: string,
+): Promise<boolean> {
+  if (await databaseDriver.hasDatabase(getDatabaseName(uid))) return false;
+  return (await secureStorage.getItem(getKeyName(uid))) !== null;
+}
+
 /** The database must be closed. The key goes first, so an interruption leaves nothing readable. */
 export async function deleteAccountDatabase(
   { databaseDriver, secureStorage }: StorageServices,

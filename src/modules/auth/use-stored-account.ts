@@ -1,13 +1,14 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
 
+import { isReinstalled } from '@/src/modules/auth/account-database';
 import {
   readStoredAccount,
   removeStoredAccount,
   saveStoredAccount,
   type StoredAccount,
 } from '@/src/modules/auth/stored-account';
-import { useServices } from '@/src/shared/services/services';
+import { useServices, type Services } from '@/src/shared/services/services';
 
 const QUERY_KEY = ['storedAccount'];
 
@@ -17,11 +18,18 @@ type AccountActions = {
   signOutAccount: () => Promise<void>;
 };
 
+/** Ignores the account of an earlier installation, which would restore patients without a password. */
+async function readSignedInAccount(services: Services): Promise<StoredAccount | null> {
+  const account = await readStoredAccount(services.secureStorage);
+  if (account === null || (await isReinstalled(services, account.uid))) return null;
+  return account;
+}
+
 export function useStoredAccount(): UseQueryResult<StoredAccount | null> {
-  const { secureStorage } = useServices();
+  const services = useServices();
   return useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => readStoredAccount(secureStorage),
+    queryFn: () => readSignedInAccount(services),
     staleTime: Infinity,
   });
 }
