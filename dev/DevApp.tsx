@@ -16,7 +16,7 @@ export function DevApp(): ReactElement {
   const services = use(servicesPromise);
   return (
     <DevControls
-      deviceLink={services.deviceLink}
+      deviceLink={services.simulatedLink}
       pickTextFile={pickTextFile}
       sections={
         <>

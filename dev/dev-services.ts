@@ -8,21 +8,36 @@ import {
 import type { Services } from '@/src/shared/services/services';
 import { type FakeDeviceLink, createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 
-type DevServices = Services & { deviceLink: FakeDeviceLink; network: SettableNetworkMonitor };
+/** `npm run dev -- --real-devices` sets the variable. A browser has no Bluetooth link. */
+const HAS_REAL_DEVICES = process.env.EXPO_PUBLIC_REAL_DEVICES === 'true' && Platform.OS !== 'web';
+
+type DevServices = Services & {
+  /** The same object as deviceLink, or null with real devices. */
+  simulatedLink: FakeDeviceLink | null;
+  network: SettableNetworkMonitor;
+};
 
 /** The imports are dynamic because each side throws when it is loaded on the other platform. */
-async function createPlatformServices(): Promise<Omit<Services, 'deviceLink' | 'network'>> {
+async function createPlatformServices(
+  deviceLink: FakeDeviceLink,
+): Promise<Omit<Services, 'network'>> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('@/dev/browser/browser-services');
-    return createBrowserServices(EMULATOR_FIREBASE_OPTIONS);
+    return { ...createBrowserServices(EMULATOR_FIREBASE_OPTIONS), deviceLink };
   }
   const { createNativeServices } = await import('@/app/native-services');
-  return createNativeServices(EMULATOR_FIREBASE_OPTIONS);
+  const services = createNativeServices(EMULATOR_FIREBASE_OPTIONS);
+  return HAS_REAL_DEVICES ? services : { ...services, deviceLink };
 }
 
 export async function createDevServices(): Promise<DevServices> {
-  const services = await createPlatformServices();
+  const simulatedLink = createFakeDeviceLink();
+  const services = await createPlatformServices(simulatedLink);
   connectEmulators(services.firebase);
-  // The emulators need no internet connection, so only the Airplane mode control goes offline.
-  return { ...services, deviceLink: createFakeDeviceLink(), network: createNetworkMonitor() };
+  return {
+    ...services,
+    simulatedLink: HAS_REAL_DEVICES ? null : simulatedLink,
+    // The emulators need no internet connection, so only the Airplane mode control goes offline.
+    network: createNetworkMonitor(),
+  };
 }

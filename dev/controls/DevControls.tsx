@@ -1,8 +1,3 @@
-import { fontSources } from '@/src/shared/theme/fonts';
-import { colors, PRESSED_OPACITY, spacing } from '@/src/shared/theme/tokens';
-import { Icon } from '@/src/shared/ui/Icon';
-import { Typography } from '@/src/shared/ui/Typography';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 import { useFonts } from 'expo-font';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,12 +7,18 @@ import { BluetoothControls } from '@/dev/controls/BluetoothControls';
 import { OximeterControls } from '@/dev/controls/OximeterControls';
 import type { PickTextFile } from '@/dev/controls/ReplayControl';
 import { SpirometerControls } from '@/dev/controls/SpirometerControls';
+import { fontSources } from '@/src/shared/theme/fonts';
+import { colors, PRESSED_OPACITY, spacing } from '@/src/shared/theme/tokens';
+import { Icon } from '@/src/shared/ui/Icon';
+import { Typography } from '@/src/shared/ui/Typography';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 
 const SIDE_PANEL_WIDTH = 360;
 const WIDE_WINDOW_MIN_WIDTH = 760;
 
 type DevControlsProps = {
-  deviceLink: FakeDeviceLink;
+  /** Null hides the device sections. */
+  deviceLink: FakeDeviceLink | null;
   pickTextFile: PickTextFile;
   /** Further ControlSection elements, shown after the device sections. */
   sections?: ReactNode;
@@ -64,9 +65,13 @@ export function DevControls({
           </Pressable>
           {(isWide || isExpanded) && (
             <ScrollView style={styles.scrollView} contentContainerStyle={styles.sections}>
-              <SpirometerControls deviceLink={deviceLink} pickTextFile={pickTextFile} />
-              <OximeterControls deviceLink={deviceLink} pickTextFile={pickTextFile} />
-              <BluetoothControls deviceLink={deviceLink} />
+              {deviceLink && (
+                <>
+                  <SpirometerControls deviceLink={deviceLink} pickTextFile={pickTextFile} />
+                  <OximeterControls deviceLink={deviceLink} pickTextFile={pickTextFile} />
+                  <BluetoothControls deviceLink={deviceLink} />
+                </>
+              )}
               {sections}
             </ScrollView>
           )}

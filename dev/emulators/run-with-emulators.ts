@@ -1,13 +1,12 @@
-// Usage: tsx run-with-emulators.ts "<command>" [--host <address>]
+// Usage: tsx run-with-emulators.ts "<command>" [--host <address>] [--real-devices]
 // Runs the command while the Auth, Firestore and Functions emulators are up.
 import { execSync, spawn } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import firebaseConfig from '@/firebase.json';
-
 import { DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/addresses';
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
+import firebaseConfig from '@/firebase.json';
 
 const LOCAL_CONFIG_PATH = 'firebase.local.json';
 
@@ -26,7 +25,10 @@ function writeLocalConfig(bindAddress: string): void {
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { host: { type: 'string', default: LOOPBACK_HOST } },
+  options: {
+    host: { type: 'string', default: LOOPBACK_HOST },
+    'real-devices': { type: 'boolean', default: false },
+  },
 });
 
 writeLocalConfig(values.host === LOOPBACK_HOST ? LOOPBACK_HOST : '0.0.0.0');
@@ -49,6 +51,7 @@ const firebaseProcess = spawn(
     env: {
       ...process.env,
       EXPO_PUBLIC_DEV_HOST: values.host,
+      EXPO_PUBLIC_REAL_DEVICES: String(values['real-devices']),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       METADATA_SERVER_DETECTION: 'none',
