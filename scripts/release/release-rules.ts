@@ -1,0 +1,48 @@
+import { TEST_LOGINS } from '@/dev/test-logins';
+
+export type Bundle = {
+  filePath: string;
+  content: Buffer;
+  /** From the bundle's source map, relative to the repository root. */
+  sourcePaths: string[];
+};
+
+export const PERMISSIONS_PAGE_PATH = 'docs/deployment.md';
+
+const ENTRY_PATHS = ['index.ts', 'panel/src/main.ts', 'functions/src/index.ts'];
+const DEVELOPMENT_PATH = /^(dev|test|scripts)\//;
+const TEST_CREDENTIALS = new Set(
+  Object.values(TEST_LOGINS).flatMap(({ email, password }) => [email, password]),
+);
+/** A table row with a platform, a permission in backticks and an explanation. */
+const PERMISSION_ROW = /^\| (?:Android|iOS) +\| `([^`]+)` +\| \w/gm;
+
+export function findDevelopmentContent({ filePath, content, sourcePaths }: Bundle): string[] {
+  return [
+    ...sourcePaths.filter((sourcePath) => DEVELOPMENT_PATH.test(sourcePath)),
+    ...[...TEST_CREDENTIALS].filter((credential) => content.includes(credential)),
+  ].map((match) => `${filePath} contains ${match}`);
+}
+
+/** A change in a bundler's path format would otherwise make findDevelopmentContent match nothing. */
+export function findMissingEntries(bundles: Bundle[]): string[] {
+  const sourcePaths = new Set(bundles.flatMap((bundle) => bundle.sourcePaths));
+  return ENTRY_PATHS.filter((entryPath) => !sourcePaths.has(entryPath)).map(
+    (entryPath) => `No source map lists ${entryPath}`,
+  );
+}
+
+export function findPermissionMismatches(declaredNames: string[], pageMarkdown: string): string[] {
+  const explainedNames = [...pageMarkdown.matchAll(PERMISSION_ROW)].map(([, name]) => name);
+  return [
+    ...declaredNames
+      .filter((name) => !explainedNames.includes(name))
+      .map(
+        (name) =>
+          `${name} is declared: block it in app.json or explain it in ${PERMISSIONS_PAGE_PATH}`,
+      ),
+    ...explainedNames
+      .filter((name) => !declaredNames.includes(name))
+      .map((name) => `${name} is explained in ${PERMISSIONS_PAGE_PATH} but not declared`),
+  ];
+}
