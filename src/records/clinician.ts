@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
-import { emailSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import {
+  createTextSchema,
+  emailSchema,
+  instantSchema,
+  ownedRecordSchema,
+} from '@/src/records/fields';
 
 export const PROFESSIONS = ['doctor', 'nurse', 'technician', 'investigator'] as const;
 export const LICENCE_NO_MAX_LENGTH = 40;
@@ -9,8 +14,8 @@ export const CLINIC_NAME_MAX_LENGTH = 120;
 export const clinicianSchema = ownedRecordSchema.extend({
   email: emailSchema,
   profession: z.enum(PROFESSIONS),
-  licenceNo: z.string().min(1).max(LICENCE_NO_MAX_LENGTH),
-  clinicName: z.string().max(CLINIC_NAME_MAX_LENGTH).nullable(),
+  licenceNo: createTextSchema(LICENCE_NO_MAX_LENGTH).min(1),
+  clinicName: createTextSchema(CLINIC_NAME_MAX_LENGTH).nullable(),
   /** Written only by the server; null until assignRole has run. */
   role: z.enum(['clinician', 'investigator']).nullable(),
   createdAt: instantSchema,

@@ -11,7 +11,23 @@ export const calendarDateSchema = z.iso.date();
 
 export const emailSchema = z.email().max(254);
 
+/** Half of a surrogate pair, left by cutting an emoji, has no UTF-8 form and cannot be uploaded. */
+function removeLoneSurrogates(text: string): string {
+  return text.replace(/([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g, '$1');
+}
+
+/** maxLength is in UTF-16 code units, as in the security rules. zod's max() counts code points. */
+export function createTextSchema(maxLength: number, tooLongMessage?: string): z.ZodString {
+  return z
+    .string()
+    .overwrite(removeLoneSurrogates)
+    .refine(
+      (text) => text.length <= maxLength,
+      tooLongMessage ?? `length must be at most ${maxLength} UTF-16 code units`,
+    );
+}
+
 export const COMMENT_MAX_LENGTH = 2000;
-export const commentSchema = z.string().max(COMMENT_MAX_LENGTH).nullable();
+export const commentSchema = createTextSchema(COMMENT_MAX_LENGTH).nullable();
 
 export const ownedRecordSchema = z.object({ id: idSchema, ownerId: idSchema });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import { createTextSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
 
 export const MESSAGE_MAX_LENGTH = 2000;
 
@@ -8,7 +8,7 @@ export const messageSchema = ownedRecordSchema.extend({
   patientId: idSchema,
   /** Only the server writes a patient's message. */
   sender: z.enum(['clinician', 'patient']),
-  text: z.string().min(1).max(MESSAGE_MAX_LENGTH),
+  text: createTextSchema(MESSAGE_MAX_LENGTH).min(1),
   /** Orders the thread. For a patient's message, the time at which the server received it. */
   sentAt: instantSchema,
   /** Only on a patient's message: the time of writing by the clock of the patient's phone. */

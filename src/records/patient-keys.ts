@@ -6,7 +6,7 @@ const MAX_SEARCH_TERM_COUNT = 12;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
 /** Soft hyphens, zero-width and text direction characters, which pasted text often carries. */
-const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+export const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** European letters that Unicode normalisation does not decompose into a base letter. */
 const BASE_LETTERS: Record<string, string> = {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import {
   calendarDateSchema,
+  createTextSchema,
   emailSchema,
   instantSchema,
   ownedRecordSchema,
@@ -36,9 +37,9 @@ export const PATIENT_ID_NO_MAX_LENGTH = 40;
 export const STUDY_CODE_MAX_LENGTH = 30;
 
 export const patientSchema = ownedRecordSchema.extend({
-  patientIdNo: z.string().min(1).max(PATIENT_ID_NO_MAX_LENGTH),
-  firstName: z.string().min(1).max(NAME_MAX_LENGTH),
-  lastName: z.string().min(1).max(NAME_MAX_LENGTH),
+  patientIdNo: createTextSchema(PATIENT_ID_NO_MAX_LENGTH).min(1),
+  firstName: createTextSchema(NAME_MAX_LENGTH).min(1),
+  lastName: createTextSchema(NAME_MAX_LENGTH).min(1),
   sex: z.enum(SEXES),
   dob: calendarDateSchema,
   heightCm: z.number().min(HEIGHT_MIN_CM).max(HEIGHT_MAX_CM),
@@ -47,7 +48,7 @@ export const patientSchema = ownedRecordSchema.extend({
   weightKg: z.number().min(WEIGHT_MIN_KG).max(WEIGHT_MAX_KG).nullable(),
   ethnicity: z.enum(ETHNICITIES),
   diagnoses: z.array(z.enum(DIAGNOSES)).max(DIAGNOSES.length),
-  studyCode: z.string().min(1).max(STUDY_CODE_MAX_LENGTH).nullable(),
+  studyCode: createTextSchema(STUDY_CODE_MAX_LENGTH).min(1).nullable(),
   email: emailSchema.nullable(),
   spo2Target: z.enum(SPO2_TARGETS),
   /** Written only by the server. */

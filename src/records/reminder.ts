@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import { createTextSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
 
 export const REMINDER_KINDS = ['test', 'medication', 'custom'] as const;
 export const REMINDER_MESSAGE_MAX_LENGTH = 200;
@@ -14,7 +14,7 @@ export const reminderSchema = ownedRecordSchema.extend({
   timeZone: z.string().min(1).max(64),
   /** Day 0 is Sunday. */
   days: z.array(z.int().min(0).max(6)).min(1).max(7),
-  message: z.string().min(1).max(REMINDER_MESSAGE_MAX_LENGTH),
+  message: createTextSchema(REMINDER_MESSAGE_MAX_LENGTH).min(1),
   active: z.boolean(),
   updatedAt: instantSchema,
   /** Written only by the server: the outcome of delivering the revision deliveryUpdatedAt. */

@@ -19,7 +19,7 @@ const failureReasonSchema = z.enum([
 export const reportSchema = ownedRecordSchema.extend({
   sessionId: idSchema,
   /** The name of the file on the phone. The server never opens it. */
-  pdfPath: z.string().max(200),
+  pdfPath: z.string().min(1).max(200),
   chunkCount: z.int().min(1).max(REPORT_MAX_CHUNK_COUNT),
   sentTo: emailSchema,
   /** The time of the latest Send or Retry. */

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
+import { DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import {
   calendarDateSchema,
   commentSchema,
+  createTextSchema,
   idSchema,
   instantSchema,
   ownedRecordSchema,
@@ -50,7 +52,7 @@ export const sessionSchema = ownedRecordSchema.extend({
   location: z.enum(LOCATIONS),
   /** False for a home test uploaded by the patient's companion app. */
   isSupervised: z.boolean(),
-  deviceSerial: z.string().max(64).nullable(),
+  deviceSerial: createTextSchema(DEVICE_TEXT_MAX_LENGTH).nullable(),
   deviceLastCalibration: calendarDateSchema.nullable(),
   status: z.enum(['in_progress', 'completed', 'abandoned']),
   /** A copy taken at the start, so that editing the patient never changes a result. */

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
-import { instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import { createTextSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
 
 export const SUPPORT_SUBJECT_MAX_LENGTH = 120;
 export const SUPPORT_MESSAGE_MAX_LENGTH = 4000;
 export const SUPPORT_DAILY_LIMIT = 10;
 
 export const supportRequestSchema = ownedRecordSchema.extend({
-  subject: z.string().min(1).max(SUPPORT_SUBJECT_MAX_LENGTH),
-  message: z.string().min(1).max(SUPPORT_MESSAGE_MAX_LENGTH),
-  appVersion: z.string().max(20),
+  subject: createTextSchema(SUPPORT_SUBJECT_MAX_LENGTH).min(1),
+  message: createTextSchema(SUPPORT_MESSAGE_MAX_LENGTH).min(1),
+  appVersion: z.string().min(1).max(20),
   createdAt: instantSchema,
   /** Only the server writes `sent`, `refused` (malformed, or over the daily limit) and sentAt. */
   sendState: z.enum(['queued', 'sent', 'refused']),

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { createTextSchema } from '@/src/records/fields';
+import { FORMAT_CHARACTERS } from '@/src/records/patient-keys';
 import { toCalendarDate } from '@/src/shared/format/dates';
 import { parseDate } from '@/src/shared/format/parse-date';
 import { parseDecimal } from '@/src/shared/format/parse-decimal';
@@ -28,6 +30,11 @@ const PARSED_TEXT_MAX_LENGTH = 300;
 
 const t = getTranslator('ui');
 
+/** Pasted text can consist of invisible characters that trim() keeps. */
+function isBlank(text: string): boolean {
+  return text.replace(FORMAT_CHARACTERS, '').trim() === '';
+}
+
 export function buildTextSchema({
   maxLength,
   requiredMessage = t('validation.required'),
@@ -35,8 +42,8 @@ export function buildTextSchema({
   return z
     .string()
     .trim()
-    .min(1, requiredMessage)
-    .max(maxLength, t('validation.tooLong', { maxLength }));
+    .pipe(createTextSchema(maxLength, t('validation.tooLong', { maxLength })))
+    .refine((text) => !isBlank(text), requiredMessage);
 }
 
 function buildParsedSchema<Value>(
@@ -109,6 +116,6 @@ export function buildChoiceSchema<const Value extends string>(
 export function makeOptional<Output>(schema: FieldSchema<Output>): FieldSchema<Output | null> {
   return z
     .string()
-    .transform((text) => (text.trim() === '' ? null : text))
+    .transform((text) => (isBlank(text) ? null : text))
     .pipe(schema.nullable());
 }

@@ -71,6 +71,23 @@ it('refuses required text that holds only spaces', () => {
   expect(getMessages(buildTextSchema({ maxLength: 5 }), '  ')).toEqual(['Fill in this field.']);
 });
 
+it('refuses required text that holds only invisible characters', () => {
+  const schema = buildTextSchema({ maxLength: 5, requiredMessage: 'Enter an ID.' });
+
+  expect(getMessages(schema, '\u200b\u00ad')).toEqual(['Enter an ID.']);
+});
+
+it.each([
+  ['abc😀', true],
+  ['abcd😀', false],
+])('counts an emoji twice, as the security rules do: %p within 5 is %p', (text, expected) => {
+  expect(buildTextSchema({ maxLength: 5 }).safeParse(text).success).toBe(expected);
+});
+
+it('drops a lone surrogate, which cannot be uploaded, and keeps a pair', () => {
+  expect(buildTextSchema({ maxLength: 5 }).parse('a😀\ud83d')).toBe('a😀');
+});
+
 it('does not count surrounding spaces towards the maximum length', () => {
   expect(buildTextSchema({ maxLength: 5 }).parse(' Marta ')).toBe('Marta');
 });
