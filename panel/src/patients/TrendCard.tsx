@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/panel/src/data/account-context';
 import { useLiveRecords } from '@/panel/src/data/use-live-records';
+import { inferRefSet } from '@/panel/src/patients/infer-ref-set';
 import { TrendFigure } from '@/panel/src/patients/TrendFigure';
 import { buildSessionsQuery } from '@/panel/src/sessions/session-queries';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
@@ -27,8 +28,7 @@ export function TrendCard({ patientId }: { patientId: string }): ReactElement {
   const sessionsState = useLiveRecords(query, sessionSchema);
 
   function buildModel(sessions: Session[]): TrendModel {
-    // The setting is stored on the phone. The newest session records what it was.
-    const refSet = sessions.at(0)?.refSet ?? 'GLI';
+    const refSet = inferRefSet(sessions);
     return presentTrend(sessions, { parameter, period, refSet, now }, DEFAULT_UNITS);
   }
 
