@@ -10,7 +10,7 @@ import { estimateLabelWidth } from '@/src/shared/charts/shapes';
 const PADDING_FRACTION = 0.04;
 /** Keeps ticks at least a day apart, also for a single point. */
 const MIN_PADDING_MS = 2 * millisecondsInDay;
-const TICK_COUNT = 5;
+const DATE_TICK_COUNT = 5;
 const LABEL_GAP_PX = 8;
 
 function getTickPattern(dates: Date[], spanMs: number): string {
@@ -24,7 +24,7 @@ export function buildDateAxis(title: string, rangeMs: Range, widthPx: number): A
   const paddingMs = Math.max(MIN_PADDING_MS, (rangeMs.max - rangeMs.min) * PADDING_FRACTION);
   const min = rangeMs.min - paddingMs;
   const max = rangeMs.max + paddingMs;
-  const dates = scaleTime().domain([min, max]).ticks(TICK_COUNT);
+  const dates = scaleTime().domain([min, max]).ticks(DATE_TICK_COUNT);
   const pattern = getTickPattern(dates, max - min);
   const ticks = dates.map((date) => ({ value: date.getTime(), label: format(date, pattern) }));
 

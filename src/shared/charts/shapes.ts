@@ -6,8 +6,6 @@ const FONT_SIZE = textStyles.caption.fontSize;
 const BASELINE_OFFSET_PX = 4;
 const MARKER_RADIUS_PX = 5;
 
-export type MarkerShape = 'circle' | 'square' | 'diamond';
-
 type TextOptions = Partial<Pick<TextPrimitive, 'fill' | 'fontWeight' | 'textAnchor'>>;
 
 /** The text is centred vertically on position. */
@@ -54,24 +52,14 @@ export function createRect({ left, right, top, bottom }: Bounds, paint: Paint): 
 }
 
 export function createMarker(
-  shape: MarkerShape,
+  shape: 'circle' | 'square',
   { x, y }: Position,
   paint: Paint,
   radius = MARKER_RADIUS_PX,
 ): Primitive {
   if (shape === 'circle') return { kind: 'circle', cx: x, cy: y, r: radius, ...paint };
-  if (shape === 'square') {
-    return createRect(
-      { left: x - radius, right: x + radius, top: y - radius, bottom: y + radius },
-      paint,
-    );
-  }
-  const halfDiagonal = radius + 1;
-  const corners = [
-    [x, y - halfDiagonal],
-    [x + halfDiagonal, y],
-    [x, y + halfDiagonal],
-    [x - halfDiagonal, y],
-  ];
-  return { kind: 'path', d: `M${corners.join('L')}Z`, ...paint };
+  return createRect(
+    { left: x - radius, right: x + radius, top: y - radius, bottom: y + radius },
+    paint,
+  );
 }

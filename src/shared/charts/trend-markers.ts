@@ -1,7 +1,9 @@
 import type { Position, Primitive } from '@/src/shared/charts/chart';
-import { createText, estimateLabelWidth, type MarkerShape } from '@/src/shared/charts/shapes';
+import { createText, estimateLabelWidth } from '@/src/shared/charts/shapes';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors } from '@/src/shared/theme/tokens';
+
+type MarkerShape = 'circle' | 'square' | 'diamond';
 
 /** Path data relative to the centre of the marker. */
 const MARKER_OUTLINES: Record<MarkerShape, string> = {
