@@ -55,3 +55,8 @@ export const RESULT_UNITS: Record<ResultParam, Result['unit']> = {
 export function findResult(results: readonly Result[], param: ResultParam): Result | undefined {
   return results.find((result) => result.param === param);
 }
+
+/** Returns results in the order of RESULT_PARAMS, in which they are shown. */
+export function sortResults(results: readonly Result[]): Result[] {
+  return RESULT_PARAMS.flatMap((param) => findResult(results, param) ?? []);
+}

@@ -2,7 +2,7 @@ import { buildOwnedQuery } from '@/panel/src/data/account';
 import { useAccount } from '@/panel/src/data/account-context';
 import type { LiveState } from '@/panel/src/data/live-state';
 import { useLiveRecord, useLiveRecords } from '@/panel/src/data/use-live-records';
-import { RESULT_PARAMS, findResult, resultSchema } from '@/src/records/result';
+import { resultSchema, sortResults } from '@/src/records/result';
 import { COLLECTIONS, getResultsPath, getTrialsPath } from '@/src/records/server-documents';
 import { sessionSchema } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
@@ -29,7 +29,7 @@ export function useSessionDetails(sessionId: string): LiveState<SessionDetails |
   const details = {
     session,
     trials: [...trials].sort((left, right) => left.index - right.index),
-    results: RESULT_PARAMS.flatMap((param) => findResult(results, param) ?? []),
+    results: sortResults(results),
   };
   return { ...status, data: details };
 }

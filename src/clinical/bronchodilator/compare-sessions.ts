@@ -15,7 +15,7 @@ import {
   calculateParameterChange,
   type ParameterChange,
 } from '@/src/clinical/bronchodilator/parameter-change';
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import {
   interpretSpirometry,
   isLowGrade,
@@ -24,7 +24,6 @@ import { toMilliseconds } from '@/src/clinical/signal/units';
 import type { BdTest } from '@/src/records/bd-test';
 import type { Grade, Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
-import { filterTrialsByKind } from '@/src/records/trial';
 
 export const LONG_WAIT_LIMIT_MIN = 60;
 export const FET_INCREASE_LIMIT_S = 2;
@@ -59,15 +58,9 @@ export type Comparison = {
   gold: GoldCriterion | null;
 };
 
-function getReportedFetS({ session, trials }: SessionDetails): number | null {
-  const { demographics, isPlateauWaived } = session;
-  const forcedTrials = filterTrialsByKind(trials, 'forced');
-  return selectReportedValues(forcedTrials, demographics.ageYears, isPlateauWaived).fetS;
-}
-
 function compareFet(pre: SessionDetails, post: SessionDetails | null): FetChange {
-  const preS = getReportedFetS(pre);
-  const postS = post && getReportedFetS(post);
+  const preS = selectSessionValues(pre).fetS;
+  const postS = post && selectSessionValues(post).fetS;
   const changeS = preS === null || postS === null ? null : toMilliseconds(postS - preS) / 1000;
   return { preS, postS, changeS };
 }

@@ -27,7 +27,7 @@ export function assessGinaCriterion({
 export function assessGoldCriterion(postResults: readonly Result[]): GoldCriterion | null {
   const fev1 = findResult(postResults, 'FEV1');
   const fvc = findResult(postResults, 'FVC');
-  if (!fev1 || !fvc || fev1.pctPred === null) return null;
+  if (!fev1 || !fvc || !findResult(postResults, 'FEV1FVC') || fev1.pctPred === null) return null;
   const fev1PctPred = fev1.pctPred;
   // A quotient of integers equals GOLD_RATIO_LIMIT exactly when the true ratio does.
   const ratio = toMillilitres(fev1.value) / toMillilitres(fvc.value);

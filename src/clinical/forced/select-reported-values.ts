@@ -1,7 +1,10 @@
 import { isYoungChild } from '@/src/clinical/forced/limits';
 import { applyPlateauWaiver } from '@/src/clinical/forced/plateau-waiver';
 import { selectQualifyingTrials } from '@/src/clinical/forced/select-trials';
+import { toMillilitres } from '@/src/clinical/signal/units';
 import type { ForcedTrial } from '@/src/records/forced-trial';
+import type { SessionDetails } from '@/src/records/session-details';
+import { filterTrialsByKind } from '@/src/records/trial';
 
 /** A value is null when no accepted trial qualifies for it. */
 export type ReportedValues = {
@@ -35,6 +38,15 @@ function findLargestValue(
   return trials.length > 0 ? Math.max(...trials.map((trial) => trial[field])) : null;
 }
 
+/**
+ * An acceptable FEV1 from a blow that ended early can exceed the FVC of a smaller, complete blow.
+ * That FVC is then known to be too small, so there is no ratio.
+ */
+function calculateRatio(fev1L: number | null, fvcL: number | null): number | null {
+  if (fev1L === null || fvcL === null) return null;
+  return toMillilitres(fev1L) > toMillilitres(fvcL) ? null : fev1L / fvcL;
+}
+
 export function selectReportedValues(
   trials: readonly ForcedTrial[],
   ageYears: number,
@@ -49,16 +61,23 @@ export function selectReportedValues(
   );
   const fev1L = findLargestValue(fev1Trials, 'fev1L');
   const fvcTrial = findLargestTrial(fvcTrials, (trial) => trial.fvcL);
+  const fvcL = fvcTrial?.fvcL ?? null;
   const bestTrial = findLargestTrial(curveTrials, (trial) => trial.fev1L + trial.fvcL);
 
   return {
     fev1L,
-    fvcL: fvcTrial?.fvcL ?? null,
-    fev1FvcRatio: fev1L !== null && fvcTrial ? fev1L / fvcTrial.fvcL : null,
+    fvcL,
+    fev1FvcRatio: calculateRatio(fev1L, fvcL),
     pefLps: findLargestValue(fev1Trials, 'pefLps'),
     fef2575Lps: bestTrial?.fef2575Lps ?? null,
     fev075L: isYoungChild(ageYears) ? findLargestValue(fev1Trials, 'fev075L') : null,
     fetS: fvcTrial?.fetS ?? null,
     bestTrial,
   };
+}
+
+/** Every value is null for a session without forced trials. */
+export function selectSessionValues({ session, trials }: SessionDetails): ReportedValues {
+  const forcedTrials = filterTrialsByKind(trials, 'forced');
+  return selectReportedValues(forcedTrials, session.demographics.ageYears, session.isPlateauWaived);
 }

@@ -5,7 +5,7 @@ import type { Grade } from '@/src/records/session';
 export const MODERATE_LIMIT_Z = -2.5;
 export const SEVERE_LIMIT_Z = -4;
 
-export const LOW_GRADES: readonly Grade[] = ['D', 'E', 'U', 'F'];
+const LOW_GRADES: readonly Grade[] = ['D', 'E', 'U', 'F'];
 
 /** Absorbs binary representation error, so that a z-score equal to a limit compares as equal. */
 const Z_EPSILON = 1e-9;
@@ -22,10 +22,10 @@ type Pattern =
   | 'low_fev1_preserved_ratio';
 
 type Interpretation = {
-  /** Null without a z-score for both FEV1 and FVC. */
+  /** Null without a z-score for each of FEV1, FVC and their ratio. */
   pattern: Pattern | null;
   isObstructed: boolean | null;
-  cautions: ('low_grade' | 'missing_value' | 'no_predicted')[];
+  cautions: ('low_grade' | 'missing_value' | 'fev1_exceeds_fvc' | 'no_predicted')[];
 };
 
 type ZScores = { ratioZ: number; fvcZ: number; fev1Z: number };
@@ -61,8 +61,11 @@ export function interpretSpirometry(
   const ratio = findResult(results, 'FEV1FVC');
   const fvc = findResult(results, 'FVC');
   const fev1 = findResult(results, 'FEV1');
-  if (!ratio || !fvc || !fev1) {
+  if (!fvc || !fev1) {
     return { pattern: null, isObstructed: null, cautions: [...cautions, 'missing_value'] };
+  }
+  if (!ratio) {
+    return { pattern: null, isObstructed: null, cautions: [...cautions, 'fev1_exceeds_fvc'] };
   }
   if (ratio.z === null || fvc.z === null || fev1.z === null) {
     return { pattern: null, isObstructed: null, cautions: [...cautions, 'no_predicted'] };

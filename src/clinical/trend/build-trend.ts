@@ -1,4 +1,4 @@
-import { LOW_GRADES } from '@/src/clinical/interpretation/interpret-spirometry';
+import { isLowGrade } from '@/src/clinical/interpretation/interpret-spirometry';
 import { calculateReferenceValues } from '@/src/clinical/reference/calculate-reference-values';
 import {
   getParameterEquationSet,
@@ -84,7 +84,7 @@ function buildResult(
     lln: reference?.lln ?? null,
     pctPred: reference?.pctPred ?? null,
     grade,
-    isLowGrade: grade !== null && LOW_GRADES.includes(grade),
+    isLowGrade: isLowGrade(grade),
     isPostBronchodilator: session.type === 'bd_post',
     isUnsupervised: !session.isSupervised,
   };

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import type { Database } from '@/src/lib/database/database-driver';
 import { findSessionBdTest } from '@/src/modules/sessions/session-pairs';
 import { findSessionDetails, listTrials } from '@/src/modules/sessions/sessions-repository';
@@ -16,10 +16,7 @@ function findBaselineTrial(database: Database, session: Session): ForcedTrial | 
   if (session.type !== 'bd_post') return null;
   const bdTest = findSessionBdTest(database, session);
   const pre = bdTest && findSessionDetails(database, bdTest.preId);
-  if (!pre) return null;
-  const { demographics, isPlateauWaived } = pre.session;
-  const preTrials = filterTrialsByKind(pre.trials, 'forced');
-  return selectReportedValues(preTrials, demographics.ageYears, isPlateauWaived).bestTrial;
+  return pre && selectSessionValues(pre).bestTrial;
 }
 
 export function useTestState(session: Session, trialKind: FlowTrial['kind']): TestState {

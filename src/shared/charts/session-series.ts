@@ -1,7 +1,6 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
-import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { SlowTrial } from '@/src/records/slow-trial';
 import { filterTrialsByKind } from '@/src/records/trial';
@@ -11,15 +10,9 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 const translateResults = getTranslator('results');
 const translateComparison = getTranslator('comparison');
 
-function findBestForcedTrial({ session, trials }: SessionDetails): ForcedTrial | null {
-  const { demographics, isPlateauWaived } = session;
-  const forcedTrials = filterTrialsByKind(trials, 'forced');
-  return selectReportedValues(forcedTrials, demographics.ageYears, isPlateauWaived).bestTrial;
-}
-
 /** The best forced trial over the other accepted ones. Empty for any other type of session. */
 export function buildSessionSeries(details: SessionDetails): ForcedSeries[] {
-  const bestIndex = findBestForcedTrial(details)?.index;
+  const bestIndex = selectSessionValues(details).bestTrial?.index;
   return filterTrialsByKind(details.trials, 'forced')
     .filter(({ accepted }) => accepted)
     .sort((left, right) => Number(right.index === bestIndex) - Number(left.index === bestIndex))
@@ -35,8 +28,8 @@ export function buildComparisonSeries({
   pre,
   post,
 }: Pick<Comparison, 'pre' | 'post'>): ForcedSeries[] {
-  const preTrial = findBestForcedTrial(pre);
-  const postTrial = post && findBestForcedTrial(post);
+  const preTrial = selectSessionValues(pre).bestTrial;
+  const postTrial = post && selectSessionValues(post).bestTrial;
   const series: (ForcedSeries | null)[] = [
     preTrial && { trial: preTrial, style: 'current', label: translateComparison('table.pre') },
     postTrial && { trial: postTrial, style: 'post', label: translateComparison('table.post') },

@@ -1,6 +1,6 @@
 import { isBelowLln } from '@/src/clinical/interpretation/interpret-spirometry';
 import { getParameterEquationSet } from '@/src/clinical/reference/select-equation-set';
-import { findResult, RESULT_PARAMS, type Result } from '@/src/records/result';
+import { sortResults, type Result } from '@/src/records/result';
 import type { EquationSet, Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { formatNumber } from '@/src/shared/format/numbers';
@@ -85,10 +85,9 @@ export function getMarkedLabel(result: Result, session: Session): string {
 
 /** For a forced, slow or peak flow session. A parameter without a reported value has no row. */
 export function buildParameterTable(details: SessionDetails, units: Units): TableModel {
-  const orderedResults = RESULT_PARAMS.flatMap((param) => findResult(details.results, param) ?? []);
   return {
     columns: COLUMNS.map((column) => translate(`table.${column}`)),
-    rows: orderedResults.map((result) => buildRow(result, details.session, units)),
+    rows: sortResults(details.results).map((result) => buildRow(result, details.session, units)),
     footnote: formatReferenceFootnote(details),
   };
 }

@@ -1,6 +1,5 @@
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import type { SessionDetails } from '@/src/records/session-details';
-import { filterTrialsByKind } from '@/src/records/trial';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type {
@@ -34,9 +33,8 @@ export type SpirometryModel = {
 
 /** For an evaluated session of any type but oximetry. */
 export function presentSpirometry(details: SessionDetails, units: Units): SpirometryModel {
-  const { type, demographics, isPlateauWaived, preTestCheck } = details.session;
-  const forcedTrials = filterTrialsByKind(details.trials, 'forced');
-  const { bestTrial } = selectReportedValues(forcedTrials, demographics.ageYears, isPlateauWaived);
+  const { type, preTestCheck } = details.session;
+  const { bestTrial } = selectSessionValues(details);
   return {
     headline: buildSpirometryHeadline(details, units),
     notices: buildSpirometryNotices(details, units),

@@ -55,6 +55,18 @@ describe('the headline', () => {
     );
   });
 
+  it('explains an FEV1 above FVC, and does not call it restriction', () => {
+    const trials = [
+      ...buildEqualTrials({ fev1L: 2.6, fvcL: 3.2, errorCodes: ['NO_PLATEAU'] }),
+      ...buildEqualTrials({ fev1L: 1.8, fvcL: 2.2 }),
+    ];
+
+    expect(presentForced(trials).headline).toMatchObject({
+      title: 'No interpretation',
+      sentences: [expect.stringContaining('FVC is therefore underestimated')],
+    });
+  });
+
   it('gives a peak flow in L/min', () => {
     expect(presentSpirometry(buildPeakFlowDetails(), DEFAULT_UNITS).headline.title).toBe(
       'PEF 390 L/min',

@@ -1,5 +1,6 @@
 import { compareSessions } from '@/src/clinical/bronchodilator/compare-sessions';
 import { buildBdPair, buildExactComparison, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
+import { buildForcedTrial } from '@/test/builders/trial-builder';
 
 describe('the bronchodilator verdict', () => {
   it('is positive when FEV1 rises from 2.00 L to 2.40 L, 13.3% of a predicted 3.00 L', () => {
@@ -122,6 +123,15 @@ describe('other criteria', () => {
     [0.899, 4],
   ])('GOLD grades a post FEV1 of %d L as %s', (fev1L, expected) => {
     expect(buildExactComparison({}, { fev1L }).gold?.grade).toBe(expected);
+  });
+
+  it('GOLD does not apply when the post FEV1 exceeds the post FVC', () => {
+    const postTrials = [
+      buildForcedTrial({ fev1L: 2.6, fvcL: 4, errorCodes: ['NO_PLATEAU'] }),
+      buildForcedTrial({ fev1L: 1.5, fvcL: 2.4 }),
+    ];
+
+    expect(buildExactComparison({}, {}, { postTrials }).gold).toBeNull();
   });
 
   it.each([

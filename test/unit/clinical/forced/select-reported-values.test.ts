@@ -20,6 +20,17 @@ describe('selectReportedValues', () => {
     });
   });
 
+  it.each([
+    [3.8, 1],
+    [3.801, null],
+  ])('with FVC 3.8 L and FEV1 %d L from another trial gives the ratio %s', (fev1L, expected) => {
+    const shortTrial = buildForcedTrial({ fev1L, fvcL: 4.5, errorCodes: ['NO_PLATEAU'] });
+
+    const { fev1FvcRatio } = selectReportedValues([acceptableTrial, shortTrial], ADULT_AGE_YEARS);
+
+    expect(fev1FvcRatio).toBe(expected);
+  });
+
   it('takes FET from the trial with the largest FVC', () => {
     const trials = [acceptableTrial, buildForcedTrial({ fev1L: 2, fvcL: 4, fetS: 5 })];
 
