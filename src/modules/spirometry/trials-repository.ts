@@ -9,6 +9,7 @@ import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import type { FlowTrial, TrialDecision } from '@/src/modules/spirometry/flow-trial';
 import { type Device, DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import type { Session } from '@/src/records/session';
+import { getChangedFields } from '@/src/shared/forms/changed-fields';
 
 const SERIAL_SEPARATOR = ', ';
 
@@ -37,11 +38,14 @@ function mergeDeviceFields(earlier: DeviceFields, device: DeviceIdentity): Devic
 
 /** Stores trial, and records on its session the device that measured it. */
 export function insertTrial(writer: RecordWriter, trial: FlowTrial, device: DeviceIdentity): void {
+  const session = getRecord(writer.database, 'session', trial.sessionId);
   const deviceFields =
     trial.index === 1
       ? { deviceSerial: device.serial, deviceLastCalibration: device.lastCalibration }
-      : mergeDeviceFields(getRecord(writer.database, 'session', trial.sessionId), device);
-  saveSessionChanges(writer, trial.sessionId, deviceFields);
+      : mergeDeviceFields(session, device);
+  const changes = getChangedFields(session, deviceFields);
+  // A session write makes the patient list and detail below the test screen read again.
+  if (Object.keys(changes).length > 0) saveSessionChanges(writer, session.id, changes);
   writer.saveRecord('trial', trial);
 }
 
