@@ -103,7 +103,7 @@ it('files each post session under its own patient when two waits overlap', async
 });
 
 describe('Comparison', () => {
-  const route = { name: 'Comparison', params: { bdTestId: 'bd-test-1' } } as const;
+  const route = { name: 'BronchodilatorTest', params: { bdTestId: 'bd-test-1' } } as const;
 
   it('overlays the pre and post curves', async () => {
     await renderApp({ route, seed: storeBdTest });

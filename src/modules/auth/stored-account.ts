@@ -5,7 +5,7 @@ import { readStoredJson } from '@/src/lib/secure-storage/stored-json';
 import { clinicianSchema } from '@/src/records/clinician';
 import { idSchema } from '@/src/records/fields';
 
-const STORAGE_KEY = 'signed-in-account';
+const ACCOUNT_KEY = 'signed-in-account';
 
 const storedAccountSchema = z.object({
   uid: idSchema,
@@ -18,13 +18,13 @@ const storedAccountSchema = z.object({
 export type StoredAccount = z.infer<typeof storedAccountSchema>;
 
 export function readStoredAccount(storage: SecureStorage): Promise<StoredAccount | null> {
-  return readStoredJson(storage, STORAGE_KEY, storedAccountSchema);
+  return readStoredJson(storage, ACCOUNT_KEY, storedAccountSchema);
 }
 
 export function saveStoredAccount(storage: SecureStorage, account: StoredAccount): Promise<void> {
-  return storage.setItem(STORAGE_KEY, JSON.stringify(account));
+  return storage.setItem(ACCOUNT_KEY, JSON.stringify(account));
 }
 
 export function removeStoredAccount(storage: SecureStorage): Promise<void> {
-  return storage.removeItem(STORAGE_KEY);
+  return storage.removeItem(ACCOUNT_KEY);
 }

@@ -1,8 +1,5 @@
 import type { AdapterState, DeviceLink, Unsubscribe } from '@/src/lib/bluetooth/device-link';
-import {
-  createObservableState,
-  type ObservableState,
-} from '@/src/modules/devices/observable-state';
+import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
 
 /** The state is null until a screen needs a device, so that nothing prompts at launch. */
 export type AdapterMonitor = ObservableState<AdapterState | null> & {

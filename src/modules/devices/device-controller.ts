@@ -7,10 +7,7 @@ import {
 } from '@/src/lib/bluetooth/device-link';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { getPreference } from '@/src/lib/database/preferences';
-import {
-  createObservableState,
-  type ObservableState,
-} from '@/src/modules/devices/observable-state';
+import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
 import {
   type DeviceReference,
   rememberedDevicesPreference,
@@ -19,7 +16,7 @@ import type { DeviceKind } from '@/src/records/device';
 
 export type DeviceStatus = 'unpaired' | 'disconnected' | 'connecting' | 'connected';
 
-export type DeviceState<Kind extends DeviceKind> = {
+export type ControllerState<Kind extends DeviceKind> = {
   status: DeviceStatus;
   /** The device that is connected, connecting or remembered. */
   target: DeviceReference | null;
@@ -31,7 +28,7 @@ export type DeviceState<Kind extends DeviceKind> = {
   hasWriteFailed: boolean;
 };
 
-export type DeviceController<Kind extends DeviceKind> = ObservableState<DeviceState<Kind>> & {
+export type DeviceController<Kind extends DeviceKind> = ObservableState<ControllerState<Kind>> & {
   /** Replaces the current device, and remembers the new one once it has connected. */
   connect: (target: DeviceReference) => Promise<void>;
   /** Connects the remembered device, unless a device is connected or connecting. */
@@ -50,7 +47,7 @@ export function createDeviceController<Kind extends DeviceKind>(
   const pendingDeviceIds = new Set<string>();
   const { getState, subscribe, updateState } = createObservableState(getIdleState());
 
-  function getIdleState(failure: ConnectionFailure | null = null): DeviceState<Kind> {
+  function getIdleState(failure: ConnectionFailure | null = null): ControllerState<Kind> {
     return {
       status: rememberedDevice ? 'disconnected' : 'unpaired',
       target: rememberedDevice,

@@ -2,13 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { AdapterState } from '@/src/lib/bluetooth/device-link';
-import type { DeviceState } from '@/src/modules/devices/device-controller';
+import type { ControllerState } from '@/src/modules/devices/device-controller';
 import { useDevices } from '@/src/modules/devices/DevicesProvider';
 import type { Device, DeviceKind } from '@/src/records/device';
 
 const RECONNECT_DELAY_MS = 3000;
 
-type DeviceHandle<Kind extends DeviceKind> = DeviceState<Kind> & {
+type DeviceHandle<Kind extends DeviceKind> = ControllerState<Kind> & {
   /** Null unless status is 'connected'. */
   device: Device | null;
   /** Tries the remembered device now. It never prompts and never rejects. */

@@ -5,7 +5,7 @@ import type {
   Unsubscribe,
 } from '@/src/lib/bluetooth/device-link';
 import type { LocalStore } from '@/src/lib/database/local-store';
-import { createObservableState } from '@/src/modules/devices/observable-state';
+import { createObservableState } from '@/src/lib/observable-state';
 import {
   closeRecording,
   type PartialReason,

@@ -8,7 +8,7 @@ export function useHasActiveReport(sessionId: string): boolean {
   const [mountedAt] = useState(() => new Date().toISOString());
   return useLocalQuery({
     key: ['hasActiveReport', sessionId, mountedAt],
-    topics: ['report'],
+    topics: ['report', 'bdTest'],
     read: (database) =>
       listReports(database, sessionId).some(
         ({ sendState, requestedAt }) => sendState !== 'sent' || requestedAt >= mountedAt,

@@ -3,10 +3,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import type { NetworkMonitor } from '@/src/lib/network/network-monitor';
-import {
-  createObservableState,
-  type ObservableState,
-} from '@/src/modules/devices/observable-state';
+import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
 import { startPulls, type PullState } from '@/src/modules/sync/pull-scheduler';
 import { startUploads } from '@/src/modules/sync/upload-scheduler';
 

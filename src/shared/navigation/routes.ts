@@ -9,7 +9,6 @@ import type { TestLocation } from '@/src/records/session';
 
 type PatientParams = { patientId: string };
 type SessionParams = { sessionId: string };
-type BdTestParams = { bdTestId: string };
 type NewTestParams = { patientId: string; location: TestLocation };
 
 export type PatientsStackParamList = {
@@ -42,8 +41,8 @@ export type RootStackParamList = {
   SpirometryResult: SessionParams;
   CorrectDetails: SessionParams;
   CorrectEarlierSessions: PatientParams;
-  BronchodilatorTest: BdTestParams;
-  Comparison: BdTestParams;
+  /** The dose, the wait or the comparison, whichever the test has reached. */
+  BronchodilatorTest: { bdTestId: string };
   OximetrySetup: NewTestParams;
   OximetryLive: NewTestParams & { context: OximetryContext };
   OximetryResult: SessionParams;

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, spacing } from '@/src/shared/theme/tokens';
+import { spacing } from '@/src/shared/theme/tokens';
 import { Typography } from '@/src/shared/ui/Typography';
 
-type KeyValueRowProps = { label: string; value: string; valueColor?: ColorName };
+type KeyValueRowProps = { label: string; value: string };
 
 /** A value that does not fit beside its label moves below it. */
-export function KeyValueRow({ label, value, valueColor }: KeyValueRowProps): ReactElement {
+export function KeyValueRow({ label, value }: KeyValueRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
       <Typography variant="smallLabel">{label}</Typography>
-      <Typography variant={valueColor ? 'cellStrong' : 'cell'} color={valueColor}>
-        {value}
-      </Typography>
+      <Typography variant="cell">{value}</Typography>
     </View>
   );
 }

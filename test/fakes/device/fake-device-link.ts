@@ -4,7 +4,7 @@ import {
   type DeviceLink,
   type Unsubscribe,
 } from '@/src/lib/bluetooth/device-link';
-import { createObservableState } from '@/src/modules/devices/observable-state';
+import { createObservableState } from '@/src/lib/observable-state';
 import { DEVICE_KINDS, type DeviceKind } from '@/src/records/device';
 import { createFakeConnection, type FakeConnection } from '@/test/fakes/device/fake-connection';
 import { createFakeOximeter, FAKE_OXIMETER } from '@/test/fakes/device/fake-oximeter';

@@ -1,5 +1,5 @@
 import type { AdapterState, ConnectionFailure } from '@/src/lib/bluetooth/device-link';
-import type { WritableState } from '@/src/modules/devices/observable-state';
+import type { WritableState } from '@/src/lib/observable-state';
 import type { OximetryRecording, OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 import type { Lungs } from '@/test/fakes/device/simulated-patient';
 import type { ForcedFault } from '@/test/fakes/signals/forced-flow';

@@ -3,12 +3,11 @@ import { act } from '@testing-library/react-native';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { buildOximetryContext } from '@/test/builders/oximetry-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
-import { rememberFakeDevices } from '@/test/fakes/device/remember-fake-devices';
 import type { SimulatorSettings } from '@/test/fakes/device/simulator-settings';
 import { createFakeServices } from '@/test/fakes/fake-services';
-import { createMemoryStore } from '@/test/fakes/memory-store';
 import { advanceTime } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
+import { createPairedStore } from '@/test/screens/support/spirometry';
 
 /** The simulator sends its first reading after 1 s, and the countdown needs 5 s of signal. */
 const LEAD_IN_S = 6;
@@ -24,13 +23,6 @@ export const SETUP_ROUTE = {
 export async function advanceSeconds(durationS: number) {
   act(() => jest.advanceTimersByTime(durationS * 1000));
   await advanceTime(0);
-}
-
-async function createPairedStore() {
-  const store = await createMemoryStore();
-  store.runTransaction((writer) => writer.saveLocalCopy('patient', patient));
-  rememberFakeDevices(store);
-  return store;
 }
 
 export async function renderSetup(settings: Partial<SimulatorSettings> = {}) {

@@ -26,7 +26,7 @@ function OpenTestView({ bdTest }: { bdTest: BdTest }): ReactElement {
 /** Derives its step from the stored records, so it can be opened at any point of the test. */
 export function BronchodilatorTestScreen({
   route,
-}: RootScreenProps<'BronchodilatorTest' | 'Comparison'>): ReactElement {
+}: RootScreenProps<'BronchodilatorTest'>): ReactElement {
   const bdTest = useRecord('bdTest', route.params.bdTestId);
 
   if (bdTest === null) return <DeletedTestView />;

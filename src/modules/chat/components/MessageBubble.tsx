@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import type { Message } from '@/src/records/message';
 import { formatDateTime, formatTime } from '@/src/shared/format/dates';
+import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { colors, radii, spacing } from '@/src/shared/theme/tokens';
 import { Stack } from '@/src/shared/ui/Stack';
@@ -43,7 +44,7 @@ export function MessageBubble({ message }: { message: Message }): ReactElement {
     >
       <Typography selectable>{text}</Typography>
       <Typography variant="caption" color={sendStatus === 'failed' ? 'danger' : 'textSecondary'}>
-        {details.join(' · ')}
+        {details.join(SEPARATOR)}
       </Typography>
     </Stack>
   );

@@ -7,6 +7,7 @@ import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationB
 import { getSignalStrength } from '@/src/modules/devices/signal-strength';
 import type { Device } from '@/src/records/device';
 import { formatCalendarDate } from '@/src/shared/format/dates';
+import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { Columns } from '@/src/shared/ui/Columns';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
@@ -28,7 +29,7 @@ export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElem
     firmware && t('details.firmware', { firmware }),
   ]
     .filter(Boolean)
-    .join(' · ');
+    .join(SEPARATOR);
 
   return (
     <Stack gap="small">

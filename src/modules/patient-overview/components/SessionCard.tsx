@@ -63,9 +63,7 @@ export function SessionCard({
 
   function openEntry(): void {
     if (bdTest === null) openSession(navigation, session);
-    else if (bdTest.closedAt === null)
-      navigation.navigate('BronchodilatorTest', { bdTestId: bdTest.id });
-    else navigation.navigate('Comparison', { bdTestId: bdTest.id });
+    else navigation.navigate('BronchodilatorTest', { bdTestId: bdTest.id });
   }
 
   return (

@@ -16,7 +16,7 @@ import { ChartView } from '@/src/shared/charts/ChartView';
 import type { Plot } from '@/src/shared/charts/plot';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const EndMarker = Animated.createAnimatedComponent(Circle);
 
 const MIN_HEIGHT_PER_WEIGHT = 32;
 const END_MARKER_RADIUS = 5;
@@ -56,7 +56,7 @@ function LiveCurve({
   return (
     <>
       <AnimatedPath {...paint} animatedProps={pathProps} />
-      <AnimatedCircle r={END_MARKER_RADIUS} fill={paint.stroke} animatedProps={markerProps} />
+      <EndMarker r={END_MARKER_RADIUS} fill={paint.stroke} animatedProps={markerProps} />
     </>
   );
 }

@@ -1,10 +1,7 @@
 import type { Coach, CoachState } from '@/src/clinical/signal/coach';
 import { SAMPLE_INTERVAL_S } from '@/src/clinical/signal/samples';
 import { toSampleCount } from '@/src/clinical/signal/units';
-import {
-  createObservableState,
-  type ObservableState,
-} from '@/src/modules/devices/observable-state';
+import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
 import { MAX_FLOW_SAMPLE_COUNT } from '@/src/records/trial-fields';
 
 /** Sensor noise stays below this volume. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
-import { ChipGroup, MultiChipGroup } from '@/src/shared/ui/ChipGroup';
+import { MultiChipGroup } from '@/src/shared/ui/ChipGroup';
 import { Field } from '@/src/shared/ui/Field';
 import type { FormControlProps } from '@/src/shared/ui/form/form-control-props';
 import type { Option } from '@/src/shared/ui/option';
@@ -12,7 +12,7 @@ type ChoiceFieldProps = {
   hint?: string;
   options: readonly Option<unknown>[];
   /** The value of a multiChips field is an array. */
-  variant?: 'segmented' | 'chips' | 'multiChips';
+  variant?: 'segmented' | 'multiChips';
 };
 
 /** A labelled field that shows all of its options at once. */
@@ -30,7 +30,6 @@ export function FormChoiceField<Input extends FieldValues, Output>({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       {variant === 'segmented' && <SegmentedControl {...groupProps} value={field.value} />}
-      {variant === 'chips' && <ChipGroup {...groupProps} value={field.value} />}
       {variant === 'multiChips' && <MultiChipGroup {...groupProps} values={field.value} />}
     </Field>
   );

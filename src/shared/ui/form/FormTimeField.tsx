@@ -6,14 +6,14 @@ import {
   type UncontrolledProps,
   useTextController,
 } from '@/src/shared/ui/form/use-text-controller';
-import { TimeField, type TimeFieldProps } from '@/src/shared/ui/TimeField';
+import { TimeOfDayField, type TimeOfDayFieldProps } from '@/src/shared/ui/TimeOfDayField';
 
 export function FormTimeField<Input extends FieldValues, Output>({
   control,
   name,
   ...fieldProps
-}: FormControlProps<Input, Output> & UncontrolledProps<TimeFieldProps>): ReactElement {
+}: FormControlProps<Input, Output> & UncontrolledProps<TimeOfDayFieldProps>): ReactElement {
   const controlledProps = useTextController({ control, name });
 
-  return <TimeField {...fieldProps} {...controlledProps} />;
+  return <TimeOfDayField {...fieldProps} {...controlledProps} />;
 }

@@ -11,13 +11,13 @@ import { TextField, type TextFieldProps } from '@/src/shared/ui/TextField';
 /** The picker takes a Date. This day has no daylight saving change, so every time exists on it. */
 const PICKER_DATE = '2020-01-15';
 
-export type TimeFieldProps = TextFieldProps & {
+export type TimeOfDayFieldProps = TextFieldProps & {
   /** The text as typed. buildTimeSchema converts it to HH:mm. */
   value: string;
   onChangeText: (text: string) => void;
 };
 
-export function TimeField({ hint, ...fieldProps }: TimeFieldProps): ReactElement {
+export function TimeOfDayField({ hint, ...fieldProps }: TimeOfDayFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const result = parseTime(fieldProps.value);
   const isReformatted = result.isValid && result.value !== fieldProps.value;
