@@ -12,6 +12,26 @@ const IMPORT_ZONES = [
   { target: ['src/records'], from: 'src', except: ['./records'] },
 ];
 
+/** Jest and Chromium have these, but Hermes and React Native do not. */
+const UNAVAILABLE_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'window',
+  'FinalizationRegistry',
+  'Iterator',
+];
+const UNAVAILABLE_MEMBERS = [
+  { property: 'toSorted' },
+  { property: 'throwIfAborted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  ...['DisplayNames', 'ListFormat', 'Locale', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+];
+
 module.exports = defineConfig([
   globalIgnores([
     'output/',
@@ -52,9 +72,8 @@ module.exports = defineConfig([
   {
     files: ['index.ts', 'app/**', 'src/**'],
     rules: {
-      // Hermes has neither Node's nor the browser's globals, and production has no dev branch.
-      'no-restricted-globals': ['error', 'Buffer', 'crypto', 'document', 'window', '__DEV__'],
-      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+      'no-restricted-globals': ['error', ...UNAVAILABLE_GLOBALS, '__DEV__'],
+      'no-restricted-properties': ['error', ...UNAVAILABLE_MEMBERS],
       'import/no-nodejs-modules': 'error',
     },
   },
