@@ -1,0 +1,41 @@
+import { pauseClock, selectOption, selectRadio } from '@/scripts/screenshots/actions';
+import { captureScreen } from '@/scripts/screenshots/capture';
+import { test } from '@/scripts/screenshots/fixtures';
+import { pressButton, signUp } from '@/test/e2e/support/account';
+import { addPatient } from '@/test/e2e/support/patients';
+
+test.beforeEach(async ({ page }) => {
+  await signUp(page);
+  await addPatient(page);
+  await pressButton(page, 'New test');
+  await selectRadio(page, 'Oximetry');
+  await pressButton(page, 'Continue');
+  await pressButton(page, /Oximeter not paired/);
+  await pressButton(page, 'Connect to Simulated oximeter');
+  await pressButton(page, 'Back to the test');
+});
+
+test('a spot check', async ({ page }) => {
+  await captureScreen(page, 'oximetry-setup');
+
+  await selectOption(page, 'Scenario', 'Below 70%');
+  await pauseClock(page);
+  await pressButton(page, 'Start');
+  await captureScreen(page, 'oximetry-live-waiting');
+  await page.clock.runFor(20_000);
+  await captureScreen(page, 'oximetry-live-below-range');
+});
+
+test('a sit-to-stand test', async ({ page }) => {
+  await selectRadio(page, 'Sit-to-stand');
+  await captureScreen(page, 'oximetry-setup-sit-to-stand');
+
+  await selectOption(page, 'Scenario', 'Exertional desaturation');
+  await pressButton(page, 'Start');
+  await page.clock.runFor(60_000);
+  await captureScreen(page, 'oximetry-live-exercise');
+  await page.clock.runFor(45_000);
+  await captureScreen(page, 'oximetry-live-recovery');
+  await pressButton(page, 'Enter repetitions');
+  await captureScreen(page, 'oximetry-repetitions-dialog');
+});

@@ -1,0 +1,15 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '@/playwright.config';
+
+// Playwright resolves these paths against the directory of this file.
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: '*.scenario.ts',
+  outputDir: '../../output/screenshot-failures',
+  globalSetup: '../../test/e2e/support/build-bundle.ts',
+  fullyParallel: true,
+  timeout: 300_000,
+  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
+});
