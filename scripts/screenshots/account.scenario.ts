@@ -1,7 +1,13 @@
 import { LONG_NAME_PATIENT, toggleSwitch, waitForText } from '@/scripts/screenshots/actions';
 import { captureScreen } from '@/scripts/screenshots/capture';
 import { SIMULATED_ERROR_MESSAGE, test } from '@/scripts/screenshots/fixtures';
-import { confirmRegion, createLogin, pressButton, signUp, submitSignIn } from '@/test/e2e/support/account';
+import {
+  confirmRegion,
+  createLogin,
+  pressButton,
+  signUp,
+  submitSignIn,
+} from '@/test/e2e/support/account';
 import { createAccountWithPatients } from '@/test/e2e/support/panel';
 import { addPatient } from '@/test/e2e/support/patients';
 
@@ -11,6 +17,8 @@ test('before sign-in', async ({ page }) => {
   await captureScreen(page, 'region');
   await pressButton(page, 'Continue');
   await captureScreen(page, 'region-invalid');
+  await pressButton(page, 'Instructions for use');
+  await captureScreen(page, 'region-instructions');
 
   await confirmRegion(page);
   await captureScreen(page, 'sign-in');

@@ -9,11 +9,19 @@ import {
 
 const OUTPUT_DIRECTORY = 'output/screenshots';
 const DOCS_DIRECTORY = 'docs/images';
-const DOCS_IMAGE_NAMES = ['patients', 'live-manoeuvre', 'result', 'comparison', 'oximetry', 'panel'];
+const DOCS_IMAGE_NAMES = [
+  'patients',
+  'live-manoeuvre',
+  'result',
+  'comparison',
+  'oximetry',
+  'panel',
+];
 
 const REGULAR_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 360, height: 640 };
-const HIDDEN_SIMULATOR_CSS = '[aria-label="Simulator controls"] { display: none }';
+const HIDDEN_DEV_TOOLS_CSS =
+  '[aria-label="Simulator controls"], .__expo_fast_refresh { display: none !important }';
 const LAYOUT_DELAY_MS = 100;
 
 /** onLayout fires from a timer after a resize, so a paused clock must advance too. */
@@ -50,7 +58,7 @@ async function updateDocsImage(imagePath: string, name: string): Promise<void> {
  */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   const originalViewport = page.viewportSize() ?? REGULAR_PHONE;
-  const styleElement = await page.addStyleTag({ content: HIDDEN_SIMULATOR_CSS });
+  const styleElement = await page.addStyleTag({ content: HIDDEN_DEV_TOOLS_CSS });
 
   await resizeViewport(page, REGULAR_PHONE);
   await updateDocsImage(await saveImage(page, '390x844', name), name);
@@ -71,6 +79,7 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
 }
 
 export async function capturePanelPage(page: Page, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await updateDocsImage(await saveImage(page, 'panel', name), name);
   await expectNoSeriousViolations(page, name);

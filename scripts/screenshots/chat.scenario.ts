@@ -1,4 +1,8 @@
-import { LONG_NAME_PATIENT, signInToSeededAccount, toggleSwitch } from '@/scripts/screenshots/actions';
+import {
+  LONG_NAME_PATIENT,
+  signInToSeededAccount,
+  toggleSwitch,
+} from '@/scripts/screenshots/actions';
 import { captureScreen } from '@/scripts/screenshots/capture';
 import { test } from '@/scripts/screenshots/fixtures';
 import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';

@@ -5,7 +5,7 @@ import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/accou
 import { addPatient } from '@/test/e2e/support/patients';
 import { pairSpirometer, selectLungs, startTest } from '@/test/e2e/support/spirometry';
 
-/** From the start of a trial to about 3 s into the simulated blow. */
+/** From the start of a trial to about 2 s into the simulated blow. */
 const MID_BLOW_DELAY_MS = 7_000;
 
 test.beforeEach(async ({ page }) => {

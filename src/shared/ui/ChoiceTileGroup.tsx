@@ -2,14 +2,15 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { cardShadow, colors, radii, spacing } from '@/src/shared/theme/tokens';
-import type { IconName } from '@/src/shared/ui/Icon';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
 import type { Option } from '@/src/shared/ui/option';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
-/** In a narrower window, a label as long as "Bronchodilator" does not fit beside its icon. */
-const INLINE_ICON_MIN_WINDOW_WIDTH = 390;
+/** Fits a label as long as "Bronchodilator". With larger text, the tiles form one column. */
+const TILE_MIN_WIDTH = 156;
 
 type ChoiceTileGroupProps<Value> = {
   /** Read by screen readers. */
@@ -26,9 +27,8 @@ export function ChoiceTileGroup<Value>({
   value,
   onChange,
 }: ChoiceTileGroupProps<Value>): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const layoutStyle =
-    width / fontScale >= INLINE_ICON_MIN_WINDOW_WIDTH ? styles.inline : styles.stacked;
+  const { fontScale } = useWindowDimensions();
+  const { isNarrow } = useWindowSizeClass();
 
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" isWrapping>
@@ -41,12 +41,16 @@ export function ChoiceTileGroup<Value>({
           onPress={() => onChange(option.value)}
           style={({ pressed }) => [
             styles.tile,
-            layoutStyle,
+            { flexBasis: TILE_MIN_WIDTH * fontScale },
             option.value === value && styles.selected,
             pressed && styles.pressed,
           ]}
         >
-          <IconSquare icon={option.icon} />
+          {isNarrow ? (
+            <Icon name={option.icon} color="primary" />
+          ) : (
+            <IconSquare icon={option.icon} />
+          )}
           <Typography variant="label">{option.label}</Typography>
         </Pressable>
       ))}
@@ -56,9 +60,12 @@ export function ChoiceTileGroup<Value>({
 
 const styles = StyleSheet.create({
   tile: {
+    flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: '40%',
+    flexShrink: 1,
     alignItems: 'center',
+    gap: spacing.small,
+    minWidth: '40%',
     minHeight: 60,
     padding: spacing.small + 1,
     borderRadius: radii.card,
@@ -67,8 +74,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: cardShadow,
   },
-  inline: { flexDirection: 'row', gap: spacing.small },
-  stacked: { gap: spacing.tiny },
   selected: {
     padding: spacing.small,
     borderWidth: 2,

@@ -16,6 +16,8 @@ type ConfirmDialogProps = {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** A third button, between the confirm and cancel buttons. */
+  alternative?: { label: string; onPress: () => void };
   isDestructive?: boolean;
   /** While busy, the dialog can be neither confirmed again nor cancelled. */
   isBusy?: boolean;
@@ -31,6 +33,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
+  alternative,
   isDestructive,
   isBusy,
   error,
@@ -71,9 +74,10 @@ export function ConfirmDialog({
                 isBusy={isBusy}
                 onPress={onConfirm}
               />
+              {alternative && <Button variant="secondary" isDisabled={isBusy} {...alternative} />}
               <Button
                 label={cancelLabel ?? t('cancel')}
-                variant="secondary"
+                variant={alternative ? 'text' : 'secondary'}
                 isDisabled={isBusy}
                 onPress={onCancel}
               />

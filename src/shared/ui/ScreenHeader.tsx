@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { colors, sizes, spacing } from '@/src/shared/theme/tokens';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';
@@ -42,26 +43,41 @@ function BackButton({
   );
 }
 
+/** Wraps between fields, so that a date of birth or an ID stays on one line. */
+function Subtitle({ text }: { text: string }): ReactElement {
+  const fields = text.split(SEPARATOR);
+
+  return (
+    <Row accessible role="group" aria-label={text} gap="none" isWrapping>
+      {fields.map((field, index) => (
+        <Typography key={index} variant="caption">
+          {index < fields.length - 1 ? field + SEPARATOR : field}
+        </Typography>
+      ))}
+    </Row>
+  );
+}
+
 export function ScreenHeader({
   title,
   subtitle,
   header = 'back',
   onBack,
   action,
-}: ScreenHeaderProps): ReactElement {
+  gutterWidth,
+}: ScreenHeaderProps & { gutterWidth: number }): ReactElement {
   const isLarge = header === 'large';
+  const rowStyle = isLarge ? [styles.largeRow, { paddingHorizontal: gutterWidth }] : styles.barRow;
 
   return (
     <View style={!isLarge && styles.divider}>
-      <Row gap="compact" style={[styles.row, isLarge && styles.largeRow]}>
+      <Row style={[styles.row, rowStyle]}>
         {!isLarge && <BackButton kind={header} onPress={onBack} />}
         <Stack gap="none" flex={1}>
-          <Typography role="heading" variant={isLarge ? 'title' : 'cardTitle'} numberOfLines={2}>
+          <Typography role="heading" variant={isLarge ? 'title' : 'cardTitle'} numberOfLines={3}>
             {title}
           </Typography>
-          {subtitle ? (
-            <Typography variant={isLarge ? 'secondary' : 'caption'}>{subtitle}</Typography>
-          ) : null}
+          {subtitle ? <Subtitle text={subtitle} /> : null}
         </Stack>
         {action}
       </Row>
@@ -75,16 +91,11 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.contentMaxWidth,
+  },
+  barRow: {
     paddingLeft: spacing.compact,
     paddingRight: spacing.medium,
-    paddingTop: spacing.small,
-    paddingBottom: spacing.small,
+    paddingVertical: spacing.small,
   },
-  largeRow: {
-    minHeight: sizes.control + spacing.medium,
-    paddingLeft: spacing.large,
-    paddingRight: spacing.large,
-    paddingTop: spacing.medium,
-    paddingBottom: 0,
-  },
+  largeRow: { minHeight: sizes.control + spacing.medium, paddingTop: spacing.medium },
 });

@@ -6,11 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, spacing } from '@/src/shared/theme/tokens';
 import { KeyboardScrollView } from '@/src/shared/ui/KeyboardScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from '@/src/shared/ui/ScreenHeader';
+import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
 const GUTTERS = { regular: spacing.large, narrow: spacing.medium };
 
 type ScreenLayoutProps = ScreenHeaderProps & {
-  /** Narrow on test and result screens. */
+  /** Narrow on test and result screens. A narrow window always has the narrow gutter. */
   gutter?: keyof typeof GUTTERS;
   /** False when a child scrolls itself, as a FlashList does, or must fit the screen. */
   isScrollable?: boolean;
@@ -30,10 +31,12 @@ export function ScreenLayout({
   ...headerProps
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isNarrow } = useWindowSizeClass();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const contentInset = footer ? 0 : bottomInset;
-  const columnStyle = [styles.column, { paddingHorizontal: GUTTERS[gutter] }];
+  const gutterWidth = GUTTERS[isNarrow ? 'narrow' : gutter];
+  const columnStyle = [styles.column, { paddingHorizontal: gutterWidth }];
 
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
@@ -45,7 +48,7 @@ export function ScreenLayout({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <ScreenHeader {...headerProps} />
+      <ScreenHeader {...headerProps} gutterWidth={gutterWidth} />
       {isScrollable ? (
         <KeyboardScrollView
           contentStyle={[columnStyle, { paddingBottom: contentInset + spacing.medium }]}

@@ -10,6 +10,8 @@ type ValueTileProps = {
   /** An element is for a value that updates outside React's renders. */
   value: string | ReactElement;
   tone?: Tone;
+  /** Centres a larger value. */
+  isLarge?: boolean;
 };
 
 export function estimateTileWidth(value: string): number {
@@ -17,14 +19,19 @@ export function estimateTileWidth(value: string): number {
 }
 
 /** A child of Columns, whose height it fills. */
-export function ValueTile({ label, value, tone = 'primary' }: ValueTileProps): ReactElement {
+export function ValueTile({
+  label,
+  value,
+  tone = 'primary',
+  isLarge,
+}: ValueTileProps): ReactElement {
   const backgroundColor = tone === 'primary' ? colors.tint : tones[tone].background;
 
   return (
-    <View accessible style={[styles.tile, { backgroundColor }]}>
+    <View accessible style={[styles.tile, isLarge && styles.large, { backgroundColor }]}>
       {typeof value === 'string' ? (
         <Typography
-          variant="value"
+          variant={isLarge ? 'largeValue' : 'value'}
           color={tones[tone].foreground}
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -49,4 +56,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  large: { alignItems: 'center' },
 });

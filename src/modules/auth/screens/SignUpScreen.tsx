@@ -38,8 +38,13 @@ const formSchema = z.object({
       PASSWORD_MAX_LENGTH,
       getTranslator('auth')('passwordTooLong', { count: PASSWORD_MAX_LENGTH }),
     ),
-  profession: buildChoiceSchema(PROFESSIONS),
-  licenceNo: buildTextSchema({ maxLength: LICENCE_NO_MAX_LENGTH }),
+  profession: buildChoiceSchema(PROFESSIONS, {
+    requiredMessage: getTranslator('auth')('professionRequired'),
+  }),
+  licenceNo: buildTextSchema({
+    maxLength: LICENCE_NO_MAX_LENGTH,
+    requiredMessage: getTranslator('auth')('licenceNoRequired'),
+  }),
 });
 
 export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactElement {

@@ -53,12 +53,12 @@ export function DoseStep({ bdTest, pre }: { bdTest: BdTest; pre: SessionDetails 
       <HeadlineCard headline={buildForcedHeadline(pre)} />
       <LowGradeBanner pre={pre} onAddBlows={addBlows} />
       <NoticeList notices={buildSpirometryNotices(pre, units)} />
-      <SessionLinks sessions={[pre.session]} />
       <Section title={t('dose.title')} description={t('dose.description')}>
         <Card gap="compact">
           <DoseFields form={form} />
         </Card>
       </Section>
+      <SessionLinks sessions={[pre.session]} />
       <EndTestButton bdTestId={bdTest.id} />
       <DiscardGuard guard={guard} />
     </PatientScreenLayout>

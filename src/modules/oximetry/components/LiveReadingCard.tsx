@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import { presentLiveReading } from '@/src/modules/oximetry/present-live-reading';
@@ -13,6 +12,7 @@ import { ProgressRing } from '@/src/shared/ui/ProgressRing';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
 type LiveReadingCardProps = {
   reading: OximeterReading | null;
@@ -26,6 +26,7 @@ export function LiveReadingCard({
   elapsedS,
 }: LiveReadingCardProps): ReactElement {
   const { t } = useTranslation('oximetry');
+  const { isShort } = useWindowSizeClass();
   const { spo2, heartRate, perfusionIndex, message, tone } = presentLiveReading(reading, context);
   const spo2Label = t('live.spo2Label', { value: spo2 ?? t('live.noValue') });
   const heartRateLabel = t('live.heartRateLabel', {
@@ -33,13 +34,17 @@ export function LiveReadingCard({
   });
 
   return (
-    <Card variant="leading" padding="compact" gap="compact">
-      <Row justify="center" style={styles.values}>
-        <ProgressRing progress={elapsedS / context.plannedDurationS} label={t('live.progress')}>
+    <Card variant="leading" padding="compact">
+      <Row gap="none" justify="space-evenly" isWrapping>
+        <ProgressRing
+          progress={elapsedS / context.plannedDurationS}
+          label={t('live.progress')}
+          size={isShort ? 'medium' : 'large'}
+        >
           <Stack accessible role="group" aria-label={spo2Label} gap="none" align="center">
             <Typography variant="label">{t('live.spo2')}</Typography>
             <Typography
-              variant="display"
+              variant={isShort ? 'largeValue' : 'display'}
               color={tone === 'warning' || tone === 'danger' ? tone : 'primary'}
             >
               {spo2 ?? MISSING_VALUE}
@@ -49,10 +54,10 @@ export function LiveReadingCard({
             {t('live.target', { target: formatSpo2Target(context.spo2Target) })}
           </Typography>
         </ProgressRing>
-        <Stack gap="compact" style={styles.pulse}>
+        <Stack>
           <Stack accessible role="group" aria-label={heartRateLabel} gap="none" align="center">
             <Typography variant="label">{t('live.heartRate')}</Typography>
-            <Typography variant="display" color="info">
+            <Typography variant="largeValue" color="info">
               {heartRate ?? MISSING_VALUE}
             </Typography>
             <Typography variant="caption">{t('live.heartRateUnit')}</Typography>
@@ -69,8 +74,3 @@ export function LiveReadingCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  values: { flexWrap: 'wrap' },
-  pulse: { flexGrow: 1 },
-});

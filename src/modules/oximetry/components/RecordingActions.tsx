@@ -12,6 +12,8 @@ import { useRecord } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
+import { Row } from '@/src/shared/ui/Row';
+import { Stack } from '@/src/shared/ui/Stack';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
 /** Closing the screen asks the same question as the button. */
@@ -80,6 +82,14 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
     else openResult(navigation, sessionId);
   }, [shouldLeave, isEmpty, navigation, sessionId]);
 
+  const repetitionsButton = (
+    <Button
+      label={t(repetitionCount === null ? 'repetitions.enter' : 'repetitions.change')}
+      variant={repetitionCount === null ? 'primary' : 'secondary'}
+      onPress={() => setIsDialogVisible(true)}
+    />
+  );
+
   return (
     <>
       {status === 'waiting' && (
@@ -89,13 +99,7 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
           onPress={() => recorder.startCountdown()}
         />
       )}
-      {(isRecovering || isCountDue) && (
-        <Button
-          label={t(repetitionCount === null ? 'repetitions.enter' : 'repetitions.change')}
-          variant={repetitionCount === null ? 'primary' : 'secondary'}
-          onPress={() => setIsDialogVisible(true)}
-        />
-      )}
+      {isCountDue && repetitionsButton}
       {isCountDue && (
         <Button
           label={t('repetitions.skip')}
@@ -103,7 +107,14 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
           onPress={() => openResult(navigation, sessionId)}
         />
       )}
-      {status === 'recording' && <StopButton onStop={() => recorder.stopRecording('stopped')} />}
+      {status === 'recording' && (
+        <Row>
+          <Stack flex={1}>
+            <StopButton onStop={() => recorder.stopRecording('stopped')} />
+          </Stack>
+          {isRecovering && <Stack flex={2}>{repetitionsButton}</Stack>}
+        </Row>
+      )}
       {status === 'ended' && hasWriteFailed && (
         <RetryButton onRetry={() => recorder.retryWrite()} />
       )}

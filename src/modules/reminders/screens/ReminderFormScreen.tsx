@@ -60,6 +60,7 @@ function ReminderForm({ patient, reminder }: ReminderFormProps): ReactElement {
     <ScreenLayout
       title={t(reminder ? 'form.editTitle' : 'form.newTitle')}
       subtitle={formatIdentityLine(patient)}
+      header="close"
       gutter="narrow"
       footer={
         <>

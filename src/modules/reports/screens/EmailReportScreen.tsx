@@ -102,7 +102,7 @@ export function EmailReportScreen({
       }
     >
       <VerificationBanner />
-      {!isOnline && <Banner tone="info" icon="cloud-off" message={t('email.offline')} />}
+      {!isOnline && <Banner tone="neutral" icon="cloud-off" message={t('email.offline')} />}
       {error && <Banner tone="danger" message={t(getFailureKey(error))} />}
       <Card>
         <FormTextField

@@ -11,7 +11,7 @@ import { presentSpirometry } from '@/src/shared/presentation/present-spirometry'
 import { useUnits } from '@/src/shared/store/use-units';
 import { Card } from '@/src/shared/ui/Card';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
-import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
+import { HeadlineCard, ValueHeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
 import { NoticeList } from '@/src/shared/ui/results/NoticeList';
 import { TableCard } from '@/src/shared/ui/results/TableCard';
@@ -24,12 +24,13 @@ export function SpirometrySections({ details }: { details: SessionDetails }): Re
   const { t } = useTranslation('results');
   const units = useUnits();
   const model = presentSpirometry(details, units);
-  const { bdPairId } = details.session;
+  const { bdPairId, type } = details.session;
+  const LeadingCard = type === 'peak' || type === 'slow' ? ValueHeadlineCard : HeadlineCard;
   const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
 
   return (
     <>
-      <HeadlineCard headline={model.headline} />
+      <LeadingCard headline={model.headline} />
       <NoticeList notices={model.notices} />
       {bdPairId !== null && <BdTestLink bdTestId={bdPairId} />}
       {details.results.length > 0 && <TableCard table={model.parameterTable} />}

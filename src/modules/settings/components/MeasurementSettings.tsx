@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Preference } from '@/src/lib/database/preferences';
 import { REF_SETS } from '@/src/records/session';
 import { FLOW_UNITS, VOLUME_UNITS } from '@/src/shared/format/units';
 import { refSetPreference, unitsPreference } from '@/src/shared/store/clinic-preferences';
-import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
+import { spacing } from '@/src/shared/theme/tokens';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
-import { Field } from '@/src/shared/ui/Field';
+import { DividedCard } from '@/src/shared/ui/DividedCard';
+import { Row } from '@/src/shared/ui/Row';
 import { Section } from '@/src/shared/ui/Section';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
 const UNIT_CHOICES = [
@@ -23,13 +26,12 @@ const UNIT_CHOICES = [
 
 export function MeasurementSettings(): ReactElement {
   const { t } = useTranslation('settings');
-  const store = useStore();
-  const { runWrite, writeError } = useLocalWrite();
+  const { commitWrite, writeError } = useLocalWrite();
   const refSet = usePreference(refSetPreference);
   const units = usePreference(unitsPreference);
 
   function savePreference<Value>(preference: Preference<Value>, value: Value): void {
-    runWrite(() => store.runTransaction((writer) => writer.savePreference(preference, value)));
+    commitWrite((writer) => writer.savePreference(preference, value));
   }
 
   return (
@@ -49,21 +51,28 @@ export function MeasurementSettings(): ReactElement {
       </Section>
       {writeError && <Banner tone="danger" message={writeError} />}
       <Section title={t('units.title')} variant="overline">
-        <Card gap="compact">
+        <DividedCard>
           {UNIT_CHOICES.map(({ quantity, choices }) => (
-            <Field key={quantity} label={t(`units.${quantity}`)}>
-              <SegmentedControl
-                label={t(`units.${quantity}`)}
-                options={choices.map((value) => ({ value, label: value }))}
-                value={units[quantity]}
-                onChange={(value) =>
-                  savePreference(unitsPreference, { ...units, [quantity]: value })
-                }
-              />
-            </Field>
+            <Row key={quantity} style={styles.unitRow}>
+              <Stack flex={1}>
+                <Typography variant="bodyStrong">{t(`units.${quantity}`)}</Typography>
+              </Stack>
+              <Stack flex={1}>
+                <SegmentedControl
+                  label={t(`units.${quantity}`)}
+                  options={choices.map((value) => ({ value, label: value }))}
+                  value={units[quantity]}
+                  onChange={(value) =>
+                    savePreference(unitsPreference, { ...units, [quantity]: value })
+                  }
+                />
+              </Stack>
+            </Row>
           ))}
-        </Card>
+        </DividedCard>
       </Section>
     </>
   );
 }
+
+const styles = StyleSheet.create({ unitRow: { paddingVertical: spacing.small } });

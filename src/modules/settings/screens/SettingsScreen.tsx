@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { APP_VERSION } from '@/src/config/app-version';
-import { IdentityCard } from '@/src/modules/settings/components/IdentityCard';
+import { AccountCard } from '@/src/modules/settings/components/AccountCard';
 import { MeasurementSettings } from '@/src/modules/settings/components/MeasurementSettings';
 import { SignOutButton } from '@/src/modules/sync/components/SignOutButton';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
@@ -20,7 +20,7 @@ export function SettingsScreen(): ReactElement {
 
   return (
     <ScreenLayout header="large" title={t('title')}>
-      <IdentityCard />
+      <AccountCard />
       <MeasurementSettings />
       <Section title={t('clinic')} variant="overline">
         <DividedCard>
@@ -68,8 +68,8 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </DividedCard>
-        <SignOutButton />
       </Section>
+      <SignOutButton />
       <Typography variant="caption" align="center">
         {t('version', { version: APP_VERSION })}
       </Typography>

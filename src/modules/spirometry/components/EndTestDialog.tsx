@@ -7,7 +7,6 @@ import type {
   TestState,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import type { SessionEdits } from '@/src/modules/spirometry/use-session-edits';
-import { Button } from '@/src/shared/ui/Button';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 
 type EndTestDialogProps = {
@@ -42,13 +41,11 @@ export function EndTestDialog({
         message={t('end.undecidedMessage')}
         confirmLabel={t('end.accept', { index })}
         onConfirm={() => edits.decideTrial(id, 'accept')}
-      >
-        <Button
-          variant="secondary"
-          label={t('end.reject', { index })}
-          onPress={() => edits.decideTrial(id, 'reject')}
-        />
-      </ConfirmDialog>
+        alternative={{
+          label: t('end.reject', { index }),
+          onPress: () => edits.decideTrial(id, 'reject'),
+        }}
+      />
     );
   }
 

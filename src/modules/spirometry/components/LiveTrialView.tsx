@@ -21,6 +21,7 @@ import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Columns } from '@/src/shared/ui/Columns';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
 type LiveTrialViewProps = {
   definition: ManoeuvreDefinition;
@@ -39,6 +40,7 @@ export function LiveTrialView({
   onEnd,
 }: LiveTrialViewProps): ReactElement {
   const { t } = useTranslation('spirometry');
+  const { isShort } = useWindowSizeClass();
   const endTrial = useFlowStream(recording, onEnd);
   const [plots] = useState(() => definition.createLivePlots(state));
   const { recorder } = recording;
@@ -73,7 +75,7 @@ export function LiveTrialView({
           <LiveValueTile key={readout.label} recorder={recorder} readout={readout} units={units} />
         ))}
       </Columns>
-      <TrialStepper trials={trials} trialLimit={trialLimit} currentIndex={index} />
+      {!isShort && <TrialStepper trials={trials} trialLimit={trialLimit} currentIndex={index} />}
     </ScreenLayout>
   );
 }

@@ -16,6 +16,7 @@ import { TableCard } from '@/src/shared/ui/results/TableCard';
 import { TileRow } from '@/src/shared/ui/results/TileRow';
 import { Row } from '@/src/shared/ui/Row';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
 type TrialReviewProps = { definition: ManoeuvreDefinition; state: TestState; trial: FlowTrial };
 
@@ -54,6 +55,7 @@ function ChartCard({ charts }: { charts: ReviewChart[] }): ReactElement {
 }
 
 export function TrialReview({ definition, state, trial }: TrialReviewProps): ReactElement {
+  const { isShort } = useWindowSizeClass();
   const { messages, charts, tiles, table } = useMemo(
     () => definition.reviewTrial(trial, state),
     [definition, trial, state],
@@ -64,8 +66,10 @@ export function TrialReview({ definition, state, trial }: TrialReviewProps): Rea
       {messages.map((message) => (
         <MessageBanner key={message.title} {...message} />
       ))}
+      {/* Below the chart, the values would be outside a short window. */}
+      {isShort && <TileRow tiles={tiles} />}
       {charts.length > 0 && <ChartCard charts={charts} />}
-      <TileRow tiles={tiles} />
+      {!isShort && <TileRow tiles={tiles} />}
       {table && <TableCard table={table} />}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type FlowTrial, hasFault } from '@/src/modules/spirometry/flow-trial';
 import { formatDecision } from '@/src/shared/presentation/trial-messages';
@@ -17,6 +17,9 @@ import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 
+/** Eight touch targets do not fit across a phone, so a longer test takes two rows. */
+const MAX_BUTTONS_PER_ROW = 4;
+
 type TrialStepperProps = {
   trials: readonly FlowTrial[];
   trialLimit: number;
@@ -28,6 +31,7 @@ type StepProps = Pick<TrialStepperProps, 'onSelect'> & {
   index: number;
   trial: FlowTrial | undefined;
   isCurrent: boolean;
+  style: ViewStyle;
 };
 
 function getDecisionMarker(trial: FlowTrial | undefined): { icon: IconName; tone: Tone } | null {
@@ -38,7 +42,7 @@ function getDecisionMarker(trial: FlowTrial | undefined): { icon: IconName; tone
     : { icon: 'check', tone: 'success' };
 }
 
-function Step({ index, trial, isCurrent, onSelect }: StepProps): ReactElement {
+function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactElement {
   const { t } = useTranslation('spirometry');
   const marker = getDecisionMarker(trial);
   const tint = marker && {
@@ -56,9 +60,9 @@ function Step({ index, trial, isCurrent, onSelect }: StepProps): ReactElement {
       )}
     </View>
   );
-  if (!trial)
+  if (!trial || !onSelect)
     return (
-      <View aria-hidden style={styles.step}>
+      <View aria-hidden style={[styles.step, style]}>
         {pill}
       </View>
     );
@@ -68,9 +72,9 @@ function Step({ index, trial, isCurrent, onSelect }: StepProps): ReactElement {
     <Pressable
       role="button"
       aria-label={t('review.trialButton', { index, state })}
-      disabled={!onSelect}
-      onPress={() => onSelect?.(trial.id)}
-      style={({ pressed }) => [styles.step, pressed && styles.pressed]}
+
+      onPress={() => onSelect(trial.id)}
+      style={({ pressed }) => [styles.step, style, styles.button, pressed && styles.pressed]}
     >
       {pill}
     </Pressable>
@@ -84,14 +88,16 @@ export function TrialStepper({
   onSelect,
 }: TrialStepperProps): ReactElement {
   const indexes = Array.from({ length: trialLimit }, (_, offset) => offset + 1);
+  const isWrapping = onSelect !== undefined && trials.length > MAX_BUTTONS_PER_ROW;
   return (
-    <Row gap="none">
+    <Row gap="none" isWrapping={isWrapping}>
       {indexes.map((index) => (
         <Step
           key={index}
           index={index}
           trial={trials.at(index - 1)}
           isCurrent={index === currentIndex}
+          style={isWrapping ? styles.wrappedStep : styles.inlineStep}
           onSelect={onSelect}
         />
       ))}
@@ -100,7 +106,10 @@ export function TrialStepper({
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1, justifyContent: 'center', minHeight: sizes.touchTarget },
+  step: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  inlineStep: { flex: 1 },
+  wrappedStep: { width: `${100 / MAX_BUTTONS_PER_ROW}%` },
+  button: { minWidth: sizes.touchTarget },
   pill: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -9,6 +9,20 @@ import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
+/** The leading card of a result whose title is one measured value. */
+export function ValueHeadlineCard({ headline }: { headline: HeadlineModel }): ReactElement {
+  return (
+    <Card variant="leading" gap="tiny">
+      <Typography role="heading" variant="largeValue" align="center">
+        {headline.title}
+      </Typography>
+      <Typography variant="secondary" align="center">
+        {headline.sentences.join(' ')}
+      </Typography>
+    </Card>
+  );
+}
+
 /** The leading card of a result screen. */
 export function HeadlineCard({ headline }: { headline: HeadlineModel }): ReactElement {
   const { t } = useTranslation('results');

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TableRowModel } from '@/src/shared/presentation/display-models';
-import { colors } from '@/src/shared/theme/tokens';
+import { colors, radii, spacing } from '@/src/shared/theme/tokens';
 import type { TableLayout } from '@/src/shared/ui/results/table-layout';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
@@ -22,6 +22,7 @@ function describeRow({ label, unit, cells, note }: TableRowModel, columns: strin
 
 export function TableRow({ row, columns, layout }: TableRowProps): ReactElement {
   const { labelWidth, columnWidths } = layout;
+  const isHighlighted = row.cells.every(({ emphasis }) => emphasis === 'highlight');
   const label = (
     <Typography variant="badge" style={{ width: labelWidth }}>
       {row.label}
@@ -37,6 +38,7 @@ export function TableRow({ row, columns, layout }: TableRowProps): ReactElement 
       gap="none"
       style={styles.row}
     >
+      {isHighlighted && <View style={styles.highlight} />}
       {labelWidth === null && label}
       <Row gap="none">
         {labelWidth !== null && label}
@@ -59,4 +61,14 @@ export function TableRow({ row, columns, layout }: TableRowProps): ReactElement 
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 7, borderTopWidth: 1, borderTopColor: colors.border },
+  // Extends into the card's padding, so that the columns stay aligned.
+  highlight: {
+    position: 'absolute',
+    top: 2,
+    bottom: 2,
+    left: -spacing.small,
+    right: -spacing.small,
+    borderRadius: radii.control,
+    backgroundColor: colors.tintStrong,
+  },
 });

@@ -16,6 +16,7 @@ export function TileRow({ tiles }: { tiles: readonly TileModel[] }): ReactElemen
           label={label}
           value={value}
           tone={tone === 'neutral' ? 'primary' : tone}
+          isLarge={tiles.length === 1}
         />
       ))}
     </Columns>

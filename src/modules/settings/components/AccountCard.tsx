@@ -9,26 +9,28 @@ import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-export function IdentityCard(): ReactElement {
+export function AccountCard(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const { uid, email } = useAccount();
   // On a new phone, the profile is missing until the first sync.
   const clinician = useRecord('clinician', uid);
 
   return (
-    <Card>
+    <Card variant="leading" padding="medium">
       <Row gap="compact">
         <IconSquare icon="person" size="large" />
         <Stack gap="none" flex={1}>
-          <Typography variant="bodyStrong">{email}</Typography>
           {clinician && (
-            <Typography variant="secondary">
-              {t('profile', {
-                profession: t(`auth:professions.${clinician.profession}`),
-                licenceNo: clinician.licenceNo,
-              })}
-            </Typography>
+            <>
+              <Typography variant="cardTitle">
+                {t(`auth:professions.${clinician.profession}`)}
+              </Typography>
+              <Typography variant="secondary">
+                {t('licence', { licenceNo: clinician.licenceNo })}
+              </Typography>
+            </>
           )}
+          <Typography variant="secondary">{email}</Typography>
         </Stack>
       </Row>
     </Card>
