@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { ValidationCheck } from '@/scripts/validate/validation-check';
 import { parseContinuousMeasurement, parseSfloat } from '@/src/lib/bluetooth/oximeter-profile';
-
-import type { ValidationCheck } from './validation-check';
 
 type DecodedFields = Record<string, number | string | null | undefined>;
 type PacketCase = { name: string; format: string; hex: string; expected: DecodedFields };
@@ -40,8 +39,8 @@ function findMismatches(packetCase: PacketCase): string[] {
 }
 
 export function validateOximeterPackets(directory: string): ValidationCheck[] {
-  const fileBytes = readFileSync(path.join(directory, 'oximeter_packets.json'));
-  const cases = JSON.parse(new TextDecoder().decode(fileBytes)) as PacketCase[];
+  const fileText = readFileSync(path.join(directory, 'oximeter_packets.json'), 'utf8');
+  const cases = JSON.parse(fileText) as PacketCase[];
   return [
     {
       label: 'Oximeter packets',

@@ -6,8 +6,7 @@ export type ValidationCheck = { label: string; summary: string; failures: string
 export type NumericCase = { id: string; actual: number | null | undefined; expected: number };
 
 export function readJsonLines<Row>(filePath: string): Row[] {
-  return new TextDecoder()
-    .decode(readFileSync(filePath))
+  return readFileSync(filePath, 'utf8')
     .split('\n')
     .filter((line) => line.trim() !== '')
     .map((line) => JSON.parse(line) as Row);

@@ -98,9 +98,12 @@ function getGradeCautions(
 }
 
 function getWaitCautions({ overrideReason, actualWaitMin }: BdTest): ComparisonCaution[] {
-  if (overrideReason !== null) return [{ code: 'wait_overridden', reason: overrideReason }];
-  const isLong = actualWaitMin !== null && actualWaitMin > LONG_WAIT_LIMIT_MIN;
-  return isLong ? [{ code: 'long_wait', waitMin: actualWaitMin }] : [];
+  const cautions: ComparisonCaution[] = [];
+  if (overrideReason !== null) cautions.push({ code: 'wait_overridden', reason: overrideReason });
+  if (actualWaitMin !== null && actualWaitMin > LONG_WAIT_LIMIT_MIN) {
+    cautions.push({ code: 'long_wait', waitMin: actualWaitMin });
+  }
+  return cautions;
 }
 
 /** In obstruction, a longer blow raises FVC without any bronchodilation. */

@@ -1,5 +1,5 @@
 import { applyPlateauWaiver } from '@/src/clinical/forced/plateau-waiver';
-import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
+import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import { getTrialWarnings } from '@/src/clinical/forced/trial-warnings';
 import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
 import type { ForcedTrial, ValueStatus } from '@/src/records/forced-trial';
@@ -53,10 +53,10 @@ function buildForcedCells(trial: ForcedTrial, units: Units): TableCellModel[] {
   ];
 }
 
-function buildForcedTable({ session, trials }: SessionDetails, units: Units): TableModel {
-  const { isPlateauWaived, demographics } = session;
-  const storedTrials = filterTrialsByKind(trials, 'forced');
-  const { bestTrial } = selectReportedValues(storedTrials, demographics.ageYears, isPlateauWaived);
+function buildForcedTable(details: SessionDetails, units: Units): TableModel {
+  const { isPlateauWaived, demographics } = details.session;
+  const storedTrials = filterTrialsByKind(details.trials, 'forced');
+  const { bestTrial } = selectSessionValues(details);
   const rows = applyPlateauWaiver(storedTrials, demographics.ageYears, isPlateauWaived).map(
     (trial) =>
       buildRow(trial, buildForcedCells(trial, units), [

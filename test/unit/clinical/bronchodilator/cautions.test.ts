@@ -28,6 +28,14 @@ describe('bronchodilator cautions', () => {
     ]);
   });
 
+  it('reports a long wait when the first post trial came long after an override', () => {
+    const bdTest = { overrideReason: 'Transport waiting', actualWaitMin: 75 };
+
+    const { cautions } = buildExactComparison({}, {}, { bdTest });
+
+    expect(cautions).toContainEqual({ code: 'long_wait', waitMin: 75 });
+  });
+
   it.each([
     [60, []],
     [60.1, [{ code: 'long_wait', waitMin: 60.1 }]],
