@@ -3,7 +3,7 @@ import { getTargetFlag } from '@/src/clinical/oximetry/spo2-target';
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import { convertReading } from '@/src/modules/oximetry/convert-reading';
 import type { OximetryContext } from '@/src/records/oximetry';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatSpo2 } from '@/src/shared/presentation/oximetry-format';
 import type { Tone } from '@/src/shared/theme/tokens';
@@ -46,7 +46,7 @@ function getLiveStatus(
 
 function formatPerfusionIndex(indexPercent: number | null): string | null {
   if (indexPercent === null || indexPercent < 0 || indexPercent > 100) return null;
-  return `${formatNumber(indexPercent, 1)}%`;
+  return `${formatDecimal(indexPercent, 1)}%`;
 }
 
 export function presentLiveReading(
@@ -57,7 +57,7 @@ export function presentLiveReading(
   const status = getLiveStatus(reading, context);
   return {
     spo2: values && formatSpo2(values.spo2Percent, context.spo2Target),
-    heartRate: values && formatNumber(values.heartRateBpm, 0),
+    heartRate: values && formatDecimal(values.heartRateBpm, 0),
     perfusionIndex: reading && formatPerfusionIndex(reading.perfusionIndexPercent),
     message: translate(`liveStatus.${status}`),
     tone: STATUS_TONES[status],

@@ -1,7 +1,7 @@
 import { scaleLinear } from 'd3-scale';
 
 import type { Range } from '@/src/shared/charts/scale';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { convertToUnit, type DisplayUnit } from '@/src/shared/format/units';
 
 export type Tick = { value: number; label: string };
@@ -48,7 +48,7 @@ export function buildAxis(title: string, range: Range, { tickCount, unit }: Tick
   );
   const ticks = displayValues.map((value) => ({
     value: value / factor,
-    label: formatNumber(value, value === 0 ? 0 : decimalCount),
+    label: formatDecimal(value, value === 0 ? 0 : decimalCount),
   }));
   return { ...range, title, ticks };
 }

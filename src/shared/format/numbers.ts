@@ -5,7 +5,7 @@ const MINUS_SIGN = '−';
 const ROUNDING_EPSILON = 1e-9;
 
 /** Rounds half away from zero. Returns a dash for null, and never a negative zero. */
-export function formatNumber(value: number | null, decimalCount: number): string {
+export function formatDecimal(value: number | null, decimalCount: number): string {
   if (value === null) return MISSING_VALUE;
   const magnitude = (Math.abs(value) + ROUNDING_EPSILON).toFixed(decimalCount);
   return value < 0 && Number(magnitude) > 0 ? `${MINUS_SIGN}${magnitude}` : magnitude;

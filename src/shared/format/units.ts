@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 
 export const FLOW_UNITS = ['L/s', 'L/min'] as const;
 export const VOLUME_UNITS = ['L', 'mL'] as const;
@@ -36,7 +36,7 @@ export function convertToUnit(storedValue: number, unit: DisplayUnit): number {
 /** Formats storedValue, which is in L or L/s, without the unit symbol: "3.50". */
 export function formatInUnit(storedValue: number | null, unit: DisplayUnit): string {
   const value = storedValue === null ? null : convertToUnit(storedValue, unit);
-  return formatNumber(value, getDecimalCount(unit));
+  return formatDecimal(value, getDecimalCount(unit));
 }
 
 /** Formats storedValue, which is in L or L/s, with the unit symbol: "3.50 L". */

@@ -1,6 +1,6 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { findResult } from '@/src/records/result';
-import { addPlusSign, formatNumber, MISSING_VALUE } from '@/src/shared/format/numbers';
+import { addPlusSign, formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatChangePctPred } from '@/src/shared/presentation/comparison-format';
@@ -54,9 +54,9 @@ function buildQualityRow(
 export function buildComparisonTable(comparison: Comparison, units: Units): TableModel {
   const { fet, pre, post } = comparison;
   const fetTexts = [
-    formatNumber(fet.preS, 1),
-    formatNumber(fet.postS, 1),
-    addPlusSign(formatNumber(fet.changeS, 1)),
+    formatDecimal(fet.preS, 1),
+    formatDecimal(fet.postS, 1),
+    addPlusSign(formatDecimal(fet.changeS, 1)),
   ];
   return {
     columns: COLUMNS.map((column) => translate(`table.${column}`)),

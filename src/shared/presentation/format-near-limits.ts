@@ -1,4 +1,4 @@
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { convertToUnit, getDecimalCount, type DisplayUnit } from '@/src/shared/format/units';
 
 const MAX_DECIMAL_COUNT = 5;
@@ -28,11 +28,12 @@ export function formatNearLimits(
   decimalCount: number,
   limits: Limits,
 ): string {
-  if (value === null || decimalCount >= MAX_DECIMAL_COUNT) return formatNumber(value, decimalCount);
-  const roundedValue = Math.sign(value) * Number(formatNumber(Math.abs(value), decimalCount));
+  if (value === null || decimalCount >= MAX_DECIMAL_COUNT)
+    return formatDecimal(value, decimalCount);
+  const roundedValue = Math.sign(value) * Number(formatDecimal(Math.abs(value), decimalCount));
   return crossesLimit(value, roundedValue, limits)
     ? formatNearLimits(value, decimalCount + 1, limits)
-    : formatNumber(value, decimalCount);
+    : formatDecimal(value, decimalCount);
 }
 
 /** formatNearLimits for storedValue and storedLimits in L or L/s, with the unit symbol. */

@@ -1,6 +1,6 @@
 import type { ResultParam } from '@/src/records/result';
 import type { Demographics, EquationSet, Grade, Session } from '@/src/records/session';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { BadgeModel } from '@/src/shared/presentation/display-models';
 import type { Tone } from '@/src/shared/theme/tokens';
@@ -39,7 +39,7 @@ export function getEquationSetLabel(equationSet: EquationSet): string {
 export function formatDemographics({ sex, ageYears, heightCm }: Demographics): string {
   return translate('demographics', {
     sex: translate(`sex.${sex}`),
-    ageYears: formatNumber(ageYears, 1),
+    ageYears: formatDecimal(ageYears, 1),
     heightCm,
   });
 }

@@ -3,7 +3,7 @@ import { DESATURATION_FALL_POINTS } from '@/src/clinical/oximetry/sit-to-stand';
 import { SPO2_TARGET_RANGES } from '@/src/clinical/oximetry/spo2-target';
 import type { OximetryContext } from '@/src/records/oximetry';
 import type { Spo2Target } from '@/src/records/patient';
-import { formatNumber, MISSING_VALUE } from '@/src/shared/format/numbers';
+import { formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
 
@@ -38,7 +38,7 @@ export function formatFallPoints(fallPoints: number): string {
 export function formatSitToStandSpo2(spo2Percent: number | null): string {
   if (spo2Percent === null) return MISSING_VALUE;
   if (spo2Percent < SPO2_MIN_VALID_PERCENT) return translate('belowRange');
-  return `${formatNumber(spo2Percent, Number.isInteger(spo2Percent) ? 0 : 1)}%`;
+  return `${formatDecimal(spo2Percent, Number.isInteger(spo2Percent) ? 0 : 1)}%`;
 }
 
 /** "20 s", "2 min" or "1 min 56 s". */

@@ -6,7 +6,7 @@ import type { OximetryEvaluation } from '@/src/clinical/oximetry/evaluate-oximet
 import type { SitToStandFigures } from '@/src/clinical/oximetry/sit-to-stand';
 import type { Statistics } from '@/src/clinical/oximetry/summarize-oximetry';
 import type { OximetryContext } from '@/src/records/oximetry';
-import { formatNumber, MISSING_VALUE } from '@/src/shared/format/numbers';
+import { formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import {
@@ -30,7 +30,7 @@ function formatHeartRates(statistics: Statistics | null): string {
   if (!statistics) return MISSING_VALUE;
   const { min, mean, max } = statistics;
   return translate('heartRate', {
-    value: [min, mean, max].map((value) => formatNumber(value, 0)).join(' / '),
+    value: [min, mean, max].map((value) => formatDecimal(value, 0)).join(' / '),
   });
 }
 
@@ -81,7 +81,7 @@ export function buildSitToStandRows(
 ): KeyValueModel[] {
   const repetitionsRow = {
     label: translate('row.repetitions'),
-    value: formatNumber(repetitionCount, 0),
+    value: formatDecimal(repetitionCount, 0),
   };
   // The clinician counts the repetitions, so they are reported whatever the signal quality.
   if (figures === null) return repetitionCount === null ? [] : [repetitionsRow];
@@ -90,7 +90,7 @@ export function buildSitToStandRows(
   const peakHeartRate =
     peakHeartRateBpm === null
       ? MISSING_VALUE
-      : translate('heartRate', { value: formatNumber(peakHeartRateBpm, 0) });
+      : translate('heartRate', { value: formatDecimal(peakHeartRateBpm, 0) });
   return [
     { label: translate('row.baseline'), value: formatSitToStandSpo2(figures.baselineSpo2Percent) },
     { label: translate('row.nadir'), value: formatSitToStandSpo2(figures.nadirSpo2Percent) },

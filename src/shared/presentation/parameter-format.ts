@@ -5,7 +5,7 @@ import {
 import { LLN_Z } from '@/src/clinical/reference/reference-types';
 import { RESULT_UNITS, type ResultParam } from '@/src/records/result';
 import type { SessionType } from '@/src/records/session';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import {
   convertToUnit,
   getDecimalCount,
@@ -34,8 +34,8 @@ export function formatParameterValue(
   extraDecimalCount = 0,
 ): string {
   if (value === null || unit === null)
-    return formatNumber(value, RATIO_DECIMAL_COUNT + extraDecimalCount);
-  return formatNumber(convertToUnit(value, unit), getDecimalCount(unit) + extraDecimalCount);
+    return formatDecimal(value, RATIO_DECIMAL_COUNT + extraDecimalCount);
+  return formatDecimal(convertToUnit(value, unit), getDecimalCount(unit) + extraDecimalCount);
 }
 
 export function formatZScore(z: number | null, param: ResultParam): string {

@@ -3,7 +3,7 @@ import { getParameterEquationSet } from '@/src/clinical/reference/select-equatio
 import { sortResults, type Result } from '@/src/records/result';
 import type { EquationSet, Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type {
@@ -59,7 +59,7 @@ function buildRow(result: Result, session: Session, units: Units): TableRowModel
       { text: formatParameterValue(predicted, unit) },
       { text: formatParameterValue(lln, unit, extraDecimalCount) },
       { text: formatZScore(z, param) },
-      { text: formatNumber(pctPred, 0) },
+      { text: formatDecimal(pctPred, 0) },
     ],
   };
 }

@@ -10,7 +10,7 @@ import { getPeriodStart, TREND_PERIODS } from '@/src/clinical/trend/trend-period
 import type { Session } from '@/src/records/session';
 import type { Range } from '@/src/shared/charts/scale';
 import { formatCalendarDate } from '@/src/shared/format/dates';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatQuantity, type DisplayUnit, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { getEquationSetLabel, getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
@@ -99,7 +99,7 @@ export function describeTrendPoint(
   const { value, lln, pctPred, grade } = point;
   const titleParts = [
     formatQuantity(value, unit),
-    pctPred !== null && translate('point.pctPred', { percent: formatNumber(pctPred, 0) }),
+    pctPred !== null && translate('point.pctPred', { percent: formatDecimal(pctPred, 0) }),
   ];
   const subtitleParts = [
     formatCalendarDate(point.timeMs),

@@ -5,7 +5,7 @@ import {
 import { findResult, type Result } from '@/src/records/result';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatQuantity, type DisplayUnit, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { BadgeModel, HeadlineModel } from '@/src/shared/presentation/display-models';
@@ -49,7 +49,7 @@ function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): Head
   }
   const { param, value, z, pctPred } = result;
   const comparison = translate(isBelowLln(z) ? 'value.low' : 'value.notLow', {
-    percent: formatNumber(pctPred, 0),
+    percent: formatDecimal(pctPred, 0),
   });
   return {
     title: `${getParamLabel(param)} ${formatQuantity(value, unit)}`,

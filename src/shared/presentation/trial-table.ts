@@ -8,7 +8,7 @@ import type { ResultParam } from '@/src/records/result';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { SlowTrial } from '@/src/records/slow-trial';
 import { filterTrialsByKind } from '@/src/records/trial';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatInUnit, type DisplayUnit, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type {
@@ -49,7 +49,7 @@ function buildForcedCells(trial: ForcedTrial, units: Units): TableCellModel[] {
     buildGradedCell(trial.fev1L, trial.fev1Status, units),
     buildGradedCell(trial.fvcL, trial.fvcStatus, units),
     { text: formatInUnit(trial.pefLps, units.flow) },
-    { text: formatNumber(trial.fetS, 1) },
+    { text: formatDecimal(trial.fetS, 1) },
   ];
 }
 

@@ -1,7 +1,7 @@
-import { addPlusSign, formatNumber } from '@/src/shared/format/numbers';
+import { addPlusSign, formatDecimal } from '@/src/shared/format/numbers';
 import { formatQuantity } from '@/src/shared/format/units';
 
-describe('formatNumber', () => {
+describe('formatDecimal', () => {
   it.each([
     [3.5, '3.50'],
     [1.005, '1.01'],
@@ -10,7 +10,7 @@ describe('formatNumber', () => {
     [-0.004, '0.00'],
     [null, '–'],
   ])('formats %p with two decimals as %p', (value, expected) => {
-    expect(formatNumber(value, 2)).toBe(expected);
+    expect(formatDecimal(value, 2)).toBe(expected);
   });
 });
 

@@ -5,7 +5,7 @@ import { LLN_Z } from '@/src/clinical/reference/reference-types';
 import { usePatientOverview } from '@/src/modules/patient-overview/use-patient-overview';
 import { PatientCard } from '@/src/modules/patients/components/PatientCard';
 import { formatRelativeDate } from '@/src/shared/format/dates';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Typography } from '@/src/shared/ui/Typography';
 
@@ -21,7 +21,7 @@ export function PatientOverviewRow({
 
   const { patient, hasDuplicateId, lastTestAt, fev1PctPred, fev1Z } = overview;
   const date = lastTestAt === null ? null : formatRelativeDate(lastTestAt);
-  const percent = formatNumber(fev1PctPred, 0);
+  const percent = formatDecimal(fev1PctPred, 0);
   const isLow = fev1Z !== null && fev1Z < LLN_Z;
   const labels: string[] = [date === null ? t('list.noTests') : t('list.lastTestLabel', { date })];
   if (fev1PctPred !== null)

@@ -1,5 +1,5 @@
 import type { LiveFrame } from '@/src/modules/spirometry/live/trial-recorder';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
@@ -18,6 +18,6 @@ export const EXPIRATION_READOUTS: LiveReadout[] = [
   },
   {
     label: t('live.time'),
-    formatValue: ({ elapsedS }) => `${formatNumber(elapsedS, 1)} ${SECONDS_SYMBOL}`,
+    formatValue: ({ elapsedS }) => `${formatDecimal(elapsedS, 1)} ${SECONDS_SYMBOL}`,
   },
 ];

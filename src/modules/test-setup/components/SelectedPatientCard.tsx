@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { calculateAgeYears } from '@/src/clinical/age';
 import type { Patient } from '@/src/records/patient';
-import { formatNumber } from '@/src/shared/format/numbers';
+import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatFullName, formatInitials } from '@/src/shared/format/patient-text';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { Button } from '@/src/shared/ui/Button';
@@ -27,7 +27,7 @@ export function SelectedPatientCard({ patient, onChoose }: SelectedPatientCardPr
   }
 
   const { dob, heightCm, patientIdNo } = patient;
-  const ageYears = formatNumber(calculateAgeYears(dob, new Date()), 1);
+  const ageYears = formatDecimal(calculateAgeYears(dob, new Date()), 1);
   return (
     <ListCard
       leading={<Avatar initials={formatInitials(patient)} />}
