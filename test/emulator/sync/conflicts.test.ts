@@ -19,6 +19,7 @@ import {
   uploadWithoutAcknowledgement,
 } from '@/test/emulator/support/phone-actions';
 import { readServerDocument } from '@/test/emulator/support/server-data';
+import { waitForSweeps } from '@/test/emulator/support/wait-for-sweeps';
 
 let first: Phone;
 let second: Phone;
@@ -44,6 +45,7 @@ afterEach(closeConnections);
 async function syncBothPhones() {
   await first.upload();
   await second.upload();
+  await waitForSweeps(first.store.ownerId);
   await Promise.all([first.pull(), second.pull()]);
 }
 

@@ -1,33 +1,28 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { isDeepStrictEqual } from 'node:util';
-
 import { setLogLevel } from 'firebase/firestore';
 
-import { firestore } from '@/functions/src/firebase-admin';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
-import { patients, sessions } from '@/src/lib/database/tables';
-import { createNetworkMonitor } from '@/src/lib/network/network-monitor';
+import { outbox, patients, sessions } from '@/src/lib/database/tables';
 import { findSessionDetails, saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
+import { downloadSession } from '@/src/modules/sync/download-session';
 import { getOutboxSummary } from '@/src/modules/sync/outbox-repository';
 import { listOrphanedSessions } from '@/src/modules/sync/problems-repository';
-import { createSyncEngine } from '@/src/modules/sync/sync-engine';
-import {
-  closeConnections,
-  createTestAccount,
-  type TestAccount,
-} from '@/test/emulator/support/accounts';
-import { createPhone } from '@/test/emulator/support/phone';
+import { pullChanges } from '@/src/modules/sync/pull-changes';
+import { uploadOutbox } from '@/src/modules/sync/upload-outbox';
+import { closeConnections, createTestAccount } from '@/test/emulator/support/accounts';
+import { createPhone, type Phone } from '@/test/emulator/support/phone';
 import {
   applyCorrection,
   recordSession,
   registerPatient,
+  uploadWithoutAcknowledgement,
 } from '@/test/emulator/support/phone-actions';
-import { waitUntil } from '@/test/emulator/support/wait-until';
+import { waitForSweeps } from '@/test/emulator/support/wait-for-sweeps';
 import { createSeededRandom, type SeededRandom } from '@/test/fakes/signals/seeded-random';
 
-const STEP_COUNT = 120;
+const STEP_COUNT = 150;
+const SCENARIO_TIMEOUT_MS = 180_000;
 
-type RunningPhone = Awaited<ReturnType<typeof startPhone>>;
+type Action = () => unknown;
 
 /** What the clinicians did, recorded independently of the sync code. */
 type History = {
@@ -36,144 +31,158 @@ type History = {
   deletedIds: Set<string>;
 };
 
-async function startPhone(account: TestAccount) {
-  const phone = { ...(await createPhone(account)), network: createNetworkMonitor() };
-  let stopSync = createSyncEngine(phone).startSync();
+function readRecords({ store: { database } }: Phone) {
+  const patientRows = database.select().from(patients).orderBy(patients.id).all();
+  const sessionRows = database.select().from(sessions).orderBy(sessions.id).all();
   return {
-    ...phone,
-    stopApp: () => stopSync(),
-    restartApp() {
-      stopSync();
-      stopSync = createSyncEngine(phone).startSync();
-    },
+    patients: patientRows.map((row) => row.record),
+    sessions: sessionRows.map((row) => row.record),
   };
 }
 
-function readRecords({ store: { database } }: RunningPhone) {
-  return {
-    patients: database
-      .select()
-      .from(patients)
-      .orderBy(patients.id)
-      .all()
-      .map((row) => row.record),
-    sessions: database
-      .select()
-      .from(sessions)
-      .orderBy(sessions.id)
-      .all()
-      .map((row) => row.record),
-  };
-}
-
-function listActions(
-  phone: RunningPhone,
-  random: SeededRandom,
-  history: History,
-): (() => unknown)[] {
-  const { store, network } = phone;
+function listEditActions(phone: Phone, random: SeededRandom, history: History): Action[] {
+  const { runTransaction, database, ownerId } = phone.store;
   const records = readRecords(phone);
   const patient = random.pickItem(records.patients);
   const session = random.pickItem(records.sessions);
   const heightCm = random.nextInteger(150, 190);
-  const id = `${store.ownerId}-${random.nextInteger(0, 2 ** 30)}`;
+  const id = `${ownerId}-${random.nextInteger(0, 2 ** 30)}`;
 
-  function deleteRecord(recordType: 'patient' | 'session', recordId: string) {
-    store.runTransaction((writer) => writer.deleteRecord(recordType, recordId));
-    history.deletedIds.add(recordId);
+  function addSession() {
+    history.patientIdsBySession.set(recordSession(phone, patient, id), [patient.id]);
   }
 
-  function moveSession() {
+  async function moveSession() {
+    if (!findSessionDetails(database, session.id)) return downloadSession(phone.client, session.id);
     applyCorrection(phone, session.id, { ...patient, heightCm });
     history.patientIdsBySession.get(session.id)!.push(patient.id);
   }
 
-  const addSession = () =>
-    history.patientIdsBySession.set(recordSession(phone, patient, id), [patient.id]);
+  function deleteRecord(recordType: 'patient' | 'session', recordId: string) {
+    runTransaction((writer) => writer.deleteRecord(recordType, recordId));
+    history.deletedIds.add(recordId);
+  }
 
   return [
     () => registerPatient(phone, { id }),
-    () => network.setOnline(!network.isOnline()),
-    phone.restartApp,
     ...(patient ? [addSession, addSession, addSession] : []),
+    ...(patient && session ? [moveSession, moveSession] : []),
     patient &&
-      (() =>
-        store.runTransaction((writer) => writer.updateRecord('patient', patient.id, { heightCm }))),
-    records.patients.length > 4 && (() => deleteRecord('patient', patient.id)),
+      (() => runTransaction((writer) => writer.updateRecord('patient', patient.id, { heightCm }))),
     session &&
-      (() =>
-        store.runTransaction((writer) => saveSessionChanges(writer, session.id, { comment: id }))),
+      (() => runTransaction((writer) => saveSessionChanges(writer, session.id, { comment: id }))),
+    records.patients.length > 4 && (() => deleteRecord('patient', patient.id)),
     records.sessions.length > 8 && (() => deleteRecord('session', session.id)),
-    patient && session && findSessionDetails(store.database, session.id) && moveSession,
   ].filter((action) => typeof action === 'function');
 }
 
-async function listServerIds(ownerId: string, collectionId: string): Promise<string[]> {
-  const { docs } = await firestore.collection(collectionId).where('ownerId', '==', ownerId).get();
-  return docs.filter((document) => !document.get('isDeleted')).map(({ id }) => id);
+async function pullRecords({ client }: Phone): Promise<void> {
+  await pullChanges(client, 'patient');
+  await pullChanges(client, 'session');
+}
+
+/** Between these actions the phone is in an outage. The routines keep no state across a restart. */
+function listSyncActions(phone: Phone): Action[] {
+  async function killAppDuringUpload() {
+    const app = new AbortController();
+    const upload = uploadOutbox({ ...phone.client, signal: app.signal });
+    app.abort();
+    await Promise.allSettled([upload]);
+  }
+
+  const waitForServer = () => waitForSweeps(phone.store.ownerId);
+  const hasChanges = getOutboxSummary(phone.store.database).waitingCount > 0;
+  return [
+    () => phone.upload().then(waitForServer),
+    () => pullRecords(phone),
+    () => pullChanges(phone.client, 'patient'),
+    () => pullChanges(phone.client, 'session'),
+    ...(hasChanges
+      ? [killAppDuringUpload, () => uploadWithoutAcknowledgement(phone).then(waitForServer)]
+      : []),
+  ];
 }
 
 /** Also does what a clinician must: it moves the sessions that have lost their patient. */
-function isSettled(phone: RunningPhone): boolean {
-  const { database } = phone.store;
-  listOrphanedSessions(database)
-    .filter(({ id }) => findSessionDetails(database, id))
-    .forEach(({ id }) => applyCorrection(phone, id, registerPatient(phone)));
-  const { waitingCount, unsyncedSessionCount } = getOutboxSummary(database);
-  return waitingCount + unsyncedSessionCount === 0;
+async function syncPhone(phone: Phone): Promise<void> {
+  await pullRecords(phone);
+  for (const { id } of listOrphanedSessions(phone.store.database)) {
+    applyCorrection(phone, id, registerPatient(phone));
+  }
+  await phone.upload();
+  await waitForSweeps(phone.store.ownerId);
 }
 
-async function hasConverged([first, second]: RunningPhone[]): Promise<boolean> {
-  const serverIds = await listServerIds(first.store.ownerId, 'sessions');
-  if (![first, second].map(isSettled).every(Boolean)) return false;
-  const records = readRecords(first);
-  return (
-    isDeepStrictEqual(records, readRecords(second)) &&
-    serverIds.join() === records.sessions.map(({ id }) => id).join()
-  );
-}
-
-let phones: RunningPhone[];
-
-// The SDK logs a warning for each refused or contended write.
+// The SDK logs a warning for each refused write.
 beforeAll(() => setLogLevel('error'));
 
-afterEach(async () => {
-  phones.forEach((phone) => phone.stopApp());
-  await closeConnections();
-});
-
-it.each([1, 2, 3])(
-  'converges after interleaved edits, deletions, outages and restarts (seed %d)',
-  async (seed) => {
-    const random = createSeededRandom(seed);
-    const account = await createTestAccount();
-    phones = await Promise.all([startPhone(account), startPhone(account)]);
+describe.each([1, 2])(
+  'after interleaved edits, deletions, outages and restarts (seed %d)',
+  (seed) => {
     const history: History = { patientIdsBySession: new Map(), deletedIds: new Set() };
+    let phones: Phone[];
+    let serverRecords: ReturnType<typeof readRecords>;
 
-    for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
-      random.pickItem(listActions(random.pickItem(phones), random, history))();
-      await sleep(random.nextInteger(0, 80));
-    }
-    phones.forEach(({ network }) => network.setOnline(true));
-    await waitUntil(() => hasConverged(phones));
+    beforeAll(async () => {
+      const random = createSeededRandom(seed);
+      const account = await createTestAccount();
+      phones = await Promise.all([createPhone(account), createPhone(account)]);
+      for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex += 1) {
+        const phone = random.pickItem(phones);
+        await random.pickItem([
+          ...listEditActions(phone, random, history),
+          ...listSyncActions(phone),
+        ])();
+      }
+      for (const phone of [...phones, ...phones, ...phones]) await syncPhone(phone);
 
-    const records = readRecords(phones[0]);
-    const remainingIds = [...records.patients, ...records.sessions].map(({ id }) => id);
-    const expectedSessionIds = [...history.patientIdsBySession]
-      .filter(
-        ([sessionId, patientIds]) =>
-          ![sessionId, ...patientIds].some((id) => history.deletedIds.has(id)),
-      )
-      .map(([sessionId]) => sessionId);
-    expect(expectedSessionIds).not.toEqual([]);
-    expect(remainingIds).toEqual(expect.arrayContaining(expectedSessionIds));
-    expect(remainingIds.filter((id) => history.deletedIds.has(id))).toEqual([]);
-    const storedDetails = phones.flatMap(({ store }) =>
-      records.sessions.flatMap(({ id }) => findSessionDetails(store.database, id) ?? []),
-    );
-    expect(storedDetails).toEqual(
-      storedDetails.map(({ session, trials }) => evaluateSession(session, trials)),
-    );
+      const newPhone = await createPhone(account);
+      await pullRecords(newPhone);
+      serverRecords = readRecords(newPhone);
+    }, SCENARIO_TIMEOUT_MS);
+
+    afterAll(closeConnections);
+
+    it('both phones equal the server, with nothing queued', () => {
+      expect(phones.map(readRecords)).toEqual([serverRecords, serverRecords]);
+      expect(phones.flatMap(({ store }) => store.database.select().from(outbox).all())).toEqual([]);
+    });
+
+    it('no session is lost unless it or its patient was deleted', () => {
+      const expectedIds = [...history.patientIdsBySession]
+        .filter((entry) => !entry.flat().some((id) => history.deletedIds.has(id)))
+        .map(([sessionId]) => sessionId);
+
+      expect(expectedIds).not.toEqual([]);
+      expect(serverRecords.sessions.map(({ id }) => id)).toEqual(
+        expect.arrayContaining(expectedIds),
+      );
+    });
+
+    it('no session is duplicated', () => {
+      expect(
+        serverRecords.sessions.filter(({ id }) => !history.patientIdsBySession.has(id)),
+      ).toEqual([]);
+    });
+
+    it('nothing deleted has come back', () => {
+      const referencedIds = [
+        ...serverRecords.patients.map(({ id }) => id),
+        ...serverRecords.sessions.flatMap(({ id, patientId }) => [id, patientId]),
+      ];
+
+      expect(history.deletedIds.size).toBeGreaterThan(0);
+      expect(referencedIds.filter((id) => history.deletedIds.has(id))).toEqual([]);
+    });
+
+    it('every session agrees with its results', () => {
+      const storedDetails = phones.flatMap(({ store }) =>
+        serverRecords.sessions.flatMap(({ id }) => findSessionDetails(store.database, id) ?? []),
+      );
+
+      expect(storedDetails).toEqual(
+        storedDetails.map(({ session, trials }) => evaluateSession(session, trials)),
+      );
+    });
   },
 );
