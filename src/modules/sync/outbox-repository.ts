@@ -54,7 +54,12 @@ const followsFailedMessage = sql`(${outbox.recordType} = 'message' and exists (
   where earlierEntry.recordType = 'message' and earlierEntry.revision < ${outbox.revision}
     and earlierEntry.attemptCount > 0 and earlierMessage.patientId = ${messages.patientId}))`;
 
-const isUploadable = and(not(isEntryHeld), not(followsFailedMessage));
+/** The server would delete a moved test with its former patient, so every move uploads first. */
+const awaitsMove = sql`(${outbox.recordType} = 'patient' and ${outbox.operation} = 'delete'
+  and exists (select 1 from ${outbox} otherEntry, json_each(otherEntry.changedFields) field
+    where otherEntry.operation = 'save' and field.value = 'patientId'))`;
+
+const isUploadable = and(not(isEntryHeld), not(followsFailedMessage), not(awaitsMove));
 
 /** Returns at most maxCount entries, parents before their children. */
 export function listDueEntries(database: Database, nowMs: number, maxCount: number): OutboxEntry[] {

@@ -167,6 +167,19 @@ it('deletes a session that was moved to a patient who is deleted before the uplo
   expect(second.findRecord('session', sessionId)).toBeNull();
 });
 
+it('keeps several batches of sessions that were moved off a patient before the deletion', async () => {
+  const sessionIds = Array.from({ length: 20 }, () => recordSession(first, patient));
+  await first.upload();
+  const otherPatient = registerPatient(first);
+  sessionIds.forEach((id) => applyCorrection(first, id, otherPatient));
+  deletePatient(first);
+
+  await syncBothPhones();
+
+  expect(second.findRecord('patient', patient.id)).toBeNull();
+  expect(sessionIds.filter((id) => !second.findRecord('session', id))).toEqual([]);
+});
+
 describe('an unsynced session whose patient was deleted elsewhere', () => {
   let orphanId: string;
 

@@ -4,7 +4,7 @@ import { evaluateSession } from '@/src/clinical/session/evaluate-session';
 import { outbox, patients, sessions } from '@/src/lib/database/tables';
 import { findSessionDetails, saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import { downloadSession } from '@/src/modules/sync/download-session';
-import { getOutboxSummary } from '@/src/modules/sync/outbox-repository';
+import { findNextAttemptMs } from '@/src/modules/sync/outbox-repository';
 import { listOrphanedSessions } from '@/src/modules/sync/problems-repository';
 import { pullChanges } from '@/src/modules/sync/pull-changes';
 import { uploadOutbox } from '@/src/modules/sync/upload-outbox';
@@ -91,7 +91,7 @@ function listSyncActions(phone: Phone): Action[] {
   }
 
   const waitForServer = () => waitForSweeps(phone.store.ownerId);
-  const hasChanges = getOutboxSummary(phone.store.database).waitingCount > 0;
+  const hasChanges = findNextAttemptMs(phone.store.database) !== null;
   return [
     () => phone.upload().then(waitForServer),
     () => pullRecords(phone),

@@ -46,6 +46,19 @@ it('uploads a patient before their session, even when the patient was edited lat
   expect(listDueTypes()).toEqual(['patient', 'session']);
 });
 
+it("uploads a session's move before the deletion of its former patient", () => {
+  store.runTransaction((writer) => {
+    writer.saveLocalCopy('session', buildSession());
+    writer.updateRecord('session', 'session-1', { patientId: 'patient-2' });
+    writer.deleteRecord('patient', patient.id);
+  });
+  expect(listDueTypes()).toEqual(['session']);
+
+  store.runTransaction((writer) => deleteEntries(writer, listDue()));
+
+  expect(listDueTypes()).toEqual(['patient']);
+});
+
 it('keeps a session in progress on the phone, and counts it as unsynced but not as waiting', () => {
   store.runTransaction((writer) =>
     writer.saveRecord('session', buildSession({ status: 'in_progress' })),
