@@ -15,8 +15,13 @@ import { keychainEntries } from '@/test/native/support/native-keychain';
 import { resetNativeSqlite, sqliteState } from '@/test/native/support/native-sqlite';
 import { advanceTime } from '@/test/screens/support/actions';
 
-// On Android, importing it requires its native dialogs.
+// jest-expo lacks the Android native modules that these two packages load on import.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  getAllScheduledNotificationsAsync: async () => [],
+  getPresentedNotificationsAsync: async () => [],
+}));
 
 const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder',

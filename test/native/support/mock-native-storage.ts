@@ -9,8 +9,6 @@ jest.mock('expo', () => {
   const expo = jest.requireActual('expo');
   return {
     ...expo,
-    // jest-expo mocks the native modules of Expo Go, about which expo-notifications warns.
-    isRunningInExpoGo: () => false,
     requireNativeModule: (name: string) =>
       name === 'ExpoSQLite'
         ? jest.requireActual('@/test/native/support/native-sqlite').nativeSqlite
