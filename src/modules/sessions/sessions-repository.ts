@@ -21,7 +21,7 @@ const latestTrialsByDatabase = new WeakMap<Database, ParsedTrial[]>();
 
 /**
  * A trial that is unchanged since the previous call is the same object, so a write to one trial
- * does not parse, or compare, the samples of the others again.
+ * does not parse the samples of the others again.
  */
 export function listTrials(database: Database, sessionId: string): Trial[] {
   const previousTrials = latestTrialsByDatabase.get(database) ?? [];

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactElement } from 'react';
 
 import { ChartView } from '@/src/shared/charts/ChartView';
 import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
@@ -17,8 +18,7 @@ type ForcedCurvesCardProps = {
   hasInspiratoryLimb?: boolean;
 };
 
-/** The flow-volume curve above the volume-time curve. Renders nothing without series. */
-export function ForcedCurvesCard(props: ForcedCurvesCardProps): ReactElement | null {
+function ForcedCurves(props: ForcedCurvesCardProps): ReactElement | null {
   if (props.series.length === 0) return null;
 
   return (
@@ -36,3 +36,9 @@ export function ForcedCurvesCard(props: ForcedCurvesCardProps): ReactElement | n
     </Card>
   );
 }
+
+/**
+ * The flow-volume curve above the volume-time curve. Renders nothing without series. Equal props
+ * skip the render, because each save of a comment gives the screen a new session object.
+ */
+export const ForcedCurvesCard = memo(ForcedCurves, isEqual);
