@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
@@ -8,6 +8,7 @@ import {
   pressControl,
   pressTab,
   typeText,
+  writeRecords,
 } from '@/test/screens/support/actions';
 import {
   advanceClock,
@@ -141,9 +142,7 @@ describe('the wait', () => {
   it('says that the test is deleted when its patient is', async () => {
     const { store } = await renderOpenBdTest(5);
 
-    await act(async () =>
-      store.runTransaction((writer) => writer.deleteRecord('patient', 'patient-1')),
-    );
+    await writeRecords(store, (writer) => writer.deleteRecord('patient', 'patient-1'));
 
     expect(screen.getByText('This test has been deleted')).toBeVisible();
   });
@@ -188,9 +187,7 @@ describe('the notification', () => {
   it('is cancelled when the patient is deleted', async () => {
     const { services, store } = await renderOpenBdTest(5);
 
-    await act(async () =>
-      store.runTransaction((writer) => writer.deleteRecord('patient', 'patient-1')),
-    );
+    await writeRecords(store, (writer) => writer.deleteRecord('patient', 'patient-1'));
 
     expect(services.notifications.listScheduled()).toEqual([]);
   });

@@ -10,7 +10,14 @@ import { buildMessage } from '@/test/builders/message-builder';
 import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
 import { createFakeServices } from '@/test/fakes/fake-services';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { changeAppState, pressButton, pressTab, typeText } from '@/test/screens/support/actions';
+import {
+  changeAppState,
+  pressButton,
+  pressButtonTwice,
+  pressTab,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
 function openThread({ companionLinked = true, services = createFakeServices() } = {}) {
@@ -29,13 +36,11 @@ async function openChatTab() {
 }
 
 async function receiveMessages(store: LocalStore, ...messages: Partial<Message>[]) {
-  await act(async () =>
-    store.runTransaction((writer) => {
-      for (const fields of messages) {
-        writer.saveLocalCopy('message', buildMessage({ sender: 'patient', ...fields }));
-      }
-    }),
-  );
+  await writeRecords(store, (writer) => {
+    for (const fields of messages) {
+      writer.saveLocalCopy('message', buildMessage({ sender: 'patient', ...fields }));
+    }
+  });
 }
 
 function listStoredTexts(store: LocalStore) {
@@ -101,12 +106,8 @@ describe('composer', () => {
   it('stores one message after a double tap', async () => {
     const { store } = await openThread();
     await typeText('Message', 'Hello');
-    const sendButton = screen.getByRole('button', { name: 'Send' });
 
-    await act(async () => {
-      fireEvent.press(sendButton);
-      fireEvent.press(sendButton);
-    });
+    await pressButtonTwice('Send');
 
     expect(listStoredTexts(store)).toEqual(['Hello']);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getRecord } from '@/src/lib/database/record-rows';
 import type { Patient } from '@/src/records/patient';
@@ -6,7 +6,13 @@ import { MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
-import { advanceTime, pressButton, pressControl, typeText } from '@/test/screens/support/actions';
+import {
+  advanceTime,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  typeText,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import { renderResult } from '@/test/screens/support/results';
 
@@ -51,8 +57,7 @@ describe('Correct details', () => {
   it('records one correction for a double tap', async () => {
     const { findSession } = await enterCorrectHeight();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save correction' }));
-    await pressButton('Save correction');
+    await pressButtonTwice('Save correction');
 
     expect(findSession()?.corrections).toHaveLength(1);
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import type { Session } from '@/src/records/session';
@@ -11,7 +11,13 @@ import { buildOximetryDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { buildSummarySession } from '@/test/builders/summary-session-builder';
 import { buildSymptom } from '@/test/builders/symptom-builder';
-import { pressButton, pressControl, typeText } from '@/test/screens/support/actions';
+import {
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
 const MONTHLY_SESSIONS = [
@@ -143,8 +149,7 @@ describe('the symptom log', () => {
     await openDetail();
     await pressButton('Add symptoms');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(screen.getAllByText('Cough 0')).toHaveLength(1);
   });
@@ -186,7 +191,7 @@ describe('patient detail', () => {
   it('says so when the patient is deleted elsewhere', async () => {
     const { store } = await openDetail(MONTHLY_SESSIONS);
 
-    act(() => store.runTransaction((writer) => writer.deleteLocalCopy('patient', 'patient-1')));
+    await writeRecords(store, (writer) => writer.deleteLocalCopy('patient', 'patient-1'));
 
     expect(screen.getByText('This patient has been deleted')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
@@ -8,7 +8,14 @@ import { buildPatient } from '@/test/builders/patient-builder';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { pressButton, pressControl, selectOption, typeText } from '@/test/screens/support/actions';
+import {
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  selectOption,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
 const PATIENT = buildPatient({ patientIdNo: 'AB-12' });
@@ -70,8 +77,7 @@ describe('adding a patient', () => {
   it('creates one patient on a double tap', async () => {
     const { store } = await fillNewPatientForm();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(store.database.select().from(patients).all()).toHaveLength(1);
   });
@@ -112,10 +118,8 @@ describe('editing a patient', () => {
   it('keeps an edit that arrived while the form was open', async () => {
     const { store } = await openEditForm();
     await typeText('Last name', 'Kowalska');
-    act(() =>
-      store.runTransaction((writer) =>
-        writer.saveLocalCopy('patient', { ...PATIENT, weightKg: 68 }),
-      ),
+    await writeRecords(store, (writer) =>
+      writer.saveLocalCopy('patient', { ...PATIENT, weightKg: 68 }),
     );
 
     await pressButton('Save');
@@ -141,7 +145,7 @@ describe('editing a patient', () => {
   it('edits the patient in its header after a second tap opened it for another one', async () => {
     const { store, navigation } = await openEditForm();
     const otherPatient = buildPatient({ id: 'patient-2', patientIdNo: 'CD-34' });
-    act(() => store.runTransaction((writer) => writer.saveLocalCopy('patient', otherPatient)));
+    await writeRecords(store, (writer) => writer.saveLocalCopy('patient', otherPatient));
     await act(async () => navigation.navigate('PatientForm', { patientId: otherPatient.id }));
 
     await typeText('Height', '190');

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { sql } from 'drizzle-orm';
 
 import { sessionResults, trials } from '@/src/lib/database/tables';
 import type { Patient } from '@/src/records/patient';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildSummarySession } from '@/test/builders/summary-session-builder';
-import { advanceTime, pressControl, typeText } from '@/test/screens/support/actions';
+import { advanceTime, pressControl, typeText, writeRecords } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
 const MARTA = buildPatient({ studyCode: 'AIRE-2' });
@@ -77,10 +77,8 @@ describe('the patient list', () => {
     const { store } = await renderList([MARTA, INES]);
     await pressControl('radio', 'AIRE-2');
 
-    act(() =>
-      store.runTransaction((writer) =>
-        writer.saveLocalCopy('patient', { ...MARTA, studyCode: null }),
-      ),
+    await writeRecords(store, (writer) =>
+      writer.saveLocalCopy('patient', { ...MARTA, studyCode: null }),
     );
 
     expect(getListedNames()).toEqual(['Marta Nowak', 'Inês Sousa']);

@@ -5,7 +5,13 @@ import type { Reminder } from '@/src/records/reminder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildReminder } from '@/test/builders/reminder-builder';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { pressButton, pressControl, typeText } from '@/test/screens/support/actions';
+import {
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
 const UPDATED_AT = '2026-06-01T09:00:00.000Z';
@@ -93,8 +99,7 @@ describe('reminder form', () => {
   it('stores one reminder after a double tap', async () => {
     const { listStoredReminders } = await openNewReminder();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-    await pressButton('Save');
+    await pressButtonTwice('Save');
 
     expect(listStoredReminders()).toHaveLength(1);
   });
@@ -111,7 +116,7 @@ describe('reminder form', () => {
   it('keeps a change to another field that arrived while the form was open', async () => {
     const { store, listStoredReminders } = await openReminder();
     const serverCopy = { ...listStoredReminders()[0], active: false };
-    act(() => store.runTransaction((writer) => writer.saveLocalCopy('reminder', serverCopy)));
+    await writeRecords(store, (writer) => writer.saveLocalCopy('reminder', serverCopy));
 
     await typeText('Time', '09:00');
     await pressButton('Save');

@@ -1,41 +1,23 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { listReports } from '@/src/modules/reports/reports-repository';
-import {
-  insertSupportRequest,
-  listRecentSupportRequests,
-} from '@/src/modules/support/support-repository';
 import type { ReportFailureReason } from '@/src/records/report';
-import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
 import { buildPeakFlowDetails } from '@/test/builders/session-details-builder';
-import { storeSessionDetails } from '@/test/builders/stored-session';
 import { FAKE_LOGO_URI } from '@/test/fakes/fake-report-files';
-import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { advanceTime, pressButton, typeText } from '@/test/screens/support/actions';
-import { renderApp } from '@/test/screens/support/render-app';
+import {
+  advanceTime,
+  pressButton,
+  pressButtonTwice,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
+import { renderResult } from '@/test/screens/support/results';
 
 const RECIPIENT = 'gp@surgery.example';
 const FILE_NAME = 'Spirolume-report-session-1.pdf';
 const details = buildPeakFlowDetails();
 const sessionId = details.session.id;
-
-function renderResult() {
-  return renderApp({
-    route: { name: 'SpirometryResult', params: { sessionId } },
-    seed(writer) {
-      writer.saveRecord('patient', buildPatient());
-      storeSessionDetails(writer, details);
-    },
-  });
-}
-
-async function pressButtonTwice(name: string) {
-  const button = screen.getByRole('button', { name });
-  fireEvent.press(button);
-  fireEvent.press(button);
-  await advanceTime(10);
-}
 
 async function emailReport(recipient = RECIPIENT) {
   await pressButton('Email report');
@@ -46,16 +28,14 @@ async function emailReport(recipient = RECIPIENT) {
 
 async function receiveFailure(store: LocalStore, failureReason: ReportFailureReason) {
   const [report] = listReports(store.database, sessionId);
-  await act(async () =>
-    store.runTransaction((writer) =>
-      writer.saveLocalCopy('report', { ...report, sendState: 'failed', failureReason }),
-    ),
+  await writeRecords(store, (writer) =>
+    writer.saveLocalCopy('report', { ...report, sendState: 'failed', failureReason }),
   );
 }
 
 describe('Export PDF', () => {
   it('opens the share sheet once after a double tap', async () => {
-    const { services } = await renderResult();
+    const { services } = await renderResult(details);
 
     await pressButtonTwice('Export PDF');
 
@@ -63,7 +43,7 @@ describe('Export PDF', () => {
   });
 
   it('shows a failed print', async () => {
-    const { services } = await renderResult();
+    const { services } = await renderResult(details);
     services.reportFiles.printPdf.mockRejectedValue(new Error('ENOSPC'));
 
     await pressButton('Export PDF');
@@ -72,7 +52,7 @@ describe('Export PDF', () => {
   });
 
   it('prints the saved PDF header', async () => {
-    const { services, navigation } = await renderResult();
+    const { services, navigation } = await renderResult(details);
     await act(async () => navigation.navigate('ReportHeader'));
     await typeText('Clinic name (optional)', 'Poradnia Łódź');
     await typeText('Your name (optional)', 'Dr Anna Kowalska');
@@ -90,7 +70,7 @@ describe('Export PDF', () => {
 
 describe('Email report', () => {
   it('shows "will send when online" while offline', async () => {
-    const { services } = await renderResult();
+    const { services } = await renderResult(details);
     await act(async () => services.network.setOnline(false));
 
     await emailReport();
@@ -99,7 +79,7 @@ describe('Email report', () => {
   });
 
   it('queues one email after a double tap', async () => {
-    const { store } = await renderResult();
+    const { store } = await renderResult(details);
     await pressButton('Email report');
     await typeText("Recipient's email", ' GP@Surgery.example ');
 
@@ -109,7 +89,7 @@ describe('Email report', () => {
   });
 
   it.each([',', '\n'])('refuses two addresses separated by %j', async (separator) => {
-    await renderResult();
+    await renderResult(details);
 
     await emailReport(`${RECIPIENT}${separator}other@surgery.example`);
 
@@ -117,7 +97,7 @@ describe('Email report', () => {
   });
 
   it('refuses an oversized PDF and keeps the address', async () => {
-    const { services } = await renderResult();
+    const { services } = await renderResult(details);
     services.reportFiles.readPdfBase64.mockResolvedValue('A'.repeat(4_200_004));
 
     await emailReport();
@@ -127,7 +107,7 @@ describe('Email report', () => {
   });
 
   it('states the daily limit when the server refuses for it', async () => {
-    const { store } = await renderResult();
+    const { store } = await renderResult(details);
     await emailReport();
 
     await receiveFailure(store, 'daily_limit');
@@ -136,7 +116,7 @@ describe('Email report', () => {
   });
 
   it('queues a failed email again on Retry', async () => {
-    const { store } = await renderResult();
+    const { store } = await renderResult(details);
     await emailReport();
     await receiveFailure(store, 'mail_unavailable');
 
@@ -146,15 +126,15 @@ describe('Email report', () => {
   });
 
   it('offers no Retry for a PDF made before a correction', async () => {
-    const { store } = await renderResult();
+    const { store } = await renderResult(details);
     await emailReport();
     await receiveFailure(store, 'mail_unavailable');
 
     const corrections = [
       { correctedAt: new Date(Date.now() + 1).toISOString(), previousDemographics: null },
     ];
-    await act(async () =>
-      store.runTransaction((writer) => writer.updateRecord('session', sessionId, { corrections })),
+    await writeRecords(store, (writer) =>
+      writer.updateRecord('session', sessionId, { corrections }),
     );
 
     expect(screen.getByText(/made before the test was corrected/)).toBeVisible();
@@ -162,72 +142,12 @@ describe('Email report', () => {
   });
 
   it('removes an email that is waiting offline', async () => {
-    const { store, services } = await renderResult();
+    const { store, services } = await renderResult(details);
     await act(async () => services.network.setOnline(false));
     await emailReport();
 
     await pressButton(`Remove the email to ${RECIPIENT}`);
 
     expect(listReports(store.database, sessionId)).toEqual([]);
-  });
-});
-
-describe('the support form', () => {
-  const route = { name: 'Support' } as const;
-
-  async function renderFilledForm() {
-    const app = await renderApp({ route });
-    await typeText('Subject', 'Pairing');
-    await typeText('Message', 'The spirometer is not listed.');
-    return app;
-  }
-
-  it('states the answer time', async () => {
-    await renderApp({ route });
-
-    expect(screen.getByText(/We answer within 48 hours/)).toBeVisible();
-  });
-
-  it('queues one request after a double tap', async () => {
-    const { store } = await renderFilledForm();
-
-    await pressButtonTwice('Send message');
-
-    expect(listRecentSupportRequests(store.database)).toMatchObject([
-      { subject: 'Pairing', sendState: 'queued' },
-    ]);
-  });
-
-  it('refuses a blank message', async () => {
-    await renderFilledForm();
-    await typeText('Message', '  ');
-
-    await pressButton('Send message');
-
-    expect(screen.getByText('Describe the problem or question.')).toBeVisible();
-  });
-
-  it('keeps the text when saving fails', async () => {
-    const { store } = await renderFilledForm();
-    setStoreReadOnly(store, true);
-
-    await pressButton('Send message');
-
-    expect(screen.getByText(/could not be saved/)).toBeVisible();
-    expect(screen.getByDisplayValue('The spirometer is not listed.')).toBeVisible();
-  });
-
-  it('allows no eleventh request in a day', async () => {
-    await renderApp({
-      route,
-      seed(writer) {
-        const fields = { ownerId: OWNER_ID, subject: 'Pairing', message: 'Help' };
-        for (let index = 0; index < 10; index += 1) {
-          insertSupportRequest(writer, { ...fields, id: `request-${index}` });
-        }
-      },
-    });
-
-    expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
   });
 });

@@ -1,8 +1,19 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { buildPatient } from '@/test/builders/patient-builder';
+import {
+  insertSupportRequest,
+  listRecentSupportRequests,
+} from '@/src/modules/support/support-repository';
+import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { advanceTime, pressButton, pressControl, pressTab } from '@/test/screens/support/actions';
+import {
+  advanceTime,
+  pressButton,
+  pressButtonTwice,
+  pressControl,
+  pressTab,
+  typeText,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import { createPairedStore, recordTrial } from '@/test/screens/support/spirometry';
 
@@ -56,5 +67,65 @@ describe('the Settings tab', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
     expect(screen.getByRole('radio', { name: 'GLI-2012' })).toBeChecked();
+  });
+});
+
+describe('the support form', () => {
+  const route = { name: 'Support' } as const;
+
+  async function renderFilledForm() {
+    const app = await renderApp({ route });
+    await typeText('Subject', 'Pairing');
+    await typeText('Message', 'The spirometer is not listed.');
+    return app;
+  }
+
+  it('states the answer time', async () => {
+    await renderApp({ route });
+
+    expect(screen.getByText(/We answer within 48 hours/)).toBeVisible();
+  });
+
+  it('queues one request after a double tap', async () => {
+    const { store } = await renderFilledForm();
+
+    await pressButtonTwice('Send message');
+
+    expect(listRecentSupportRequests(store.database)).toMatchObject([
+      { subject: 'Pairing', sendState: 'queued' },
+    ]);
+  });
+
+  it('refuses a blank message', async () => {
+    await renderFilledForm();
+    await typeText('Message', '  ');
+
+    await pressButton('Send message');
+
+    expect(screen.getByText('Describe the problem or question.')).toBeVisible();
+  });
+
+  it('keeps the text when saving fails', async () => {
+    const { store } = await renderFilledForm();
+    setStoreReadOnly(store, true);
+
+    await pressButton('Send message');
+
+    expect(screen.getByText(/could not be saved/)).toBeVisible();
+    expect(screen.getByDisplayValue('The spirometer is not listed.')).toBeVisible();
+  });
+
+  it('allows no eleventh request in a day', async () => {
+    await renderApp({
+      route,
+      seed(writer) {
+        const fields = { ownerId: OWNER_ID, subject: 'Pairing', message: 'Help' };
+        for (let index = 0; index < 10; index += 1) {
+          insertSupportRequest(writer, { ...fields, id: `request-${index}` });
+        }
+      },
+    });
+
+    expect(screen.getByRole('button', { name: 'Send message' })).toBeDisabled();
   });
 });

@@ -10,7 +10,11 @@ import { buildForcedTrial } from '@/test/builders/trial-builder';
 import { generateHalfBreath } from '@/test/fakes/signals/flow-segments';
 import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
 import { advanceTime, changeAppState, pressButton } from '@/test/screens/support/actions';
-import { recordTrial, renderSpirometryTest } from '@/test/screens/support/spirometry';
+import {
+  recordTrial,
+  renderSpirometryTest,
+  waitForTrialEnd,
+} from '@/test/screens/support/spirometry';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -38,7 +42,7 @@ describe('a live trial', () => {
     await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
 
     await pressButton('Start trial 1');
-    while (screen.queryByText('Cancel trial')) await advanceTime(240);
+    await waitForTrialEnd(240);
 
     expect(listSpokenPrompts()).toEqual([
       'Hold still',

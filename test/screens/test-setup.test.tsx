@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { findRecord } from '@/src/lib/database/record-rows';
 import { bdTests } from '@/src/lib/database/tables';
@@ -12,6 +12,7 @@ import { buildForcedTrial } from '@/test/builders/trial-builder';
 import {
   advanceTime,
   pressButton,
+  pressButtonTwice,
   pressControl,
   pressTab,
   typeText,
@@ -35,14 +36,6 @@ async function renderPreTestCheck(patientOverrides?: Partial<Patient>) {
   const app = await renderTestTab(patientOverrides);
   await pressButton('Continue');
   return app;
-}
-
-async function pressButtonTwice(name: string) {
-  const button = screen.getByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
-  });
 }
 
 describe('the Test tab', () => {

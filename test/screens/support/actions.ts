@@ -1,6 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
+import type { LocalStore } from '@/src/lib/database/local-store';
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+
 type Name = string | RegExp;
 
 /** Screen tests run on fake timers. This runs them, and the promises that they release. */
@@ -15,6 +18,16 @@ export async function pressControl(role: string, name: Name) {
 
 export function pressButton(name: Name) {
   return pressControl('button', name);
+}
+
+/** Both presses arrive before the next render. */
+export async function pressButtonTwice(name: Name) {
+  const button = screen.getByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(10);
 }
 
 export async function pressTab(name: string) {
@@ -41,4 +54,9 @@ export async function changeAppState(state: AppStateStatus) {
     (_, index) => results[index].value.remove.mock.calls.length === 0,
   );
   await act(async () => activeCalls.forEach(([, listener]) => listener(state)));
+}
+
+/** Writes behind the rendered screens, as sync does. */
+export async function writeRecords(store: LocalStore, operation: (writer: RecordWriter) => void) {
+  await act(async () => store.runTransaction(operation));
 }

@@ -72,10 +72,10 @@ export async function renderSpirometryTest({
   };
 }
 
-async function waitForTrialEnd() {
-  for (let elapsedMs = 0; screen.queryByText('Cancel trial'); elapsedMs += STEP_MS) {
+export async function waitForTrialEnd(stepMs = STEP_MS) {
+  for (let elapsedMs = 0; screen.queryByText('Cancel trial'); elapsedMs += stepMs) {
     if (elapsedMs >= TRIAL_TIMEOUT_MS) throw new Error(`The trial did not end in ${elapsedMs} ms`);
-    await advanceTime(STEP_MS);
+    await advanceTime(stepMs);
   }
 }
 

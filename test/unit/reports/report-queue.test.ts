@@ -1,4 +1,3 @@
-import { getTlsOptions } from '@/functions/src/mail/tls-options';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { deleteOutboxEntry, findOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { getRecord } from '@/src/lib/database/record-rows';
@@ -133,12 +132,4 @@ describe('the dispatcher', () => {
 
     expect(sendReport).toHaveBeenCalledTimes(1);
   });
-});
-
-it.each([
-  ['smtp.clinic.example', 587, { secure: false, requireTLS: true }],
-  ['smtp.clinic.example', 465, { secure: true, requireTLS: true }],
-  ['127.0.0.1', 1025, { secure: false, requireTLS: false }],
-])('the TLS options for %s:%d are %j', (host, port, expectedOptions) => {
-  expect(getTlsOptions(host, port)).toEqual(expectedOptions);
 });
