@@ -21,15 +21,18 @@ export function App({ services }: { services: Services }): ReactElement | null {
   return (
     <ServiceProviders services={services}>
       <StatusBar style="dark" />
-      <RegionGate>
-        <AccountGate>
-          <ErrorBoundary FallbackComponent={RecoveryScreen}>
-            <NavigationContainer theme={navigationTheme}>
-              <SignedInApp />
-            </NavigationContainer>
-          </ErrorBoundary>
-        </AccountGate>
-      </RegionGate>
+      <ErrorBoundary FallbackComponent={RecoveryScreen}>
+        <RegionGate>
+          <AccountGate>
+            {/* Recovering at this inner boundary keeps the database open. */}
+            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <NavigationContainer theme={navigationTheme}>
+                <SignedInApp />
+              </NavigationContainer>
+            </ErrorBoundary>
+          </AccountGate>
+        </RegionGate>
+      </ErrorBoundary>
     </ServiceProviders>
   );
 }

@@ -7,6 +7,7 @@ import { settingsTab } from '@/app/tabs/settings-tab';
 import { Tabs } from '@/app/tabs/tab-bar';
 import { useTestTab } from '@/app/tabs/test-tab';
 import { colors, textStyles } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -18,6 +19,8 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // A form's Save button is where the tab bar appears when the form closes.
+        tabBarButton: ({ href, ref, ...props }) => <ActionPressable {...props} />,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',

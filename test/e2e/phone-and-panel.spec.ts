@@ -7,6 +7,7 @@ import {
   submitSignIn,
   typeText,
   type Login,
+  tapControl,
 } from '@/test/e2e/support/account';
 import {
   createAccountWithPatients,
@@ -85,7 +86,7 @@ test('restores the history on a second phone and opens a result with its curves'
   await signInOnPhone(page, TEST_LOGINS.investigator);
   await openPatient(page, 'Luca Ferri');
 
-  await page.getByRole('button', { name: /Forced.*1\.42 L/ }).click();
+  await tapControl(page.getByRole('button', { name: /Forced.*1\.42 L/ }));
 
   await expect(page.getByRole('heading', { name: 'Moderate obstruction' })).toBeVisible();
   await expect(page.getByRole('img', { name: /Flow-volume.*FEV1 1\.42 L/ })).toBeVisible();

@@ -3,13 +3,16 @@ import { readFile } from 'node:fs/promises';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 
 import { LOOPBACK_HOST, PORTS } from '@/dev/addresses';
-import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
+import { openTab, pressButton, signUp, tapControl, typeText } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
 import { readPdf } from '@/test/e2e/support/pdf';
 import { pairSpirometer, recordThreeTrials, startTest } from '@/test/e2e/support/spirometry';
 
 async function downloadFile(control: Locator) {
-  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  const [download] = await Promise.all([
+    control.page().waitForEvent('download'),
+    tapControl(control),
+  ]);
   return readFile(await download.path());
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { type ColorName, colors, radii, sizes, spacing, tones } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Typography } from '@/src/shared/ui/Typography';
 
@@ -57,7 +58,7 @@ export function Button({
   const isLink = variant === 'link';
 
   return (
-    <Pressable
+    <ActionPressable
       role="button"
       aria-label={ariaLabel}
       aria-busy={isBusy}
@@ -81,7 +82,7 @@ export function Button({
       >
         {label}
       </Typography>
-    </Pressable>
+    </ActionPressable>
   );
 }
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { cardShadow, colors, radii, spacing, type SpacingName } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 
 export type CardVariant = 'default' | 'leading' | 'highlighted' | 'tinted';
 
@@ -35,14 +36,14 @@ export function Card({
   if (!onPress) return <View style={cardStyle}>{children}</View>;
 
   return (
-    <Pressable
+    <ActionPressable
       role="button"
       aria-label={ariaLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
     >
       {children}
-    </Pressable>
+    </ActionPressable>
   );
 }
 

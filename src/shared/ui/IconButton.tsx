@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 
 const VARIANT_COLORS = {
@@ -18,6 +19,8 @@ type IconButtonProps = {
   onPress: () => void;
   variant?: 'plain' | 'outlined' | 'filled';
   isDisabled?: boolean;
+  /** Counts every tap of a rapid series, as a stepper must. */
+  isRepeatable?: boolean;
 };
 
 export function IconButton({
@@ -26,11 +29,13 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const buttonColors = VARIANT_COLORS[isDisabled ? 'disabled' : variant];
+  const Target = isRepeatable ? Pressable : ActionPressable;
 
   return (
-    <Pressable
+    <Target
       role="button"
       aria-label={label}
       disabled={isDisabled}
@@ -48,7 +53,7 @@ export function IconButton({
           <Icon name={icon} size="large" color={buttonColors.icon} />
         </View>
       )}
-    </Pressable>
+    </Target>
   );
 }
 

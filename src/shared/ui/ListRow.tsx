@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, PRESSED_OPACITY, sizes, spacing } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Typography } from '@/src/shared/ui/Typography';
 
@@ -51,14 +52,14 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <Pressable
+    <ActionPressable
       role="button"
       aria-label={ariaLabel}
       onPress={() => onPress()}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
       {content}
-    </Pressable>
+    </ActionPressable>
   );
 }
 

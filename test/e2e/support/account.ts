@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+import { DOUBLE_TAP_INTERVAL_MS, isDoubleTap, type Tap } from '@/src/shared/ui/double-tap';
 
 export type Login = { email: string; password: string };
 
@@ -8,8 +11,23 @@ export function createLogin(): Login {
   return { email: `${randomUUID()}@clinic.example`, password: randomUUID() };
 }
 
+const lastTaps = new WeakMap<Page, Tap>();
+
+/** Clicks control, after a pause if the app would otherwise ignore the click as a double tap. */
+export async function tapControl(control: Locator) {
+  await control.hover();
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const position = { pageX: x + width / 2, pageY: y + height / 2 };
+  const lastTap = lastTaps.get(control.page());
+  if (lastTap && isDoubleTap(lastTap, { ...position, timestampMs: Date.now() })) {
+    await setTimeout(DOUBLE_TAP_INTERVAL_MS);
+  }
+  await control.click();
+  lastTaps.set(control.page(), { ...position, timestampMs: Date.now() });
+}
+
 export async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
+  await tapControl(page.getByRole('button', { name, exact: true }));
 }
 
 export async function typeText(page: Page, label: string | RegExp, text: string) {
@@ -17,7 +35,7 @@ export async function typeText(page: Page, label: string | RegExp, text: string)
 }
 
 export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
+  await tapControl(page.getByRole('tab', { name }));
 }
 
 export async function confirmRegion(page: Page) {

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton, typeText } from '@/test/e2e/support/account';
+import { pressButton, tapControl, typeText } from '@/test/e2e/support/account';
 
 const DEFAULT_PATIENT = {
   firstName: 'Marta',
@@ -30,6 +30,6 @@ export async function addPatient(page: Page, overrides: Partial<typeof DEFAULT_P
 
 /** Opens a patient's detail screen from the patient list. */
 export async function openPatient(page: Page, fullName = 'Marta Nowak') {
-  await page.getByRole('button', { name: `${fullName}, ID` }).click();
+  await tapControl(page.getByRole('button', { name: `${fullName}, ID` }));
   await expect(page.getByRole('button', { name: 'New test' })).toBeVisible();
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationBanner';
 import type { DeviceStatus } from '@/src/modules/devices/device-controller';
@@ -9,6 +9,7 @@ import { useAdapterState, useDevice } from '@/src/modules/devices/use-device';
 import type { DeviceKind } from '@/src/records/device';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { PRESSED_OPACITY, sizes, spacing } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
@@ -35,7 +36,7 @@ export function DeviceStatusRow({ kind }: { kind: DeviceKind }): ReactElement {
 
   return (
     <Stack gap="none">
-      <Pressable
+      <ActionPressable
         role="button"
         accessibilityHint={t('row.hint')}
         onPress={() => navigation.navigate('DevicePairing', { kind })}
@@ -54,7 +55,7 @@ export function DeviceStatusRow({ kind }: { kind: DeviceKind }): ReactElement {
             {status === 'unpaired' ? t('row.pair') : t('row.connect')}
           </Typography>
         )}
-      </Pressable>
+      </ActionPressable>
       {device && <CalibrationBanner device={device} />}
     </Stack>
   );

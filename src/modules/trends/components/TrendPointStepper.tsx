@@ -36,6 +36,7 @@ export function TrendPointStepper({
   return (
     <Row gap="none">
       <IconButton
+        isRepeatable
         icon="chevron-left"
         label={t('point.previous')}
         isDisabled={index === 0}
@@ -55,6 +56,7 @@ export function TrendPointStepper({
         </Typography>
       </Pressable>
       <IconButton
+        isRepeatable
         icon="chevron-right"
         label={t('point.next')}
         isDisabled={index === points.length - 1}
