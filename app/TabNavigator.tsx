@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TabButton } from '@/app/TabButton';
 import { useChatTab } from '@/app/tabs/chat-tab';
 import { patientsTab } from '@/app/tabs/patients-tab';
 import { settingsTab } from '@/app/tabs/settings-tab';
 import { Tabs } from '@/app/tabs/tab-bar';
 import { useTestTab } from '@/app/tabs/test-tab';
 import { colors, textStyles } from '@/src/shared/theme/tokens';
-import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -19,8 +19,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
-        // A form's Save button is where the tab bar appears when the form closes.
-        tabBarButton: ({ href, ref, ...props }) => <ActionPressable {...props} />,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',

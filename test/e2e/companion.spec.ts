@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, type Page } from '@playwright/test';
 
 import { FUNCTION_PARAMETERS } from '@/dev/emulators/function-settings';
-import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
+import { openTab, pressButton, signUp, typeText, tapControl } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
 
 test.use({ timezoneId: 'Europe/Warsaw' });
@@ -43,7 +43,7 @@ test('acceptance check 12: a daily 08:00 test reminder is active and delivered t
   const companionPage = await setUpPatient(page);
 
   await pressButton(page, 'Add reminder');
-  await page.getByRole('radio', { name: 'Test', exact: true }).click();
+  await tapControl(page.getByRole('radio', { name: 'Test', exact: true }));
   await typeText(page, 'Time', '8:00');
   await typeText(page, 'Message', 'Blow before breakfast');
   await pressButton(page, 'Save');

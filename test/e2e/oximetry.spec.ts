@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { pressButton, signUp, typeText } from '@/test/e2e/support/account';
+import { pressButton, signUp, typeText, tapControl } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
 
 test('a 30 s spot check ends on its result', async ({ page }) => {
@@ -8,7 +8,7 @@ test('a 30 s spot check ends on its result', async ({ page }) => {
   await signUp(page);
   await addPatient(page);
   await pressButton(page, 'New test');
-  await page.getByRole('radio', { name: 'Oximetry' }).click();
+  await tapControl(page.getByRole('radio', { name: 'Oximetry' }));
   await pressButton(page, 'Continue');
   await pressButton(page, /Oximeter not paired/);
   await pressButton(page, 'Connect to Simulated oximeter');

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
+import { openTab, pressButton, signUp, typeText, tapControl } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
 import { pairSpirometer, recordThreeTrials, startTest } from '@/test/e2e/support/spirometry';
 
@@ -28,10 +28,9 @@ test('logs symptoms and shows them on the patient', async ({ page }) => {
   await pressButton(page, 'Add symptoms');
 
   await typeText(page, 'Date', '5.1.2026');
-  await page
-    .getByRole('radiogroup', { name: 'Cough' })
-    .getByRole('radio', { name: 'Moderate' })
-    .click();
+  await tapControl(
+    page.getByRole('radiogroup', { name: 'Cough' }).getByRole('radio', { name: 'Moderate' }),
+  );
   await typeText(page, 'Note (optional)', 'Worse at night');
   await pressButton(page, 'Save');
 

@@ -59,13 +59,17 @@ describe('a second tap', () => {
     expect(screen.getByText('Cancel trial')).toBeOnTheScreen();
   });
 
-  it('does not open the tab under a screen that the first tap closed', async () => {
+  it.each([
+    ['is ignored after 150 ms', 150, 'PatientList'],
+    ['counts after 400 ms', 400, 'SettingsTab'],
+  ])('on the tab under a closed screen %s', async (_, delayMs, expectedRouteName) => {
     const { navigation } = await renderApp({ route: { name: 'PatientForm' } });
     await tapButton('Close');
 
-    await tapButton('Settings', 150);
+    await tapButton('Settings', delayMs);
+    await advanceTime(100);
 
-    expect(navigation.getCurrentRoute()?.name).toBe('PatientList');
+    expect(navigation.getCurrentRoute()?.name).toBe(expectedRouteName);
   });
 
   it('is ignored on a screen that is being left', async () => {

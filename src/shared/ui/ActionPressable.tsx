@@ -14,8 +14,8 @@ function acceptTap(tap: Tap): boolean {
 }
 
 /**
- * A Pressable for controls that write or navigate. It ignores the second tap of a double tap, and
- * any press on a screen that has lost focus but is still visible during the transition.
+ * The Pressable of every control that changes data or navigates. It ignores the second tap of a
+ * double tap, and any press on a screen that has lost focus but is still visible in a transition.
  */
 export function ActionPressable({ onPress, ...pressableProps }: PressableProps): ReactElement {
   const navigation = useContext(NavigationContext);

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PRESSED_OPACITY, sizes, spacing } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { FieldError } from '@/src/shared/ui/FieldError';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Stack } from '@/src/shared/ui/Stack';
@@ -18,7 +19,7 @@ export type CheckboxProps = {
 export function Checkbox({ label, hint, error, isChecked, onChange }: CheckboxProps): ReactElement {
   return (
     <View>
-      <Pressable
+      <ActionPressable
         role="checkbox"
         aria-label={label}
         accessibilityHint={hint}
@@ -35,7 +36,7 @@ export function Checkbox({ label, hint, error, isChecked, onChange }: CheckboxPr
           <Typography>{label}</Typography>
           {hint ? <Typography variant="caption">{hint}</Typography> : null}
         </Stack>
-      </Pressable>
+      </ActionPressable>
       {error ? <FieldError message={error} /> : null}
     </View>
   );

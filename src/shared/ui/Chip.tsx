@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, PRESSED_OPACITY, radii, sizes, spacing, tones } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Typography } from '@/src/shared/ui/Typography';
 
@@ -14,7 +15,7 @@ type ChipProps = {
 
 export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProps): ReactElement {
   return (
-    <Pressable
+    <ActionPressable
       role={role}
       aria-label={label}
       aria-checked={isSelected}
@@ -27,7 +28,7 @@ export function Chip({ label, isSelected, onPress, role = 'checkbox' }: ChipProp
           {label}
         </Typography>
       </View>
-    </Pressable>
+    </ActionPressable>
   );
 }
 

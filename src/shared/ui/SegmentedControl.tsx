@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, sizes, spacing } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import type { Option } from '@/src/shared/ui/option';
 import { Typography } from '@/src/shared/ui/Typography';
 
@@ -26,7 +27,7 @@ export function SegmentedControl<Value>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <ActionPressable
             key={String(option.value)}
             role="radio"
             aria-checked={isSelected}
@@ -46,7 +47,7 @@ export function SegmentedControl<Value>({
                 </Typography>
               </View>
             )}
-          </Pressable>
+          </ActionPressable>
         );
       })}
     </View>

@@ -1,9 +1,10 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { colors, PRESSED_OPACITY, sizes, spacing, textStyles } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Field, type FieldProps } from '@/src/shared/ui/Field';
 import { Icon } from '@/src/shared/ui/Icon';
 import { InputFrame } from '@/src/shared/ui/InputFrame';
@@ -50,7 +51,7 @@ export function SelectField<Value extends string>({
     <Field label={label} hint={hint} error={error}>
       <InputFrame isFocused={isWheelOpen} isInvalid={Boolean(error)}>
         {hasWheel && (
-          <Pressable
+          <ActionPressable
             role="combobox"
             aria-label={label}
             aria-valuetext={valueText}
@@ -62,7 +63,7 @@ export function SelectField<Value extends string>({
               {valueText}
             </Typography>
             <Icon name={isWheelOpen ? 'expand-less' : 'expand-more'} color="textSecondary" />
-          </Pressable>
+          </ActionPressable>
         )}
         {(!hasWheel || isWheelOpen) && (
           <Picker

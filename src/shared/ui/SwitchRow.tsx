@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { colors, PRESSED_OPACITY } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { Row } from '@/src/shared/ui/Row';
 
@@ -16,14 +17,14 @@ type SwitchRowProps = {
 export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): ReactElement {
   return (
     <Row>
-      <Pressable
+      <ActionPressable
         accessible={false}
         tabIndex={-1}
         onPress={() => onChange(!isOn)}
         style={({ pressed }) => [styles.label, pressed && styles.pressed]}
       >
         <ListRow title={label} subtitle={hint} />
-      </Pressable>
+      </ActionPressable>
       <Switch
         aria-label={label}
         value={isOn}

@@ -18,7 +18,7 @@ export async function addPatient(page: Page, overrides: Partial<typeof DEFAULT_P
   await typeText(page, 'First name', patient.firstName);
   await typeText(page, 'Last name', patient.lastName);
   await typeText(page, 'Patient ID number', patient.patientIdNo);
-  await page.getByRole('radio', { name: patient.sex, exact: true }).click();
+  await tapControl(page.getByRole('radio', { name: patient.sex, exact: true }));
   await typeText(page, 'Date of birth', patient.dob);
   await typeText(page, 'Height', patient.heightCm);
   await page

@@ -1,15 +1,14 @@
 import { expect, type Page } from '@playwright/test';
 
-import { pressButton } from '@/test/e2e/support/account';
+import { pressButton, tapControl } from '@/test/e2e/support/account';
 
 type TestType = 'Forced' | 'Bronchodilator' | 'Slow' | 'Peak flow';
 
 /** Starts and ends on the Test tab. It also sets the simulator to its fastest playback. */
 export async function pairSpirometer(page: Page) {
-  await page
-    .getByRole('radiogroup', { name: 'Playback speed' })
-    .getByRole('radio', { name: '20x' })
-    .click();
+  await tapControl(
+    page.getByRole('radiogroup', { name: 'Playback speed' }).getByRole('radio', { name: '20x' }),
+  );
   await pressButton(page, /Spirometer not paired/);
   await pressButton(page, 'Connect to Simulated spirometer');
   await pressButton(page, 'Back to the test');
@@ -22,7 +21,7 @@ export async function selectLungs(page: Page, label: string) {
 
 /** Goes from the Test tab, with a patient selected, to the "Start trial 1" button. */
 export async function startTest(page: Page, testType: TestType) {
-  await page.getByRole('radio', { name: testType, exact: true }).click();
+  await tapControl(page.getByRole('radio', { name: testType, exact: true }));
   await pressButton(page, 'Continue');
   if (testType === 'Forced' || testType === 'Bronchodilator')
     await pressButton(page, 'None apply, continue');
