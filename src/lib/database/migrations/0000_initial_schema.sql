@@ -17,11 +17,12 @@ CREATE TABLE `messages` (
 	`patientId` text NOT NULL,
 	`sender` text NOT NULL,
 	`sentAt` text NOT NULL,
+	`isRead` integer DEFAULT false NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `messages_by_patient` ON `messages` (`patientId`,`sentAt`);--> statement-breakpoint
-CREATE INDEX `messages_by_sender` ON `messages` (`sender`,`patientId`,`sentAt`);--> statement-breakpoint
+CREATE INDEX `messages_by_read_state` ON `messages` (`sender`,`isRead`,`patientId`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`revision` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`recordType` text NOT NULL,
