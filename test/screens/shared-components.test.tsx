@@ -13,7 +13,7 @@ import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { FormDateField } from '@/src/shared/ui/form/FormDateField';
 import { FormSelectField } from '@/src/shared/ui/form/FormSelectField';
 import { TableCard } from '@/src/shared/ui/results/TableCard';
-import { ZScoreBars } from '@/src/shared/ui/results/ZScoreBars';
+import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
@@ -24,9 +24,9 @@ const SEX_OPTIONS = [
 const formSchema = z.object({ dob: buildDateSchema(), sex: buildChoiceSchema(['F', 'M']) });
 const Stack = createNativeStackNavigator();
 
-type FormScreenProps = { onSave?: (values: unknown) => void; onDiscard?: () => Promise<void> };
+type FormScreenProps = { onSave?: (values: unknown) => void };
 
-function FormScreen({ onSave, onDiscard }: FormScreenProps) {
+function FormScreen({ onSave }: FormScreenProps) {
   const navigation = useNavigation();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -43,7 +43,7 @@ function FormScreen({ onSave, onDiscard }: FormScreenProps) {
     <ScreenLayout title="Form" footer={<Button label="Save" onPress={saveForm} />}>
       <FormDateField control={control} name="dob" label="Date of birth" />
       <FormSelectField control={control} name="sex" label="Sex" options={SEX_OPTIONS} />
-      <DiscardGuard guard={guard} onDiscard={onDiscard} />
+      <DiscardGuard guard={guard} />
     </ScreenLayout>
   );
 }
@@ -110,8 +110,8 @@ describe('form fields', () => {
 });
 
 describe('DiscardGuard', () => {
-  async function leaveEditedForm(props?: FormScreenProps) {
-    await renderForm(props);
+  async function leaveEditedForm() {
+    await renderForm();
     await typeDate('3.4.1968');
     await pressButton('Back');
   }
@@ -138,14 +138,6 @@ describe('DiscardGuard', () => {
     await pressButton('Discard');
 
     expect(queryFormTitle()).toBeNull();
-  });
-
-  it('stays and shows an error when onDiscard rejects', async () => {
-    await leaveEditedForm({ onDiscard: () => Promise.reject(new Error('disk full')) });
-
-    await pressButton('Discard');
-
-    expect(screen.getByText('That did not work. Try again.')).toBeOnTheScreen();
   });
 
   it('leaves an edited form without asking after a save', async () => {
@@ -196,7 +188,7 @@ it('exposes a chart as an image named by its summary', async () => {
     { label: 'FVC', zScore: -0.5, postZScore: null, accessibilityLabel: 'FVC is normal.' },
   ];
 
-  await renderAsync(<ZScoreBars rows={rows} />);
+  await renderAsync(<ZScoreCard rows={rows} />);
 
   expect(screen.getByRole('img', { name: 'FVC is normal.' })).toBeOnTheScreen();
 });

@@ -11,7 +11,13 @@ import {
 } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
-import { advanceTime, changeAppState, pressButton, typeText } from '@/test/screens/support/actions';
+import {
+  advanceTime,
+  changeAppState,
+  pressButton,
+  typeText,
+  writeRecords,
+} from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import { renderResult } from '@/test/screens/support/results';
 
@@ -34,9 +40,7 @@ describe('a result', () => {
     const { store } = await renderResult();
     const units = { ...DEFAULT_UNITS, volume: 'mL' } as const;
 
-    await act(async () =>
-      store.runTransaction((writer) => writer.savePreference(unitsPreference, units)),
-    );
+    await writeRecords(store, (writer) => writer.savePreference(unitsPreference, units));
 
     expect(screen.getByLabelText(/^FVC \(mL\), Best 3120, Pred/)).toBeVisible();
   });
@@ -96,9 +100,7 @@ describe('a result that is not on the phone', () => {
   it('appears when its details arrive', async () => {
     const { store } = await renderMissingResult();
 
-    await act(async () =>
-      store.runTransaction((writer) => storeSessionDetails(writer, buildForcedDetails())),
-    );
+    await writeRecords(store, (writer) => storeSessionDetails(writer, buildForcedDetails()));
 
     expect(screen.getByText('Mild obstruction')).toBeVisible();
   });
@@ -122,6 +124,16 @@ describe('the comment', () => {
     await runAction();
 
     expect(findSession()?.comment).toBe('Good effort');
+  });
+
+  it('does not rebuild the curves when it is saved', async () => {
+    const { findSession } = await renderResult();
+    const earlierProps = screen.getByLabelText(/^Flow-volume chart/).props;
+
+    await typeText('Comment', 'G');
+
+    expect(findSession()?.comment).toBe('G');
+    expect(screen.getByLabelText(/^Flow-volume chart/).props === earlierProps).toBe(true);
   });
 
   it('is in a PDF that is exported straight after typing', async () => {

@@ -12,8 +12,6 @@ export type CommitWrite = <Value>(
 
 type LocalWrite = {
   commitWrite: CommitWrite;
-  /** For an operation that opens its own transaction. Prefer commitWrite. */
-  runWrite: (operation: () => void) => void;
   /** The text to show while the latest write has failed. */
   writeError: string | undefined;
 };
@@ -35,14 +33,5 @@ export function useLocalWrite(): LocalWrite {
     onSaved?.(value);
   };
 
-  function runWrite(operation: () => void): void {
-    try {
-      operation();
-      setHasFailed(false);
-    } catch {
-      setHasFailed(true);
-    }
-  }
-
-  return { commitWrite, runWrite, writeError: hasFailed ? t('writeFailed') : undefined };
+  return { commitWrite, writeError: hasFailed ? t('writeFailed') : undefined };
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartView } from '@/src/shared/charts/ChartView';
+import { buildZScoreChart } from '@/src/shared/charts/z-score-chart';
 import type { ZScoreRowModel } from '@/src/shared/presentation/display-models';
 import { Card } from '@/src/shared/ui/Card';
-import { ZScoreBars } from '@/src/shared/ui/results/ZScoreBars';
 import { Typography } from '@/src/shared/ui/Typography';
 
 /** Renders nothing without rows. */
@@ -16,7 +17,7 @@ export function ZScoreCard({ rows }: { rows: readonly ZScoreRowModel[] }): React
       <Typography role="heading" variant="bodyStrong">
         {t('section.zScores')}
       </Typography>
-      <ZScoreBars rows={rows} />
+      <ChartView buildChart={(width) => buildZScoreChart({ width, rows })} />
       {rows.some(({ postZScore }) => postZScore !== null) && (
         <Typography variant="caption">{t('comparison:markerLegend')}</Typography>
       )}
