@@ -7,7 +7,7 @@ import { getProgressAccessibilityProps, getProgressPercent } from '@/src/shared/
 
 const RING_SIZES = {
   small: { baseDiameter: 64, strokeWidth: 6 },
-  medium: { baseDiameter: 132, strokeWidth: 8 },
+  medium: { baseDiameter: 140, strokeWidth: 8 },
   large: { baseDiameter: 200, strokeWidth: 12 },
 };
 

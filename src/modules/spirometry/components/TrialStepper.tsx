@@ -49,15 +49,14 @@ function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactEle
     backgroundColor: tones[marker.tone].background,
     borderColor: colors.transparent,
   };
+  const undecidedColor = isCurrent ? 'primary' : 'textSecondary';
+  const color = marker ? tones[marker.tone].foreground : undecidedColor;
   const pill = (
     <View style={[styles.pill, tint, isCurrent && styles.current]}>
-      {marker ? (
-        <Icon name={marker.icon} size="small" color={tones[marker.tone].foreground} />
-      ) : (
-        <Typography variant="badge" color={isCurrent ? 'primary' : 'textSecondary'}>
-          {index}
-        </Typography>
-      )}
+      <Typography variant="badge" color={color}>
+        {index}
+      </Typography>
+      {marker && <Icon name={marker.icon} size="small" color={color} />}
     </View>
   );
   if (!trial || !onSelect)
@@ -111,6 +110,7 @@ const styles = StyleSheet.create({
   wrappedStep: { width: `${100 / MAX_BUTTONS_PER_ROW}%` },
   button: { minWidth: sizes.touchTarget },
   pill: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: spacing.extraLarge,
