@@ -1,20 +1,69 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabButton } from '@/app/TabButton';
-import { useChatTab } from '@/app/tabs/chat-tab';
-import { patientsTab } from '@/app/tabs/patients-tab';
-import { settingsTab } from '@/app/tabs/settings-tab';
-import { Tabs } from '@/app/tabs/tab-bar';
-import { useTestTab } from '@/app/tabs/test-tab';
+import { useOpenBdTests } from '@/src/modules/bronchodilator/use-open-bd-tests';
+import { ConversationListScreen } from '@/src/modules/chat/screens/ConversationListScreen';
+import { useUnreadConversationCount } from '@/src/modules/chat/use-unread-messages';
+import { PatientDetailScreen } from '@/src/modules/patient-overview/screens/PatientDetailScreen';
+import { PatientListScreen } from '@/src/modules/patient-overview/screens/PatientListScreen';
+import { SettingsScreen } from '@/src/modules/settings/screens/SettingsScreen';
+import { TestSetupScreen } from '@/src/modules/test-setup/screens/TestSetupScreen';
+import type { PatientsStackParamList, TabParamList } from '@/src/shared/navigation/routes';
 import { colors, textStyles } from '@/src/shared/theme/tokens';
+import { Icon, type IconName } from '@/src/shared/ui/Icon';
 
 const TAB_BAR_HEIGHT = 60;
 
+const Tabs = createBottomTabNavigator<TabParamList>();
+const PatientsStack = createNativeStackNavigator<PatientsStackParamList>();
+
+/** label replaces the tab's accessible name while count is above 0. */
+type TabBadge = { count: number; label: string };
+
+function getTabOptions(
+  title: string,
+  icon: IconName,
+  badge?: TabBadge,
+): BottomTabNavigationOptions {
+  const hasBadge = badge !== undefined && badge.count > 0;
+  return {
+    title,
+    tabBarAccessibilityLabel: hasBadge ? badge.label : title,
+    tabBarBadge: hasBadge ? badge.count : undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size="large" color={focused ? 'primary' : 'textSecondary'} />
+    ),
+  };
+}
+
+/** A stack inside the tab, so that Patient detail keeps the tab bar. */
+function PatientsNavigator(): ReactElement {
+  return (
+    <PatientsStack.Navigator screenOptions={{ headerShown: false }}>
+      <PatientsStack.Screen name="PatientList" component={PatientListScreen} />
+      <PatientsStack.Screen name="PatientDetail" component={PatientDetailScreen} />
+    </PatientsStack.Navigator>
+  );
+}
+
 export function TabNavigator(): ReactElement {
+  const { t } = useTranslation(['common', 'spirometry', 'chat']);
   const insets = useSafeAreaInsets();
-  const testTab = useTestTab();
-  const chatTab = useChatTab();
+  const openTestCount = useOpenBdTests().length;
+  const unreadCount = useUnreadConversationCount();
+  const testBadge = {
+    count: openTestCount,
+    label: t('spirometry:setup.tabWaiting', { count: openTestCount }),
+  };
+  const chatBadge = { count: unreadCount, label: t('chat:tabUnread', { count: unreadCount }) };
+
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -28,10 +77,26 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       }}
     >
-      {patientsTab}
-      {testTab}
-      {chatTab}
-      {settingsTab}
+      <Tabs.Screen
+        name="PatientsTab"
+        component={PatientsNavigator}
+        options={getTabOptions(t('tabs.patients'), 'people')}
+      />
+      <Tabs.Screen
+        name="TestTab"
+        component={TestSetupScreen}
+        options={getTabOptions(t('tabs.test'), 'air', testBadge)}
+      />
+      <Tabs.Screen
+        name="ChatTab"
+        component={ConversationListScreen}
+        options={getTabOptions(t('tabs.chat'), 'chat-bubble-outline', chatBadge)}
+      />
+      <Tabs.Screen
+        name="SettingsTab"
+        component={SettingsScreen}
+        options={getTabOptions(t('tabs.settings'), 'settings')}
+      />
     </Tabs.Navigator>
   );
 }
