@@ -17,7 +17,7 @@ import {
   outdatesDetails,
 } from '@/src/modules/sync/apply-server-copy';
 import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
-import { findResult, RESULT_PARAMS, resultSchema } from '@/src/records/result';
+import { resultSchema, sortResults } from '@/src/records/result';
 import {
   getDocumentPath,
   getResultsPath,
@@ -64,15 +64,14 @@ function applyDetails(writer: RecordWriter, sessionId: string, details: ServerDe
     return;
   }
   const { session, trials, results } = detailsSchema.parse(details);
-  if (
+  const needsDetails =
     findRecord(database, 'sessionResults', sessionId) === null ||
-    outdatesDetails(database, session)
-  ) {
-    const orderedResults = RESULT_PARAMS.flatMap((param) => findResult(results, param) ?? []);
-    writer.saveLocalCopy('sessionResults', { id: sessionId, results: orderedResults });
-    trials.forEach((trial) => writer.saveLocalCopy('trial', trial));
-  }
+    outdatesDetails(database, session);
   applyServerCopy(writer, 'session', session);
+  // applyServerCopy stores nothing if the session or its current patient has been deleted.
+  if (!needsDetails || findRecord(database, 'session', sessionId) === null) return;
+  writer.saveLocalCopy('sessionResults', { id: sessionId, results: sortResults(results) });
+  trials.forEach((trial) => writer.saveLocalCopy('trial', trial));
 }
 
 /** Stores one revision of a session with its trials and results, in one transaction. */
@@ -83,7 +82,6 @@ export async function downloadSession(client: SyncClient, sessionId: string): Pr
     const details = await fetchDetails(client, sessionId);
     throwIfAborted(client);
     const localAfter = findRecord(store.database, 'session', sessionId);
-    if (localAfter === null) return;
     // A local copy that changed during the reads may be newer than details.
     if (details && isEqual(localBefore, localAfter)) {
       store.runTransaction((writer) => applyDetails(writer, sessionId, details));
