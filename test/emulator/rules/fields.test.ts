@@ -112,6 +112,11 @@ it.each<[Kind, string, number]>([
   await assertFails(createDocument('owner', kind, { [field]: 'z'.repeat(maxLength + 1) }));
 });
 
+it('counts an emoji as two characters, as the schemas do', async () => {
+  await assertSucceeds(createDocument('owner', 'reminder', { message: '😀'.repeat(100) }));
+  await assertFails(createDocument('owner', 'reminder', { message: '😀'.repeat(101) }));
+});
+
 it('limits a chunk to 700,000 characters', async () => {
   await assertSucceeds(createDocument('owner', 'chunk', { data: 'A'.repeat(700_000) }));
   await assertFails(createDocument('owner', 'chunk', { data: 'A'.repeat(700_001) }));
