@@ -1,13 +1,13 @@
-import { doc, getDocsFromServer, runTransaction, serverTimestamp, where } from 'firebase/firestore';
+import { doc, getDocsFromServer, runTransaction, where } from 'firebase/firestore';
 
 import { buildOwnedQuery, type Account } from '@/panel/src/data/account';
+import { addServerTimestamp } from '@/src/lib/firebase/server-timestamp';
 import { patientSchema, type Patient } from '@/src/records/patient';
 import { getPatientIdKey } from '@/src/records/patient-keys';
 import {
   COLLECTIONS,
   getDocumentPath,
   isTombstone,
-  SERVER_UPDATED_AT,
   toPatientDocument,
 } from '@/src/records/server-documents';
 
@@ -28,7 +28,7 @@ async function isPatientIdTaken(
 }
 
 function buildDocument(patient: Patient): Record<string, unknown> {
-  return { ...toPatientDocument(patient), [SERVER_UPDATED_AT]: serverTimestamp() };
+  return addServerTimestamp(toPatientDocument(patient));
 }
 
 /** A retry with the same patient.id creates no second patient. */

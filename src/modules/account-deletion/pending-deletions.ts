@@ -4,7 +4,7 @@ import type { SecureStorage } from '@/src/lib/secure-storage/secure-storage';
 import { readStoredJson } from '@/src/lib/secure-storage/stored-json';
 import { idSchema, instantSchema } from '@/src/records/fields';
 
-const STORAGE_KEY = 'pending-deletions';
+const PENDING_DELETIONS_KEY = 'pending-deletions';
 
 const pendingDeletionSchema = z.object({
   uid: idSchema,
@@ -16,7 +16,9 @@ const pendingDeletionSchema = z.object({
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export async function listPendingDeletions(storage: SecureStorage): Promise<PendingDeletion[]> {
-  return (await readStoredJson(storage, STORAGE_KEY, pendingDeletionSchema.array())) ?? [];
+  return (
+    (await readStoredJson(storage, PENDING_DELETIONS_KEY, pendingDeletionSchema.array())) ?? []
+  );
 }
 
 async function listOtherDeletions(storage: SecureStorage, uid: string): Promise<PendingDeletion[]> {
@@ -28,9 +30,12 @@ export async function addPendingDeletion(
   deletion: PendingDeletion,
 ): Promise<void> {
   const otherDeletions = await listOtherDeletions(storage, deletion.uid);
-  await storage.setItem(STORAGE_KEY, JSON.stringify([deletion, ...otherDeletions]));
+  await storage.setItem(PENDING_DELETIONS_KEY, JSON.stringify([deletion, ...otherDeletions]));
 }
 
 export async function removePendingDeletion(storage: SecureStorage, uid: string): Promise<void> {
-  await storage.setItem(STORAGE_KEY, JSON.stringify(await listOtherDeletions(storage, uid)));
+  await storage.setItem(
+    PENDING_DELETIONS_KEY,
+    JSON.stringify(await listOtherDeletions(storage, uid)),
+  );
 }

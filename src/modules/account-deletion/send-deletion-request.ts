@@ -1,13 +1,14 @@
 import { signOut } from 'firebase/auth';
-import { doc, serverTimestamp } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 
 import { commitTransaction } from '@/src/lib/firebase/commit-transaction';
+import { addServerTimestamp } from '@/src/lib/firebase/server-timestamp';
 import {
   removePendingDeletion,
   type PendingDeletion,
 } from '@/src/modules/account-deletion/pending-deletions';
 import { createDeletionRequest } from '@/src/records/deletion-request';
-import { getDocumentPath, SERVER_UPDATED_AT } from '@/src/records/server-documents';
+import { getDocumentPath } from '@/src/records/server-documents';
 import type { Services } from '@/src/shared/services/services';
 
 const TIMEOUT_MS = 20_000;
@@ -24,10 +25,7 @@ export async function sendDeletionRequest(
   const reference = doc(firestore, getDocumentPath('deletionRequest', uid));
   await commitTransaction(firestore, TIMEOUT_MS, async (transaction) => {
     if ((await transaction.get(reference)).exists()) return;
-    transaction.set(reference, {
-      ...createDeletionRequest(uid, createdAt),
-      [SERVER_UPDATED_AT]: serverTimestamp(),
-    });
+    transaction.set(reference, addServerTimestamp(createDeletionRequest(uid, createdAt)));
   });
   await removePendingDeletion(secureStorage, uid);
   await signOut(auth);

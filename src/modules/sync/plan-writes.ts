@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
-import { serverTimestamp } from 'firebase/firestore';
 
 import type { Database } from '@/src/lib/database/database-driver';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import type { OutboxEntry } from '@/src/lib/database/outbox-entries';
 import { getRecord } from '@/src/lib/database/record-rows';
 import { reportChunks } from '@/src/lib/database/tables';
+import { addServerTimestamp } from '@/src/lib/firebase/server-timestamp';
 import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import { RECORD_SCHEMAS } from '@/src/modules/sync/record-schemas';
 import { keepsLocalMeasurement, resolveConflict } from '@/src/modules/sync/resolve-conflict';
@@ -20,7 +20,6 @@ import {
   getResultsPath,
   isTombstone,
   listDetailDocuments,
-  SERVER_UPDATED_AT,
   toPatientDocument,
   toSessionDocument,
   type ServerDocument,
@@ -39,10 +38,6 @@ export function getEntryPath(database: Database, { recordType, recordId }: Outbo
 function toDocumentData({ recordType }: OutboxEntry, record: object): object {
   if (recordType === 'patient') return toPatientDocument(record as Patient);
   return recordType === 'session' ? toSessionDocument(record as Session) : record;
-}
-
-function addServerTimestamp(data: object): ServerDocument['data'] {
-  return { ...data, [SERVER_UPDATED_AT]: serverTimestamp() };
 }
 
 function planDetailWrites(database: Database, entry: OutboxEntry, server: Session | null): Write[] {
