@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { commentSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import {
+  commentSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  ownedRecordSchema,
+} from '@/src/records/fields';
 
 export const SHORTEST_WAIT_MIN = 10;
 export const LONGEST_WAIT_MIN = 30;
@@ -14,14 +20,14 @@ export const bdTestSchema = ownedRecordSchema.extend({
   preId: idSchema,
   postId: idSchema.nullable(),
   /** drug, doseMcg and waitMin hold the default preset until dosedAt is set. */
-  drug: z.string().min(1).max(DRUG_MAX_LENGTH),
+  drug: createTextSchema(DRUG_MAX_LENGTH).min(1),
   doseMcg: z.number().positive().max(MAX_DOSE_MCG),
   waitMin: z.int().min(SHORTEST_WAIT_MIN).max(LONGEST_WAIT_MIN),
   dosedAt: instantSchema.nullable(),
   /** From dosedAt to the first post trial; to the start of the post session until that ends. */
   actualWaitMin: z.number().min(0).nullable(),
   /** Set when the post session started before the wait ended. */
-  overrideReason: z.string().min(1).max(OVERRIDE_REASON_MAX_LENGTH).nullable(),
+  overrideReason: createTextSchema(OVERRIDE_REASON_MAX_LENGTH).min(1).nullable(),
   verdict: z.enum(['positive', 'negative', 'incomplete']),
   comment: commentSchema,
   startedAt: instantSchema,
