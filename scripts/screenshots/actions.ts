@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '@/dev/test-logins';
-import { confirmRegion, submitSignIn } from '@/test/e2e/support/account';
+import { confirmRegion, submitSignIn, tapControl } from '@/test/e2e/support/account';
 
 const PAUSE_DELAY_MS = 5_000;
 
@@ -23,7 +23,7 @@ export async function signInToSeededAccount(page: Page): Promise<void> {
 }
 
 export async function selectRadio(page: Page, name: string): Promise<void> {
-  await page.getByRole('radio', { name, exact: true }).click();
+  await tapControl(page.getByRole('radio', { name, exact: true }));
 }
 
 export async function selectOption(page: Page, name: string, label: string): Promise<void> {

@@ -6,7 +6,6 @@ import baseConfig from '@/playwright.config';
 export default defineConfig({
   ...baseConfig,
   testDir: '.',
-  testMatch: '*.scenario.ts',
   outputDir: '../../output/screenshot-failures',
   globalSetup: '../../test/e2e/support/build-bundle.ts',
   fullyParallel: true,

@@ -48,7 +48,7 @@ describe('Correct details', () => {
   it("leaves the patient's record when that offer is declined", async () => {
     const { store } = await enterCorrectHeight();
 
-    await pressControl('checkbox', "Also correct the patient's record");
+    await pressControl('checkbox', 'Also correct the patient’s record');
     await pressButton('Save correction');
 
     expect(getRecord(store.database, 'patient', 'patient-1').heightCm).toBe(146);
@@ -92,7 +92,7 @@ describe('Correct details', () => {
     await pressButton(/Luca Ferri/);
     await pressButton('Save correction');
 
-    expect(screen.getByText('Luca Ferri · 1 Jun 1966 · ID 39105')).toBeVisible();
+    expect(screen.getByLabelText('Luca Ferri · 1 Jun 1966 · ID 39105')).toBeVisible();
     expect(screen.getByLabelText(PREDICTED_3_L)).toBeVisible();
   });
 });

@@ -145,7 +145,7 @@ describe('the pre-test check', () => {
   it('stores a changed height on the patient and in the session', async () => {
     const { store, listSessions } = await renderPreTestCheck(OUTDATED_HEIGHT);
 
-    await typeText('Height (cm)', '164,5');
+    await typeText('Height', '164,5');
     await pressButton('None apply, continue');
 
     expect(findRecord(store.database, 'patient', 'patient-1')?.heightCm).toBe(164.5);
@@ -179,7 +179,7 @@ describe('the pre-test check', () => {
   it('refuses a height out of range', async () => {
     const { listSessions } = await renderPreTestCheck();
 
-    await typeText('Height (cm)', '300');
+    await typeText('Height', '300');
     await pressButton('None apply, continue');
 
     expect(screen.getByText(/50 to 250 cm/)).toBeVisible();

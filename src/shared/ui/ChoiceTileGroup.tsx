@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { cardShadow, colors, radii, spacing } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
 import type { Option } from '@/src/shared/ui/option';
@@ -33,7 +34,7 @@ export function ChoiceTileGroup<Value>({
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" isWrapping>
       {options.map((option) => (
-        <Pressable
+        <ActionPressable
           key={String(option.value)}
           role="radio"
           aria-label={option.label}
@@ -52,7 +53,7 @@ export function ChoiceTileGroup<Value>({
             <IconSquare icon={option.icon} />
           )}
           <Typography variant="label">{option.label}</Typography>
-        </Pressable>
+        </ActionPressable>
       ))}
     </Row>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type FlowTrial, hasFault } from '@/src/modules/spirometry/flow-trial';
 import { formatDecision } from '@/src/shared/presentation/trial-messages';
@@ -13,6 +13,7 @@ import {
   type Tone,
   tones,
 } from '@/src/shared/theme/tokens';
+import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
@@ -68,7 +69,7 @@ function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactEle
 
   const state = marker?.tone === 'warning' ? t('review.acceptedWithFault') : formatDecision(trial);
   return (
-    <Pressable
+    <ActionPressable
       role="button"
       aria-label={t('review.trialButton', { index, state })}
 
@@ -76,7 +77,7 @@ function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactEle
       style={({ pressed }) => [styles.step, style, styles.button, pressed && styles.pressed]}
     >
       {pill}
-    </Pressable>
+    </ActionPressable>
   );
 }
 

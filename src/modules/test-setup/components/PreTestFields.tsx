@@ -49,6 +49,7 @@ export function HeightFields({
         name="heightCm"
         label={t('check.height')}
         hint={t('check.heightConfirmedOn', { date: formatCalendarDate(patient.heightConfirmedOn) })}
+        suffix="cm"
         inputMode="decimal"
       />
       {isDue && !fieldState.isDirty && (

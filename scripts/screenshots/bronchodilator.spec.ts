@@ -28,6 +28,8 @@ test('the dose and the wait', async ({ page }) => {
 
   await page.clock.fastForward('11:00');
   await pressButton(page, /Ready.*Maria/);
+  // The notification banner covers the header for a few seconds.
+  await page.clock.fastForward('00:10');
   await captureScreen(page, 'bronchodilator-ready');
 
   await pressButton(page, 'End without a post test');

@@ -1,3 +1,4 @@
+import { PORTS } from '@/dev/addresses';
 import { LONG_NAME_PATIENT, toggleSwitch, waitForText } from '@/scripts/screenshots/actions';
 import { captureScreen } from '@/scripts/screenshots/capture';
 import { SIMULATED_ERROR_MESSAGE, test } from '@/scripts/screenshots/fixtures';
@@ -61,6 +62,16 @@ test('a render error', async ({ page }) => {
   await pressButton(page, 'Add reminder');
   await waitForText(page, 'Something went wrong');
   await captureScreen(page, 'recovery');
+});
+
+test('a failed upload', async ({ page }) => {
+  await page.route(
+    ({ port }) => port === String(PORTS.firestore),
+    (route) => route.abort(),
+  );
+  await signUp(page);
+  await waitForText(page, 'could not be uploaded');
+  await captureScreen(page, 'patients-upload-error');
 });
 
 test('sync problems', async ({ page }) => {
