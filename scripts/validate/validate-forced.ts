@@ -5,12 +5,9 @@ import {
   appendZeroFlow,
   type ForcedRecording,
 } from '@/scripts/validate/forced-recordings';
+import { readJsonLines } from '@/scripts/validate/read-rows';
 import { validateForcedFindings } from '@/scripts/validate/validate-forced-findings';
-import {
-  checkTolerance,
-  readJsonLines,
-  type ValidationCheck,
-} from '@/scripts/validate/validation-check';
+import { checkTolerance, type ValidationCheck } from '@/scripts/validate/validation-check';
 import { createForcedCoach } from '@/src/clinical/forced/forced-coach';
 import { gradeSession } from '@/src/clinical/forced/grade-session';
 import { measureForcedTrial } from '@/src/clinical/forced/measure-forced-trial';

@@ -1,8 +1,8 @@
 import path from 'node:path';
 
+import { readJsonLines } from '@/scripts/validate/read-rows';
 import {
   checkTolerance,
-  readJsonLines,
   type NumericCase,
   type ValidationCheck,
 } from '@/scripts/validate/validation-check';

@@ -1,12 +1,16 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { z } from 'zod';
+
+import { readCsvRows } from '@/scripts/validate/read-rows';
 import { checkTolerance, type ValidationCheck } from '@/scripts/validate/validation-check';
 import {
   calculateReferenceValues,
-  type ReferenceInput,
   type ReferenceValues,
 } from '@/src/clinical/reference/calculate-reference-values';
+import { ETHNICITIES, SEXES } from '@/src/records/patient';
+import { RESULT_PARAMS } from '@/src/records/result';
+import { sessionSchema } from '@/src/records/session';
 
 const TOLERANCE = 0.00051;
 const FEV075_TOLERANCE = 0.005;
@@ -16,35 +20,45 @@ const CHECKED_COLUMNS = [
   ['z_score', 'z'],
 ] as const;
 
-type CsvRow = Record<string, string>;
-type ReferenceCase = { id: string; row: CsvRow; actual: ReferenceValues | null };
+const numberCellSchema = z.string().min(1).transform(Number).pipe(z.number());
+const optionalNumberCellSchema = z
+  .string()
+  .transform((cell) => cell || null)
+  .pipe(numberCellSchema.nullable());
+const referenceRowSchema = z.object({
+  equation_set: sessionSchema.shape.equationSet.unwrap(),
+  parameter: z.enum(RESULT_PARAMS),
+  sex: z.enum(SEXES),
+  /** Empty for the equation sets that have no ethnicity term. */
+  ethnicity: z.enum([...ETHNICITIES, '']),
+  age_years: numberCellSchema,
+  height_cm: numberCellSchema,
+  measured: optionalNumberCellSchema,
+  status: z.enum(['ok', 'out_of_range']),
+  predicted: optionalNumberCellSchema,
+  lln: optionalNumberCellSchema,
+  z_score: optionalNumberCellSchema,
+});
 
-/** The file has no quoted fields. */
-function readCsvRows(filePath: string): CsvRow[] {
-  const lines = readFileSync(filePath, 'utf8').trim().split(/\r?\n/);
-  const [columns, ...rows] = lines.map((line) => line.split(','));
-  return rows.map((cells) =>
-    Object.fromEntries(columns.map((column, index) => [column, cells[index]])),
-  );
-}
+type ReferenceRow = z.output<typeof referenceRowSchema>;
+type ReferenceCase = { id: string; row: ReferenceRow; actual: ReferenceValues | null };
 
-function evaluateRow(row: CsvRow, index: number): ReferenceCase {
+function evaluateRow(row: ReferenceRow, index: number): ReferenceCase {
   const actual = calculateReferenceValues({
     equationSet: row.equation_set,
     parameter: row.parameter,
     sex: row.sex,
-    // The cell is empty for the equation sets that have no ethnicity term.
     ethnicity: row.ethnicity || 'other',
-    ageYears: Number(row.age_years),
-    heightCm: Number(row.height_cm),
-    measuredValue: row.measured === '' ? null : Number(row.measured),
-  } as ReferenceInput);
-  return { id: `line ${index + 2} (${row.equation_set} ${row.parameter})`, row, actual };
+    ageYears: row.age_years,
+    heightCm: row.height_cm,
+    measuredValue: row.measured,
+  });
+  return { id: `row ${index + 1} (${row.equation_set} ${row.parameter})`, row, actual };
 }
 
 function checkValues(label: string, cases: ReferenceCase[], tolerance: number): ValidationCheck {
   const numericCases = cases.flatMap(({ id, row, actual }) =>
-    CHECKED_COLUMNS.filter(([column]) => row[column] !== '').map(([column, field]) => ({
+    CHECKED_COLUMNS.filter(([column]) => row[column] !== null).map(([column, field]) => ({
       id: `${id} ${column}`,
       actual: actual?.[field],
       expected: Number(row[column]),
@@ -68,7 +82,9 @@ function checkRanges(cases: ReferenceCase[]): ValidationCheck {
 }
 
 export function validateReference(directory: string): ValidationCheck[] {
-  const cases = readCsvRows(path.join(directory, 'reference_cases.csv')).map(evaluateRow);
+  const cases = readCsvRows(path.join(directory, 'reference_cases.csv'), referenceRowSchema).map(
+    evaluateRow,
+  );
   const fev075Cases = cases.filter(({ row }) => row.parameter === 'FEV075');
   const otherCases = cases.filter(({ row }) => row.parameter !== 'FEV075');
   const equationSets = [...new Set(cases.map(({ row }) => row.equation_set))];

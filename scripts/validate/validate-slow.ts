@@ -1,10 +1,7 @@
 import path from 'node:path';
 
-import {
-  checkTolerance,
-  readJsonLines,
-  type ValidationCheck,
-} from '@/scripts/validate/validation-check';
+import { readJsonLines } from '@/scripts/validate/read-rows';
+import { checkTolerance, type ValidationCheck } from '@/scripts/validate/validation-check';
 import { findBreathPhases, getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
 import { calculateRange, integrateFlow } from '@/src/clinical/signal/samples';
 import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';

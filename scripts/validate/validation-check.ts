@@ -1,16 +1,7 @@
-import { readFileSync } from 'node:fs';
-
 /** One row of the validation report. It passes when failures is empty. */
 export type ValidationCheck = { label: string; summary: string; failures: string[] };
 
 export type NumericCase = { id: string; actual: number | null | undefined; expected: number };
-
-export function readJsonLines<Row>(filePath: string): Row[] {
-  return readFileSync(filePath, 'utf8')
-    .split('\n')
-    .filter((line) => line.trim() !== '')
-    .map((line) => JSON.parse(line) as Row);
-}
 
 /** A missing actual value fails, and so does an empty list of cases. */
 export function checkTolerance(
