@@ -26,6 +26,11 @@ export function assessSignalQuality(summary: OximetrySummary): SignalQuality {
   return { level, goodSignalPercent };
 }
 
+/** True when only its length keeps a recording from having a summary. */
+export function isRecordingTooShort({ level, goodSignalPercent }: SignalQuality): boolean {
+  return level === 'insufficient' && goodSignalPercent >= GOOD_SIGNAL_MIN_PERCENT;
+}
+
 /** True when the latest 5 s have a good signal, which starts the countdown. */
 export function hasStableSignal(samples: readonly OximetrySample[]): boolean {
   return (

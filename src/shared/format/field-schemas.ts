@@ -49,13 +49,15 @@ export function buildTextSchema({
 function buildParsedSchema<Value>(
   parseText: (text: string) => ParseResult<Value, ParseFailure>,
   requiredMessage: string,
+  failureMessages: Partial<Record<ParseFailure, string>> = {},
 ): FieldSchema<Value> {
   return buildTextSchema({ maxLength: PARSED_TEXT_MAX_LENGTH, requiredMessage }).transform(
     (text, context) => {
       const result = parseText(text);
       if (result.isValid) return result.value;
       const reason: ParseFailure = result.reason;
-      context.issues.push({ code: 'custom', input: text, message: t(`parseFailure.${reason}`) });
+      const message = failureMessages[reason] ?? t(`parseFailure.${reason}`);
+      context.issues.push({ code: 'custom', input: text, message });
       return z.NEVER;
     },
   );
@@ -72,6 +74,8 @@ export function buildDecimalSchema({
   return buildParsedSchema(
     (text) => parseDecimal(text, [unit, ...unitAliases]),
     requiredMessage,
+    // Names the unit, so that "2.5 mg" is not retyped as 2.5 in a field of micrograms.
+    unit ? { notNumber: t('validation.notNumberInUnit', { unit }) } : {},
   ).refine((value) => value >= min && value <= max, rangeMessage);
 }
 

@@ -10,7 +10,7 @@ import {
 import { normalizeInput } from '@/src/shared/format/normalize-input';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
-/** The range of the GLI equations, compared with the age to 0.1 year. */
+/** The range of the GLI equations, in completed years, as people state an age. */
 const AGE_RANGE_YEARS = { min: 3, max: 95 };
 
 /** Matches "1.72", "1,72 m" and "1m72". */
@@ -40,7 +40,7 @@ export const weightSchema = makeOptional(
 );
 
 function isAgeInRange(dob: string): boolean {
-  const ageYears = calculateAgeYears(dob, new Date());
+  const ageYears = Math.floor(calculateAgeYears(dob, new Date()));
   return ageYears >= AGE_RANGE_YEARS.min && ageYears <= AGE_RANGE_YEARS.max;
 }
 

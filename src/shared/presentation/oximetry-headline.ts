@@ -1,6 +1,6 @@
 import { SPO2_MIN_VALID_PERCENT } from '@/src/clinical/oximetry/classify-sample';
 import type { OximetryEvaluation } from '@/src/clinical/oximetry/evaluate-oximetry';
-import type { SignalQuality } from '@/src/clinical/oximetry/signal-quality';
+import { isRecordingTooShort, type SignalQuality } from '@/src/clinical/oximetry/signal-quality';
 import type { SitToStandFigures } from '@/src/clinical/oximetry/sit-to-stand';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { getTranslator } from '@/src/shared/i18n/i18n';
@@ -54,13 +54,18 @@ function describeTarget(evaluation: OximetryEvaluation, { spo2Target }: Oximetry
   ];
 }
 
+function describeMissingSummary(signalQuality: SignalQuality): string | null {
+  if (isRecordingTooShort(signalQuality)) return translate('sentence.tooShort');
+  return signalQuality.level === 'insufficient' ? translate('sentence.insufficient') : null;
+}
+
 function buildSentences(evaluation: OximetryEvaluation, context: OximetryContext): string[] {
   const { finding, belowRangeDurationS, signalQuality, sitToStand } = evaluation;
   return [
     belowRangeDurationS > 0
       ? translate('sentence.belowRange', { duration: formatDuration(belowRangeDurationS) })
       : null,
-    signalQuality.level === 'insufficient' ? translate('sentence.insufficient') : null,
+    describeMissingSummary(signalQuality),
     evaluation.isExertionInconclusive
       ? translate('sentence.inconclusive')
       : sitToStand && describeFall(sitToStand),
@@ -68,14 +73,16 @@ function buildSentences(evaluation: OximetryEvaluation, context: OximetryContext
   ].filter((sentence) => sentence !== null);
 }
 
-function buildBadges(
-  { level, goodSignalPercent }: SignalQuality,
-  context: OximetryContext,
-): BadgeModel[] {
+function formatSignalQuality(signalQuality: SignalQuality): string {
+  if (isRecordingTooShort(signalQuality)) return translate('signal.tooShort');
+  const { level, goodSignalPercent } = signalQuality;
   // Rounding down keeps 79.6% from reading as the 80% that a good signal needs.
-  const signalLabel = translate(`signal.${level}`, { percent: Math.floor(goodSignalPercent) });
+  return translate(`signal.${level}`, { percent: Math.floor(goodSignalPercent) });
+}
+
+function buildBadges(signalQuality: SignalQuality, context: OximetryContext): BadgeModel[] {
   const badges: BadgeModel[] = [
-    { label: signalLabel, tone: SIGNAL_TONES[level] },
+    { label: formatSignalQuality(signalQuality), tone: SIGNAL_TONES[signalQuality.level] },
     { label: formatOxygenSupply(context), tone: 'neutral' },
   ];
   if (context.partialReason) badges.push({ label: translate('partial'), tone: 'warning' });

@@ -33,7 +33,7 @@ describe('the dose form', () => {
     ['doseMcg', '0', DOSE_RANGE_ERROR],
     ['doseMcg', '0.4', DOSE_RANGE_ERROR],
     ['doseMcg', '10001', DOSE_RANGE_ERROR],
-    ['doseMcg', '2.5 mg', 'Enter only the number, in digits.'],
+    ['doseMcg', '2.5 mg', 'Enter the value in µg, in digits.'],
     ['waitMin', '', WAIT_RANGE_ERROR],
     ['waitMin', '0', WAIT_RANGE_ERROR],
     ['waitMin', '9', WAIT_RANGE_ERROR],

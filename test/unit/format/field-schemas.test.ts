@@ -30,7 +30,7 @@ describe('number fields', () => {
   });
 
   it('gives only the parse error for text that is not a number', () => {
-    expect(getMessages(heightSchema, 'tall')).toEqual(['Enter only the number, in digits.']);
+    expect(getMessages(heightSchema, 'tall')).toEqual(['Enter the value in cm, in digits.']);
   });
 
   it('refuses a fraction in an integer field', () => {

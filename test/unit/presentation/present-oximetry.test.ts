@@ -57,6 +57,13 @@ describe('a spot check', () => {
     });
   });
 
+  it('attributes a missing summary to the length of a 14 s recording with a good signal', () => {
+    expect(buildModel({}, [14, 96]).headline).toMatchObject({
+      sentences: [expect.stringContaining('Record again for longer')],
+      badges: [{ label: 'Recording too short' }, { label: 'Room air' }],
+    });
+  });
+
   it('does not round a limited signal up to 80%', () => {
     expect(buildModel({}, [239, 96], [61, null]).headline.badges[0].label).toBe(
       'Signal limited · 79% valid',
