@@ -79,6 +79,19 @@ test('skips and reports a malformed patient', async ({ page }) => {
   await expect(getListRows(page)).toHaveCount(1);
 });
 
+test('recovers from a render error', async ({ page }) => {
+  await signInWithOnePatient(page);
+  await expect(getListRows(page)).toHaveCount(1);
+  // The patient's page formats a date of birth while it renders.
+  await page.evaluate('Date.prototype.getFullYear = undefined');
+  await followLink(page, 'Marta Nowak');
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+
+  await followLink(page, 'Back to Patients');
+
+  await expect(getListRows(page)).toHaveText([/Marta Nowak/]);
+});
+
 test('shows no patient after Sign out and Back', async ({ page }) => {
   await signInWithOnePatient(page);
   await followLink(page, 'Marta Nowak');
