@@ -24,11 +24,6 @@ export function DevicePairingScreen({
     void adapter.requestAccess();
   }, [adapter]);
 
-  function closeScreen(): void {
-    // Without this check, a double tap would close the test screen too.
-    if (navigation.isFocused()) navigation.goBack();
-  }
-
   return (
     <ScreenLayout
       header="back"
@@ -37,7 +32,7 @@ export function DevicePairingScreen({
         <Button
           variant={status === 'connected' ? 'primary' : 'secondary'}
           label={route.params ? t('backToTest') : t('done')}
-          onPress={closeScreen}
+          onPress={navigation.goBack}
         />
       }
     >

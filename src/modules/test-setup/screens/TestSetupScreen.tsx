@@ -65,8 +65,6 @@ export function TestSetupScreen({ navigation, route }: TestSetupScreenProps): Re
 
   function openTest(): void {
     if (!patient) return setIsPickerVisible(true);
-    // The first tap of a double tap has already opened the next screen.
-    if (!navigation.isFocused()) return;
     const newTest = { patientId: patient.id, location };
     if (testType === 'oximetry') return navigation.navigate('OximetrySetup', newTest);
     if (testType === 'forced' || testType === 'bd_pre') {
