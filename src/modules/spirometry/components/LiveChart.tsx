@@ -18,7 +18,7 @@ import type { Plot } from '@/src/shared/charts/plot';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EndMarker = Animated.createAnimatedComponent(Circle);
 
-const MIN_HEIGHT_PER_WEIGHT = 28;
+const MIN_HEIGHT_PER_WEIGHT = 32;
 const END_MARKER_RADIUS = 5;
 
 type CommonProps = { recorder: TrialRecorder; paint: Paint };
