@@ -68,7 +68,7 @@ test.describe.serial('a completed forced session', () => {
     const failSwitch = page.getByRole('switch', { name: 'Mail service fails' });
     await failSwitch.click();
     await pressButton(page, 'Email report');
-    await typeText(page, "Recipient's email", 'gp@surgery.example');
+    await typeText(page, 'Recipient’s email', 'gp@surgery.example');
     await pressButton(page, 'Send report');
     await expect(page.getByText('Failed', { exact: true })).toBeVisible();
 

@@ -21,7 +21,7 @@ const sessionId = details.session.id;
 
 async function emailReport(recipient = RECIPIENT) {
   await pressButton('Email report');
-  await typeText("Recipient's email", recipient);
+  await typeText('Recipient’s email', recipient);
   await pressButton('Send report');
   await advanceTime(10);
 }
@@ -81,7 +81,7 @@ describe('Email report', () => {
   it('queues one email after a double tap', async () => {
     const { store } = await renderResult(details);
     await pressButton('Email report');
-    await typeText("Recipient's email", ' GP@Surgery.example ');
+    await typeText('Recipient’s email', ' GP@Surgery.example ');
 
     await pressButtonTwice('Send report');
 
