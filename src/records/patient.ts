@@ -57,6 +57,5 @@ export const patientSchema = ownedRecordSchema.extend({
 });
 
 export type Patient = z.infer<typeof patientSchema>;
-export type Sex = Patient['sex'];
 export type Ethnicity = Patient['ethnicity'];
 export type Spo2Target = Patient['spo2Target'];

@@ -16,7 +16,7 @@ type ParameterRepeatability = {
 };
 
 /** A parameter is null with fewer than two acceptable values; isRepeatable is then false. */
-export type Repeatability = Record<GradedParameter, ParameterRepeatability | null> & {
+type Repeatability = Record<GradedParameter, ParameterRepeatability | null> & {
   isRepeatable: boolean;
 };
 

@@ -7,7 +7,7 @@ import type { SessionDetails } from '@/src/records/session-details';
 import { filterTrialsByKind } from '@/src/records/trial';
 
 /** A value is null when no accepted trial qualifies for it. */
-export type ReportedValues = {
+type ReportedValues = {
   fev1L: number | null;
   fvcL: number | null;
   /** A fraction, from the reported FEV1 and FVC, which may come from different trials. */

@@ -11,7 +11,7 @@ export type NextBlowGuidance =
   | { code: 'MORE_ACCEPTABLE_TRIALS'; trialCount: number }
   | { code: 'FEV1_NOT_REPEATABLE' | 'FVC_NOT_REPEATABLE'; differenceL: number; minimumL: number };
 
-export type StopAdvice = 'FEV1_FALL' | 'TRIAL_LIMIT' | 'QUALITY_MET';
+type StopAdvice = 'FEV1_FALL' | 'TRIAL_LIMIT' | 'QUALITY_MET';
 
 const FEV1_FALL_LIMIT_PERCENT = 80;
 const REPEATABILITY_CODES = [

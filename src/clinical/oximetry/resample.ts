@@ -17,7 +17,7 @@ const MISSING_SAMPLE: OximetrySample = {
 type TimedSample = { sample: OximetrySample; receivedAtMs: number };
 
 /** All times come from one monotonic clock. */
-export type SampleBuffer = {
+type SampleBuffer = {
   /** The end of the first second that has no sample yet. */
   secondEndMs: number;
   /** Oldest first. */

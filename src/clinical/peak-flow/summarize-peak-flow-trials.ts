@@ -4,7 +4,7 @@ import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
 export const PEAK_FLOW_BLOW_COUNT = 3;
 export const PEAK_FLOW_VARIATION_LIMIT_LPM = 40;
 
-export type PeakFlowSummary = {
+type PeakFlowSummary = {
   pefLps: number;
   /** Accepted blows still needed for a best of three. */
   missingBlowCount: number;

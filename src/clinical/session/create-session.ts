@@ -5,7 +5,7 @@ import { EMPTY_SUMMARY, type Demographics, type Session } from '@/src/records/se
 /** Increment when a change under src/clinical can alter a stored value, status or grade. */
 export const ALGORITHM_VERSION = 1;
 
-export type SessionOptions = Pick<Session, 'id' | 'type' | 'location' | 'refSet' | 'startedAt'> &
+type SessionOptions = Pick<Session, 'id' | 'type' | 'location' | 'refSet' | 'startedAt'> &
   Partial<Session>;
 
 export function getDemographics(

@@ -3,7 +3,7 @@ import { toMillilitres } from '@/src/clinical/signal/units';
 import type { SlowTrial } from '@/src/records/slow-trial';
 
 /** Every volume but VC needs a trial with a stable tidal baseline. */
-export type SlowSummary = {
+type SlowSummary = {
   vcL: number;
   icL: number | null;
   ervL: number | null;

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 
-export type AuthFailure =
+type AuthFailure =
   | 'badCredentials'
   | 'emailInUse'
   | 'weakPassword'

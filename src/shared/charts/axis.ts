@@ -9,7 +9,7 @@ export type Tick = { value: number; label: string };
 /** Values are in the stored unit. Only the title and the tick labels follow the units setting. */
 export type Axis = Range & { title: string; ticks: Tick[] };
 
-export type TickOptions = { tickCount: number; unit?: DisplayUnit };
+type TickOptions = { tickCount: number; unit?: DisplayUnit };
 
 /** d3 can return up to 1.6 times the ticks asked for; labels still fit at that density. */
 const TICK_SPACING_PX = { horizontal: 60, vertical: 36 };

@@ -29,7 +29,7 @@ import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
 
 const translate = getTranslator('comparison');
 
-export type ComparisonModel = {
+type ComparisonModel = {
   headline: HeadlineModel;
   table: TableModel;
   zScoreRows: ZScoreRowModel[];

@@ -20,7 +20,7 @@ import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
 const translate = getTranslator('results');
 
 /** A list of rows is empty when its section does not apply. */
-export type SpirometryModel = {
+type SpirometryModel = {
   headline: HeadlineModel;
   notices: NoticeModel[];
   parameterTable: TableModel;

@@ -14,7 +14,7 @@ import { buildGradeBadge, getParamLabel } from '@/src/shared/presentation/labels
 const translate = getTranslator('results');
 
 /** "FEV1 grade A" and "FVC grade A". */
-export function buildParameterGradeBadges({
+function buildParameterGradeBadges({
   fev1Grade,
   fvcGrade,
 }: Pick<Session, 'fev1Grade' | 'fvcGrade'>): BadgeModel[] {
