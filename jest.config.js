@@ -1,62 +1,52 @@
-const iosPreset = require('jest-expo/ios/jest-preset');
+const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/esbuild-transformer.js';
 
-// These packages publish untranspiled or ES module code.
-const TRANSFORMED_PACKAGES = [
-  'react-native',
-  '@react-native',
-  '@react-navigation',
-  'expo',
-  '@expo',
-  'jest-expo',
-  '@shopify/flash-list',
-  'standard-navigation',
-  'firebase/',
-  '@firebase',
-  'd3-',
-  'internmap',
-];
+// Prefixes of the packages that publish ES modules, and of those that also need Babel.
+const ES_MODULE_PACKAGES = 'firebase/|@firebase/|d3-|internmap';
+const REACT_NATIVE_PACKAGES =
+  '@?react-native|@react-navigation|@?expo|jest-expo|@shopify/flash-list|standard-navigation';
 
 const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output/'],
-  transform: { '\\.(mjs|[jt]sx?)$': iosPreset.transform['\\.[jt]sx?$'] },
-  transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  // A global look-up is slow in Jest's sandbox, and the signal code calls Math in tight loops.
+  sandboxInjectedGlobals: ['Math'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
 };
 
-const reactNativeOptions = {
-  ...commonOptions,
-  resolver: 'react-native-worklets/jest/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
-};
+const nodeOptions = { ...commonOptions, transform: { '\\.(m?js|tsx?|sql)$': ESBUILD_TRANSFORMER } };
+
+function getPhoneOptions(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: { [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
+    fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
   projects: [
+    { ...nodeOptions, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
     {
-      ...commonOptions,
-      displayName: 'unit',
-      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+      ...getPhoneOptions('ios'),
+      testMatch: ['<rootDir>/test/{screens,native}/**/*.test.{ts,tsx}'],
     },
+    { ...getPhoneOptions('android'), testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'] },
     {
-      ...reactNativeOptions,
-      displayName: 'screens',
-      preset: 'jest-expo/ios',
-      fakeTimers: {
-        enableGlobally: true,
-        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-      },
-      testMatch: ['<rootDir>/test/screens/**/*.test.tsx'],
-    },
-    ...['ios', 'android'].map((platform) => ({
-      ...reactNativeOptions,
-      displayName: platform,
-      preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
-    })),
-    {
-      ...commonOptions,
+      ...nodeOptions,
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/emulator/**/*.test.ts'],
+      setupFiles: ['<rootDir>/test/setup/webchannel-transport.ts'],
+      moduleNameMapper: {
+        ...commonOptions.moduleNameMapper,
+        // Phones use WebChannel. The Node build uses gRPC, whose listen stream the emulator
+        // intermittently corrupts: https://github.com/firebase/firebase-tools/issues/8654
+        '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+      },
     },
   ],
 };

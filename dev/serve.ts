@@ -1,10 +1,12 @@
 // Starts the servers of the dev entry. The emulators must already be running.
+// Arguments are passed to `expo start`.
 import { execSync } from 'node:child_process';
 
 import concurrently from 'concurrently';
 
 import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 
+const metroOptions = process.argv.slice(2).join(' ');
 const metroHost = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
 
 execSync('tsx dev/seed/main.ts', { stdio: 'inherit' });
@@ -13,7 +15,7 @@ const { result } = concurrently(
   [
     {
       name: 'metro',
-      command: `expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro}`,
+      command: `expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro} ${metroOptions}`,
       env: { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
     },
     { name: 'mail', command: 'tsx dev/mail/main.ts' },

@@ -54,6 +54,8 @@ const firebaseProcess = spawn(
       EXPO_PUBLIC_REAL_DEVICES: String(values['real-devices']),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // The Firestore emulator's optimising compiler costs more CPU time than it saves here.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
       METADATA_SERVER_DETECTION: 'none',
     },
   },

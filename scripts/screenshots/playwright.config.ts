@@ -10,5 +10,8 @@ export default defineConfig({
   globalSetup: '../../test/e2e/support/build-bundle.ts',
   fullyParallel: true,
   timeout: 300_000,
-  webServer: [baseConfig.webServer ?? []].flat().map((server) => ({ ...server, cwd: '../..' })),
+  // The development build, because only it logs React's warnings.
+  webServer: [baseConfig.webServer ?? []]
+    .flat()
+    .map((server) => ({ ...server, command: 'tsx dev/serve.ts', cwd: '../..' })),
 });

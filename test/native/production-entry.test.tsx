@@ -71,7 +71,7 @@ describe('with every setting', () => {
   beforeAll(async () => {
     // WebAssembly compiles in real time, which fake timers do not wait for.
     await openSqlJsDatabase();
-    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    jest.useFakeTimers();
     rootComponent = loadEntry(SETTINGS);
   });
 

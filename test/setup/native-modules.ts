@@ -28,3 +28,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 80 }),
   };
 });
+
+// React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
+Error.stackTraceLimit = 10;

@@ -2,10 +2,7 @@ import { firestore } from '@/functions/src/firebase-admin';
 import { COLLECTIONS } from '@/src/records/server-documents';
 import { waitUntil } from '@/test/emulator/support/wait-until';
 
-/**
- * Call this between a deletion and a pull. The emulator can corrupt a Node client's listen stream
- * during concurrent writes: https://github.com/firebase/firebase-tools/issues/8654
- */
+/** Resolves once the functions have removed the children of every deleted patient and session. */
 export async function waitForSweeps(ownerId: string): Promise<void> {
   for (const collectionId of [COLLECTIONS.patient, COLLECTIONS.session]) {
     const query = firestore

@@ -6,7 +6,10 @@ import type { RecordWriter } from '@/src/lib/database/record-writer';
 
 type Name = string | RegExp;
 
-/** Screen tests run on fake timers. This runs them, and the promises that they release. */
+// Every test that drives a screen through this module runs on fake timers.
+jest.useFakeTimers();
+
+/** Runs the timers that are due, and the promises that they release. */
 export async function advanceTime(durationMs: number) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
