@@ -1,7 +1,5 @@
 // Starts the servers of the dev entry. The emulators must already be running.
 // Arguments are passed to `expo start`.
-import { execSync } from 'node:child_process';
-
 import concurrently from 'concurrently';
 
 import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
@@ -9,13 +7,12 @@ import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 const metroOptions = process.argv.slice(2).join(' ');
 const metroHost = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
 
-execSync('tsx dev/seed/main.ts', { stdio: 'inherit' });
-
 const { result } = concurrently(
   [
     {
       name: 'metro',
-      command: `expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro} ${metroOptions}`,
+      // The seed comes first, so the test logins exist once the app is served.
+      command: `tsx dev/seed/main.ts && expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro} ${metroOptions}`,
       env: { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
     },
     { name: 'mail', command: 'tsx dev/mail/main.ts' },
