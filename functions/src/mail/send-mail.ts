@@ -1,4 +1,4 @@
-import { warn } from 'firebase-functions/logger';
+import { info } from 'firebase-functions/logger';
 import { createTransport } from 'nodemailer';
 
 import {
@@ -48,7 +48,7 @@ export async function sendMail({ to, replyTo, ...content }: Mail): Promise<MailO
   } catch (error) {
     // The message of the error may quote the recipient, so only its codes are logged.
     const { code, command, responseCode = 0 } = error as SmtpError;
-    warn('SMTP delivery failed', { code, command, responseCode });
+    info('SMTP delivery failed', { code, command, responseCode });
     const isRefused = command === 'RCPT TO' && responseCode >= PERMANENT_FAILURE_CODE;
     return isRefused ? 'recipient_refused' : 'mail_unavailable';
   }
