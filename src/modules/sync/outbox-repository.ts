@@ -3,7 +3,11 @@ import { and, count, eq, gt, inArray, lte, min, not, sql, type SQL } from 'drizz
 import type { Database } from '@/src/lib/database/database-driver';
 import { findOutboxEntry, type OutboxEntry } from '@/src/lib/database/outbox-entries';
 import { findRecord } from '@/src/lib/database/record-rows';
-import { SYNCED_RECORD_TYPES, type OutboxKey } from '@/src/lib/database/record-types';
+import {
+  SYNCED_RECORD_TYPES,
+  type OutboxKey,
+  type SyncedRecordType,
+} from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import {
   bdTests,
@@ -61,18 +65,28 @@ const awaitsMove = sql`(${outbox.recordType} = 'patient' and ${outbox.operation}
 
 const isUploadable = and(not(isEntryHeld), not(followsFailedMessage), not(awaitsMove));
 
+function listQueuedTypes(database: Database): SyncedRecordType[] {
+  const rows = database.selectDistinct({ recordType: outbox.recordType }).from(outbox).all();
+  return SYNCED_RECORD_TYPES.filter((recordType) =>
+    rows.some((row) => row.recordType === recordType),
+  );
+}
+
 /** Returns at most maxCount entries, parents before their children. */
 export function listDueEntries(database: Database, nowMs: number, maxCount: number): OutboxEntry[] {
   const isDue = and(lte(outbox.nextAttemptAtMs, nowMs), isUploadable);
-  return SYNCED_RECORD_TYPES.flatMap((recordType) =>
-    database
-      .select()
-      .from(outbox)
-      .where(and(eq(outbox.recordType, recordType), isDue))
-      .orderBy(outbox.revision)
-      .limit(maxCount)
-      .all(),
-  ).slice(0, maxCount);
+  // This statement is slow to compile and runs after every save, so empty types are skipped.
+  return listQueuedTypes(database)
+    .flatMap((recordType) =>
+      database
+        .select()
+        .from(outbox)
+        .where(and(eq(outbox.recordType, recordType), isDue))
+        .orderBy(outbox.revision)
+        .limit(maxCount)
+        .all(),
+    )
+    .slice(0, maxCount);
 }
 
 /** Returns null when there is nothing to upload. */

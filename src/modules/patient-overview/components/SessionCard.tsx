@@ -49,6 +49,12 @@ function EntryHeadline({ title, values }: Pick<ListEntryModel, 'title' | 'values
   );
 }
 
+/** A pair shows as synced only when both of its sessions are. */
+function PairSyncIcon({ preId, postId }: { preId: string; postId: string }): ReactElement {
+  const isPreSynced = useSyncState('session', preId) === 'synced';
+  return <SyncStateIcon sessionId={isPreSynced ? postId : preId} />;
+}
+
 export function SessionCard({
   entry: { session, bdTest, post },
   units,
@@ -57,9 +63,6 @@ export function SessionCard({
   const { title, subtitle, grade, values } = bdTest
     ? buildBdTestListEntry(bdTest, session, post, new Date())
     : buildSessionListEntry(session, units, new Date());
-  // A pair shows as synced only when both of its sessions are.
-  const isSynced = useSyncState('session', session.id) === 'synced';
-  const syncSessionId = post && isSynced ? post.id : session.id;
 
   function openEntry(): void {
     if (bdTest === null) openSession(navigation, session);
@@ -76,7 +79,11 @@ export function SessionCard({
           <EntryHeadline title={title} values={values} />
           <Row justify="space-between">
             <Typography variant="secondary">{subtitle}</Typography>
-            <SyncStateIcon sessionId={syncSessionId} />
+            {post ? (
+              <PairSyncIcon preId={session.id} postId={post.id} />
+            ) : (
+              <SyncStateIcon sessionId={session.id} />
+            )}
           </Row>
         </Stack>
       </Row>
