@@ -1,5 +1,4 @@
 import type { ParameterChange } from '@/src/clinical/bronchodilator/parameter-change';
-import { toMillilitres } from '@/src/clinical/signal/units';
 import { findResult, type Result } from '@/src/records/result';
 
 export const GINA_MIN_CHANGE_PCT_BASELINE = 12;
@@ -25,12 +24,9 @@ export function assessGinaCriterion({
 }
 
 export function assessGoldCriterion(postResults: readonly Result[]): GoldCriterion | null {
-  const fev1 = findResult(postResults, 'FEV1');
-  const fvc = findResult(postResults, 'FVC');
-  if (!fev1 || !fvc || !findResult(postResults, 'FEV1FVC') || fev1.pctPred === null) return null;
-  const fev1PctPred = fev1.pctPred;
-  // A quotient of integers equals GOLD_RATIO_LIMIT exactly when the true ratio does.
-  const ratio = toMillilitres(fev1.value) / toMillilitres(fvc.value);
+  const ratio = findResult(postResults, 'FEV1FVC')?.value ?? null;
+  const fev1PctPred = findResult(postResults, 'FEV1')?.pctPred ?? null;
+  if (ratio === null || fev1PctPred === null) return null;
   const grade = 1 + GOLD_GRADE_LIMITS_PCT_PRED.filter((limit) => fev1PctPred < limit).length;
   return { ratio, fev1PctPred, grade: ratio < GOLD_RATIO_LIMIT ? grade : null };
 }

@@ -44,7 +44,9 @@ function findLargestValue(
  */
 function calculateRatio(fev1L: number | null, fvcL: number | null): number | null {
   if (fev1L === null || fvcL === null) return null;
-  return toMillilitres(fev1L) > toMillilitres(fvcL) ? null : fev1L / fvcL;
+  // A quotient of integers equals a limit such as 0.70 exactly when the true ratio does.
+  const ratio = toMillilitres(fev1L) / toMillilitres(fvcL);
+  return ratio <= 1 ? ratio : null;
 }
 
 export function selectReportedValues(

@@ -125,6 +125,12 @@ describe('other criteria', () => {
     expect(buildExactComparison({}, { fev1L }).gold?.grade).toBe(expected);
   });
 
+  it('GOLD uses the ratio that the comparison table shows', () => {
+    const { gold, changes } = buildExactComparison({}, { fev1L: 1.2004, fvcL: 3.2006 });
+
+    expect([gold?.ratio, changes.FEV1FVC.post]).toEqual([1200 / 3201, 1200 / 3201]);
+  });
+
   it('GOLD does not apply when the post FEV1 exceeds the post FVC', () => {
     const postTrials = [
       buildForcedTrial({ fev1L: 2.6, fvcL: 4, errorCodes: ['NO_PLATEAU'] }),
