@@ -1,11 +1,12 @@
-import { formatTime, toCalendarDate } from '@/src/shared/format/dates';
-import { colors, radii, spacing, textStyles } from '@/src/shared/theme/tokens';
-import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
-import type { DatePickerProps } from '@/src/shared/ui/date-picker-context';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { type CSSProperties, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { formatTime, toCalendarDate } from '@/src/shared/format/dates';
+import { colors, radii, spacing, textStyles } from '@/src/shared/theme/tokens';
+import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
+import type { DatePickerProps } from '@/src/shared/ui/date-picker-context';
 
 const inputStyle: CSSProperties = {
   ...textStyles.input,

@@ -1,8 +1,9 @@
-import type { DatabaseDriver } from '@/src/lib/database/database-driver';
-import { openSqlJsDatabase } from '@/test/fakes/sql-js';
 import { drizzle } from 'drizzle-orm/sql-js';
 import { del, get, set } from 'idb-keyval';
 import debounce from 'lodash.debounce';
+
+import type { DatabaseDriver } from '@/src/lib/database/database-driver';
+import { openSqlJsDatabase } from '@/test/fakes/sql-js';
 
 /** Stands in for SQLCipher: sql.js, unencrypted, copied to IndexedDB after each commit. */
 export const browserDatabaseDriver: DatabaseDriver = {

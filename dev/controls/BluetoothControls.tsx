@@ -1,11 +1,11 @@
-import { SwitchRow } from '@/src/shared/ui/SwitchRow';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
-import type { SimulatorSettings } from '@/test/fakes/device/simulator-settings';
 import type { ReactElement } from 'react';
 
 import { ControlSection } from '@/dev/controls/ControlSection';
 import { SelectControl } from '@/dev/controls/SelectControl';
 import { useSimulatorSettings } from '@/dev/controls/use-simulator-settings';
+import { SwitchRow } from '@/src/shared/ui/SwitchRow';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
+import type { SimulatorSettings } from '@/test/fakes/device/simulator-settings';
 
 const ADAPTER_LABELS: Record<SimulatorSettings['adapterState'], string> = {
   ready: 'On',

@@ -1,7 +1,8 @@
-import { Card } from '@/src/shared/ui/Card';
-import { Typography } from '@/src/shared/ui/Typography';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+
+import { Card } from '@/src/shared/ui/Card';
+import { Typography } from '@/src/shared/ui/Typography';
 
 type ControlSectionProps = { title: string; children: ReactNode };
 

@@ -1,7 +1,3 @@
-import { Field } from '@/src/shared/ui/Field';
-import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
-import type { OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 import type { ReactElement } from 'react';
 
 import { ControlSection } from '@/dev/controls/ControlSection';
@@ -9,6 +5,10 @@ import { oximetryRecordingSchema } from '@/dev/controls/recording-file';
 import { type PickTextFile, ReplayControl } from '@/dev/controls/ReplayControl';
 import { SelectControl } from '@/dev/controls/SelectControl';
 import { useSimulatorSettings } from '@/dev/controls/use-simulator-settings';
+import { Field } from '@/src/shared/ui/Field';
+import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
+import type { OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 
 const SCENARIO_LABELS: Record<OximetryScenario, string> = {
   normal: 'Normal',

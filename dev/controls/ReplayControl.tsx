@@ -1,10 +1,10 @@
-import { Banner } from '@/src/shared/ui/Banner';
-import { Button } from '@/src/shared/ui/Button';
-import { SelectField } from '@/src/shared/ui/SelectField';
 import { type ReactElement, useState } from 'react';
 import type { ZodType } from 'zod';
 
 import { parseRecordingFile } from '@/dev/controls/recording-file';
+import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
+import { SelectField } from '@/src/shared/ui/SelectField';
 
 /** Resolves with null when the user cancels. */
 export type PickTextFile = () => Promise<string | null>;

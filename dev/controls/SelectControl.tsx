@@ -1,5 +1,6 @@
-import { SelectField } from '@/src/shared/ui/SelectField';
 import type { ReactElement } from 'react';
+
+import { SelectField } from '@/src/shared/ui/SelectField';
 
 type SelectControlProps<Value extends string> = {
   label: string;

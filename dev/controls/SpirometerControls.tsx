@@ -1,8 +1,3 @@
-import { Field } from '@/src/shared/ui/Field';
-import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
-import { SwitchRow } from '@/src/shared/ui/SwitchRow';
-import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
-import type { SimulatorSettings } from '@/test/fakes/device/simulator-settings';
 import type { ReactElement } from 'react';
 
 import { ControlSection } from '@/dev/controls/ControlSection';
@@ -10,6 +5,11 @@ import { flowRecordingSchema } from '@/dev/controls/recording-file';
 import { type PickTextFile, ReplayControl } from '@/dev/controls/ReplayControl';
 import { SelectControl } from '@/dev/controls/SelectControl';
 import { useSimulatorSettings } from '@/dev/controls/use-simulator-settings';
+import { Field } from '@/src/shared/ui/Field';
+import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import { SwitchRow } from '@/src/shared/ui/SwitchRow';
+import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
+import type { SimulatorSettings } from '@/test/fakes/device/simulator-settings';
 
 const LUNG_LABELS: Record<SimulatorSettings['lungs'], string> = {
   normal: 'Normal adult',

@@ -1,5 +1,6 @@
-import { flowTrialFieldsSchema } from '@/src/records/trial-fields';
 import { z } from 'zod';
+
+import { flowTrialFieldsSchema } from '@/src/records/trial-fields';
 
 const MAX_FILE_SIZE_MB = 5;
 const MAX_RECORDING_COUNT = 200;
