@@ -6,14 +6,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
+import { AccountEmailField } from '@/src/modules/auth/components/AccountEmailField';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
 import { resetPasswordFormSchema } from '@/src/shared/forms/account-forms';
 import { useServices } from '@/src/shared/services/services';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
-import { FormTextField } from '@/src/shared/ui/form/FormTextField';
-import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 
 export function ResetPasswordScreen({
   navigation,
@@ -35,13 +34,7 @@ export function ResetPasswordScreen({
       subtitle={t('resetPassword.subtitle')}
       footer={<Button label={t('backToSignIn')} variant="text" onPress={navigation.goBack} />}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('email')}
-        autoComplete="email"
-        {...EMAIL_KEYBOARD_PROPS}
-      />
+      <AccountEmailField control={control} name="email" />
       <AuthNotice error={request.error} />
       {request.isSuccess && (
         <Banner tone="success" message={t('resetPassword.sent', { email: request.variables })} />

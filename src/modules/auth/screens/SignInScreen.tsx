@@ -7,6 +7,7 @@ import type { z } from 'zod';
 
 import { signInAccount } from '@/src/modules/auth/auth-requests';
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
+import { AccountEmailField } from '@/src/modules/auth/components/AccountEmailField';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
@@ -14,7 +15,6 @@ import { signInFormSchema } from '@/src/shared/forms/account-forms';
 import { useServices } from '@/src/shared/services/services';
 import { Button } from '@/src/shared/ui/Button';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
-import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactElement {
   const { t } = useTranslation('auth');
@@ -42,13 +42,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
         />
       }
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('email')}
-        autoComplete="email"
-        {...EMAIL_KEYBOARD_PROPS}
-      />
+      <AccountEmailField control={control} name="email" />
       <FormTextField
         control={control}
         name="password"

@@ -7,6 +7,7 @@ import { z } from 'zod';
 
 import { signUpAccount } from '@/src/modules/auth/auth-requests';
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
+import { AccountEmailField } from '@/src/modules/auth/components/AccountEmailField';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
 import { LICENCE_NO_MAX_LENGTH, PROFESSIONS } from '@/src/records/clinician';
@@ -21,7 +22,6 @@ import { useServices } from '@/src/shared/services/services';
 import { Button } from '@/src/shared/ui/Button';
 import { FormSelectField } from '@/src/shared/ui/form/FormSelectField';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
-import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 
 const PASSWORD_MIN_LENGTH = 8;
 const PASSWORD_MAX_LENGTH = 128;
@@ -66,13 +66,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
       subtitle={t('signUp.subtitle')}
       footer={<Button label={t('backToSignIn')} variant="text" onPress={navigation.goBack} />}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('email')}
-        autoComplete="email"
-        {...EMAIL_KEYBOARD_PROPS}
-      />
+      <AccountEmailField control={control} name="email" />
       <FormSelectField
         control={control}
         name="profession"
