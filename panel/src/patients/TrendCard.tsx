@@ -17,7 +17,7 @@ import {
   TREND_PARAMETER_OPTIONS,
   TREND_PERIOD_OPTIONS,
   type TrendModel,
-} from '@/src/shared/presentation/present-trend';
+} from '@/src/shared/presentation/trend/present-trend';
 
 export function TrendCard({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation(['trends', 'panel']);

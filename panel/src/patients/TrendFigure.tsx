@@ -6,7 +6,7 @@ import { CHART_HEIGHT_PX, ChartFigure } from '@/panel/src/ui/ChartFigure';
 import type { TrendResult } from '@/src/clinical/trend/build-trend';
 import { buildTrendChart } from '@/src/shared/charts/trend-chart';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
-import { describeTrendPoint, type TrendModel } from '@/src/shared/presentation/present-trend';
+import { describeTrendPoint, type TrendModel } from '@/src/shared/presentation/trend/present-trend';
 
 export function TrendFigure({ model }: { model: TrendModel }): ReactElement {
   const { t } = useTranslation('panel');

@@ -9,7 +9,7 @@ import { ZScoreCard } from '@/panel/src/results/ZScoreCard';
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { presentComparison } from '@/src/shared/presentation/present-comparison';
+import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 
 export function ComparisonView({ comparison }: { comparison: Comparison }): ReactElement {
   const { t } = useTranslation('comparison');

@@ -8,8 +8,8 @@ import { getOximetryContext, getOximetrySamples } from '@/src/clinical/oximetry/
 import type { SessionDetails } from '@/src/records/session-details';
 import { buildHeartRateChart, buildSpo2Chart } from '@/src/shared/charts/oximetry-charts';
 import type { TileModel } from '@/src/shared/presentation/display-models';
-import { presentOximetry } from '@/src/shared/presentation/present-oximetry';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
+import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
 
 function TileRow({ tiles }: { tiles: TileModel[] }): ReactElement {
   return (

@@ -11,8 +11,8 @@ import type { SessionDetails } from '@/src/records/session-details';
 import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 
 function SpirogramCard({ volumeSamples }: { volumeSamples: number[] }): ReactElement {
   const options = { volumeSamples, units: DEFAULT_UNITS, height: CHART_HEIGHT_PX };

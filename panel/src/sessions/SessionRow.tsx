@@ -11,7 +11,7 @@ import type { Session } from '@/src/records/session';
 import { formatDateTime } from '@/src/shared/format/dates';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { buildSessionListEntry } from '@/src/shared/presentation/list-entry';
+import { buildSessionListEntry } from '@/src/shared/presentation/session/list-entry';
 
 type SessionRowProps = { session: Session; hasPatientCell: boolean };
 

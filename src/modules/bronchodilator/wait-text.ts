@@ -2,7 +2,7 @@ import { getWaitDeadline } from '@/src/clinical/bronchodilator/wait';
 import type { BdTest } from '@/src/records/bd-test';
 import { formatTime } from '@/src/shared/format/dates';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { formatDose } from '@/src/shared/presentation/comparison-format';
+import { formatDose } from '@/src/shared/presentation/bronchodilator/comparison-format';
 
 /** "Salbutamol 400 µg at 09:12" and "Post test from 09:27". */
 export type WaitText = { dose: string; deadline: string };

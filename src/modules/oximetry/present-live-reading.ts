@@ -5,7 +5,7 @@ import { convertReading } from '@/src/modules/oximetry/convert-reading';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { formatDecimal } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { formatSpo2 } from '@/src/shared/presentation/oximetry-format';
+import { formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
 import type { Tone } from '@/src/shared/theme/tokens';
 
 const translate = getTranslator('oximetry');

@@ -1,7 +1,7 @@
 import type { TrendParameter } from '@/src/clinical/trend/build-trend';
 import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
 import { listTrendSessions } from '@/src/modules/trends/trends-repository';
-import { presentTrend, type TrendModel } from '@/src/shared/presentation/present-trend';
+import { presentTrend, type TrendModel } from '@/src/shared/presentation/trend/present-trend';
 import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { usePreference } from '@/src/shared/store/use-preference';

@@ -5,7 +5,7 @@ import { type Statistics, summarizeOximetry } from '@/src/clinical/oximetry/summ
 import { presentLiveReading } from '@/src/modules/oximetry/present-live-reading';
 import { oximetryTrialSchema } from '@/src/records/oximetry';
 import { buildSpo2Chart } from '@/src/shared/charts/oximetry-charts';
-import { presentOximetry } from '@/src/shared/presentation/present-oximetry';
+import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
 import { buildOximetryContext } from '@/test/builders/oximetry-builder';
 import { createMemoryStore } from '@/test/fakes/memory-store';
 import { createRecorderFixture } from '@/test/unit/oximetry/recorder-fixture';

@@ -1,5 +1,8 @@
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { buildBdTestListEntry, buildSessionListEntry } from '@/src/shared/presentation/list-entry';
+import {
+  buildBdTestListEntry,
+  buildSessionListEntry,
+} from '@/src/shared/presentation/session/list-entry';
 import { buildBdPair } from '@/test/builders/bd-test-builder';
 import { buildSpo2Trace } from '@/test/builders/oximetry-builder';
 import { buildSession } from '@/test/builders/session-builder';

@@ -1,5 +1,5 @@
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { presentComparison } from '@/src/shared/presentation/present-comparison';
+import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { buildExactComparison, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
 import { getCellTexts, getValuesByLabel } from '@/test/unit/presentation/model-text';

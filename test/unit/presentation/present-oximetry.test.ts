@@ -1,5 +1,5 @@
 import type { OximetryContext } from '@/src/records/oximetry';
-import { presentOximetry } from '@/src/shared/presentation/present-oximetry';
+import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
 import { buildSpo2Trace, type Spo2Segment } from '@/test/builders/oximetry-builder';
 import { buildOximetryDetails } from '@/test/builders/session-details-builder';
 import { getValuesByLabel } from '@/test/unit/presentation/model-text';

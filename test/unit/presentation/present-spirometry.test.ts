@@ -1,9 +1,12 @@
 import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { Session } from '@/src/records/session';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
-import { buildStatusTiles, describeTrialCode } from '@/src/shared/presentation/trial-messages';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
+import {
+  buildStatusTiles,
+  describeTrialCode,
+} from '@/src/shared/presentation/spirometry/trial-messages';
 import {
   buildEqualTrials,
   buildForcedDetails,

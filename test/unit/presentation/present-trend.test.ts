@@ -2,7 +2,7 @@ import type { TrendQuery } from '@/src/clinical/trend/build-trend';
 import type { Session } from '@/src/records/session';
 import { buildTrendChart } from '@/src/shared/charts/trend-chart';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { describeTrendPoint, presentTrend } from '@/src/shared/presentation/present-trend';
+import { describeTrendPoint, presentTrend } from '@/src/shared/presentation/trend/present-trend';
 import { chartColors } from '@/src/shared/theme/tokens';
 import { MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildSummarySession } from '@/test/builders/summary-session-builder';

@@ -1,6 +1,9 @@
-import { formatActualWait, formatChangePctPred } from '@/src/shared/presentation/comparison-format';
-import { formatDuration, formatSpo2 } from '@/src/shared/presentation/oximetry-format';
-import { formatZScore } from '@/src/shared/presentation/parameter-format';
+import {
+  formatActualWait,
+  formatChangePctPred,
+} from '@/src/shared/presentation/bronchodilator/comparison-format';
+import { formatDuration, formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
+import { formatZScore } from '@/src/shared/presentation/spirometry/parameter-format';
 import { buildBdTest } from '@/test/builders/bd-test-builder';
 
 describe('rounding next to a limit', () => {

@@ -1,6 +1,6 @@
 import type { SessionDetails } from '@/src/records/session-details';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildSession } from '@/test/builders/session-builder';
 import {

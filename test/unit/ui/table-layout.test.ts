@@ -1,4 +1,4 @@
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 import { calculateTableLayout } from '@/src/shared/ui/results/table-layout';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
 

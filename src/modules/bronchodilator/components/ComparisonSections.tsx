@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLinks';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
-import { presentComparison } from '@/src/shared/presentation/present-comparison';
+import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { useUnits } from '@/src/shared/store/use-units';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';

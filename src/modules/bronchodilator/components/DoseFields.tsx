@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DEFAULT_DOSE_PRESET, DOSE_PRESETS } from '@/src/clinical/bronchodilator/presets';
 import { DOSE_UNIT, WAIT_UNIT } from '@/src/modules/bronchodilator/dose-form';
 import type { DoseForm } from '@/src/modules/bronchodilator/use-dose-form';
-import { formatDrugName } from '@/src/shared/presentation/comparison-format';
+import { formatDrugName } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { Columns } from '@/src/shared/ui/Columns';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';

@@ -12,8 +12,8 @@ import { PatientScreenLayout } from '@/src/modules/results/components/PatientScr
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
-import { buildForcedHeadline } from '@/src/shared/presentation/spirometry-headline';
-import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
+import { buildForcedHeadline } from '@/src/shared/presentation/spirometry/spirometry-headline';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';

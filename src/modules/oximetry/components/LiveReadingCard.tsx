@@ -5,7 +5,7 @@ import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import { presentLiveReading } from '@/src/modules/oximetry/present-live-reading';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { MISSING_VALUE } from '@/src/shared/format/numbers';
-import { formatSpo2Target } from '@/src/shared/presentation/oximetry-format';
+import { formatSpo2Target } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
 import { ProgressRing } from '@/src/shared/ui/ProgressRing';

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { SetupFormValues } from '@/src/modules/oximetry/setup-form';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { SPO2_TARGETS } from '@/src/records/patient';
-import { formatSpo2Target } from '@/src/shared/presentation/oximetry-format';
+import { formatSpo2Target } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { Card } from '@/src/shared/ui/Card';
 import { FormChoiceField } from '@/src/shared/ui/form/FormChoiceField';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';

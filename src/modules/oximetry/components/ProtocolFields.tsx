@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DURATION_RANGE_S, type SetupFormValues } from '@/src/modules/oximetry/setup-form';
 import type { OximetryContext } from '@/src/records/oximetry';
-import { formatDuration } from '@/src/shared/presentation/oximetry-format';
+import { formatDuration } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
 import { ChoiceTileGroup } from '@/src/shared/ui/ChoiceTileGroup';

@@ -9,7 +9,7 @@ import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
-import { presentOximetry } from '@/src/shared/presentation/present-oximetry';
+import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
 import { Button } from '@/src/shared/ui/Button';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';

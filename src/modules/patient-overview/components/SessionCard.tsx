@@ -11,7 +11,10 @@ import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import type { ListEntryModel } from '@/src/shared/presentation/display-models';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
-import { buildBdTestListEntry, buildSessionListEntry } from '@/src/shared/presentation/list-entry';
+import {
+  buildBdTestListEntry,
+  buildSessionListEntry,
+} from '@/src/shared/presentation/session/list-entry';
 import { spacing } from '@/src/shared/theme/tokens';
 import { Card } from '@/src/shared/ui/Card';
 import { GradeBadge } from '@/src/shared/ui/GradeBadge';

@@ -28,9 +28,9 @@ import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import { formatDateTime } from '@/src/shared/format/dates';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
-import { presentComparison } from '@/src/shared/presentation/present-comparison';
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 
 const translate = getTranslator('reports');
 

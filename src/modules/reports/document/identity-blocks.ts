@@ -20,7 +20,7 @@ import { html } from '@/src/shared/format/html';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
 
 const translate = getTranslator('reports');
 const translateAuth = getTranslator('auth');

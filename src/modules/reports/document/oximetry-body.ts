@@ -14,7 +14,10 @@ import { buildHeartRateChart, buildSpo2Chart } from '@/src/shared/charts/oximetr
 import { html } from '@/src/shared/format/html';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { getTestTitle } from '@/src/shared/presentation/labels';
-import { presentOximetry, type OximetryModel } from '@/src/shared/presentation/present-oximetry';
+import {
+  presentOximetry,
+  type OximetryModel,
+} from '@/src/shared/presentation/oximetry/present-oximetry';
 
 const translate = getTranslator('reports');
 

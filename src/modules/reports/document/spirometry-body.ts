@@ -28,7 +28,7 @@ import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import { getTestTitle } from '@/src/shared/presentation/labels';
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 
 const translate = getTranslator('reports');
 

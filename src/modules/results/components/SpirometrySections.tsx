@@ -7,7 +7,7 @@ import type { SessionDetails } from '@/src/records/session-details';
 import { ChartView } from '@/src/shared/charts/ChartView';
 import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
-import { presentSpirometry } from '@/src/shared/presentation/present-spirometry';
+import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Card } from '@/src/shared/ui/Card';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import type { Session } from '@/src/records/session';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
 
 export function TestDetailsCard({ session }: { session: Session }): ReactElement {

@@ -10,7 +10,7 @@ import { listMissingSessionIds } from '@/src/modules/results/corrections-reposit
 import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
-import { buildSessionRows } from '@/src/shared/presentation/session-rows';
+import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';

@@ -22,7 +22,7 @@ import {
 import { useSessionEdits } from '@/src/modules/spirometry/use-session-edits';
 import type { TrialRecording } from '@/src/modules/spirometry/use-trial-recording';
 import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
-import { formatDecision } from '@/src/shared/presentation/trial-messages';
+import { formatDecision } from '@/src/shared/presentation/spirometry/trial-messages';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';

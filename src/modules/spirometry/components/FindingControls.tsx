@@ -9,7 +9,7 @@ import {
   setFindingDismissed,
 } from '@/src/clinical/forced/findings';
 import type { Finding, ForcedTrial } from '@/src/records/forced-trial';
-import { describeTrialCode } from '@/src/shared/presentation/trial-messages';
+import { describeTrialCode } from '@/src/shared/presentation/spirometry/trial-messages';
 import { Checkbox } from '@/src/shared/ui/Checkbox';
 import { DividedCard } from '@/src/shared/ui/DividedCard';
 import { ListRow } from '@/src/shared/ui/ListRow';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type FlowTrial, hasFault } from '@/src/modules/spirometry/flow-trial';
-import { formatDecision } from '@/src/shared/presentation/trial-messages';
+import { formatDecision } from '@/src/shared/presentation/spirometry/trial-messages';
 import {
   colors,
   PRESSED_OPACITY,

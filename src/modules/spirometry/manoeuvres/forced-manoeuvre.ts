@@ -25,7 +25,10 @@ import type { ErrorCode, ForcedTrial, WarningCode } from '@/src/records/forced-t
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { buildStatusTiles, describeTrialCode } from '@/src/shared/presentation/trial-messages';
+import {
+  buildStatusTiles,
+  describeTrialCode,
+} from '@/src/shared/presentation/spirometry/trial-messages';
 import type { Tone } from '@/src/shared/theme/tokens';
 
 const t = getTranslator('spirometry');

@@ -19,7 +19,7 @@ import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
 import { findRange } from '@/src/shared/charts/scale';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { buildTrialTable } from '@/src/shared/presentation/trial-table';
+import { buildTrialTable } from '@/src/shared/presentation/spirometry/trial-table';
 
 const VARIATION_LIMIT_LPS = PEAK_FLOW_VARIATION_LIMIT_LPM / 60;
 

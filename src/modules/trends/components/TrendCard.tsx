@@ -8,7 +8,7 @@ import { useTrendModel } from '@/src/modules/trends/use-trend-model';
 import {
   TREND_PARAMETER_OPTIONS,
   TREND_PERIOD_OPTIONS,
-} from '@/src/shared/presentation/present-trend';
+} from '@/src/shared/presentation/trend/present-trend';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';

@@ -11,7 +11,7 @@ import {
   type TrendChart,
 } from '@/src/shared/charts/trend-chart';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
-import type { TrendModel } from '@/src/shared/presentation/present-trend';
+import type { TrendModel } from '@/src/shared/presentation/trend/present-trend';
 
 const CHART_HEIGHT_PX = 190;
 

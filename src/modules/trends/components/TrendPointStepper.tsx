@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import type { TrendResult } from '@/src/clinical/trend/build-trend';
-import { describeTrendPoint, type TrendModel } from '@/src/shared/presentation/present-trend';
+import { describeTrendPoint, type TrendModel } from '@/src/shared/presentation/trend/present-trend';
 import { colors, radii, sizes, spacing } from '@/src/shared/theme/tokens';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';

@@ -3,7 +3,7 @@ import { findResult, type Result, type ResultParam } from '@/src/records/result'
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { ZScoreRowModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel } from '@/src/shared/presentation/labels';
-import { formatZScore } from '@/src/shared/presentation/parameter-format';
+import { formatZScore } from '@/src/shared/presentation/spirometry/parameter-format';
 
 const translate = getTranslator('results');
 

@@ -22,7 +22,7 @@ import {
   formatDecision,
   formatFinding,
   formatStatuses,
-} from '@/src/shared/presentation/trial-messages';
+} from '@/src/shared/presentation/spirometry/trial-messages';
 
 const translate = getTranslator('trials');
 

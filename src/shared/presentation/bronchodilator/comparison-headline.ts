@@ -1,7 +1,10 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import type { Decision, ResponseFigure } from '@/src/clinical/bronchodilator/decide-verdict';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { formatActualWait, formatChangePctPred } from '@/src/shared/presentation/comparison-format';
+import {
+  formatActualWait,
+  formatChangePctPred,
+} from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { BadgeModel, HeadlineModel } from '@/src/shared/presentation/display-models';
 import { buildGradeBadge, getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
 

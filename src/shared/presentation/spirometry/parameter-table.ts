@@ -21,7 +21,7 @@ import {
   formatParameterValue,
   formatZScore,
   getDisplayUnit,
-} from '@/src/shared/presentation/parameter-format';
+} from '@/src/shared/presentation/spirometry/parameter-format';
 
 const translate = getTranslator('results');
 

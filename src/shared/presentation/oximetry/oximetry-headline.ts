@@ -12,7 +12,7 @@ import {
   formatSitToStandSpo2,
   formatSpo2,
   formatSpo2Target,
-} from '@/src/shared/presentation/oximetry-format';
+} from '@/src/shared/presentation/oximetry/oximetry-format';
 import type { Tone } from '@/src/shared/theme/tokens';
 
 const translate = getTranslator('oximetry');

@@ -9,13 +9,13 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 import {
   buildComparisonHeadline,
   describeChange,
-} from '@/src/shared/presentation/comparison-headline';
+} from '@/src/shared/presentation/bronchodilator/comparison-headline';
 import {
   buildDoseRows,
   buildGuidelineRows,
   buildInterpretationRows,
-} from '@/src/shared/presentation/comparison-rows';
-import { buildComparisonTable } from '@/src/shared/presentation/comparison-table';
+} from '@/src/shared/presentation/bronchodilator/comparison-rows';
+import { buildComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import type {
   HeadlineModel,
   KeyValueModel,
@@ -24,8 +24,8 @@ import type {
   ZScoreRowModel,
 } from '@/src/shared/presentation/display-models';
 import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
-import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
-import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
+import { buildZScoreRows } from '@/src/shared/presentation/spirometry/z-score-rows';
 
 const translate = getTranslator('comparison');
 

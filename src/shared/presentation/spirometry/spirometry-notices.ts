@@ -16,9 +16,9 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
 import { formatQuantityNearLimits } from '@/src/shared/presentation/format-near-limits';
 import { getParamLabel } from '@/src/shared/presentation/labels';
-import { buildProvenanceNotices } from '@/src/shared/presentation/provenance-notices';
-import { buildReferenceNotices } from '@/src/shared/presentation/reference-notices';
-import { describeTrialCode } from '@/src/shared/presentation/trial-messages';
+import { buildProvenanceNotices } from '@/src/shared/presentation/session/provenance-notices';
+import { buildReferenceNotices } from '@/src/shared/presentation/spirometry/reference-notices';
+import { describeTrialCode } from '@/src/shared/presentation/spirometry/trial-messages';
 
 const translate = getTranslator('results');
 

@@ -3,11 +3,17 @@ import { findResult } from '@/src/records/result';
 import { addPlusSign, formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { formatChangePctPred } from '@/src/shared/presentation/comparison-format';
+import { formatChangePctPred } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { TableModel, TableRowModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel } from '@/src/shared/presentation/labels';
-import { formatParameterValue, getDisplayUnit } from '@/src/shared/presentation/parameter-format';
-import { formatReferenceFootnote, getMarkedLabel } from '@/src/shared/presentation/parameter-table';
+import {
+  formatParameterValue,
+  getDisplayUnit,
+} from '@/src/shared/presentation/spirometry/parameter-format';
+import {
+  formatReferenceFootnote,
+  getMarkedLabel,
+} from '@/src/shared/presentation/spirometry/parameter-table';
 
 const translate = getTranslator('comparison');
 

@@ -15,14 +15,14 @@ import type {
   NoticeModel,
   TileModel,
 } from '@/src/shared/presentation/display-models';
-import { formatDuration, formatSpo2 } from '@/src/shared/presentation/oximetry-format';
-import { buildOximetryHeadline } from '@/src/shared/presentation/oximetry-headline';
+import { formatDuration, formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
+import { buildOximetryHeadline } from '@/src/shared/presentation/oximetry/oximetry-headline';
 import {
   buildRecordingRows,
   buildSitToStandRows,
   buildSummaryRows,
-} from '@/src/shared/presentation/oximetry-rows';
-import { buildProvenanceNotices } from '@/src/shared/presentation/provenance-notices';
+} from '@/src/shared/presentation/oximetry/oximetry-rows';
+import { buildProvenanceNotices } from '@/src/shared/presentation/session/provenance-notices';
 
 const translate = getTranslator('oximetry');
 

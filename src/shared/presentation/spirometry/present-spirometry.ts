@@ -9,13 +9,13 @@ import type {
   TableModel,
   ZScoreRowModel,
 } from '@/src/shared/presentation/display-models';
-import { buildFurtherParameterRows } from '@/src/shared/presentation/further-parameters';
-import { buildParameterTable } from '@/src/shared/presentation/parameter-table';
-import { buildPreTestRows } from '@/src/shared/presentation/pre-test-rows';
-import { buildSpirometryHeadline } from '@/src/shared/presentation/spirometry-headline';
-import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry-notices';
-import { buildTrialTable } from '@/src/shared/presentation/trial-table';
-import { buildZScoreRows } from '@/src/shared/presentation/z-score-rows';
+import { buildPreTestRows } from '@/src/shared/presentation/session/pre-test-rows';
+import { buildFurtherParameterRows } from '@/src/shared/presentation/spirometry/further-parameters';
+import { buildParameterTable } from '@/src/shared/presentation/spirometry/parameter-table';
+import { buildSpirometryHeadline } from '@/src/shared/presentation/spirometry/spirometry-headline';
+import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
+import { buildTrialTable } from '@/src/shared/presentation/spirometry/trial-table';
+import { buildZScoreRows } from '@/src/shared/presentation/spirometry/z-score-rows';
 
 const translate = getTranslator('results');
 

@@ -13,13 +13,16 @@ import { formatDateTime } from '@/src/shared/format/dates';
 import { addPlusSign, MISSING_VALUE } from '@/src/shared/format/numbers';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { formatActualWait, formatDose } from '@/src/shared/presentation/comparison-format';
+import {
+  formatActualWait,
+  formatDose,
+} from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import {
   formatNearLimits,
   formatQuantityNearLimits,
 } from '@/src/shared/presentation/format-near-limits';
-import { buildForcedHeadline } from '@/src/shared/presentation/spirometry-headline';
+import { buildForcedHeadline } from '@/src/shared/presentation/spirometry/spirometry-headline';
 
 const translate = getTranslator('comparison');
 

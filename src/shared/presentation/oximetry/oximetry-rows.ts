@@ -15,7 +15,7 @@ import {
   formatOxygenSupply,
   formatSitToStandSpo2,
   formatSpo2Target,
-} from '@/src/shared/presentation/oximetry-format';
+} from '@/src/shared/presentation/oximetry/oximetry-format';
 
 const translate = getTranslator('oximetry');
 

@@ -6,7 +6,7 @@ import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { KeyValueModel, ListEntryModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel, getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
-import { formatSpo2 } from '@/src/shared/presentation/oximetry-format';
+import { formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
 
 const translate = getTranslator('results');
 const translateComparison = getTranslator('comparison');
