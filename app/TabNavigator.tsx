@@ -54,13 +54,13 @@ function PatientsNavigator(): ReactElement {
 }
 
 export function TabNavigator(): ReactElement {
-  const { t } = useTranslation(['common', 'spirometry', 'chat']);
+  const { t } = useTranslation(['common', 'testSetup', 'chat']);
   const insets = useSafeAreaInsets();
   const openTestCount = useOpenBdTests().length;
   const unreadCount = useUnreadConversationCount();
   const testBadge = {
     count: openTestCount,
-    label: t('spirometry:setup.tabWaiting', { count: openTestCount }),
+    label: t('testSetup:setup.tabWaiting', { count: openTestCount }),
   };
   const chatBadge = { count: unreadCount, label: t('chat:tabUnread', { count: unreadCount }) };
 

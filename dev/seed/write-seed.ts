@@ -4,11 +4,8 @@ import { TEST_LOGINS } from '@/dev/test-logins';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp, writeSessionDetails } from '@/functions/src/server-writes';
 import type { Clinician } from '@/src/records/clinician';
-import {
-  getDocumentPath,
-  getMessagesPath,
-  toPatientDocument,
-} from '@/src/records/server-documents';
+import { toPatientDocument } from '@/src/records/patient-document';
+import { getDocumentPath, getMessagesPath } from '@/src/records/server-documents';
 import { buildClinician } from '@/test/builders/clinician-builder';
 
 type TestLogin = { uid: string; email: string; password: string };

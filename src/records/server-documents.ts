@@ -1,9 +1,3 @@
-import type { Patient } from '@/src/records/patient';
-import {
-  getPatientIdKey,
-  getPatientSortKey,
-  normalizeSearchText,
-} from '@/src/records/patient-keys';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 
@@ -33,9 +27,6 @@ export const SUBCOLLECTIONS = {
  */
 export const SERVER_UPDATED_AT = 'serverUpdatedAt';
 
-const SEARCH_PREFIX_MAX_LENGTH = 20;
-const MAX_SEARCH_PREFIX_COUNT = 150;
-
 /** Replaces a deleted document permanently, so that no stale copy can recreate it. */
 type Tombstone = {
   id: string;
@@ -43,12 +34,6 @@ type Tombstone = {
   isDeleted: true;
   /** The server sets this once it has removed the children of a patient, session or report. */
   isSwept: boolean;
-};
-
-type PatientDocument = Patient & {
-  sortKey: string;
-  patientIdKey: string;
-  searchPrefixes: string[];
 };
 
 export type ServerDocument = { path: string; data: Record<string, unknown> };
@@ -81,33 +66,6 @@ export function createTombstone({ id, ownerId }: { id: string; ownerId: string }
 
 export function isTombstone(data: unknown): data is Tombstone {
   return (data as Partial<Tombstone> | undefined)?.isDeleted === true;
-}
-
-/** The value to look for in searchPrefixes. word must come from normalizeSearchText. */
-export function toSearchPrefix(word: string): string {
-  return [...word].slice(0, SEARCH_PREFIX_MAX_LENGTH).join('');
-}
-
-function listWordPrefixes(word: string): string[] {
-  const characters = [...toSearchPrefix(word)];
-  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
-}
-
-/** Each part of a hyphenated name or ID number also counts as a word. */
-function listSearchPrefixes({ patientIdNo, lastName, firstName }: Patient): string[] {
-  const text = normalizeSearchText(`${getPatientIdKey(patientIdNo)} ${lastName} ${firstName}`);
-  const words = [...text.split(' '), ...text.split(/[ '/-]/)];
-  return [...new Set(words.flatMap(listWordPrefixes))].slice(0, MAX_SEARCH_PREFIX_COUNT);
-}
-
-/** Adds the fields that the panel sorts, searches and finds duplicates by. */
-export function toPatientDocument(patient: Patient): PatientDocument {
-  return {
-    ...patient,
-    sortKey: getPatientSortKey(patient),
-    patientIdKey: getPatientIdKey(patient.patientIdNo),
-    searchPrefixes: listSearchPrefixes(patient),
-  };
 }
 
 export function toSessionDocument(session: Session): Session & { syncState: 'synced' } {

@@ -10,8 +10,9 @@ import {
 import { buildOwnedQuery, type Account } from '@/panel/src/data/account';
 import { PAGE_SIZE } from '@/panel/src/data/page-query';
 import type { Patient } from '@/src/records/patient';
+import { toSearchPrefix } from '@/src/records/patient-document';
 import { getPatientSearchText, getSearchTerms } from '@/src/records/patient-keys';
-import { COLLECTIONS, toSearchPrefix } from '@/src/records/server-documents';
+import { COLLECTIONS } from '@/src/records/server-documents';
 
 /** An empty string applies no filter. */
 export type PatientFilter = { searchText: string; studyCode: string };

@@ -3,13 +3,9 @@ import { doc, getDocsFromServer, runTransaction, where } from 'firebase/firestor
 import { buildOwnedQuery, type Account } from '@/panel/src/data/account';
 import { addServerTimestamp } from '@/src/lib/firebase/server-timestamp';
 import { patientSchema, type Patient } from '@/src/records/patient';
+import { toPatientDocument } from '@/src/records/patient-document';
 import { getPatientIdKey } from '@/src/records/patient-keys';
-import {
-  COLLECTIONS,
-  getDocumentPath,
-  isTombstone,
-  toPatientDocument,
-} from '@/src/records/server-documents';
+import { COLLECTIONS, getDocumentPath, isTombstone } from '@/src/records/server-documents';
 
 export type SaveOutcome = 'saved' | 'duplicateId' | 'deleted';
 

@@ -11,6 +11,7 @@ import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import { RECORD_SCHEMAS } from '@/src/modules/sync/record-schemas';
 import { keepsLocalMeasurement, resolveConflict } from '@/src/modules/sync/resolve-conflict';
 import type { Patient } from '@/src/records/patient';
+import { toPatientDocument } from '@/src/records/patient-document';
 import { RESULT_PARAMS, findResult, resultSchema } from '@/src/records/result';
 import {
   createTombstone,
@@ -20,7 +21,6 @@ import {
   getResultsPath,
   isTombstone,
   listDetailDocuments,
-  toPatientDocument,
   toSessionDocument,
   type ServerDocument,
 } from '@/src/records/server-documents';

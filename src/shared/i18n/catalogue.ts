@@ -5,6 +5,7 @@ import chat from '@/src/shared/i18n/en-GB/chat.json';
 import common from '@/src/shared/i18n/en-GB/common.json';
 import comparison from '@/src/shared/i18n/en-GB/comparison.json';
 import devices from '@/src/shared/i18n/en-GB/devices.json';
+import notices from '@/src/shared/i18n/en-GB/notices.json';
 import oximetry from '@/src/shared/i18n/en-GB/oximetry.json';
 import panel from '@/src/shared/i18n/en-GB/panel.json';
 import patients from '@/src/shared/i18n/en-GB/patients.json';
@@ -17,6 +18,7 @@ import slow from '@/src/shared/i18n/en-GB/slow.json';
 import spirometry from '@/src/shared/i18n/en-GB/spirometry.json';
 import symptoms from '@/src/shared/i18n/en-GB/symptoms.json';
 import sync from '@/src/shared/i18n/en-GB/sync.json';
+import testSetup from '@/src/shared/i18n/en-GB/test-setup.json';
 import trends from '@/src/shared/i18n/en-GB/trends.json';
 import trials from '@/src/shared/i18n/en-GB/trials.json';
 import ui from '@/src/shared/i18n/en-GB/ui.json';
@@ -30,6 +32,7 @@ export const catalogue = {
   common,
   comparison,
   devices,
+  notices,
   oximetry,
   panel,
   patients,
@@ -42,6 +45,7 @@ export const catalogue = {
   spirometry,
   symptoms,
   sync,
+  testSetup,
   trends,
   trials,
   ui,

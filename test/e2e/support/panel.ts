@@ -6,11 +6,8 @@ import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
 
 import { LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 import type { Patient } from '@/src/records/patient';
-import {
-  getDocumentPath,
-  SERVER_UPDATED_AT,
-  toPatientDocument,
-} from '@/src/records/server-documents';
+import { toPatientDocument } from '@/src/records/patient-document';
+import { getDocumentPath, SERVER_UPDATED_AT } from '@/src/records/server-documents';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { createLogin, submitSignIn, type Login } from '@/test/e2e/support/account';
 import { createEmulatorConnection } from '@/test/fakes/emulator-connection';

@@ -5,12 +5,12 @@ import { Timestamp } from 'firebase/firestore';
 
 import { PROFESSIONS } from '@/src/records/clinician';
 import { DIAGNOSES, ETHNICITIES, SPO2_TARGETS } from '@/src/records/patient';
+import { toPatientDocument } from '@/src/records/patient-document';
 import { CONTRAINDICATIONS } from '@/src/records/pre-test-check';
 import { REMINDER_KINDS } from '@/src/records/reminder';
 import {
   getDocumentPath,
   listDetailDocuments,
-  toPatientDocument,
   toSessionDocument,
 } from '@/src/records/server-documents';
 import {

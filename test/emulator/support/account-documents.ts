@@ -1,10 +1,10 @@
 import type { StoredRecords } from '@/src/lib/database/record-types';
+import { toPatientDocument } from '@/src/records/patient-document';
 import {
   getChunksPath,
   getDocumentPath,
   getMessagesPath,
   listDetailDocuments,
-  toPatientDocument,
   toSessionDocument,
   type COLLECTIONS,
   type ServerDocument,

@@ -1,6 +1,7 @@
 import indexConfig from '@/firestore.indexes.json';
 import { SYNCED_RECORD_TYPES } from '@/src/lib/database/record-types';
-import { COLLECTIONS, SUBCOLLECTIONS, toPatientDocument } from '@/src/records/server-documents';
+import { toPatientDocument } from '@/src/records/patient-document';
+import { COLLECTIONS, SUBCOLLECTIONS } from '@/src/records/server-documents';
 import { buildPatient } from '@/test/builders/patient-builder';
 
 it.each(['l', 'lucja', 'nowak-z', 'zak', 'ab-1', '12'])(

@@ -9,13 +9,13 @@ import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 
 export function SpirometryTestScreen({ route }: RootScreenProps<'SpirometryTest'>): ReactElement {
-  const { t } = useTranslation(['spirometry', 'results']);
+  const { t } = useTranslation(['spirometry', 'results', 'testSetup']);
   const session = useRecord('session', route.params.sessionId);
   const patient = useRecord('patient', session?.patientId);
 
   if (session?.status !== 'in_progress') {
     return (
-      <ScreenLayout title={t('setup.title')}>
+      <ScreenLayout title={t('testSetup:setup.title')}>
         <EmptyState icon="air" title={t('unavailable.title')} message={t('unavailable.message')} />
       </ScreenLayout>
     );

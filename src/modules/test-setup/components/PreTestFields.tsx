@@ -37,7 +37,7 @@ export function HeightFields({
   control,
   patient,
 }: FieldsProps & { patient: Patient }): ReactElement {
-  const { t } = useTranslation('spirometry');
+  const { t } = useTranslation('testSetup');
   const { fieldState } = useController({ control, name: 'heightCm' });
   const isDue = isHeightDue(patient, new Date());
 
@@ -64,7 +64,7 @@ export function HeightFields({
 }
 
 export function ContraindicationFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation(['spirometry', 'results']);
+  const { t } = useTranslation(['testSetup', 'results']);
   const { field } = useController({ control, name: 'contraindications' });
 
   return (
@@ -88,7 +88,7 @@ export function ContraindicationFields({ control }: FieldsProps): ReactElement {
 }
 
 export function BronchodilatorFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation(['spirometry', 'results']);
+  const { t } = useTranslation(['testSetup', 'results']);
   const { field: drugField } = useController({ control, name: 'lastBronchodilator' });
   const { field: hoursField } = useController({ control, name: 'hoursSinceBronchodilator' });
   const lastBronchodilator = drugField.value;

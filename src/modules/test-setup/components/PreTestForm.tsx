@@ -32,7 +32,7 @@ import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 type PreTestFormProps = { patient: Patient; newTest: NewForcedTest };
 
 export function PreTestForm({ patient, newTest }: PreTestFormProps): ReactElement {
-  const { t } = useTranslation('spirometry');
+  const { t } = useTranslation('testSetup');
   const navigation = useNavigation<RootNavigation>();
   const store = useStore();
   const { control, handleSubmit, formState } = useForm({

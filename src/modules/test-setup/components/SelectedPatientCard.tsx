@@ -13,7 +13,7 @@ import { ListCard } from '@/src/shared/ui/ListCard';
 type SelectedPatientCardProps = { patient: Patient | null; onChoose: () => void };
 
 export function SelectedPatientCard({ patient, onChoose }: SelectedPatientCardProps): ReactElement {
-  const { t } = useTranslation('spirometry');
+  const { t } = useTranslation('testSetup');
   if (!patient) {
     return (
       <ListCard

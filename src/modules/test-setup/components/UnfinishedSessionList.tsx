@@ -21,7 +21,7 @@ import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
 function UnfinishedSessionCard({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation(['spirometry', 'results']);
+  const { t } = useTranslation(['testSetup', 'results']);
   const navigation = useNavigation<RootNavigation>();
   const patient = useRecord('patient', session.patientId);
   const trialCount = useLocalQuery({
@@ -67,7 +67,7 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
 }
 
 export function UnfinishedSessionList(): ReactElement | null {
-  const { t } = useTranslation('spirometry');
+  const { t } = useTranslation('testSetup');
   const sessions = useLocalQuery({
     key: ['resumableSessions'],
     topics: ['session'],

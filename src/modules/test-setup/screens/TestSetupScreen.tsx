@@ -46,7 +46,7 @@ type TestSetupScreenProps = CompositeScreenProps<
 >;
 
 export function TestSetupScreen({ navigation, route }: TestSetupScreenProps): ReactElement {
-  const { t } = useTranslation(['spirometry', 'common']);
+  const { t } = useTranslation(['testSetup', 'common']);
   const store = useStore();
   const { commitWrite, writeError } = useLocalWrite();
   const patient = useRecord('patient', route.params?.patientId);

@@ -8,7 +8,7 @@ import type { SessionDetails } from '@/src/records/session-details';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
 
-const translate = getTranslator('results');
+const translate = getTranslator('notices');
 
 function describeFallback({ type, refSet, demographics }: Session): string | null {
   // Slow and peak flow sessions use one equation set whatever refSet is.
@@ -17,17 +17,17 @@ function describeFallback({ type, refSet, demographics }: Session): string | nul
   if (fallbackReason === null) return null;
   const range =
     fallbackReason === 'age' ? ECSC_AGE_RANGE_YEARS : ECSC_HEIGHT_RANGES_CM[demographics.sex];
-  return translate(`notice.fallback.${fallbackReason}`, range);
+  return translate(`fallback.${fallbackReason}`, range);
 }
 
 function describeReferenceLimit({ session, results }: SessionDetails): string | null {
   const { equationSet, demographics } = session;
   if (results.length === 0 || equationSet === null) return null;
   if (results.every(({ predicted }) => predicted === null)) {
-    return translate(`notice.noPredicted.${equationSet}`, ECSC_HEIGHT_RANGES_CM[demographics.sex]);
+    return translate(`noPredicted.${equationSet}`, ECSC_HEIGHT_RANGES_CM[demographics.sex]);
   }
   if (equationSet === 'gli_2021_volumes' && demographics.ethnicity !== 'caucasian') {
-    return translate('notice.volumesAncestry');
+    return translate('volumesAncestry');
   }
   return describeFallback(session);
 }

@@ -20,7 +20,7 @@ import { buildProvenanceNotices } from '@/src/shared/presentation/session/proven
 import { buildReferenceNotices } from '@/src/shared/presentation/spirometry/reference-notices';
 import { describeTrialCode } from '@/src/shared/presentation/spirometry/trial-messages';
 
-const translate = getTranslator('results');
+const translate = getTranslator('notices');
 
 const PEAK_FLOW_RANGE_LIMIT_LPS = PEAK_FLOW_VARIATION_LIMIT_LPM / 60;
 
@@ -37,7 +37,7 @@ function describeRepeatability(trials: ForcedTrial[], session: Session, units: U
   return parameters.flatMap(({ param, repeatability }) => {
     if (!repeatability || repeatability.isRepeatable) return [];
     const { differenceL, limitL } = repeatability;
-    return translate('notice.notRepeatable', {
+    return translate('notRepeatable', {
       param,
       difference: formatQuantityNearLimits(differenceL, units.volume, { upper: [limitL] }),
       limit: formatQuantityNearLimits(limitL, units.volume, { upper: [limitL] }),
@@ -50,11 +50,11 @@ function describeDismissals(trials: ForcedTrial[]): string[] {
     findings
       .filter(({ isDismissed }) => isDismissed)
       .map(({ code }) =>
-        translate('notice.dismissedFinding', { title: describeTrialCode(code).title, index }),
+        translate('dismissedFinding', { title: describeTrialCode(code).title, index }),
       ),
   );
   if (dismissals.length === 0) return [];
-  return [translate('notice.dismissed', { findings: dismissals.join('; ') })];
+  return [translate('dismissed', { findings: dismissals.join('; ') })];
 }
 
 function describeForcedQuality({ session, trials }: SessionDetails, units: Units): string[] {
@@ -65,18 +65,18 @@ function describeForcedQuality({ session, trials }: SessionDetails, units: Units
     ...describeDismissals(forcedTrials),
   ];
   if (isPlateauWaived && canWaivePlateau(forcedTrials, demographics.ageYears)) {
-    texts.push(translate('notice.plateauWaived'));
+    texts.push(translate('plateauWaived'));
   }
-  if (preTestCheck && !preTestCheck.isHeightCurrent) texts.push(translate('notice.heightOutdated'));
+  if (preTestCheck && !preTestCheck.isHeightCurrent) texts.push(translate('heightOutdated'));
   if (preTestCheck && isWithinWithholdingTime(preTestCheck)) {
-    texts.push(translate('notice.recentBronchodilator'));
+    texts.push(translate('recentBronchodilator'));
   }
   return texts;
 }
 
 function describeSlowQuality({ results }: SessionDetails): string[] {
   const isVcOnly = findResult(results, 'VC') && !findResult(results, 'IC');
-  return isVcOnly ? [translate('notice.noTidalBaseline')] : [];
+  return isVcOnly ? [translate('noTidalBaseline')] : [];
 }
 
 function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }: Units): string[] {
@@ -84,9 +84,7 @@ function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }:
   if (!summary) return [];
   const texts: string[] = [];
   if (summary.isVariable) {
-    const key = summary.areBestTwoRepeatable
-      ? 'notice.peakFlowBestTwoAgree'
-      : 'notice.peakFlowSpread';
+    const key = summary.areBestTwoRepeatable ? 'peakFlowBestTwoAgree' : 'peakFlowSpread';
     const difference = formatQuantityNearLimits(summary.rangeLps, unit, {
       upper: [PEAK_FLOW_RANGE_LIMIT_LPS],
     });
@@ -96,7 +94,7 @@ function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }:
   }
   if (summary.missingBlowCount > 0) {
     const count = PEAK_FLOW_BLOW_COUNT - summary.missingBlowCount;
-    texts.push(translate('notice.peakFlowCount', { count }));
+    texts.push(translate('peakFlowCount', { count }));
   }
   return texts;
 }
