@@ -35,4 +35,11 @@ export const bdTestSchema = ownedRecordSchema.extend({
   closedAt: instantSchema.nullable(),
 });
 
+/** The dose of an earlier bronchodilator test that may still act when a session starts. */
+export const priorDoseSchema = bdTestSchema
+  .pick({ drug: true, doseMcg: true })
+  .extend({ dosedAt: instantSchema });
+
 export type BdTest = z.infer<typeof bdTestSchema>;
+export type PriorDose = z.infer<typeof priorDoseSchema>;
+export type Dose = PriorDose & Pick<BdTest, 'waitMin'>;

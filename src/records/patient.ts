@@ -56,6 +56,16 @@ export const patientSchema = ownedRecordSchema.extend({
   updatedAt: instantSchema,
 });
 
+/** The fields that a session copies from its patient. */
+export const patientDetailsSchema = patientSchema.pick({
+  sex: true,
+  dob: true,
+  heightCm: true,
+  weightKg: true,
+  ethnicity: true,
+});
+
 export type Patient = z.infer<typeof patientSchema>;
+export type PatientDetails = z.infer<typeof patientDetailsSchema>;
 export type Ethnicity = Patient['ethnicity'];
 export type Spo2Target = Patient['spo2Target'];
