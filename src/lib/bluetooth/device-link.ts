@@ -22,6 +22,7 @@ export type FlowFailure =
   | 'sensor_fault'
   | 'zero_offset_invalid'
   | 'flow_while_zeroing'
+  | 'unsupported_command'
   | 'command_failed'
   | 'timeout';
 
