@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
@@ -107,6 +108,9 @@ function buildFollowUpRecords(
       sender,
       text,
       sentAt: subMinutes(now, minutesAgo).toISOString(),
+      writtenAt: subMinutes(now, minutesAgo).toISOString(),
+      isRead: sender === 'patient' ? minutesAgo > minutesInDay : null,
+      deliveryState: null,
     })),
   };
 }

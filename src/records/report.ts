@@ -13,6 +13,7 @@ const failureReasonSchema = z.enum([
   'daily_limit',
   'invalid_pdf',
   'interrupted',
+  'outdated',
 ]);
 
 /** One request to email the PDF of a session. */
@@ -21,6 +22,8 @@ export const reportSchema = ownedRecordSchema.extend({
   /** The name of the file on the phone. The server never opens it. */
   pdfPath: z.string().min(1).max(200),
   chunkCount: z.int().min(1).max(REPORT_MAX_CHUNK_COUNT),
+  /** hashReportSource of the records that the PDF shows. Null in a report that 1.0.0 queued. */
+  sourceHash: z.hash('sha256').nullable().default(null),
   sentTo: emailSchema,
   /** The time of the latest Send or Retry. */
   requestedAt: instantSchema,

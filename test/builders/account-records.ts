@@ -7,6 +7,7 @@ import { buildClinician } from '@/test/builders/clinician-builder';
 import { buildMessage } from '@/test/builders/message-builder';
 import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
 import { buildReminder } from '@/test/builders/reminder-builder';
+import { buildReport } from '@/test/builders/report-builder';
 import { buildEqualTrials, buildForcedDetails } from '@/test/builders/session-details-builder';
 
 const INSTANT = '2026-06-01T10:00:00.000Z';
@@ -41,17 +42,7 @@ export function buildAccountRecords(ownerId = OWNER_ID): StoredRecords {
     },
     reminder: buildReminder({ ownerId, patientId }),
     message: buildMessage({ ownerId, patientId }),
-    report: {
-      ...reportIds,
-      sessionId: session.id,
-      pdfPath: 'report.pdf',
-      chunkCount: 1,
-      sentTo: 'specialist@clinic.example',
-      requestedAt: INSTANT,
-      sendState: 'queued',
-      sentAt: null,
-      failureReason: null,
-    },
+    report: buildReport({ ...reportIds, sessionId: session.id }),
     reportChunk: { ...createIds(), reportId: reportIds.id, index: 0, data: 'JVBERi0=' },
     supportRequest: {
       ...createIds(),

@@ -11,6 +11,8 @@ export function buildMessage(overrides: Partial<Message> = {}): Message {
     sender: 'clinician',
     text: 'How is your breathing today?',
     sentAt: '2026-06-01T09:00:00.000Z',
+    isRead: overrides.sender === 'patient' ? false : null,
+    deliveryState: null,
     ...overrides,
   };
 }

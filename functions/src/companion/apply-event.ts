@@ -48,6 +48,8 @@ function writeEventRecords(
         text: event.text,
         sentAt: new Date().toISOString(),
         writtenAt: event.writtenAt,
+        isRead: false,
+        deliveryState: null,
       };
       const reference = firestore.collection(getMessagesPath(patient.id)).doc(message.id);
       transaction.create(reference, addServerTimestamp(message));

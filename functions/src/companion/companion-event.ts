@@ -3,7 +3,11 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from '@/src/records/fields';
 import { messageSchema } from '@/src/records/message';
 import { sessionSchema } from '@/src/records/session';
-import { flowTrialFieldsSchema, MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
+import {
+  FLOW_SAMPLE_RATE_HZ,
+  flowTrialFieldsSchema,
+  MAX_TRIAL_COUNT,
+} from '@/src/records/trial-fields';
 
 /** Firestore throws on a document id of this form. */
 const RESERVED_ID_PATTERN = /^__.*__$/;
@@ -23,6 +27,7 @@ const homeTestEventSchema = eventFieldsSchema.extend({
   type: z.literal('home_test'),
   startedAt: timestampSchema,
   deviceSerial: sessionSchema.shape.deviceSerial.default(null),
+  sampleRateHz: z.literal(FLOW_SAMPLE_RATE_HZ).optional(),
   trials: z
     .array(flowTrialFieldsSchema.pick({ flowSamples: true }))
     .min(1)

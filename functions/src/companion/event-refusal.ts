@@ -6,6 +6,8 @@ const HTTP_STATUSES = {
   patient_not_linked: 409,
   body_too_large: 413,
   implausible_time: 422,
+  implausible_volume: 422,
+  invalid_patient: 422,
   no_expiration: 422,
 };
 

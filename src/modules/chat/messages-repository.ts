@@ -36,5 +36,7 @@ export function insertClinicianMessage(
     ownerId: getRecord(writer.database, 'patient', fields.patientId).ownerId,
     sender: 'clinician',
     sentAt: new Date(Math.max(Date.now(), earliestSentAtMs)).toISOString(),
+    isRead: null,
+    deliveryState: null,
   });
 }

@@ -31,6 +31,7 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
     ownerId,
     pdfPath: getReportFileName(fields.sessionId),
     chunkCount,
+    sourceHash: null,
     requestedAt: new Date().toISOString(),
     sendState: 'queued',
     sentAt: null,
