@@ -10,6 +10,7 @@ const commonOptions = {
   modulePathIgnorePatterns: ['<rootDir>/output/'],
   // A global look-up is slow in Jest's sandbox, and the signal code calls Math in tight loops.
   sandboxInjectedGlobals: ['Math'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup/fail-on-logged-defect.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
 };
 
@@ -22,7 +23,10 @@ function getPhoneOptions(platform) {
     preset: `jest-expo/${platform}`,
     transform: { [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER },
     resolver: 'react-native-worklets/jest/resolver.js',
-    setupFilesAfterEnv: ['<rootDir>/test/setup/native-modules.ts'],
+    setupFilesAfterEnv: [
+      ...commonOptions.setupFilesAfterEnv,
+      '<rootDir>/test/setup/native-modules.ts',
+    ],
     fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   };
 }

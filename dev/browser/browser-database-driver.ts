@@ -3,6 +3,7 @@ import { del, get, set } from 'idb-keyval';
 import debounce from 'lodash.debounce';
 
 import type { DatabaseDriver } from '@/src/lib/database/database-driver';
+import { statementLogger } from '@/src/lib/database/table-tracker';
 import { openSqlJsDatabase } from '@/test/fakes/sql-js';
 
 /** Stands in for SQLCipher: sql.js, unencrypted, copied to IndexedDB after each commit. */
@@ -13,7 +14,8 @@ export const browserDatabaseDriver: DatabaseDriver = {
     const client = await openSqlJsDatabase(await get<Uint8Array>(name));
     const saveFile = debounce(() => set(name, client.export()), 0);
 
-    function logQuery(query: string): void {
+    function logQuery(query: string, parameters: unknown[]): void {
+      statementLogger.logQuery(query, parameters);
       if (query.toLowerCase() === 'commit') void saveFile();
     }
 

@@ -5,6 +5,7 @@ import { saveStoredAccount } from '@/src/modules/auth/stored-account';
 import { saveRegionConfirmation } from '@/src/modules/region/region-confirmation';
 import { createFakeServices, type FakeServices } from '@/test/fakes/fake-services';
 import { openSqlJsDatabase } from '@/test/fakes/sql-js';
+import { createSystemError } from '@/test/fakes/system-error';
 import { pressButton, pressControl, typeText } from '@/test/screens/support/actions';
 
 const ACCOUNT = { uid: 'uid-1', email: 'nurse@clinic.example', signUpProfile: null };
@@ -83,7 +84,7 @@ describe('signed in', () => {
   it('creates no database when the keychain cannot read the key', async () => {
     const { getItem } = services.secureStorage;
     services.secureStorage.getItem = (key) =>
-      key.startsWith('database-key') ? Promise.reject(new Error('locked')) : getItem(key);
+      key.startsWith('database-key') ? Promise.reject(createSystemError('locked')) : getItem(key);
 
     await launchApp(STORAGE_ERROR_TITLE);
 

@@ -5,6 +5,7 @@ import { listReports } from '@/src/modules/reports/reports-repository';
 import type { ReportFailureReason } from '@/src/records/report';
 import { buildPeakFlowDetails } from '@/test/builders/session-details-builder';
 import { FAKE_LOGO_URI } from '@/test/fakes/fake-report-files';
+import { createSystemError } from '@/test/fakes/system-error';
 import {
   advanceTime,
   pressButton,
@@ -44,7 +45,7 @@ describe('Export PDF', () => {
 
   it('shows a failed print', async () => {
     const { services } = await renderResult(details);
-    services.reportFiles.printPdf.mockRejectedValue(new Error('ENOSPC'));
+    services.reportFiles.printPdf.mockRejectedValue(createSystemError('ENOSPC'));
 
     await pressButton('Export PDF');
 

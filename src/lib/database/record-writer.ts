@@ -24,9 +24,6 @@ import type {
 } from '@/src/lib/database/record-types';
 import { insertTombstone } from '@/src/lib/database/tombstone-rows';
 
-/** What a write changed, and therefore which queries must read again. */
-export type ChangeTopic = RecordType | 'outbox' | `preference:${string}`;
-
 type Fields = Record<string, unknown>;
 
 /** A new record has no changed fields: it is uploaded whole if the server lacks it. */
@@ -42,8 +39,6 @@ function isMovable(key: RecordKey): key is OutboxKey {
 
 /** The write operations of one transaction. */
 export class RecordWriter {
-  readonly changedTopics = new Set<ChangeTopic>();
-
   constructor(readonly database: Database) {}
 
   /** Stores record and queues its upload. */
@@ -60,7 +55,6 @@ export class RecordWriter {
   /** Uploads changedFields of a stored record, even if this phone has not altered their values. */
   queueUpload(key: OutboxKey, changedFields: readonly string[]): void {
     addOutboxEntry(this.database, key, 'save', changedFields);
-    this.changedTopics.add('outbox');
   }
 
   /** Applies changes to the current copy. Throws if the record has been deleted. */
@@ -92,18 +86,15 @@ export class RecordWriter {
     for (const key of listRecordTree(this.database, { recordType, recordId }, keptIds)) {
       deleteRecordRow(this.database, key);
       deleteOutboxEntry(this.database, key);
-      this.changedTopics.add(key.recordType).add('outbox');
     }
   }
 
   /** Stores record without an upload. For data that came from the server. */
   saveLocalCopy<Type extends RecordType>(recordType: Type, record: StoredRecords[Type]): void {
     upsertRecordRow(this.database, recordType, record);
-    this.changedTopics.add(recordType);
   }
 
   savePreference<Value>(preference: Preference<Value>, value: Value): void {
     upsertPreference(this.database, preference, value);
-    this.changedTopics.add(`preference:${preference.key}`);
   }
 }

@@ -9,6 +9,7 @@ import {
 
 import type { DatabaseDriver } from '@/src/lib/database/database-driver';
 import { createFinalizingClient } from '@/src/lib/database/finalizing-client';
+import { statementLogger } from '@/src/lib/database/table-tracker';
 
 /** These files remain after the app is killed, and deleteDatabaseAsync does not remove them. */
 const JOURNAL_SUFFIXES = ['-wal', '-shm', '-journal'];
@@ -44,7 +45,7 @@ export const sqlcipherDriver: DatabaseDriver = {
       throw error;
     }
     return {
-      database: drizzle(createFinalizingClient(client)),
+      database: drizzle(createFinalizingClient(client), { logger: statementLogger }),
       close: async () => client.closeSync(),
     };
   },

@@ -11,7 +11,9 @@ type StorageServices = Pick<Services, 'databaseDriver' | 'secureStorage'>;
 export type AccountDatabase = { store: LocalStore; close: () => Promise<void> };
 
 /** A phone restored from a backup has the database but not its key. */
-export class MissingDatabaseKeyError extends Error {}
+export class MissingDatabaseKeyError extends Error {
+  readonly code = 'missing-database-key';
+}
 
 function getDatabaseName(uid: string): string {
   return `spirolume-${uid}.db`;

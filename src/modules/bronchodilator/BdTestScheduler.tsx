@@ -39,11 +39,8 @@ function useExpiry(openTests: BdTest[]): void {
     function checkExpiry(): void {
       const now = new Date();
       if (!openTests.some((bdTest) => isBdTestExpired(bdTest, now))) return;
-      try {
-        store.runTransaction((writer) => closeExpiredBdTests(writer, now));
-      } catch {
-        // A failed write leaves the test open, and the next poll retries it.
-      }
+      // A failed write leaves the test open, and the next poll retries it.
+      store.tryTransaction((writer) => closeExpiredBdTests(writer, now));
     }
 
     checkExpiry();

@@ -4,9 +4,5 @@ import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
 /** The tests that await their dose or their post session. */
 export function useOpenBdTests(): BdTest[] {
-  return useLocalQuery({
-    key: ['openBdTests'],
-    topics: ['bdTest', 'session'],
-    read: listOpenBdTests,
-  });
+  return useLocalQuery(listOpenBdTests);
 }

@@ -34,5 +34,4 @@ export function markConversationRead(writer: RecordWriter, patientId: string): v
     .set({ isRead: true })
     .where(buildUnreadCondition(patientId))
     .run();
-  writer.changedTopics.add('message');
 }

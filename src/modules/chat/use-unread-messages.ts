@@ -11,19 +11,11 @@ import { useStore } from '@/src/shared/store/store-context';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
 function useUnreadMessageCount(patientId: string): number {
-  return useLocalQuery({
-    key: ['unreadMessageCount', patientId],
-    topics: ['message'],
-    read: (database) => countUnreadMessages(database, patientId),
-  });
+  return useLocalQuery(countUnreadMessages, patientId);
 }
 
 export function useUnreadConversationCount(): number {
-  return useLocalQuery({
-    key: ['unreadConversationCount'],
-    topics: ['message'],
-    read: countUnreadConversations,
-  });
+  return useLocalQuery(countUnreadConversations);
 }
 
 function useIsAppVisible(): boolean {
@@ -44,10 +36,7 @@ export function useMarkConversationRead(patientId: string): void {
 
   useEffect(() => {
     if (unreadCount === 0 || !isFocused || !isAppVisible) return;
-    try {
-      store.runTransaction((writer) => markConversationRead(writer, patientId));
-    } catch {
-      // With a full disk the thread must stay readable; its messages remain unread.
-    }
+    // With a full disk the thread must stay readable; its messages remain unread.
+    store.tryTransaction((writer) => markConversationRead(writer, patientId));
   }, [store, patientId, unreadCount, isFocused, isAppVisible]);
 }

@@ -8,10 +8,7 @@ export function useRecordingRecovery(): void {
   const store = useStore();
 
   useEffect(() => {
-    try {
-      store.runTransaction(closeInterruptedRecordings);
-    } catch {
-      // A full disk must not block the launch. The samples stay stored for the next attempt.
-    }
+    // A full disk must not block the launch. The samples stay stored for the next attempt.
+    store.tryTransaction(closeInterruptedRecordings);
   }, [store]);
 }

@@ -14,8 +14,6 @@ export type PatientOverview = {
   fev1Z: number | null;
 };
 
-type OverviewStatement = { all: (values: { patientId: string }) => PatientOverview[] };
-
 const completedSessions = sql`${sessions}
   where ${sessions.status} = 'completed' and ${sessions.patientId} = ${patients.id}`;
 
@@ -27,11 +25,8 @@ const hasDuplicateId = sql`exists (
   select 1 from ${patients} other
   where other.patientIdKey = ${patients.patientIdKey} and other.id != ${patients.id})`;
 
-/** Every mounted row runs the query after each saved trial, and building it costs more than running it. */
-const statementsByDatabase = new WeakMap<Database, OverviewStatement>();
-
-function prepareStatement(database: Database): OverviewStatement {
-  return database
+export function findPatientOverview(database: Database, patientId: string): PatientOverview | null {
+  const overview = database
     .select({
       patient: patients.record,
       hasDuplicateId: hasDuplicateId.mapWith(Boolean),
@@ -41,12 +36,7 @@ function prepareStatement(database: Database): OverviewStatement {
     })
     .from(patients)
     .leftJoin(sessions, eq(sessions.id, lastFev1SessionId))
-    .where(eq(patients.id, sql.placeholder('patientId')))
-    .prepare();
-}
-
-export function findPatientOverview(database: Database, patientId: string): PatientOverview | null {
-  const statement = statementsByDatabase.get(database) ?? prepareStatement(database);
-  statementsByDatabase.set(database, statement);
-  return statement.all({ patientId })[0] ?? null;
+    .where(eq(patients.id, patientId))
+    .get();
+  return overview ?? null;
 }

@@ -6,9 +6,5 @@ import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
 /** Returns null once the patient has been deleted. */
 export function usePatientOverview(patientId: string): PatientOverview | null {
-  return useLocalQuery({
-    key: ['patientOverview', patientId],
-    topics: ['patient', 'session'],
-    read: (database) => findPatientOverview(database, patientId),
-  });
+  return useLocalQuery(findPatientOverview, patientId);
 }

@@ -1,5 +1,6 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { findRecord, type RecordKey } from '@/src/lib/database/record-rows';
+import { logError } from '@/src/lib/error-log/error-log';
 import type { ReportFiles } from '@/src/lib/report-files/report-files';
 
 export type PdfRequest = {
@@ -24,8 +25,9 @@ export function createPdfCache(store: LocalStore, files: ReportFiles): PdfCache 
     try {
       files.deleteStoredPdfs();
       requestsByFileName.clear();
-    } catch {
+    } catch (error) {
       // A file error must not fail the write that led here. The next write or launch tries again.
+      logError('reports.deletePdfs', error);
     }
   }
 
@@ -48,8 +50,8 @@ export function createPdfCache(store: LocalStore, files: ReportFiles): PdfCache 
     startCleanup() {
       isStopped = false;
       deletePdfs();
-      const unsubscribe = store.subscribe((topics) => {
-        if (!topics.has('session') && !topics.has('patient')) return;
+      const unsubscribe = store.subscribe((changedTables) => {
+        if (!changedTables.has('sessions') && !changedTables.has('patients')) return;
         if ([...requestsByFileName.values()].some(hasDeletedSource)) deletePdfs();
       });
       return () => {

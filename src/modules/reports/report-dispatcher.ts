@@ -1,4 +1,5 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
+import { logError } from '@/src/lib/error-log/error-log';
 import type { NetworkMonitor } from '@/src/lib/network/network-monitor';
 import { listUploadedQueuedReports } from '@/src/modules/reports/reports-repository';
 
@@ -32,13 +33,13 @@ export function startReportDispatcher({
       }, REPEAT_DELAY_MS);
       repeatTimers.set(requestKey, timer);
       // After a failed call the report is still queued, so the timer repeats the call.
-      sendReport({ reportId }).catch(() => {});
+      sendReport({ reportId }).catch((error) => logError('reports.send', error));
     }
   }
 
   const unsubscribeNetwork = network.subscribe(dispatchReports);
-  const unsubscribeStore = store.subscribe((topics) => {
-    if (topics.has('outbox') || topics.has('report')) dispatchReports();
+  const unsubscribeStore = store.subscribe((changedTables) => {
+    if (changedTables.has('outbox') || changedTables.has('reports')) dispatchReports();
   });
   dispatchReports();
 

@@ -22,7 +22,9 @@ export type ReportSnapshot = {
   comparison: Comparison | null;
 };
 
-export class MissingReportDataError extends Error {}
+export class MissingReportDataError extends Error {
+  readonly code = 'missing-report-data';
+}
 
 function requireData<Value>(value: Value | null, name: string): Value {
   if (value === null) throw new MissingReportDataError(`${name} is not in the local database`);

@@ -15,7 +15,9 @@ import {
 
 type NewReport = Pick<Report, 'id' | 'sessionId' | 'sentTo'> & { pdfBase64: string };
 
-export class ReportSizeError extends RangeError {}
+export class ReportSizeError extends RangeError {
+  readonly code = 'report-too-large';
+}
 
 /** Queues an email. The PDF is stored with it, so a later edit cannot change what is sent. */
 export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: NewReport): void {

@@ -6,12 +6,7 @@ import { useLocalQuery } from '@/src/shared/store/use-local-query';
 /** Whether an email of the session's report is unsent, or was requested since the screen mounted. */
 export function useHasActiveReport(sessionId: string): boolean {
   const [mountedAt] = useState(() => new Date().toISOString());
-  return useLocalQuery({
-    key: ['hasActiveReport', sessionId, mountedAt],
-    topics: ['report', 'bdTest'],
-    read: (database) =>
-      listReports(database, sessionId).some(
-        ({ sendState, requestedAt }) => sendState !== 'sent' || requestedAt >= mountedAt,
-      ),
-  });
+  return useLocalQuery(listReports, sessionId).some(
+    ({ sendState, requestedAt }) => sendState !== 'sent' || requestedAt >= mountedAt,
+  );
 }

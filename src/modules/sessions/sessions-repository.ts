@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { createEmptySession } from '@/src/clinical/session/create-session';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
@@ -15,31 +15,14 @@ import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 export type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> &
   Partial<Session>;
 
-type ParsedTrial = { json: string; trial: Trial };
-
-const latestTrialsByDatabase = new WeakMap<Database, ParsedTrial[]>();
-
-/**
- * A trial that is unchanged since the previous call is the same object, so a write to one trial
- * does not parse the samples of the others again.
- */
 export function listTrials(database: Database, sessionId: string): Trial[] {
-  const previousTrials = latestTrialsByDatabase.get(database) ?? [];
-  const parsedTrials = database
-    .select({ json: sql<string>`${trials.record}` })
+  return database
+    .select({ record: trials.record })
     .from(trials)
     .where(eq(trials.sessionId, sessionId))
     .orderBy(trials.index)
     .all()
-    .map(
-      ({ json }): ParsedTrial =>
-        previousTrials.find((previous) => previous.json === json) ?? {
-          json,
-          trial: JSON.parse(json),
-        },
-    );
-  latestTrialsByDatabase.set(database, parsedTrials);
-  return parsedTrials.map(({ trial }) => trial);
+    .map((row) => row.record);
 }
 
 export function listInProgressSessions(database: Database): Session[] {

@@ -11,11 +11,7 @@ import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 export function useSessionDetails(sessionId: string | null): SessionDetails | null {
   const session = useRecord('session', sessionId);
   const sessionResults = useRecord('sessionResults', sessionId);
-  const trials = useLocalQuery({
-    key: ['sessionDetailsTrials', sessionId],
-    topics: ['trial'],
-    read: (database) => (sessionId === null ? [] : listTrials(database, sessionId)),
-  });
+  const trials = useLocalQuery(listTrials, sessionId ?? '');
   return useMemo(
     () => session && sessionResults && { session, trials, results: sessionResults.results },
     [session, sessionResults, trials],

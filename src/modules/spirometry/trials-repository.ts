@@ -9,7 +9,6 @@ import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import type { FlowTrial, TrialDecision } from '@/src/modules/spirometry/flow-trial';
 import { type Device, DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import type { Session } from '@/src/records/session';
-import { getChangedFields } from '@/src/shared/forms/changed-fields';
 
 const SERIAL_SEPARATOR = ', ';
 
@@ -43,9 +42,7 @@ export function insertTrial(writer: RecordWriter, trial: FlowTrial, device: Devi
     trial.index === 1
       ? { deviceSerial: device.serial, deviceLastCalibration: device.lastCalibration }
       : mergeDeviceFields(session, device);
-  const changes = getChangedFields(session, deviceFields);
-  // A session write makes the patient list and detail below the test screen read again.
-  if (Object.keys(changes).length > 0) saveSessionChanges(writer, session.id, changes);
+  saveSessionChanges(writer, session.id, deviceFields);
   writer.saveRecord('trial', trial);
 }
 

@@ -21,18 +21,10 @@ function findBaselineTrial(database: Database, session: Session): ForcedTrial | 
 
 export function useTestState(session: Session, trialKind: FlowTrial['kind']): TestState {
   const units = useUnits();
-  const trials = useLocalQuery({
-    key: ['testTrials', session.id, trialKind],
-    topics: ['trial'],
-    read: (database) => filterTrialsByKind(listTrials(database, session.id), trialKind),
-  });
-  const baselineTrial = useLocalQuery({
-    key: ['baselineTrial', session.id],
-    topics: ['sessionResults'],
-    read: (database) => findBaselineTrial(database, session),
-  });
+  const trials = useLocalQuery(listTrials, session.id);
+  const baselineTrial = useLocalQuery(findBaselineTrial, session);
   return useMemo(
-    () => ({ session, trials, baselineTrial, units }),
-    [session, trials, baselineTrial, units],
+    () => ({ session, trials: filterTrialsByKind(trials, trialKind), baselineTrial, units }),
+    [session, trials, trialKind, baselineTrial, units],
   );
 }

@@ -66,12 +66,8 @@ export function useTrialRecording(
   }
 
   function saveTrial(trial: FlowTrial, device: Device): void {
-    try {
-      store.runTransaction((writer) => insertTrial(writer, trial, device));
-      setStatus({ name: 'idle' });
-    } catch {
-      setStatus({ name: 'unsaved', trial, device });
-    }
+    const { failure } = store.tryTransaction((writer) => insertTrial(writer, trial, device));
+    setStatus(failure ? { name: 'unsaved', trial, device } : { name: 'idle' });
   }
 
   function discardTrial(reason: DiscardReason): void {

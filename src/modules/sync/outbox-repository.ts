@@ -107,7 +107,6 @@ export function isCurrentEntry(database: Database, entry: OutboxEntry): boolean 
 export function deleteEntries(writer: RecordWriter, entries: OutboxEntry[]): void {
   const revisions = entries.map(({ revision }) => revision);
   writer.database.delete(outbox).where(inArray(outbox.revision, revisions)).run();
-  writer.changedTopics.add('outbox');
 }
 
 export function markEntryFailed(writer: RecordWriter, entry: OutboxEntry, errorCode: string): void {
@@ -117,7 +116,6 @@ export function markEntryFailed(writer: RecordWriter, entry: OutboxEntry, errorC
     .set({ attemptCount, errorCode, nextAttemptAtMs: Date.now() + getBackoffDelayMs(attemptCount) })
     .where(eq(outbox.revision, entry.revision))
     .run();
-  writer.changedTopics.add('outbox');
 }
 
 export function resetBackoff(writer: RecordWriter): void {

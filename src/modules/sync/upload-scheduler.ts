@@ -33,8 +33,8 @@ export function startUploads(client: SyncClient): void {
     isUploading = false;
   }
 
-  const unsubscribe = store.subscribe((changedTopics) => {
-    if (changedTopics.has('outbox') && !isUploading) scheduleUpload(0);
+  const unsubscribe = store.subscribe((changedTables) => {
+    if (changedTables.has('outbox') && !isUploading) scheduleUpload(0);
   });
   signal.addEventListener('abort', () => {
     unsubscribe();

@@ -23,16 +23,8 @@ function isFirstOfTest(session: Session, index: number, sessions: Session[]): bo
 /** What a retry cannot resolve. */
 export function useSyncProblems(): SyncProblems {
   return {
-    orphanedSessions: useLocalQuery({
-      key: ['orphanedSessions'],
-      topics: ['outbox'],
-      read: (database) => listOrphanedSessions(database).filter(isFirstOfTest),
-    }),
-    duplicatePatients: useLocalQuery({
-      key: ['duplicatePatients'],
-      topics: ['patient'],
-      read: listDuplicatePatients,
-    }),
+    orphanedSessions: useLocalQuery(listOrphanedSessions).filter(isFirstOfTest),
+    duplicatePatients: useLocalQuery(listDuplicatePatients),
     malformedPaths: usePreference(malformedPathsPreference),
   };
 }

@@ -4,9 +4,5 @@ import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
 /** A record is `synced` once the server has acknowledged its latest change. */
 export function useSyncState(recordType: SyncedRecordType, recordId: string): SyncState {
-  return useLocalQuery({
-    key: ['syncState', recordType, recordId],
-    topics: ['outbox'],
-    read: (database) => getSyncState(database, { recordType, recordId }),
-  });
+  return useLocalQuery(getSyncState, { recordType, recordId });
 }

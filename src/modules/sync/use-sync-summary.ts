@@ -17,11 +17,7 @@ export type OverallStatus =
 export function useSyncSummary(): OutboxSummary & { status: OverallStatus } {
   const isOnline = useIsOnline();
   const { authState, pullState } = useSyncEngine();
-  const summary = useLocalQuery({
-    key: ['outboxSummary'],
-    topics: ['outbox'],
-    read: getOutboxSummary,
-  });
+  const summary = useLocalQuery(getOutboxSummary);
 
   function getStatus(): OverallStatus {
     if (!isOnline) return 'offline';

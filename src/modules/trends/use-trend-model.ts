@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { TrendParameter } from '@/src/clinical/trend/build-trend';
 import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
 import { listTrendSessions } from '@/src/modules/trends/trends-repository';
@@ -6,6 +8,7 @@ import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { useUnits } from '@/src/shared/store/use-units';
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function useTrendModel(
   patientId: string,
@@ -14,16 +17,10 @@ export function useTrendModel(
 ): TrendModel {
   const refSet = usePreference(refSetPreference);
   const units = useUnits();
-  const now = new Date();
-  const periodStart = getPeriodStart(period, now);
-  return useLocalQuery({
-    key: ['trend', patientId, parameter, periodStart, refSet, units],
-    topics: ['session'],
-    read: (database) =>
-      presentTrend(
-        listTrendSessions(database, patientId, periodStart),
-        { parameter, period, refSet, now },
-        units,
-      ),
-  });
+  const now = useNow();
+  const sessions = useLocalQuery(listTrendSessions, patientId, getPeriodStart(period, now));
+  return useMemo(
+    () => presentTrend(sessions, { parameter, period, refSet, now }, units),
+    [sessions, parameter, period, refSet, now, units],
+  );
 }

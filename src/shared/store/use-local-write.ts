@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { WriteFailure } from '@/src/lib/database/local-store';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { useStore } from '@/src/shared/store/store-context';
 
@@ -19,19 +20,13 @@ type LocalWrite = {
 export function useLocalWrite(): LocalWrite {
   const { t } = useTranslation();
   const store = useStore();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [failure, setFailure] = useState<WriteFailure | null>(null);
 
   const commitWrite: CommitWrite = (operation, onSaved) => {
-    let value;
-    try {
-      value = store.runTransaction(operation);
-    } catch {
-      setHasFailed(true);
-      return;
-    }
-    setHasFailed(false);
-    onSaved?.(value);
+    const outcome = store.tryTransaction(operation);
+    setFailure(outcome.failure);
+    if (outcome.failure === null) onSaved?.(outcome.value);
   };
 
-  return { commitWrite, writeError: hasFailed ? t('writeFailed') : undefined };
+  return { commitWrite, writeError: failure ? t(`writeFailure.${failure}`) : undefined };
 }

@@ -1,34 +1,21 @@
 import { useState } from 'react';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import type { ChangeTopic } from '@/src/lib/database/record-writer';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
-type PagedQuery<Item> = {
-  key: readonly unknown[];
-  topics: readonly ChangeTopic[];
-  pageSize: number;
-  firstPageSize?: number;
-  read: (database: Database, limit: number) => Item[];
-};
+type PageSizes = { pageSize: number; firstPageSize?: number };
 
 type PagedItems<Item> = { items: Item[]; hasNextPage: boolean; loadNextPage: () => void };
 
-/** A local query whose limit grows by pageSize on request. */
-export function usePagedQuery<Item>({
-  key,
-  topics,
-  pageSize,
-  firstPageSize = pageSize,
-  read,
-}: PagedQuery<Item>): PagedItems<Item> {
+/** A local query whose last parameter, the row limit, grows by pageSize on request. */
+export function usePagedQuery<Args extends unknown[], Item>(
+  { pageSize, firstPageSize = pageSize }: PageSizes,
+  read: (database: Database, ...args: [...Args, limit: number]) => Item[],
+  ...args: Args
+): PagedItems<Item> {
   const [limit, setLimit] = useState(firstPageSize);
   // The extra row shows whether a next page exists.
-  const rows = useLocalQuery({
-    key: [...key, limit],
-    topics,
-    read: (database) => read(database, limit + 1),
-  });
+  const rows = useLocalQuery<[...Args, number], Item[]>(read, ...args, limit + 1);
   const hasNextPage = rows.length > limit;
 
   function loadNextPage(): void {

@@ -61,10 +61,10 @@ describe('a transaction', () => {
     expect(listEntries()).toEqual([]);
   });
 
-  it('changes the version of its own topics only', () => {
+  it('changes the version of the written tables only', () => {
     store.runTransaction((writer) => writer.saveRecord('patient', patient));
 
-    expect([store.getVersion(['patient']), store.getVersion(['session'])]).toEqual([1, 0]);
+    expect([store.getVersion(['patients']), store.getVersion(['sessions'])]).toEqual([1, 0]);
   });
 
   it('notifies subscribers of a silent transaction with the next one', () => {
@@ -74,7 +74,7 @@ describe('a transaction', () => {
     store.runSilentTransaction((writer) => writer.saveLocalCopy('patient', patient));
     store.runTransaction((writer) => writer.saveLocalCopy('session', session));
 
-    expect(listener.mock.calls).toEqual([[new Set(['patient', 'session'])]]);
+    expect(listener.mock.calls).toEqual([[new Set(['patients', 'sessions'])]]);
   });
 });
 

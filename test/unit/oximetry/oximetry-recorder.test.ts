@@ -116,7 +116,7 @@ describe('a partial recording', () => {
 
     fixture.recorder.stopRecording('stopped');
 
-    expect(store.getVersion(['session', 'trial'])).toBe(0);
+    expect(store.getVersion(['sessions', 'trials'])).toBe(0);
   });
 
   it('is the only type of session that a launch closes', () => {

@@ -10,6 +10,7 @@ import {
   requeueReport,
   withdrawQueuedReports,
 } from '@/src/modules/reports/reports-repository';
+import { createSystemError } from '@/test/fakes/system-error';
 import { createReportStore } from '@/test/unit/reports/report-store';
 
 const reportId = 'report-1';
@@ -24,7 +25,6 @@ function queueReport(pdfBase64 = 'JVBERi0=') {
 function acknowledgeUpload() {
   store.runTransaction((writer) => {
     deleteOutboxEntry(writer.database, { recordType: 'report', recordId: reportId });
-    writer.changedTopics.add('outbox');
   });
 }
 
@@ -113,7 +113,7 @@ describe('the dispatcher', () => {
   });
 
   it('repeats a failed call after 30 s', async () => {
-    const sendReport = startDispatcher().mockRejectedValueOnce(new Error('unavailable'));
+    const sendReport = startDispatcher().mockRejectedValueOnce(createSystemError('unavailable'));
     queueReport();
     acknowledgeUpload();
 

@@ -18,12 +18,11 @@ type MessageListProps = { patientId: string; ref: Ref<FlatList<Message>> };
 
 export function MessageList({ patientId, ref }: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
-  const { items: messages, loadNextPage } = usePagedQuery({
-    key: ['messages', patientId],
-    topics: ['message'],
-    pageSize: MESSAGE_PAGE_SIZE,
-    read: (database, limit) => listLatestMessages(database, patientId, limit),
-  });
+  const { items: messages, loadNextPage } = usePagedQuery(
+    { pageSize: MESSAGE_PAGE_SIZE },
+    listLatestMessages,
+    patientId,
+  );
 
   function renderMessage({ item: message, index }: ListRenderItemInfo<Message>): ReactElement {
     const olderMessage = messages.at(index + 1);

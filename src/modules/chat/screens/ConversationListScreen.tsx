@@ -22,12 +22,10 @@ export function ConversationListScreen(): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation<RootNavigation>();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const { items: conversations, loadNextPage } = usePagedQuery({
-    key: ['conversations'],
-    topics: ['message', 'patient'],
-    pageSize: CONVERSATION_PAGE_SIZE,
-    read: listConversations,
-  });
+  const { items: conversations, loadNextPage } = usePagedQuery(
+    { pageSize: CONVERSATION_PAGE_SIZE },
+    listConversations,
+  );
   const isEmpty = conversations.length === 0;
 
   function openPicker(): void {

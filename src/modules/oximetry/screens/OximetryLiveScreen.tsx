@@ -42,7 +42,10 @@ function LiveRecording({ patient, plan }: { patient: Patient; plan: RecordingPla
       {status === 'waiting' && !isConnected && <DeviceStatusRow kind="oximeter" />}
       <StepCard step={getRecordingStep(status, samples.length, context)} isSpoken={isSitToStand} />
       {hasWriteFailed && (
-        <Banner tone="danger" message={t(hasEnded ? 'common:writeFailed' : 'live.writeFailed')} />
+        <Banner
+          tone="danger"
+          message={t(hasEnded ? 'common:writeFailure.storage' : 'live.writeFailed')}
+        />
       )}
       {!hasEnded && (
         <LiveReadingCard reading={liveReading} context={context} elapsedS={samples.length} />

@@ -17,13 +17,7 @@ export function SessionHistory({ patientId }: { patientId: string }): ReactEleme
     items: entries,
     hasNextPage,
     loadNextPage,
-  } = usePagedQuery({
-    key: ['sessionHistory', patientId],
-    topics: ['session', 'bdTest'],
-    firstPageSize: 5,
-    pageSize: 20,
-    read: (database, limit) => listHistoryEntries(database, patientId, limit),
-  });
+  } = usePagedQuery({ firstPageSize: 5, pageSize: 20 }, listHistoryEntries, patientId);
 
   return (
     <Section title={t('sessions.title')}>

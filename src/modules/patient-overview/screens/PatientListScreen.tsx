@@ -21,11 +21,7 @@ export function PatientListScreen({
 }: OverviewScreenProps<'PatientList'>): ReactElement {
   const { t } = useTranslation('patients');
   const { text, query, changeText } = usePatientSearch();
-  const studyCodes = useLocalQuery({
-    key: ['studyCodes'],
-    topics: ['patient'],
-    read: listStudyCodes,
-  });
+  const studyCodes = useLocalQuery(listStudyCodes);
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
   // The selected code disappears with the last patient who has it.
   const studyCode = studyCodes.find((code) => code === selectedCode) ?? null;

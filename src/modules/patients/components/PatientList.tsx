@@ -32,12 +32,11 @@ function EmptyList({ filter: { query, studyCode }, onAdd }: EmptyListProps): Rea
 }
 
 function PagedList({ filter, onAdd, renderRow }: PatientListProps): ReactElement {
-  const { items: patientIds, loadNextPage } = usePagedQuery({
-    key: ['patientIds', filter],
-    topics: ['patient'],
-    pageSize: PATIENT_PAGE_SIZE,
-    read: (database, limit) => listPatientIds(database, filter, limit),
-  });
+  const { items: patientIds, loadNextPage } = usePagedQuery(
+    { pageSize: PATIENT_PAGE_SIZE },
+    listPatientIds,
+    filter,
+  );
   return (
     <FlashList
       data={patientIds}

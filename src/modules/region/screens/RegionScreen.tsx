@@ -49,7 +49,7 @@ export function RegionScreen({
         name="followsInstructions"
         label={t('region.instructionsStatement')}
       />
-      {confirmation.isError && <Banner tone="danger" message={t('common:writeFailed')} />}
+      {confirmation.isError && <Banner tone="danger" message={t('common:writeFailure.storage')} />}
       <Button
         label={t('common:continue')}
         isBusy={confirmation.isPending}

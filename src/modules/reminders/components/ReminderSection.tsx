@@ -16,11 +16,7 @@ import { Typography } from '@/src/shared/ui/Typography';
 export function ReminderSection({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation(['reminders', 'common']);
   const navigation = useNavigation<RootNavigation>();
-  const reminders = useLocalQuery({
-    key: ['reminders', patient.id],
-    topics: ['reminder'],
-    read: (database) => listReminders(database, patient.id),
-  });
+  const reminders = useLocalQuery(listReminders, patient.id);
 
   function openForm(reminderId?: string): void {
     navigation.navigate('ReminderForm', { patientId: patient.id, reminderId });

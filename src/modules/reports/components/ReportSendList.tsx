@@ -10,11 +10,7 @@ import { Section } from '@/src/shared/ui/Section';
 /** Lists each email of the session's report with its state. Renders nothing before the first. */
 export function ReportSendList({ sessionId }: { sessionId: string }): ReactElement | null {
   const { t } = useTranslation('reports');
-  const reports = useLocalQuery({
-    key: ['reportSends', sessionId],
-    topics: ['report', 'bdTest'],
-    read: (database) => listReports(database, sessionId),
-  });
+  const reports = useLocalQuery(listReports, sessionId);
 
   if (reports.length === 0) return null;
   return (

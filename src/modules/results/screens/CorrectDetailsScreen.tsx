@@ -42,11 +42,7 @@ function CorrectionView({ session }: { session: Session }): ReactElement {
   const [patientId, setPatientId] = useState(session.patientId);
   const [isPicking, setIsPicking] = useState(false);
   const patient = useRecord('patient', patientId);
-  const [missingSessionId] = useLocalQuery({
-    key: ['missingSessionIds', session.id],
-    topics: ['session', 'sessionResults', 'bdTest'],
-    read: (database) => listMissingSessionIds(database, session),
-  });
+  const [missingSessionId] = useLocalQuery(listMissingSessionIds, session);
 
   function selectPatient({ id }: Patient): void {
     setPatientId(id);

@@ -25,11 +25,7 @@ function OutdatedSessionList({ patient }: { patient: Patient }): ReactElement {
   const navigation = useNavigation();
   const [isExcludedById, setIsExcludedById] = useState<Record<string, boolean>>({});
   const { mutate, isPending, data: failureCount = 0 } = useBatchCorrection(patient);
-  const sessions = useLocalQuery({
-    key: ['outdatedSessions', patient],
-    topics: ['session'],
-    read: (database) => listOutdatedSessions(database, patient),
-  });
+  const sessions = useLocalQuery(listOutdatedSessions, patient);
   const selectedSessions = sessions.filter(
     (session) => !isExcludedById[session.id] && isBornBySession(patient.dob, session),
   );

@@ -23,11 +23,8 @@ export function LeaveTestDialog({
   const store = useStore();
 
   function leaveTest(): void {
-    try {
-      store.runTransaction((writer) => deleteSessionIfEmpty(writer, state.session));
-    } catch {
-      // A full disk must not lock the screen. The Test tab lists the empty session for abandoning.
-    }
+    // A full disk must not lock the screen. The Test tab lists the empty session for abandoning.
+    store.tryTransaction((writer) => deleteSessionIfEmpty(writer, state.session));
     guard.confirmLeave();
   }
 

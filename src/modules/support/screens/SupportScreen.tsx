@@ -53,11 +53,7 @@ export function SupportScreen(): ReactElement {
   // One id for each draft, so that a double tap saves one request.
   const [draftId, setDraftId] = useState(store.createId);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const requests = useLocalQuery({
-    key: ['supportRequests'],
-    topics: ['supportRequest'],
-    read: listRecentSupportRequests,
-  });
+  const requests = useLocalQuery(listRecentSupportRequests);
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { subject: '', message: '' },

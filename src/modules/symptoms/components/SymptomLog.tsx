@@ -54,13 +54,7 @@ export function SymptomLog({ patientId }: { patientId: string }): ReactElement {
     items: symptoms,
     hasNextPage,
     loadNextPage,
-  } = usePagedQuery({
-    key: ['symptoms', patientId],
-    topics: ['symptom'],
-    firstPageSize: 3,
-    pageSize: 20,
-    read: (database, limit) => listSymptoms(database, patientId, limit),
-  });
+  } = usePagedQuery({ firstPageSize: 3, pageSize: 20 }, listSymptoms, patientId);
 
   function openForm(symptomId?: string): void {
     navigation.navigate('SymptomForm', { patientId, symptomId });

@@ -24,11 +24,7 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
   const { t } = useTranslation(['testSetup', 'results']);
   const navigation = useNavigation<RootNavigation>();
   const patient = useRecord('patient', session.patientId);
-  const trialCount = useLocalQuery({
-    key: ['trialCount', session.id],
-    topics: ['trial'],
-    read: (database) => countTrials(database, session.id),
-  });
+  const trialCount = useLocalQuery(countTrials, session.id);
   const name = patient ? formatFullName(patient) : t('results:screen.deletedPatient');
   const details = [
     getTestTitle(session, 'short'),
@@ -68,11 +64,7 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
 
 export function UnfinishedSessionList(): ReactElement | null {
   const { t } = useTranslation('testSetup');
-  const sessions = useLocalQuery({
-    key: ['resumableSessions'],
-    topics: ['session'],
-    read: (database) => listInProgressSessions(database).filter(({ type }) => type !== 'oximetry'),
-  });
+  const sessions = useLocalQuery(listInProgressSessions).filter(({ type }) => type !== 'oximetry');
   if (sessions.length === 0) return null;
 
   return (
