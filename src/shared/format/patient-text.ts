@@ -1,5 +1,6 @@
 import type { Patient } from '@/src/records/patient';
 import { formatCalendarDate } from '@/src/shared/format/dates';
+import { isolateDirection } from '@/src/shared/format/text-direction';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 type PatientName = Pick<Patient, 'firstName' | 'lastName'>;
@@ -7,7 +8,7 @@ type PatientName = Pick<Patient, 'firstName' | 'lastName'>;
 const t = getTranslator('ui');
 
 export function formatFullName({ firstName, lastName }: PatientName): string {
-  return `${firstName} ${lastName}`;
+  return isolateDirection(`${firstName} ${lastName}`);
 }
 
 export function formatInitials({ firstName, lastName }: PatientName): string {
