@@ -36,17 +36,29 @@ service cloud.firestore {
       return !('isDeleted' in data);
     }
 
-    // A tombstone is final: no rule allows a write to one.
     function isRecordWrite(id) {
       return isLive(request.resource.data)
         && (resource == null || isLive(resource.data))
         && isSyncedWrite(id);
     }
 
+    // A tombstone is final, unless its record was deleted under one patient and moved to another.
+    function isMovableRecordWrite(id) {
+      let data = request.resource.data;
+      return isLive(data)
+        && (resource == null || isLive(resource.data)
+          || resource.data.formerPatientId != data.patientId)
+        && isSyncedWrite(id);
+    }
+
     function isTombstoneWrite(id) {
       let data = request.resource.data;
-      return data.keys().hasOnly(['id', 'ownerId', 'isDeleted', 'isSwept', 'serverUpdatedAt'])
+      return !isLive(data)
+        && data.keys().hasOnly(['id', 'ownerId', 'isDeleted', 'isSwept', 'serverUpdatedAt',
+          'formerPatientId', 'messageCount'])
         && data.isDeleted == true && data.isSwept == false
+        && (!('formerPatientId' in data) || isId(data.formerPatientId))
+        && data.get('messageCount', 0) is int
         && (resource == null || isLive(resource.data))
         && isSyncedWrite(id);
     }
@@ -64,20 +76,24 @@ service cloud.firestore {
       return isOwnParent(parent) && parent.serverUpdatedAt == request.time;
     }
 
-    // Fields
+    // Fields. One that is read with get(name, default) is absent from what release 1.0.0 writes.
+
+    function isCreation() {
+      return resource == null || 'isDeleted' in resource.data;
+    }
 
     // A client sets fixedFields only when it creates the document.
     function writesOnly(editableFields, fixedFields) {
       let data = request.resource.data;
       let fields = editableFields.concat(['serverUpdatedAt']);
-      return resource == null
+      return isCreation()
         ? data.keys().hasOnly(fields.concat(fixedFields).concat(['id', 'ownerId']))
         : data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
     // With writesOnly, this makes a fixed field server-only.
     function hasInitialValue(field, value) {
-      return resource != null || request.resource.data[field] == value;
+      return !isCreation() || request.resource.data.get(field, null) == value;
     }
 
     function isId(value) {
@@ -96,12 +112,18 @@ service cloud.firestore {
       return value.size() <= 254 && value.matches('[^\\s@,;<>]+@[^\\s@,;<>]+');
     }
 
+    // Days 1-28 of any month, days 29-30, day 31, and 29 February of a leap year.
+    function getDatePattern() {
+      return '(\\d{4}-((0[1-9]|1[0-2])-(0[1-9]|1\\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)'
+        + '|(\\d\\d(0[48]|[2468][048]|[13579][26])|([02468][048]|[13579][26])00)-02-29)';
+    }
+
     function isDate(value) {
-      return value.matches('\\d{4}-\\d{2}-\\d{2}');
+      return value.matches(getDatePattern());
     }
 
     function isInstant(value) {
-      return value.matches('\\d{4}-\\d{2}-\\d{2}T\\d{2}:\\d{2}:\\d{2}\\.\\d{3}Z');
+      return value.matches(getDatePattern() + 'T([01]\\d|2[0-3]):[0-5]\\d:[0-5]\\d\\.\\d{3}Z');
     }
 
     function isInRange(value, min, max) {
@@ -131,13 +153,23 @@ service cloud.firestore {
     // Collections
 
     match /clinicians/{uid} {
+      function isOptionalLogo(value) {
+        return value == null
+          || (value.size() <= 400000 && value[0:22] == 'data:image/png;base64,');
+      }
+
       function isValidClinician(data) {
-        return writesOnly(['licenceNo', 'clinicName'], ['email', 'profession', 'role', 'createdAt'])
+        return writesOnly(
+            ['licenceNo', 'clinicName', 'clinicianName', 'logoUri', 'refSet'],
+            ['email', 'profession', 'role', 'createdAt'])
           && hasInitialValue('role', null)
           && isEmail(data.email)
           && data.profession in ['doctor', 'nurse', 'technician', 'investigator']
           && isText(data.licenceNo, 40)
           && isOptionalText(data.clinicName, 120)
+          && isOptionalText(data.get('clinicianName', null), 80)
+          && isOptionalLogo(data.get('logoUri', null))
+          && data.get('refSet', 'GLI') in ['GLI', 'GLI_GLOBAL', 'ERS']
           && isInstant(data.createdAt);
       }
 
@@ -153,13 +185,17 @@ service cloud.firestore {
           == 'investigator';
       }
 
+      function areSearchPrefixes(prefixes) {
+        return isList(prefixes, 150) && prefixes.join('').size() <= 6000;
+      }
+
       function isValidPatient(data) {
         return writesOnly(
             ['patientIdNo', 'firstName', 'lastName', 'sex', 'dob', 'heightCm', 'heightConfirmedOn',
               'weightKg', 'ethnicity', 'diagnoses', 'studyCode', 'email', 'spo2Target', 'updatedAt',
-              'sortKey', 'patientIdKey', 'searchPrefixes'],
-            ['companionLinked'])
-          && hasInitialValue('companionLinked', false)
+              'sortKey', 'patientIdKey', 'searchPrefixes', 'searchPrefixMap'],
+            ['companionLinked', 'linkCode'])
+          && hasInitialValue('companionLinked', false) && hasInitialValue('linkCode', null)
           && isText(data.patientIdNo, 40) && isText(data.firstName, 80) && isText(data.lastName, 80)
           && hasValidDemographics(data)
           && isDate(data.heightConfirmedOn)
@@ -170,7 +206,9 @@ service cloud.firestore {
           && data.spo2Target in ['94-98', '88-92']
           && isInstant(data.updatedAt)
           && isText(data.sortKey, 500) && isText(data.patientIdKey, 200)
-          && isList(data.searchPrefixes, 150) && data.searchPrefixes.join('').size() <= 6000;
+          && areSearchPrefixes(data.searchPrefixes)
+          && areSearchPrefixes(data.get('searchPrefixMap', {}).keys())
+          && data.get('searchPrefixMap', {}).values().hasOnly([true]);
       }
 
       allow get: if canGet();
@@ -185,7 +223,9 @@ service cloud.firestore {
       }
 
       function isValidSummary(data) {
-        return data.size() == 9
+        return data.keys().hasOnly(['fev1L', 'fev1PctPred', 'fev1Z', 'fvcL', 'pefLps', 'vcL',
+            'spo2MinPercent', 'spo2MeanPercent', 'hasSpo2BelowRange', 'spo2LowDurationS',
+            'spo2BaselinePercent', 'spo2NadirPercent', 'restingHeartRateBpm'])
           && isOptionalNumber(data.fev1L) && isOptionalNumber(data.fev1PctPred)
           && isOptionalNumber(data.fev1Z) && isOptionalNumber(data.fvcL)
           && isOptionalNumber(data.pefLps) && isOptionalNumber(data.vcL)
@@ -195,18 +235,20 @@ service cloud.firestore {
 
       function isValidPreTestCheck(data) {
         return data == null || data.keys().hasOnly(['isHeightCurrent', 'contraindications',
-          'lastBronchodilator', 'hoursSinceBronchodilator']);
+          'replacedHeight', 'purpose', 'medications', 'lastBronchodilator',
+          'hoursSinceBronchodilator']);
       }
 
       function isValidOximetryContext(data) {
         return data == null || data.keys().hasOnly(['protocol', 'plannedDurationS',
-          'oxygenFlowLpm', 'spo2Target', 'repetitionCount', 'partialReason']);
+          'oxygenFlowLpm', 'spo2Target', 'repetitionCount', 'partialReason', 'exercise']);
       }
 
       function isValidCorrection(data) {
-        return data.size() == 2 && isInstant(data.correctedAt)
-          && (data.previousDemographics == null || data.previousDemographics.keys().hasOnly(
-            ['sex', 'dob', 'heightCm', 'weightKg', 'ethnicity', 'ageYears']));
+        return data.keys().hasOnly(
+            ['correctedAt', 'kind', 'reason', 'before', 'after', 'previousDemographics'])
+          && isInstant(data.correctedAt)
+          && isOptionalText(data.get('reason', null), 200);
       }
 
       // Rules have no loops and evaluate at most 1,000 expressions, so only the newest is checked.
@@ -215,24 +257,38 @@ service cloud.firestore {
           || (isList(corrections, 20) && isValidCorrection(corrections[corrections.size() - 1]));
       }
 
+      function isValidPriorDose(data) {
+        return data == null || data.keys().hasOnly(['drug', 'doseMcg', 'dosedAt']);
+      }
+
+      // A home test cannot join a bronchodilator test or claim a clinic's device.
+      function preservesHomeTest(data) {
+        return data.isSupervised || !data.diff(resource.data).changedKeys().hasAny(
+          ['type', 'bdPairId', 'deviceSerial', 'deviceLastCalibration', 'calibrationState']);
+      }
+
       // Only the server creates a home test. Its owner can comment on it, correct it or delete it.
       function isValidSession(data) {
         return writesOnly(
             ['patientId', 'type', 'bdPairId', 'location', 'status', 'demographics', 'preTestCheck',
               'oximetryContext', 'isPlateauWaived', 'grade', 'fev1Grade', 'fvcGrade', 'refSet',
               'equationSet', 'algorithmVersion', 'summary', 'interpretation', 'comment',
-              'corrections', 'updatedAt'],
-            ['isSupervised', 'deviceSerial', 'deviceLastCalibration', 'startedAt', 'syncState'])
-          && hasInitialValue('isSupervised', true)
+              'corrections', 'priorDose', 'deviceSerial', 'deviceLastCalibration',
+              'calibrationState', 'updatedAt'],
+            ['isSupervised', 'startedAt', 'syncState'])
+          && hasInitialValue('isSupervised', true) && preservesHomeTest(data)
           && data.syncState == 'synced'
           && data.type in ['forced', 'slow', 'bd_pre', 'bd_post', 'peak', 'oximetry']
           && (data.bdPairId == null || isId(data.bdPairId))
           && data.location in ['office', 'bedside', 'home']
           && isOptionalText(data.deviceSerial, 64)
           && (data.deviceLastCalibration == null || isDate(data.deviceLastCalibration))
+          && data.get('calibrationState', null)
+            in ['failed', 'overdue', 'unknown', 'not_checked_today', 'checked_today', null]
           && data.status in ['completed', 'abandoned']
           && isValidDemographics(data.demographics)
           && isValidPreTestCheck(data.preTestCheck)
+          && isValidPriorDose(data.get('priorDose', null))
           && isValidOximetryContext(data.oximetryContext)
           && data.isPlateauWaived is bool
           && [data.grade, data.fev1Grade, data.fvcGrade]
@@ -251,7 +307,7 @@ service cloud.firestore {
       allow get: if canGet();
       allow list: if isOwner(resource.data);
       allow create, update: if isTombstoneWrite(sessionId)
-        || (isRecordWrite(sessionId) && isValidSession(request.resource.data));
+        || (isMovableRecordWrite(sessionId) && isValidSession(request.resource.data));
 
       match /trials/{trialId} {
         function listTrialFields(kind) {
@@ -261,28 +317,54 @@ service cloud.firestore {
               'fev1L', 'fvcL', 'pefLps', 'fef2575Lps', 'fef25Lps', 'fef50Lps', 'fef75Lps',
               'fev075L', 'fev6L', 'fivcL', 'bevL', 'fetS', 'riseTimeS', 'hesitationTimeS',
               'findings', 'errorCodes', 'fev1Status', 'fvcStatus']),
-            'slow': flowFields.concat(['vcL', 'icL', 'vtL']),
+            'slow': flowFields.concat(['vcL', 'icL', 'vtL', 'hasPassedRestingLevel']),
             'peak': flowFields.concat(['pefLps']),
             'oximetry': ['oximetrySamples']
           }[kind]);
         }
 
-        function isValidTrial(data) {
-          return data.keys().toSet() == listTrialFields(data.kind).toSet()
-            && data.id == trialId && data.sessionId == sessionId
-            && isInRange(data.index, 1, 8)
-            && isInstant(data.recordedAt)
-            && isList(data.get('flowSamples', []), 9000)
-            && isList(data.get('volumeSamples', []), 9000)
-            && isList(data.get('oximetrySamples', []), 300)
-            && isList(data.get('findings', []), 16)
-            && isList(data.get('errorCodes', []), 8);
+        // A sum is a number only if every term is.
+        function hasValidForcedValues(data) {
+          return (data.expirationStartIndex + data.expirationEndIndex + data.timeZeroS + data.fev1L
+              + data.fvcL + data.pefLps + data.fef2575Lps + data.fef25Lps + data.fef50Lps
+              + data.fef75Lps + data.fev075L + data.fev6L + data.bevL + data.fetS
+              + data.riseTimeS) is number
+            && isOptionalNumber(data.fivcL) && isOptionalNumber(data.hesitationTimeS)
+            && isList(data.findings, 18)
+            && isSelection(data.errorCodes, ['BEV', 'NO_PLATEAU', 'EARLY_TERMINATION', 'COUGH',
+              'GLOTTIC_CLOSURE', 'LEAK', 'OBSTRUCTED_MOUTHPIECE', 'INCOMPLETE_INSPIRATION',
+              'ZERO_FLOW'])
+            && [data.fev1Status, data.fvcStatus].hasOnly(['acceptable', 'usable', 'unusable']);
         }
 
-        // A corrected date of birth can change the assessment of a home test, but not its signal.
+        function hasValidSlowValues(data) {
+          return data.vcL is number && isOptionalNumber(data.icL) && isOptionalNumber(data.vtL)
+            && data.get('hasPassedRestingLevel', true) is bool;
+        }
+
+        function hasValidFlowValues(data) {
+          return data.accepted in [true, false, null] && data.isRepeated is bool
+            && isList(data.flowSamples, 9000) && isList(data.volumeSamples, 9000)
+            && (data.kind != 'forced' || hasValidForcedValues(data))
+            && (data.kind != 'slow' || hasValidSlowValues(data))
+            && (data.kind != 'peak' || data.pefLps is number);
+        }
+
+        function isValidTrial(data) {
+          return data.keys().hasOnly(listTrialFields(data.kind))
+            && data.id == trialId && data.sessionId == sessionId
+            && data.index in [1, 2, 3, 4, 5, 6, 7, 8]
+            && isInstant(data.recordedAt)
+            && (data.kind == 'oximetry'
+              ? isList(data.oximetrySamples, 300)
+              : hasValidFlowValues(data));
+        }
+
+        // A review can change the decision and assessment of a home trial, but not its signal.
         function isReassessment() {
           return resource != null && request.resource.data.diff(resource.data).affectedKeys()
-            .hasOnly(['findings', 'errorCodes', 'fev1Status', 'fvcStatus']);
+            .hasOnly(
+              ['accepted', 'isRepeated', 'findings', 'errorCodes', 'fev1Status', 'fvcStatus']);
         }
 
         function canWriteTrial(session) {
@@ -316,6 +398,10 @@ service cloud.firestore {
     }
 
     match /bdTests/{bdTestId} {
+      function canBeOpen() {
+        return isCreation() || resource.data.closedAt == null;
+      }
+
       function isValidBdTest(data) {
         return writesOnly(
             ['patientId', 'postId', 'drug', 'doseMcg', 'waitMin', 'dosedAt', 'actualWaitMin',
@@ -329,19 +415,44 @@ service cloud.firestore {
           && isOptionalText(data.overrideReason, 200)
           && data.verdict in ['positive', 'negative', 'incomplete']
           && isOptionalText(data.comment, 2000)
-          && isInstant(data.startedAt) && isInstant(data.closedAt)
+          && isInstant(data.startedAt)
+          && (data.closedAt == null ? canBeOpen() : isInstant(data.closedAt))
           && isOwnParent(getParent('patients', data.patientId));
       }
 
       allow get: if canGet();
       allow list: if isOwner(resource.data);
       allow create, update: if isTombstoneWrite(bdTestId)
-        || (isRecordWrite(bdTestId) && isValidBdTest(request.resource.data));
+        || (isMovableRecordWrite(bdTestId) && isValidBdTest(request.resource.data));
+    }
+
+    match /calibrationChecks/{checkId} {
+      function isWithinTolerance(stroke) {
+        return isInRange(stroke.volumeL, 2.91, 3.09);
+      }
+
+      function arePassingStrokes(strokes) {
+        return isWithinTolerance(strokes[0]) && isWithinTolerance(strokes[1])
+          && isWithinTolerance(strokes[2]) && isWithinTolerance(strokes[3])
+          && isWithinTolerance(strokes[4]) && isWithinTolerance(strokes[5]);
+      }
+
+      function isValidCalibrationCheck(data) {
+        return writesOnly([], ['deviceSerial', 'checkedAt', 'strokes', 'isPassed'])
+          && isText(data.deviceSerial, 64)
+          && isInstant(data.checkedAt)
+          && isList(data.strokes, 6) && data.strokes != []
+          && (data.isPassed == false || (data.isPassed == true && arePassingStrokes(data.strokes)));
+      }
+
+      allow get: if canGet();
+      allow list: if isOwner(resource.data);
+      allow create: if isRecordWrite(checkId) && isValidCalibrationCheck(request.resource.data);
     }
 
     match /symptoms/{symptomId} {
       function isValidSymptom(data) {
-        return writesOnly(['date', 'cough', 'dyspnoea', 'wheeze', 'note'], ['patientId'])
+        return writesOnly(['patientId', 'date', 'cough', 'dyspnoea', 'wheeze', 'note'], [])
           && isDate(data.date)
           && [data.cough, data.dyspnoea, data.wheeze].hasOnly([0, 1, 2, 3])
           && isOptionalText(data.note, 2000)
@@ -351,7 +462,7 @@ service cloud.firestore {
       allow get: if canGet();
       allow list: if isOwner(resource.data);
       allow create, update: if isTombstoneWrite(symptomId)
-        || (isRecordWrite(symptomId) && isValidSymptom(request.resource.data));
+        || (isMovableRecordWrite(symptomId) && isValidSymptom(request.resource.data));
     }
 
     match /reminders/{reminderId} {
@@ -378,7 +489,8 @@ service cloud.firestore {
 
     match /conversations/{patientId}/messages/{messageId} {
       function isValidMessage(data) {
-        return writesOnly([], ['patientId', 'sender', 'text', 'sentAt'])
+        return writesOnly([], ['patientId', 'sender', 'text', 'sentAt', 'isRead', 'deliveryState'])
+          && hasInitialValue('isRead', null) && hasInitialValue('deliveryState', null)
           && data.patientId == patientId
           && data.sender == 'clinician'
           && isText(data.text, 2000)
@@ -386,8 +498,13 @@ service cloud.firestore {
           && isOwnParent(getParent('patients', patientId));
       }
 
+      function isReadMark(data) {
+        return writesOnly(['isRead'], []) && data.sender == 'patient' && data.isRead == true;
+      }
+
       allow get: if canGet();
       allow create: if isRecordWrite(messageId) && isValidMessage(request.resource.data);
+      allow update: if isRecordWrite(messageId) && isReadMark(request.resource.data);
     }
 
     // Covers one thread, and the collection group query that pulls all threads.
@@ -403,12 +520,14 @@ service cloud.firestore {
       function isValidReport(data) {
         return writesOnly(
             ['requestedAt', 'sendState'],
-            ['sessionId', 'pdfPath', 'chunkCount', 'sentTo', 'sentAt', 'failureReason'])
+            ['sessionId', 'pdfPath', 'chunkCount', 'sourceHash', 'sentTo', 'sentAt',
+              'failureReason'])
           && hasInitialValue('sentAt', null) && hasInitialValue('failureReason', null)
           && data.sendState == 'queued'
           && (resource == null || isRetry(data))
           && isText(data.pdfPath, 200)
           && data.chunkCount in [1, 2, 3, 4, 5, 6]
+          && (data.get('sourceHash', null) == null || data.sourceHash.matches('[0-9a-f]{64}'))
           && isEmail(data.sentTo)
           && isInstant(data.requestedAt)
           && isOwnParent(getParent('sessions', data.sessionId));
@@ -437,9 +556,11 @@ service cloud.firestore {
 
     match /supportRequests/{requestId} {
       function isValidSupportRequest(data) {
-        return writesOnly([], ['subject', 'message', 'appVersion', 'createdAt', 'sendState', 'sentAt'])
+        return writesOnly(
+            [], ['subject', 'message', 'errorLog', 'appVersion', 'createdAt', 'sendState', 'sentAt'])
           && data.sendState == 'queued' && data.sentAt == null
           && isText(data.subject, 120) && isText(data.message, 4000) && isText(data.appVersion, 20)
+          && isOptionalText(data.get('errorLog', null), 16000)
           && isInstant(data.createdAt);
       }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-/** A UUID or a Firebase uid. The pattern excludes "/", so an id is always one path segment. */
-export const idSchema = z.string().regex(/^[\w-]{1,128}$/);
+/** A UUID or a Firebase uid. It is one path segment, and not an id that Firestore reserves. */
+export const idSchema = z.string().regex(/^(?!__.*__$)[\w-]{1,128}$/);
 
 /** A UTC instant in the format of Date.toISOString(), so that text order is time order. */
 export const instantSchema = z.iso.datetime({ precision: 3 });

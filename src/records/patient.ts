@@ -4,6 +4,7 @@ import {
   calendarDateSchema,
   createTextSchema,
   emailSchema,
+  idSchema,
   instantSchema,
   ownedRecordSchema,
 } from '@/src/records/fields';
@@ -53,6 +54,8 @@ export const patientSchema = ownedRecordSchema.extend({
   spo2Target: z.enum(SPO2_TARGETS),
   /** Written only by the server. */
   companionLinked: z.boolean(),
+  /** Written only by the server. Null until the first Unlink: the link code is then id. */
+  linkCode: idSchema.nullable().default(null),
   updatedAt: instantSchema,
 });
 

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { priorDoseSchema } from '@/src/records/bd-test';
+import { CALIBRATION_STATES } from '@/src/records/calibration-check';
 import { DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import {
   calendarDateSchema,
@@ -36,6 +38,11 @@ const summarySchema = z.object({
   spo2MinPercent: z.number().nullable(),
   spo2MeanPercent: z.number().nullable(),
   hasSpo2BelowRange: z.boolean(),
+  /** The time below the low-reading limit; null without a low reading. */
+  spo2LowDurationS: z.number().nullable().default(null),
+  spo2BaselinePercent: z.number().nullable().default(null),
+  spo2NadirPercent: z.number().nullable().default(null),
+  restingHeartRateBpm: z.number().nullable().default(null),
 });
 
 const correctionSchema = z.object({
@@ -54,10 +61,13 @@ export const sessionSchema = ownedRecordSchema.extend({
   isSupervised: z.boolean(),
   deviceSerial: createTextSchema(DEVICE_TEXT_MAX_LENGTH).nullable(),
   deviceLastCalibration: calendarDateSchema.nullable(),
+  /** Null for oximetry, a home test and a session of release 1.0.0. */
+  calibrationState: z.enum(CALIBRATION_STATES).nullable().default(null),
   status: z.enum(['in_progress', 'completed', 'abandoned']),
   /** A copy taken at the start, so that editing the patient never changes a result. */
   demographics: demographicsSchema,
   preTestCheck: preTestCheckSchema.nullable(),
+  priorDose: priorDoseSchema.nullable().default(null),
   oximetryContext: oximetryContextSchema.nullable(),
   /** The clinician confirmed "Patient cannot hold a plateau". */
   isPlateauWaived: z.boolean(),
@@ -97,4 +107,8 @@ export const EMPTY_SUMMARY: SessionSummaryValues = {
   spo2MinPercent: null,
   spo2MeanPercent: null,
   hasSpo2BelowRange: false,
+  spo2LowDurationS: null,
+  spo2BaselinePercent: null,
+  spo2NadirPercent: null,
+  restingHeartRateBpm: null,
 };

@@ -20,6 +20,7 @@ export function buildPatient(overrides: Partial<Patient> = {}): Patient {
     email: null,
     spo2Target: '94-98',
     companionLinked: false,
+    linkCode: null,
     updatedAt: '2026-06-01T09:00:00.000Z',
     ...overrides,
   };

@@ -3,7 +3,7 @@ import type { Patient } from '@/src/records/patient';
 import { EMPTY_SUMMARY, type Demographics, type Session } from '@/src/records/session';
 
 /** Increment when a change under src/clinical can alter a stored value, status or grade. */
-export const ALGORITHM_VERSION = 1;
+export const ALGORITHM_VERSION = 2;
 
 type SessionOptions = Pick<Session, 'id' | 'type' | 'location' | 'refSet' | 'startedAt'> &
   Partial<Session>;
@@ -25,9 +25,11 @@ export function createEmptySession(patient: Patient, options: SessionOptions): S
     isSupervised: true,
     deviceSerial: null,
     deviceLastCalibration: null,
+    calibrationState: null,
     status: 'in_progress',
     demographics: getDemographics(patient, new Date(options.startedAt)),
     preTestCheck: null,
+    priorDose: null,
     oximetryContext: null,
     isPlateauWaived: false,
     grade: null,

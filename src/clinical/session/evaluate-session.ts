@@ -12,7 +12,12 @@ import { buildResults } from '@/src/clinical/session/build-results';
 import { ALGORITHM_VERSION } from '@/src/clinical/session/create-session';
 import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
 import { findResult, type Result } from '@/src/records/result';
-import type { Session, SessionSummaryValues, SessionType } from '@/src/records/session';
+import {
+  EMPTY_SUMMARY,
+  type Session,
+  type SessionSummaryValues,
+  type SessionType,
+} from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 
@@ -82,6 +87,7 @@ const EVALUATORS: Record<SessionType, (session: Session, trials: Trial[]) => Eva
 function buildSummary({ results, hasSpo2BelowRange = false }: Evaluation): SessionSummaryValues {
   const fev1 = findResult(results, 'FEV1');
   return {
+    ...EMPTY_SUMMARY,
     fev1L: fev1?.value ?? null,
     fev1PctPred: fev1?.pctPred ?? null,
     fev1Z: fev1?.z ?? null,

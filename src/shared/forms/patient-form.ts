@@ -100,6 +100,7 @@ export function buildNewPatient(
     heightConfirmedOn: toCalendarDate(now),
     spo2Target: '94-98',
     companionLinked: false,
+    linkCode: null,
     updatedAt: now.toISOString(),
   };
 }

@@ -35,18 +35,22 @@ export type RootStackParamList = {
   PatientForm: PatientParams | undefined;
   SymptomForm: PatientParams & { symptomId?: string };
   DevicePairing: { kind: 'spirometer' | 'oximeter' } | undefined;
+  CalibrationCheck: undefined;
+  CalibrationLog: { deviceSerial: string };
   PreTestCheck: NewTestParams & { sessionType: 'forced' | 'bd_pre' };
   /** Records the trials of a forced, bronchodilator, slow or peak flow session. */
   SpirometryTest: SessionParams;
+  TrialReview: SessionParams;
   SpirometryResult: SessionParams;
-  CorrectDetails: SessionParams;
+  CorrectDetails: SessionParams & { patientId?: string };
   CorrectEarlierSessions: PatientParams;
   /** The dose, the wait or the comparison, whichever the test has reached. */
   BronchodilatorTest: { bdTestId: string };
+  GiveBronchodilator: SessionParams;
   OximetrySetup: NewTestParams;
   OximetryLive: NewTestParams & { context: OximetryContext };
   OximetryResult: SessionParams;
-  EmailReport: SessionParams;
+  EmailReport: SessionParams & { replacedReportId?: string };
   ReportHeader: undefined;
   ChatThread: PatientParams;
   ReminderForm: PatientParams & { reminderId?: string };
