@@ -1,10 +1,13 @@
 import auth from '@/src/shared/i18n/en-GB/auth.json';
 import bronchodilator from '@/src/shared/i18n/en-GB/bronchodilator.json';
+import calibration from '@/src/shared/i18n/en-GB/calibration.json';
 import charts from '@/src/shared/i18n/en-GB/charts.json';
 import chat from '@/src/shared/i18n/en-GB/chat.json';
+import coaching from '@/src/shared/i18n/en-GB/coaching.json';
 import common from '@/src/shared/i18n/en-GB/common.json';
 import comparison from '@/src/shared/i18n/en-GB/comparison.json';
 import devices from '@/src/shared/i18n/en-GB/devices.json';
+import export from '@/src/shared/i18n/en-GB/export.json';
 import notices from '@/src/shared/i18n/en-GB/notices.json';
 import oximetry from '@/src/shared/i18n/en-GB/oximetry.json';
 import panel from '@/src/shared/i18n/en-GB/panel.json';
@@ -27,11 +30,14 @@ import ui from '@/src/shared/i18n/en-GB/ui.json';
 export const catalogue = {
   auth,
   bronchodilator,
+  calibration,
   charts,
   chat,
+  coaching,
   common,
   comparison,
   devices,
+  export,
   notices,
   oximetry,
   panel,
