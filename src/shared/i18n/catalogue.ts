@@ -7,7 +7,7 @@ import coaching from '@/src/shared/i18n/en-GB/coaching.json';
 import common from '@/src/shared/i18n/en-GB/common.json';
 import comparison from '@/src/shared/i18n/en-GB/comparison.json';
 import devices from '@/src/shared/i18n/en-GB/devices.json';
-import export from '@/src/shared/i18n/en-GB/export.json';
+import csvExport from '@/src/shared/i18n/en-GB/export.json';
 import notices from '@/src/shared/i18n/en-GB/notices.json';
 import oximetry from '@/src/shared/i18n/en-GB/oximetry.json';
 import panel from '@/src/shared/i18n/en-GB/panel.json';
@@ -37,7 +37,7 @@ export const catalogue = {
   common,
   comparison,
   devices,
-  export,
+  export: csvExport,
   notices,
   oximetry,
   panel,
