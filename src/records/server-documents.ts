@@ -11,6 +11,7 @@ export const COLLECTIONS = {
   reminder: 'reminders',
   report: 'reports',
   supportRequest: 'supportRequests',
+  calibrationCheck: 'calibrationChecks',
   deletionRequest: 'deletionRequests',
 } as const;
 

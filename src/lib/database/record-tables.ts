@@ -10,8 +10,10 @@ import {
 
 type RecordTable<StoredRecord> = {
   table: SQLiteTable & { id: SQLiteColumn; record: SQLiteColumn };
-  /** The values of the table's columns other than id and record. */
-  getColumns?: (record: StoredRecord) => Record<string, string | number | null>;
+  /** The columns other than id and record. An undefined value leaves its column unchanged. */
+  getColumns?: (
+    record: StoredRecord,
+  ) => Record<string, string | number | boolean | null | undefined>;
   /** The record that is uploaded when this one changes. */
   getOutboxKey: (record: StoredRecord) => OutboxKey;
   /** The records that are deleted with this one, and the column that refers to it. */
@@ -84,7 +86,12 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<StoredRecords[Ty
   },
   message: {
     table: tables.messages,
-    getColumns: ({ patientId, sender, sentAt }) => ({ patientId, sender, sentAt }),
+    getColumns: ({ patientId, sender, sentAt, isRead }) => ({
+      patientId,
+      sender,
+      sentAt,
+      isRead: isRead ?? undefined,
+    }),
     getOutboxKey: ({ id }) => ({ recordType: 'message', recordId: id }),
   },
   report: {
@@ -101,5 +108,10 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<StoredRecords[Ty
   supportRequest: {
     table: tables.supportRequests,
     getOutboxKey: ({ id }) => ({ recordType: 'supportRequest', recordId: id }),
+  },
+  calibrationCheck: {
+    table: tables.calibrationChecks,
+    getColumns: ({ deviceSerial, checkedAt, isPassed }) => ({ deviceSerial, checkedAt, isPassed }),
+    getOutboxKey: ({ id }) => ({ recordType: 'calibrationCheck', recordId: id }),
   },
 };

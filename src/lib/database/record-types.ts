@@ -1,4 +1,5 @@
 import type { BdTest } from '@/src/records/bd-test';
+import type { CalibrationCheck } from '@/src/records/calibration-check';
 import type { Clinician } from '@/src/records/clinician';
 import type { Message } from '@/src/records/message';
 import type { Patient } from '@/src/records/patient';
@@ -24,6 +25,7 @@ export type StoredRecords = {
   report: Report;
   reportChunk: ReportChunk;
   supportRequest: SupportRequest;
+  calibrationCheck: CalibrationCheck;
 };
 
 export type RecordType = keyof StoredRecords;
@@ -39,6 +41,7 @@ export const SYNCED_RECORD_TYPES = [
   'message',
   'report',
   'supportRequest',
+  'calibrationCheck',
 ] as const;
 
 export type SyncedRecordType = (typeof SYNCED_RECORD_TYPES)[number];

@@ -77,6 +77,8 @@ export const bdTests = sqliteTable(
     id: text().primaryKey(),
     patientId: text().notNull(),
     closedAt: text(),
+    /** Not part of the record: only the phone that started a test continues it. */
+    isStartedHere: integer({ mode: 'boolean' }).notNull().default(false),
     record: text({ mode: 'json' }).$type<StoredRecords['bdTest']>().notNull(),
   },
   (table) => [
@@ -113,8 +115,8 @@ export const messages = sqliteTable(
     patientId: text().notNull(),
     sender: text().$type<StoredRecords['message']['sender']>().notNull(),
     sentAt: text().notNull(),
-    /** Not part of the record: a patient's message has been shown on this phone. */
-    isRead: integer({ mode: 'boolean' }).notNull().default(false),
+    /** While the record's isRead is null, this keeps the mark that 1.0.0 set on this phone. */
+    isRead: integer({ mode: 'boolean' }).notNull().default(true),
     record: text({ mode: 'json' }).$type<StoredRecords['message']>().notNull(),
   },
   (table) => [
@@ -151,6 +153,18 @@ export const supportRequests = sqliteTable('support_requests', {
   id: text().primaryKey(),
   record: text({ mode: 'json' }).$type<StoredRecords['supportRequest']>().notNull(),
 });
+
+export const calibrationChecks = sqliteTable(
+  'calibration_checks',
+  {
+    id: text().primaryKey(),
+    deviceSerial: text().notNull(),
+    checkedAt: text().notNull(),
+    isPassed: integer({ mode: 'boolean' }).notNull(),
+    record: text({ mode: 'json' }).$type<StoredRecords['calibrationCheck']>().notNull(),
+  },
+  (table) => [index('calibration_checks_by_device').on(table.deviceSerial, table.checkedAt)],
+);
 
 /** One entry for each record with a change that the server has not acknowledged. */
 export const outbox = sqliteTable(

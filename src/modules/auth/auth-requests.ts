@@ -6,7 +6,7 @@ import {
 } from 'firebase/auth';
 
 import type { StoredAccount } from '@/src/modules/auth/stored-account';
-import type { Clinician } from '@/src/records/clinician';
+import { DEFAULT_REF_SET, type Clinician } from '@/src/records/clinician';
 
 type Credentials = { email: string; password: string };
 type SignUpDetails = Credentials & Pick<Clinician, 'profession' | 'licenceNo'>;
@@ -31,6 +31,9 @@ export async function signUpAccount(auth: Auth, details: SignUpDetails): Promise
     profession,
     licenceNo,
     clinicName: null,
+    clinicianName: null,
+    logoUri: null,
+    refSet: DEFAULT_REF_SET,
     role: null,
     createdAt: new Date().toISOString(),
   };

@@ -1,6 +1,7 @@
 import { ZodError } from 'zod';
 
 import { getPreference } from '@/src/lib/database/preferences';
+import { RECORD_SCHEMAS } from '@/src/lib/database/record-schemas';
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import {
@@ -10,7 +11,6 @@ import {
 } from '@/src/modules/sync/apply-server-copy';
 import { downloadSession } from '@/src/modules/sync/download-session';
 import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
-import { RECORD_SCHEMAS } from '@/src/modules/sync/record-schemas';
 import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
 import { isTombstone } from '@/src/records/server-documents';
 import type { Session } from '@/src/records/session';

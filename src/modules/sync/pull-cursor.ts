@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { getPreference, type Preference } from '@/src/lib/database/preferences';
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
+import { RECORD_FORMAT_VERSION } from '@/src/lib/database/upgrade-records';
 
 /**
  * A server timestamp is the time of the request, not of the commit, so a write can become visible
@@ -25,11 +26,15 @@ export const isRestoredPreference: Preference<boolean> = {
   defaultValue: false,
 };
 
+/**
+ * Each RECORD_FORMAT_VERSION has its own cursors, so an upgrade pulls every document again. The
+ * earlier schemas may have rejected a document, or dropped the fields that they did not define.
+ */
 function getCursorPreference(
   recordType: SyncedRecordType,
 ): Preference<z.infer<typeof cursorSchema>> {
   return {
-    key: `pullCursor:${recordType}`,
+    key: `pullCursor:${RECORD_FORMAT_VERSION}:${recordType}`,
     schema: cursorSchema,
     defaultValue: { newestMs: 0, movedAtMs: null },
   };

@@ -69,9 +69,10 @@ const RESOLVERS: {
   bdTest: mergeFields,
   symptom: mergeFields,
   reminder: (conflict) => mergeRevision(conflict, ['deliveryState', 'deliveryUpdatedAt']),
-  message: ({ server }) => server,
+  message: mergeFields,
   report: mergeReport,
   supportRequest: ({ server }) => server,
+  calibrationCheck: ({ server }) => server,
 };
 
 /**

@@ -109,7 +109,7 @@ describe('with every record type synced', () => {
   it('deletes everything that belongs to a patient, and queues one tombstone', () => {
     store.runTransaction((writer) => writer.deleteRecord('patient', patient.id));
 
-    expect(listStoredTypes()).toEqual(['clinician', 'supportRequest']);
+    expect(listStoredTypes()).toEqual(['clinician', 'supportRequest', 'calibrationCheck']);
     expect(listEntries()).toMatchObject([{ recordId: patient.id, operation: 'delete' }]);
   });
 

@@ -1,0 +1,51 @@
+import type { ServerRecords } from '@/scripts/release-fixtures/server-records';
+import type { LocalStore } from '@/src/lib/database/local-store';
+import { getRecord } from '@/src/lib/database/record-rows';
+import { SYNCED_RECORD_TYPES, type RecordType } from '@/src/lib/database/record-types';
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { markConversationRead } from '@/src/modules/chat/unread-messages';
+import { reportHeaderPreference } from '@/src/modules/reports/report-header';
+import { saveCorrection } from '@/src/modules/results/corrections-repository';
+import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
+import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
+import { advanceCursor, isRestoredPreference } from '@/src/modules/sync/pull-cursor';
+import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+
+function storeServerCopies(writer: RecordWriter, { records, sessions }: ServerRecords): void {
+  for (const [recordType, typeRecords] of Object.entries(records)) {
+    typeRecords.forEach((record) => writer.saveLocalCopy(recordType as RecordType, record));
+  }
+  for (const { session, trials, results } of sessions) {
+    writer.saveLocalCopy('session', session);
+    if (session.id !== 'corrected') continue;
+    trials.forEach((trial) => writer.saveLocalCopy('trial', trial));
+    writer.saveLocalCopy('sessionResults', { id: session.id, results });
+  }
+  writer.savePreference(isRestoredPreference, true);
+  writer.deleteLocalCopy('symptom', 'symptom-1');
+  writer.savePreference(malformedPathsPreference, ['symptoms/symptom-1']);
+}
+
+function storeEdits(writer: RecordWriter): void {
+  const session = getRecord(writer.database, 'session', 'corrected');
+  writer.updateRecord('patient', 'patient-1', { diagnoses: ['asthma', 'copd'], weightKg: 68 });
+  saveSessionChanges(writer, 'slow', { comment: 'Tired today.' });
+  saveCorrection(writer, session, {
+    patientId: session.patientId,
+    demographics: { ...session.demographics, heightCm: 168 },
+  });
+  writer.deleteRecord('patient', 'patient-2');
+  markConversationRead(writer, 'patient-1');
+  writer.savePreference(refSetPreference, 'ERS');
+  writer.savePreference(reportHeaderPreference, {
+    clinicianName: 'Dr Ewa Lis',
+    logoUri: 'data:image/png;base64,iVBORw0KGgo=',
+  });
+}
+
+/** A phone that pulled serverRecords, skipped one as malformed, and then made edits offline. */
+export function storeSyncedRecords(store: LocalStore, serverRecords: ServerRecords): void {
+  store.runTransaction((writer) => storeServerCopies(writer, serverRecords));
+  SYNCED_RECORD_TYPES.forEach((recordType) => advanceCursor(store, recordType, Date.now()));
+  store.runTransaction(storeEdits);
+}

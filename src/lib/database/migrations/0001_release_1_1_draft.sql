@@ -1,0 +1,27 @@
+CREATE TABLE `calibration_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`deviceSerial` text NOT NULL,
+	`checkedAt` text NOT NULL,
+	`isPassed` integer NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `calibration_checks_by_device` ON `calibration_checks` (`deviceSerial`,`checkedAt`);--> statement-breakpoint
+PRAGMA foreign_keys=OFF;--> statement-breakpoint
+CREATE TABLE `__new_messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`patientId` text NOT NULL,
+	`sender` text NOT NULL,
+	`sentAt` text NOT NULL,
+	`isRead` integer DEFAULT true NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+INSERT INTO `__new_messages`("id", "patientId", "sender", "sentAt", "isRead", "record") SELECT "id", "patientId", "sender", "sentAt", "isRead", "record" FROM `messages`;--> statement-breakpoint
+DROP TABLE `messages`;--> statement-breakpoint
+ALTER TABLE `__new_messages` RENAME TO `messages`;--> statement-breakpoint
+PRAGMA foreign_keys=ON;--> statement-breakpoint
+CREATE INDEX `messages_by_patient` ON `messages` (`patientId`,`sentAt`);--> statement-breakpoint
+CREATE INDEX `messages_by_read_state` ON `messages` (`sender`,`isRead`,`patientId`);--> statement-breakpoint
+ALTER TABLE `bd_tests` ADD `isStartedHere` integer DEFAULT false NOT NULL;--> statement-breakpoint
+UPDATE `bd_tests` SET `isStartedHere` = true WHERE `closedAt` IS NULL;
