@@ -1,5 +1,4 @@
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildSession } from '@/test/builders/session-builder';
@@ -20,7 +19,7 @@ function storeInProgressSession(writer: RecordWriter): void {
   writer.saveRecord('trial', { ...trial, sessionId: session.id, index: 1, accepted: null });
 }
 
-/** Stores every record type, every session type, a tombstone and a preference. Nothing is synced. */
+/** Stores every record type, every session type and a deletion. Nothing is synced. */
 export function storeOfflineRecords(writer: RecordWriter): void {
   const { bdTest, ...accountRecords } = buildAccountRecords();
   const slowTrials = [buildSlowTrial()];
@@ -32,5 +31,4 @@ export function storeOfflineRecords(writer: RecordWriter): void {
   storeInProgressSession(writer);
   writer.saveRecord('patient', buildPatient({ id: 'deleted-patient' }));
   writer.deleteRecord('patient', 'deleted-patient');
-  writer.savePreference(refSetPreference, 'ERS');
 }

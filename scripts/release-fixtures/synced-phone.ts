@@ -4,12 +4,10 @@ import { getRecord } from '@/src/lib/database/record-rows';
 import { SYNCED_RECORD_TYPES, type RecordType } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { markConversationRead } from '@/src/modules/chat/unread-messages';
-import { reportHeaderPreference } from '@/src/modules/reports/report-header';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
 import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
 import { advanceCursor, isRestoredPreference } from '@/src/modules/sync/pull-cursor';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 
 function storeServerCopies(writer: RecordWriter, { records, sessions }: ServerRecords): void {
   for (const [recordType, typeRecords] of Object.entries(records)) {
@@ -36,8 +34,8 @@ function storeEdits(writer: RecordWriter): void {
   });
   writer.deleteRecord('patient', 'patient-2');
   markConversationRead(writer, 'patient-1');
-  writer.savePreference(refSetPreference, 'ERS');
-  writer.savePreference(reportHeaderPreference, {
+  writer.updateRecord('clinician', session.ownerId, {
+    refSet: 'ERS',
     clinicianName: 'Dr Ewa Lis',
     logoUri: 'data:image/png;base64,iVBORw0KGgo=',
   });

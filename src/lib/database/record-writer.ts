@@ -23,6 +23,7 @@ import type {
   SyncedRecordType,
 } from '@/src/lib/database/record-types';
 import { insertTombstone } from '@/src/lib/database/tombstone-rows';
+import { mergeEdits } from '@/src/records/merge-edits';
 
 type Fields = Record<string, unknown>;
 
@@ -64,6 +65,18 @@ export class RecordWriter {
     changes: Partial<StoredRecords[Type]>,
   ): void {
     this.saveRecord(recordType, { ...getRecord(this.database, recordType, recordId), ...changes });
+  }
+
+  /** Saves a form that opened with the values in base, and merges any edit that arrived since. */
+  saveEdit<Type extends SyncedRecordType>(
+    recordType: Type,
+    recordId: string,
+    versions: Record<'base' | 'edited', Partial<StoredRecords[Type]>>,
+  ): StoredRecords[Type] {
+    const current = getRecord(this.database, recordType, recordId);
+    const { merged } = mergeEdits({ ...versions, current });
+    this.saveRecord(recordType, merged);
+    return merged;
   }
 
   /** Deletes the record with everything that belongs to it, and queues its tombstone. */

@@ -4,8 +4,8 @@ import { getPreference } from '@/src/lib/database/preferences';
 import { findRecord } from '@/src/lib/database/record-rows';
 import type { RecordType } from '@/src/lib/database/record-types';
 import { outbox } from '@/src/lib/database/tables';
+import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 import type { Patient } from '@/src/records/patient';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
 import { createMemoryStore } from '@/test/fakes/memory-store';
 
@@ -54,10 +54,10 @@ describe('a transaction', () => {
   it('queues nothing for a local copy or a preference', () => {
     store.runTransaction((writer) => {
       writer.saveLocalCopy('patient', patient);
-      writer.savePreference(refSetPreference, 'ERS');
+      writer.savePreference(isRestoredPreference, true);
     });
 
-    expect(getPreference(store.database, refSetPreference)).toBe('ERS');
+    expect(getPreference(store.database, isRestoredPreference)).toBe(true);
     expect(listEntries()).toEqual([]);
   });
 

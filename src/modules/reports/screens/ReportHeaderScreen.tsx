@@ -1,16 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { LogoField } from '@/src/modules/reports/components/LogoField';
-import { reportHeaderPreference } from '@/src/modules/reports/report-header';
-import { CLINIC_NAME_MAX_LENGTH, type Clinician } from '@/src/records/clinician';
+import {
+  CLINIC_NAME_MAX_LENGTH,
+  CLINICIAN_NAME_MAX_LENGTH,
+  type Clinician,
+} from '@/src/records/clinician';
 import { buildTextSchema, makeOptional } from '@/src/shared/format/field-schemas';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
-import { usePreference } from '@/src/shared/store/use-preference';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
@@ -21,8 +23,6 @@ import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
-const CLINICIAN_NAME_MAX_LENGTH = 80;
-
 const formSchema = z.object({
   clinicName: makeOptional(buildTextSchema({ maxLength: CLINIC_NAME_MAX_LENGTH })),
   clinicianName: makeOptional(buildTextSchema({ maxLength: CLINICIAN_NAME_MAX_LENGTH })),
@@ -31,24 +31,20 @@ const formSchema = z.object({
 
 function ReportHeaderForm({ clinician }: { clinician: Clinician }): ReactElement {
   const { t } = useTranslation(['reports', 'common']);
-  const { clinicianName, logoUri } = usePreference(reportHeaderPreference);
+  const [base] = useState(clinician);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
-      clinicName: clinician.clinicName ?? '',
-      clinicianName: clinicianName ?? '',
-      logoUri,
+      clinicName: base.clinicName ?? '',
+      clinicianName: base.clinicianName ?? '',
+      logoUri: base.logoUri,
     },
   });
-  const { isDirty, dirtyFields } = formState;
   const { field: logoField } = useController({ control, name: 'logoUri' });
-  const { guard, saveAndLeave, writeError } = useSaveAndLeave(isDirty);
+  const { guard, saveAndLeave, writeError } = useSaveAndLeave(formState.isDirty);
 
-  const submitForm = handleSubmit(({ clinicName, ...header }) =>
-    saveAndLeave((writer) => {
-      if (dirtyFields.clinicName) writer.updateRecord('clinician', clinician.id, { clinicName });
-      writer.savePreference(reportHeaderPreference, header);
-    }),
+  const submitForm = handleSubmit((edited) =>
+    saveAndLeave((writer) => writer.saveEdit('clinician', base.id, { base, edited })),
   );
 
   return (

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { Preference } from '@/src/lib/database/preferences';
-import { REF_SETS } from '@/src/records/session';
-import { FLOW_UNITS, VOLUME_UNITS } from '@/src/shared/format/units';
-import { refSetPreference, unitsPreference } from '@/src/shared/store/clinic-preferences';
+import { REF_SETS, type RefSet } from '@/src/records/session';
+import { FLOW_UNITS, VOLUME_UNITS, type Units } from '@/src/shared/format/units';
+import { unitsPreference } from '@/src/shared/store/clinic-preferences';
+import { useStore } from '@/src/shared/store/store-context';
+import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { spacing } from '@/src/shared/theme/tokens';
@@ -27,26 +28,37 @@ const UNIT_CHOICES = [
 export function MeasurementSettings(): ReactElement {
   const { t } = useTranslation('settings');
   const { commitWrite, writeError } = useLocalWrite();
-  const refSet = usePreference(refSetPreference);
+  const { ownerId } = useStore();
+  const refSet = useRecord('clinician', ownerId)?.refSet;
   const units = usePreference(unitsPreference);
 
-  function savePreference<Value>(preference: Preference<Value>, value: Value): void {
-    commitWrite((writer) => writer.savePreference(preference, value));
+  function saveRefSet(value: RefSet): void {
+    commitWrite((writer) => writer.updateRecord('clinician', ownerId, { refSet: value }));
+  }
+
+  function saveUnits(value: Units): void {
+    commitWrite((writer) => writer.savePreference(unitsPreference, value));
   }
 
   return (
     <>
       <Section title={t('reference.title')} variant="overline">
         <Card>
-          <SegmentedControl
-            label={t('reference.label')}
-            options={REF_SETS.map((value) => ({ value, label: t(`reference.sets.${value}`) }))}
-            value={refSet}
-            onChange={(value) => savePreference(refSetPreference, value)}
-          />
-          <Typography variant="secondary">
-            {t(`reference.descriptions.${refSet}`)} {t('reference.scope')}
-          </Typography>
+          {refSet === undefined ? (
+            <Typography variant="secondary">{t('reference.profileMissing')}</Typography>
+          ) : (
+            <>
+              <SegmentedControl
+                label={t('reference.label')}
+                options={REF_SETS.map((value) => ({ value, label: t(`reference.sets.${value}`) }))}
+                value={refSet}
+                onChange={saveRefSet}
+              />
+              <Typography variant="secondary">
+                {t(`reference.descriptions.${refSet}`)} {t('reference.scope')}
+              </Typography>
+            </>
+          )}
         </Card>
       </Section>
       {writeError && <Banner tone="danger" message={writeError} />}
@@ -62,9 +74,7 @@ export function MeasurementSettings(): ReactElement {
                   label={t(`units.${quantity}`)}
                   options={choices.map((value) => ({ value, label: value }))}
                   value={units[quantity]}
-                  onChange={(value) =>
-                    savePreference(unitsPreference, { ...units, [quantity]: value })
-                  }
+                  onChange={(value) => saveUnits({ ...units, [quantity]: value })}
                 />
               </Stack>
             </Row>
