@@ -53,6 +53,13 @@ export function buildAccountRecords(ownerId = OWNER_ID): StoredRecords {
       sendState: 'queued',
       sentAt: null,
     },
+    calibrationCheck: {
+      ...createIds(),
+      deviceSerial: 'SPL-0001',
+      checkedAt: INSTANT,
+      isPassed: false,
+      strokes: [{ speed: 'low', direction: 'inspiration', volumeL: 3.15, meanFlowLps: 0.52 }],
+    },
   };
 }
 

@@ -9,7 +9,6 @@ export function buildReportSnapshot(overrides: Partial<ReportSnapshot> = {}): Re
   return {
     patient: buildPatient(),
     clinician: buildClinician({ clinicName: 'Riverside Chest Clinic' }),
-    header: { clinicianName: null, logoUri: null },
     units: DEFAULT_UNITS,
     comparison: null,
     ...overrides,

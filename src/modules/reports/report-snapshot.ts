@@ -2,7 +2,6 @@ import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions'
 import type { Database } from '@/src/lib/database/database-driver';
 import { getPreference } from '@/src/lib/database/preferences';
 import { findRecord } from '@/src/lib/database/record-rows';
-import { reportHeaderPreference, type ReportHeader } from '@/src/modules/reports/report-header';
 import { findComparison, findSessionBdTest } from '@/src/modules/sessions/session-pairs';
 import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import type { Clinician } from '@/src/records/clinician';
@@ -15,7 +14,6 @@ import { unitsPreference } from '@/src/shared/store/clinic-preferences';
 export type ReportSnapshot = {
   patient: Patient;
   clinician: Clinician;
-  header: ReportHeader;
   units: Units;
   /** For a bronchodilator test, its pre session. */
   details: SessionDetails;
@@ -45,7 +43,6 @@ export function readReportSnapshot(database: Database, sessionId: string): Repor
   return {
     patient: requireData(findRecord(database, 'patient', patientId), `patientId "${patientId}"`),
     clinician: requireData(findRecord(database, 'clinician', ownerId), `ownerId "${ownerId}"`),
-    header: getPreference(database, reportHeaderPreference),
     units: getPreference(database, unitsPreference),
     details: requireData(details, `The result of sessionId "${sessionId}"`),
     comparison,

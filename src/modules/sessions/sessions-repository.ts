@@ -3,14 +3,13 @@ import { desc, eq } from 'drizzle-orm';
 import { createEmptySession } from '@/src/clinical/session/create-session';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
 import type { Database } from '@/src/lib/database/database-driver';
-import { getPreference } from '@/src/lib/database/preferences';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { sessions, trials } from '@/src/lib/database/tables';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { Trial } from '@/src/records/trial';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+import { getRefSet } from '@/src/shared/store/account-settings';
 
 export type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> &
   Partial<Session>;
@@ -46,7 +45,7 @@ export function findSessionDetails(database: Database, sessionId: string): Sessi
 /** Starts a session now, with the patient's current demographics and the selected reference set. */
 export function insertSession(writer: RecordWriter, fields: NewSessionFields): Session {
   const session = createEmptySession(getRecord(writer.database, 'patient', fields.patientId), {
-    refSet: getPreference(writer.database, refSetPreference),
+    refSet: getRefSet(writer.database),
     startedAt: new Date().toISOString(),
     ...fields,
   });

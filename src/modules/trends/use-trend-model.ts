@@ -4,9 +4,8 @@ import type { TrendParameter } from '@/src/clinical/trend/build-trend';
 import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
 import { listTrendSessions } from '@/src/modules/trends/trends-repository';
 import { presentTrend, type TrendModel } from '@/src/shared/presentation/trend/present-trend';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+import { getRefSet } from '@/src/shared/store/account-settings';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
-import { usePreference } from '@/src/shared/store/use-preference';
 import { useUnits } from '@/src/shared/store/use-units';
 import { useNow } from '@/src/shared/ui/use-now';
 
@@ -15,7 +14,7 @@ export function useTrendModel(
   parameter: TrendParameter,
   period: TrendPeriod,
 ): TrendModel {
-  const refSet = usePreference(refSetPreference);
+  const refSet = useLocalQuery(getRefSet);
   const units = useUnits();
   const now = useNow();
   const sessions = useLocalQuery(listTrendSessions, patientId, getPeriodStart(period, now));

@@ -35,5 +35,6 @@ export function buildAccountDocuments(records: StoredRecords) {
     report: buildDocument('report', records.report),
     chunk: { path: `${getChunksPath(reportChunk.reportId)}/0`, data: reportChunk },
     supportRequest: buildDocument('supportRequest', records.supportRequest),
+    calibrationCheck: buildDocument('calibrationCheck', records.calibrationCheck),
   } satisfies Record<string, ServerDocument>;
 }

@@ -8,8 +8,8 @@ import {
 } from '@/src/modules/bronchodilator/bd-tests-repository';
 import { closeExpiredBdTests, listOpenBdTests } from '@/src/modules/bronchodilator/open-bd-tests';
 import { closeSession } from '@/src/modules/sessions/sessions-repository';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 import { MAN_AGED_60 } from '@/test/builders/bd-test-builder';
+import { buildClinician } from '@/test/builders/clinician-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import { storeOpenBdTest } from '@/test/builders/stored-bd-test';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
@@ -126,7 +126,9 @@ describe('starting the post session', () => {
 
   it('keeps the pre reference set after the setting changed during the wait', () => {
     seedOpenTest(15);
-    store.runTransaction((writer) => writer.savePreference(refSetPreference, 'ERS'));
+    store.runTransaction((writer) =>
+      writer.saveLocalCopy('clinician', buildClinician({ refSet: 'ERS' })),
+    );
 
     expect(getRecord(store.database, 'session', startPost()).refSet).toBe('GLI');
   });

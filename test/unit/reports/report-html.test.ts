@@ -141,8 +141,12 @@ describe('every report', () => {
     const markup = '"><script>';
     const reportHtml = buildHtml({
       patient: buildPatient({ firstName: markup, patientIdNo: markup, studyCode: markup }),
-      clinician: buildClinician({ clinicName: markup, licenceNo: markup }),
-      header: { clinicianName: markup, logoUri: markup },
+      clinician: buildClinician({
+        clinicName: markup,
+        clinicianName: markup,
+        logoUri: markup,
+        licenceNo: markup,
+      }),
       comparison: buildComparison({
         bdTest: { drug: markup, overrideReason: markup, comment: markup },
       }),

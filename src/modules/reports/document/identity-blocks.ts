@@ -42,9 +42,9 @@ export function buildPageHeader(title: string, text: string, logoUri: string | n
   };
 }
 
-export function buildLetterhead({ clinician, header }: ReportSnapshot, title: string): Block {
-  const defaultName = header.logoUri ? '' : translate('document.appName');
-  return buildPageHeader(title, clinician.clinicName ?? defaultName, header.logoUri);
+export function buildLetterhead({ clinician }: ReportSnapshot, title: string): Block {
+  const defaultName = clinician.logoUri ? '' : translate('document.appName');
+  return buildPageHeader(title, clinician.clinicName ?? defaultName, clinician.logoUri);
 }
 
 export function buildPatientBlock({ patient, details }: ReportSnapshot): Block {
@@ -61,9 +61,9 @@ export function buildPatientBlock({ patient, details }: ReportSnapshot): Block {
   );
 }
 
-export function buildSignatureBlock({ clinician, header }: ReportSnapshot): Block {
+export function buildSignatureBlock({ clinician }: ReportSnapshot): Block {
   const credentials = [
-    header.clinicianName ?? clinician.email,
+    clinician.clinicianName ?? clinician.email,
     translateAuth(`professions.${clinician.profession}`),
     translate('document.licence', { licenceNo: clinician.licenceNo }),
   ];
