@@ -7,15 +7,18 @@ import { min } from 'date-fns/min';
 import type { HomeTestEvent } from '@/functions/src/companion/companion-event';
 import { EventRefusal } from '@/functions/src/companion/event-refusal';
 import { analyzeForcedTrial } from '@/src/clinical/forced/analyze-forced-trial';
+import { hasUsableValue } from '@/src/clinical/forced/findings';
 import { createEmptySession } from '@/src/clinical/session/create-session';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
+import { toMillilitres } from '@/src/clinical/signal/units';
 import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { Patient } from '@/src/records/patient';
-import type { Session } from '@/src/records/session';
+import type { RefSet, Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 
 const MAX_UPLOAD_DELAY_DAYS = 365;
 const MAX_CLOCK_SKEW_DAYS = 1;
+const MAX_FVC_L = 10;
 
 /** A wrong date would give a wrong age, and therefore wrong predicted values. */
 function resolveStartedAt(startedAt: string, receivedAt: Date): string {
@@ -30,9 +33,21 @@ function resolveStartedAt(startedAt: string, receivedAt: Date): string {
   return min([startedAt, receivedAt]).toISOString();
 }
 
+/** A larger FVC means a wrong unit or sample rate, which affects every trial of the event. */
+function assertPlausibleFvc(fvcL: number, trialIndex: number): void {
+  if (toMillilitres(fvcL) <= toMillilitres(MAX_FVC_L)) return;
+  throw new EventRefusal(
+    'implausible_volume',
+    `trials.${trialIndex} must have an FVC of at most ${MAX_FVC_L} L, received ${fvcL.toFixed(3)} L`,
+  );
+}
+
 function analyzeTrials(event: HomeTestEvent, session: Session): ForcedTrial[] {
-  return event.trials
-    .map(({ flowSamples }) => analyzeForcedTrial(flowSamples, session.demographics.ageYears))
+  const analyses = event.trials.map(({ flowSamples }) =>
+    analyzeForcedTrial(flowSamples, session.demographics.ageYears),
+  );
+  analyses.forEach((analysis, trialIndex) => assertPlausibleFvc(analysis?.fvcL ?? 0, trialIndex));
+  return analyses
     .filter((analysis) => analysis !== null)
     .map((analysis, trialIndex) => ({
       ...analysis,
@@ -41,8 +56,8 @@ function analyzeTrials(event: HomeTestEvent, session: Session): ForcedTrial[] {
       sessionId: session.id,
       index: trialIndex + 1,
       recordedAt: session.startedAt,
-      // Only a clinician can accept a trial with a fault, so it stays undecided and does not count.
-      accepted: analysis.errorCodes.length === 0 ? true : null,
+      // The decision that the app advises in clinic. Grading still omits each unusable value.
+      accepted: hasUsableValue(analysis),
       isRepeated: false,
     }));
 }
@@ -52,6 +67,7 @@ export function gradeHomeTest(
   event: HomeTestEvent,
   patient: Patient,
   receivedAt: Date,
+  refSet: RefSet = 'GLI',
 ): SessionDetails {
   const session = createEmptySession(patient, {
     id: randomUUID(),
@@ -59,8 +75,7 @@ export function gradeHomeTest(
     status: 'completed',
     location: 'home',
     isSupervised: false,
-    // The default set: the clinician's selection is stored on the phone only.
-    refSet: 'GLI',
+    refSet,
     deviceSerial: event.deviceSerial,
     startedAt: resolveStartedAt(event.startedAt, receivedAt),
     updatedAt: receivedAt.toISOString(),

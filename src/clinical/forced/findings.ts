@@ -64,6 +64,10 @@ export function assessFindings(findings: Finding[]): ForcedAssessment {
   };
 }
 
+export function hasUsableValue({ fev1Status, fvcStatus }: TrialStatuses): boolean {
+  return fev1Status !== 'unusable' || fvcStatus !== 'unusable';
+}
+
 /** Only a heuristic can be overruled; the numeric criteria of the standard cannot. */
 export function isFindingDismissible({ code, source }: Finding): boolean {
   return source === 'signal' && HEURISTIC_CODES.includes(code);

@@ -15,14 +15,17 @@ function lacksOnlyEndOfExpiration({ errorCodes, findings }: ForcedTrial): boolea
   );
 }
 
-/** ATS/ERS 2019 accepts an FVC without a plateau when another trial repeats it. */
+/**
+ * ATS/ERS 2019 accepts an FVC without a plateau when it repeats the largest FVC observed. An
+ * excluded trial counts as observed, because it shows how much the patient can exhale.
+ */
 function findWaivableTrials(trials: readonly ForcedTrial[], ageYears: number): ForcedTrial[] {
-  const candidates = trials.filter(
-    ({ accepted, fvcStatus }) => accepted && fvcStatus !== 'unusable',
-  );
-  const largestL = Math.max(0, ...candidates.map(({ fvcL }) => fvcL));
+  const observedTrials = trials.filter(({ fvcStatus }) => fvcStatus !== 'unusable');
+  const largestL = Math.max(0, ...observedTrials.map(({ fvcL }) => fvcL));
   const minFvcMl = toMillilitres(largestL) - getRepeatabilityLimitMl(largestL, largestL, ageYears);
-  const repeatableTrials = candidates.filter(({ fvcL }) => toMillilitres(fvcL) >= minFvcMl);
+  const repeatableTrials = observedTrials.filter(
+    ({ accepted, fvcL }) => accepted && toMillilitres(fvcL) >= minFvcMl,
+  );
   return repeatableTrials.length >= 2 ? repeatableTrials.filter(lacksOnlyEndOfExpiration) : [];
 }
 

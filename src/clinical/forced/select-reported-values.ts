@@ -10,6 +10,8 @@ import { filterTrialsByKind } from '@/src/records/trial';
 type ReportedValues = {
   fev1L: number | null;
   fvcL: number | null;
+  /** The reported FVC is acceptable only through "Patient cannot hold a plateau". */
+  isFvcWaived: boolean;
   /** A fraction, from the reported FEV1 and FVC, which may come from different trials. */
   fev1FvcRatio: number | null;
   pefLps: number | null;
@@ -69,6 +71,8 @@ export function selectReportedValues(
   return {
     fev1L,
     fvcL,
+    // applyPlateauWaiver returns a copy of each trial that it changes.
+    isFvcWaived: fvcTrial !== null && !trials.includes(fvcTrial),
     fev1FvcRatio: calculateRatio(fev1L, fvcL),
     pefLps: findLargestValue(fev1Trials, 'pefLps'),
     fef2575Lps: bestTrial?.fef2575Lps ?? null,

@@ -12,7 +12,7 @@ function generateRecording(fvcL: number, fault?: ForcedFault) {
 
 function gradeRecordings(recordings: number[][], startedAt = RECEIVED_AT) {
   const event = { ...buildHomeTestEvent('patient-1', recordings), startedAt };
-  return gradeHomeTest(event, buildPatient({ dob: '1968-08-12' }), new Date(RECEIVED_AT));
+  return gradeHomeTest(event, buildPatient({ dob: '1968-08-12' }), new Date(RECEIVED_AT), 'GLI');
 }
 
 it('grades trials with FVC 3.50, 3.45 and 3.40 L as A and reports 3.50 L', () => {
@@ -22,24 +22,41 @@ it('grades trials with FVC 3.50, 3.45 and 3.40 L as A and reports 3.50 L', () =>
   expect(session.summary.fvcL).toBeCloseTo(3.5, 2);
 });
 
-it.each(['BEV', 'COUGH', 'LEAK', 'NO_PLATEAU'] as const)(
-  'keeps a larger trial with %s undecided, and reports none of its values',
-  (fault) => {
-    const { session, trials } = gradeRecordings([
-      generateRecording(3),
-      generateRecording(4, fault),
-    ]);
+it('grades FEV1 as A and FVC as U for three blows without a plateau', () => {
+  const recording = generateForcedFlow({ fvcL: 2.4, fev1L: 1.2, fault: 'NO_PLATEAU' });
 
-    expect(trials).toMatchObject([{ accepted: true }, { accepted: null }]);
-    expect(session.summary.fvcL).toBeCloseTo(3, 2);
-    expect(session.summary.fev1L).toBeCloseTo(2.34, 1);
-  },
-);
+  const { session } = gradeRecordings([recording, recording, recording]);
 
-it('gives grade F, not U, when the only trial is merely usable', () => {
-  const { session } = gradeRecordings([generateRecording(3.5, 'LEAK')]);
+  expect(session).toMatchObject({
+    fev1Grade: 'A',
+    fvcGrade: 'U',
+    summary: { fev1L: expect.closeTo(1.2, 2) },
+  });
+});
 
-  expect(session).toMatchObject({ grade: 'F', summary: { fev1L: null, fvcL: null } });
+it('reports the FVC but not the FEV1 of a larger trial with a cough', () => {
+  const { session } = gradeRecordings([generateRecording(3), generateRecording(4, 'COUGH')]);
+
+  expect(session.summary).toMatchObject({
+    fvcL: expect.closeTo(4, 2),
+    fev1L: expect.closeTo(2.34, 1),
+  });
+});
+
+it('rejects a trial without a usable value', () => {
+  expect(gradeRecordings([generateRecording(3.5, 'BEV')]).trials).toMatchObject([
+    { accepted: false },
+  ]);
+});
+
+it('accepts an FVC of 9.9 L', () => {
+  expect(gradeRecordings([generateRecording(9.9)]).session.summary.fvcL).toBeCloseTo(9.9, 2);
+});
+
+it('refuses a test with an FVC of 10.1 L', () => {
+  expect(() => gradeRecordings([generateRecording(3), generateRecording(10.1)])).toThrow(
+    'trials.1 must have an FVC of at most 10 L',
+  );
 });
 
 it('drops a recording without an expiration and numbers the rest from 1', () => {

@@ -93,6 +93,19 @@ describe('the plateau waiver', () => {
     expect(canWaivePlateau(trials, ADULT_AGE_YEARS)).toBe(false);
   });
 
+  it.each([
+    ['COUGH', false],
+    ['NO_PLATEAU', false],
+    ['BEV', true],
+  ] as const)('after an excluded, larger trial with %s is offered: %s', (code, expected) => {
+    const trials = [
+      ...buildTrials([3.93], { errorCodes: [code], accepted: false }),
+      ...buildTrials([3, 3, 3], { errorCodes: ['EARLY_TERMINATION'] }),
+    ];
+
+    expect(canWaivePlateau(trials, ADULT_AGE_YEARS)).toBe(expected);
+  });
+
   it('makes only the FVCs within the limit of the largest acceptable', () => {
     const trials = buildTrials([3.45, 3.3, 3.299], { errorCodes: ['NO_PLATEAU'] });
 
