@@ -1,4 +1,3 @@
-import { isWithinWithholdingTime } from '@/src/clinical/bronchodilator/withholding';
 import { assessRepeatability } from '@/src/clinical/forced/assess-repeatability';
 import { canWaivePlateau } from '@/src/clinical/forced/plateau-waiver';
 import {
@@ -58,7 +57,7 @@ function describeDismissals(trials: ForcedTrial[]): string[] {
 }
 
 function describeForcedQuality({ session, trials }: SessionDetails, units: Units): string[] {
-  const { isPlateauWaived, demographics, preTestCheck } = session;
+  const { isPlateauWaived, demographics } = session;
   const forcedTrials = filterTrialsByKind(trials, 'forced');
   const texts = [
     ...describeRepeatability(forcedTrials, session, units),
@@ -66,10 +65,6 @@ function describeForcedQuality({ session, trials }: SessionDetails, units: Units
   ];
   if (isPlateauWaived && canWaivePlateau(forcedTrials, demographics.ageYears)) {
     texts.push(translate('plateauWaived'));
-  }
-  if (preTestCheck && !preTestCheck.isHeightCurrent) texts.push(translate('heightOutdated'));
-  if (preTestCheck && isWithinWithholdingTime(preTestCheck)) {
-    texts.push(translate('recentBronchodilator'));
   }
   return texts;
 }
