@@ -7,11 +7,13 @@ import type {
 import { toCalendarDate } from '@/src/shared/format/dates';
 import type { FakeConnection } from '@/test/fakes/device/fake-connection';
 import { generatePatientFlow } from '@/test/fakes/device/simulated-patient';
+import { generateSyringeFlow } from '@/test/fakes/device/simulated-syringe';
 import type { SettingsState } from '@/test/fakes/device/simulator-settings';
 
 export const FAKE_SPIROMETER = {
   id: 'simulated-spirometer',
   kind: 'spirometer',
+  driverId: 'spirolume',
   name: 'Simulated spirometer',
   rssiDbm: -54,
 } as const;
@@ -22,16 +24,29 @@ const PACKET_SAMPLE_COUNT = 8;
 const LINK_FAULT_OFFSET = 50;
 const DAY_MS = 86_400_000;
 
-type Playback = { flowSamplesLps: number[]; linkFault?: 'disconnect' | 'lost_packet' };
+type Playback = {
+  flowSamplesLps: number[];
+  linkFault?: 'disconnect' | 'lost_packet';
+  isUnsupported?: boolean;
+};
 
 /** Takes the queued recording and the fault that this trial uses out of the settings. */
-function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: number): Playback {
-  const { flowQueue, lungs, nextFault } = settings.getState();
+function takePlayback(
+  settings: SettingsState,
+  manoeuvre: Manoeuvre | 'syringe',
+  seed: number,
+): Playback {
+  const { flowQueue, lungs, nextFault, syringeScenario } = settings.getState();
   const isLinkFault = nextFault === 'disconnect' || nextFault === 'lost_packet';
   const fault = isLinkFault || nextFault === 'none' ? undefined : nextFault;
   settings.updateState({ flowQueue: flowQueue.slice(1), nextFault: 'none' });
   return {
-    flowSamplesLps: flowQueue.at(0) ?? generatePatientFlow({ lungs, manoeuvre, seed, fault }),
+    flowSamplesLps:
+      flowQueue.at(0) ??
+      (manoeuvre === 'syringe'
+        ? generateSyringeFlow(syringeScenario)
+        : generatePatientFlow({ lungs, manoeuvre, seed, fault })),
+    isUnsupported: manoeuvre === 'syringe' && syringeScenario === 'unsupported',
     linkFault: isLinkFault ? nextFault : undefined,
   };
 }
@@ -39,7 +54,7 @@ function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: numbe
 function startPlayback(
   settings: SettingsState,
   connection: FakeConnection,
-  { flowSamplesLps, linkFault }: Playback,
+  { flowSamplesLps, linkFault, isUnsupported }: Playback,
   listener: FlowListener,
 ): Unsubscribe {
   const faultIndex = flowSamplesLps.indexOf(Math.max(...flowSamplesLps)) + LINK_FAULT_OFFSET;
@@ -52,7 +67,10 @@ function startPlayback(
   }
 
   function sendPacket(): void {
-    if (!linkFault || sampleIndex < faultIndex) {
+    if (isUnsupported) {
+      stopPlayback();
+      listener.onFailure('unsupported_command');
+    } else if (!linkFault || sampleIndex < faultIndex) {
       listener.onSamples(
         Array.from({ length: PACKET_SAMPLE_COUNT }, () => flowSamplesLps[sampleIndex++] ?? 0),
       );
@@ -83,19 +101,21 @@ export function createFakeSpirometer(
   connection: FakeConnection,
   getNextSeed: () => number,
 ): SpirometerConnection {
-  const { rssiDbm, ...identity } = FAKE_SPIROMETER;
+  const { id, kind, name, rssiDbm } = FAKE_SPIROMETER;
   const calibrationAgeDays = settings.getState().isCalibrationOverdue ? 400 : 12;
   let stopPlayback: Unsubscribe | undefined;
 
   return {
     device: {
-      ...identity,
+      id,
+      kind,
+      name,
       serial: 'SIM-S-0001',
       firmware: '1.0.0',
       lastCalibration: toCalendarDate(Date.now() - calibrationAgeDays * DAY_MS),
       serviceIntervalDays: 365,
     },
-    readLevels: async () => ({ batteryPercent: 82, rssiDbm }),
+    readLevels: async () => ({ batteryPercent: settings.getState().batteryPercent, rssiDbm }),
     disconnect: connection.disconnect,
     startFlowStream(manoeuvre, listener) {
       stopPlayback?.();

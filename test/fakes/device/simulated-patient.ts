@@ -16,7 +16,12 @@ export const LUNG_MODELS = {
 
 export type Lungs = keyof typeof LUNG_MODELS;
 
-type PatientFlowOptions = { lungs: Lungs; manoeuvre: Manoeuvre; seed: number; fault?: ForcedFault };
+type PatientFlowOptions = {
+  lungs: Lungs;
+  manoeuvre: Exclude<Manoeuvre, 'syringe'>;
+  seed: number;
+  fault?: ForcedFault;
+};
 
 /** Small enough for any three faultless trials to be repeatable. */
 const VOLUME_VARIATION = 0.015;

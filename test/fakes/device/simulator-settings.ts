@@ -2,6 +2,7 @@ import type { AdapterState, ConnectionFailure } from '@/src/lib/bluetooth/device
 import type { WritableState } from '@/src/lib/observable-state';
 import type { OximetryRecording, OximetryScenario } from '@/test/fakes/device/oximetry-scenarios';
 import type { Lungs } from '@/test/fakes/device/simulated-patient';
+import type { SyringeScenario } from '@/test/fakes/device/simulated-syringe';
 import type { ForcedFault } from '@/test/fakes/signals/forced-flow';
 
 export type SimulatorSettings = {
@@ -10,6 +11,8 @@ export type SimulatorSettings = {
   areDevicesInRange: boolean;
   connectionFailure: ConnectionFailure | 'none';
   isCalibrationOverdue: boolean;
+  batteryPercent: number;
+  syringeScenario: SyringeScenario;
   lungs: Lungs;
   /** Returns to 'none' once a trial has used it. */
   nextFault: ForcedFault | 'disconnect' | 'lost_packet' | 'none';
@@ -28,6 +31,8 @@ export const DEFAULT_SETTINGS: SimulatorSettings = {
   areDevicesInRange: true,
   connectionFailure: 'none',
   isCalibrationOverdue: false,
+  batteryPercent: 82,
+  syringeScenario: 'accurate',
   lungs: 'normal',
   nextFault: 'none',
   flowSpeed: 1,
