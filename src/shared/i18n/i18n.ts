@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
+import { isolateDirection } from '@/src/shared/format/text-direction';
 import { catalogue } from '@/src/shared/i18n/catalogue';
 
 declare module 'i18next' {
@@ -19,8 +20,8 @@ void i18n.use(initReactI18next).init({
   defaultNS: 'common',
   resources: { 'en-GB': catalogue },
   initAsync: false,
-  // React and the report's HTML builder escape text where it is rendered.
-  interpolation: { escapeValue: false },
+  // React and the html tag escape markup, so this only isolates the direction of each value.
+  interpolation: { escapeValue: true, escape: isolateDirection },
 });
 
 /** For text that is built outside a component. Components call useTranslation. */
