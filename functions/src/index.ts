@@ -6,6 +6,7 @@ export {
 } from '@/functions/src/companion/delivery-triggers';
 export { receiveCompanionEvent } from '@/functions/src/companion/receive-companion-event';
 export { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
+export { updateSearchKeys } from '@/functions/src/patients/update-search-keys';
 export { sendReport } from '@/functions/src/reports/send-report';
 export { sendSupportRequest } from '@/functions/src/support/send-support-request';
 export {

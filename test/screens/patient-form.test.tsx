@@ -29,7 +29,7 @@ async function fillNewPatientForm(seed?: (writer: RecordWriter) => void) {
   await pressControl('radio', 'Female');
   await typeText('Date of birth', '3.4.1981');
   await typeText('Height', '172,5');
-  await selectOption('Ethnicity group', 'caucasian');
+  await selectOption('Ethnicity group', 'Caucasian');
   return app;
 }
 

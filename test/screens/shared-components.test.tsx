@@ -97,12 +97,12 @@ describe('form fields', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter all four digits of the year.');
   });
 
-  it('submits the value chosen on the wheel', async () => {
+  it('submits the selected option', async () => {
     const onSave = jest.fn();
     await renderForm({ onSave });
 
     await fireEventAsync.press(screen.getByRole('combobox', { name: 'Sex' }));
-    await fireEventAsync(screen.getByTestId('Sex picker'), 'valueChange', 'M');
+    await fireEventAsync.press(screen.getByRole('radio', { name: 'Male' }));
     await pressButton('Save');
 
     expect(onSave).toHaveBeenCalledWith({ dob: '1970-01-01', sex: 'M' });

@@ -44,10 +44,9 @@ export async function typeText(label: Name, text: string) {
   await advanceTime(0);
 }
 
-export async function selectOption(label: string, value: string) {
+export async function selectOption(label: string, optionLabel: string) {
   await pressControl('combobox', label);
-  fireEvent(screen.getByTestId(`${label} picker`), 'valueChange', value);
-  await advanceTime(0);
+  await pressControl('radio', optionLabel);
 }
 
 /** Calls the AppState listeners that have not been removed. */

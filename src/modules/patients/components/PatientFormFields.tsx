@@ -60,7 +60,7 @@ function DemographicFields({ control }: PatientFormFieldsProps): ReactElement {
   return (
     <Card gap="medium">
       <FormChoiceField control={control} name="sex" label={t('form.sex')} options={SEX_OPTIONS} />
-      <FormDateField control={control} name="dob" label={t('form.dob')} maximumDate={new Date()} />
+      <FormDateField control={control} name="dob" label={t('form.dob')} />
       <FormTextField
         control={control}
         name="heightCm"

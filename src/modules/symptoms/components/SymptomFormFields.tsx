@@ -16,12 +16,7 @@ export function SymptomFormFields({ control }: SymptomFormFieldsProps): ReactEle
   const options = SEVERITIES.map((value) => ({ value, label: t(`severity.${value}`) }));
   return (
     <Card gap="medium">
-      <FormDateField
-        control={control}
-        name="date"
-        label={t('form.date')}
-        maximumDate={new Date()}
-      />
+      <FormDateField control={control} name="date" label={t('form.date')} />
       {SYMPTOM_NAMES.map((name) => (
         <FormChoiceField
           key={name}
