@@ -3,11 +3,12 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
+import { toLocalNoon } from '@/src/clinical/calendar-date';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import type { DatePickerProps } from '@/src/shared/ui/date-picker-context';
 
 /** Set explicitly, so that a date of birth before 1970 can be picked on both platforms. */
-const MINIMUM_DATE = new Date(1900, 0, 1);
+const MINIMUM_DATE = toLocalNoon('1900-01-01');
 
 /** Opens the system dialog once. The library's component resets the selection on each render. */
 function AndroidDatePicker({

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { parseISO } from 'date-fns/parseISO';
 
+import { toLocalNoon } from '@/src/clinical/calendar-date';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 /** A Date, epoch milliseconds, an ISO instant or YYYY-MM-DD. Instants are shown in local time. */
@@ -9,9 +9,8 @@ type DateValue = Date | number | string;
 
 const t = getTranslator('ui');
 
-/** parseISO reads YYYY-MM-DD as local midnight; the Date constructor would read it as UTC. */
 function toLocalDate(value: DateValue): Date {
-  return typeof value === 'string' ? parseISO(value) : new Date(value);
+  return typeof value === 'string' && !value.includes('T') ? toLocalNoon(value) : new Date(value);
 }
 
 /** "12 Aug 1968" */

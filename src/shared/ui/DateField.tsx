@@ -1,8 +1,7 @@
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatDateInput, formatLongCalendarDate, toCalendarDate } from '@/src/shared/format/dates';
+import { formatLongCalendarDate } from '@/src/shared/format/dates';
 import { parseDate } from '@/src/shared/format/parse-date';
 import { DATE_TIME_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 import { PickerButton } from '@/src/shared/ui/PickerButton';
@@ -12,12 +11,10 @@ export type DateFieldProps = TextFieldProps & {
   /** The text as typed. buildDateSchema converts it to YYYY-MM-DD. */
   value: string;
   onChangeText: (text: string) => void;
-  /** Limits the picker only. The form's schema checks a typed date. */
-  maximumDate?: Date;
 };
 
 /** Shows the date in words below the input, so that a swapped day and month is noticed. */
-export function DateField({ hint, maximumDate, ...fieldProps }: DateFieldProps): ReactElement {
+export function DateField({ hint, ...fieldProps }: DateFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const result = parseDate(fieldProps.value);
 
@@ -31,9 +28,8 @@ export function DateField({ hint, maximumDate, ...fieldProps }: DateFieldProps):
         <PickerButton
           mode="date"
           title={fieldProps.label}
-          value={result.isValid ? parseISO(result.value) : null}
-          maximumDate={maximumDate}
-          onConfirm={(date) => fieldProps.onChangeText(formatDateInput(toCalendarDate(date)))}
+          value={result.isValid ? result.value : null}
+          onConfirm={fieldProps.onChangeText}
         />
       }
     />

@@ -1,52 +1,70 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { parseISO } from 'date-fns/parseISO';
 import { createElement, type ReactElement, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { toLocalNoon } from '@/src/clinical/calendar-date';
+import { formatDateInput, formatTime, toCalendarDate } from '@/src/shared/format/dates';
 import { DatePickerContext, type DatePickerProps } from '@/src/shared/ui/date-picker-context';
 import { IconButton } from '@/src/shared/ui/IconButton';
 
-const MODE_ICONS = { date: 'event', time: 'schedule' } as const;
+type PickerOptions = Pick<DatePickerProps, 'initialValue' | 'maximumDate'>;
 
-type PickerButtonProps = Pick<DatePickerProps, 'mode' | 'title' | 'maximumDate' | 'onConfirm'> & {
-  /** With null, the picker opens at the current time. */
-  value: Date | null;
+type PickerButtonProps = Pick<DatePickerProps, 'mode' | 'title'> & {
+  /** YYYY-MM-DD or HH:mm. With null, the picker opens at the current date or time. */
+  value: string | null;
+  /** Receives the selection as the text of its field. */
+  onConfirm: (text: string) => void;
 };
 
+/** Every date that the app records is today or earlier. */
+function getDateOptions(calendarDate: string | null, now: Date): PickerOptions {
+  return {
+    initialValue: toLocalNoon(calendarDate ?? toCalendarDate(now)),
+    maximumDate: endOfDay(now),
+  };
+}
+
+/** The picker takes a Date. This day has no daylight saving change, so every time exists on it. */
+function getTimeOptions(time: string | null, now: Date): PickerOptions {
+  return { initialValue: parseISO(`2020-01-15T${time ?? formatTime(now)}`) };
+}
+
+const MODES = {
+  date: { icon: 'event', getOptions: getDateOptions, formatValue: formatDateInput },
+  time: { icon: 'schedule', getOptions: getTimeOptions, formatValue: formatTime },
+} as const;
+
 /** Opens the date picker of DatePickerContext. */
-export function PickerButton({
-  value,
-  onConfirm,
-  ...pickerProps
-}: PickerButtonProps): ReactElement {
+export function PickerButton({ mode, title, value, onConfirm }: PickerButtonProps): ReactElement {
   const { t } = useTranslation('ui');
   const datePicker = useContext(DatePickerContext);
-  const [initialValue, setInitialValue] = useState<Date | null>(null);
+  const [options, setOptions] = useState<PickerOptions | null>(null);
+  const { icon, getOptions, formatValue } = MODES[mode];
 
   function openPicker(): void {
     Keyboard.dismiss();
-    setInitialValue(value ?? new Date());
+    setOptions(getOptions(value, new Date()));
   }
 
   function closePicker(): void {
-    setInitialValue(null);
+    setOptions(null);
   }
 
   function confirmValue(pickedValue: Date): void {
     closePicker();
-    onConfirm(pickedValue);
+    onConfirm(formatValue(pickedValue));
   }
 
   return (
     <>
-      <IconButton
-        icon={MODE_ICONS[pickerProps.mode]}
-        label={t(`picker.open.${pickerProps.mode}`)}
-        onPress={openPicker}
-      />
-      {initialValue &&
+      <IconButton icon={icon} label={t(`picker.open.${mode}`)} onPress={openPicker} />
+      {options &&
         createElement(datePicker, {
-          ...pickerProps,
-          initialValue,
+          ...options,
+          mode,
+          title,
           onConfirm: confirmValue,
           onCancel: closePicker,
         })}
