@@ -5,6 +5,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabButton } from '@/app/TabButton';
@@ -20,6 +21,8 @@ import { colors, textStyles } from '@/src/shared/theme/tokens';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 
 const TAB_BAR_HEIGHT = 60;
+/** The largest scale at which every label fits a quarter of a window 360 wide. */
+const LABEL_MAX_FONT_SCALE = 1.5;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 const PatientsStack = createNativeStackNavigator<PatientsStackParamList>();
@@ -56,6 +59,8 @@ function PatientsNavigator(): ReactElement {
 export function TabNavigator(): ReactElement {
   const { t } = useTranslation(['common', 'testSetup', 'chat']);
   const insets = useSafeAreaInsets();
+  const labelScale = Math.min(useWindowDimensions().fontScale, LABEL_MAX_FONT_SCALE);
+  const { fontFamily, fontSize, lineHeight } = textStyles.captionStrong;
   const openTestCount = useOpenBdTests().length;
   const unreadCount = useUnreadConversationCount();
   const testBadge = {
@@ -72,9 +77,15 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyles.captionStrong,
+        // The bar has a fixed height and cannot limit scaling, so labelScale is applied here.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily,
+          fontSize: fontSize * labelScale,
+          lineHeight: lineHeight * labelScale,
+        },
         tabBarBadgeStyle: { backgroundColor: colors.primary },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + lineHeight * (labelScale - 1) + insets.bottom },
       }}
     >
       <Tabs.Screen

@@ -10,8 +10,13 @@ import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
-/** Fits a label as long as "Bronchodilator". With larger text, the tiles form one column. */
-const TILE_MIN_WIDTH = 156;
+/** The width of "Bronchodilator", the longest word of any label, at the default text size. */
+const LABEL_MIN_WIDTH = 103;
+/** The icon, gap, padding and border, which do not scale with the text. */
+const FIXED_WIDTHS = { icon: 50, iconSquare: 62 };
+
+/** The largest scale at which that word fits a full-width tile in a window 360 wide. */
+const MAX_FONT_SCALE = 2.5;
 
 type ChoiceTileGroupProps<Value> = {
   /** Read by screen readers. */
@@ -21,7 +26,7 @@ type ChoiceTileGroupProps<Value> = {
   onChange: (value: NoInfer<Value>) => void;
 };
 
-/** A single choice among tiles in two columns. */
+/** A single choice among tiles in two columns, or in one when larger text needs the width. */
 export function ChoiceTileGroup<Value>({
   label,
   options,
@@ -30,6 +35,7 @@ export function ChoiceTileGroup<Value>({
 }: ChoiceTileGroupProps<Value>): ReactElement {
   const { fontScale } = useWindowDimensions();
   const { isNarrow } = useWindowSizeClass();
+  const tileMinWidth = LABEL_MIN_WIDTH * fontScale + FIXED_WIDTHS[isNarrow ? 'icon' : 'iconSquare'];
 
   return (
     <Row role="radiogroup" aria-label={label} align="stretch" isWrapping>
@@ -42,7 +48,7 @@ export function ChoiceTileGroup<Value>({
           onPress={() => onChange(option.value)}
           style={({ pressed }) => [
             styles.tile,
-            { flexBasis: TILE_MIN_WIDTH * fontScale },
+            { flexBasis: tileMinWidth },
             option.value === value && styles.selected,
             pressed && styles.pressed,
           ]}
@@ -52,7 +58,9 @@ export function ChoiceTileGroup<Value>({
           ) : (
             <IconSquare icon={option.icon} />
           )}
-          <Typography variant="label">{option.label}</Typography>
+          <Typography variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {option.label}
+          </Typography>
         </ActionPressable>
       ))}
     </Row>
