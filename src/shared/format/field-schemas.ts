@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema } from '@/src/records/fields';
 import { FORMAT_CHARACTERS } from '@/src/records/patient-keys';
 import { toCalendarDate } from '@/src/shared/format/dates';
+import { PARSED_TEXT_MAX_LENGTH } from '@/src/shared/format/normalize-input';
 import { parseDate } from '@/src/shared/format/parse-date';
 import { parseDecimal } from '@/src/shared/format/parse-decimal';
 import { parseEmail } from '@/src/shared/format/parse-email';
@@ -24,9 +25,6 @@ type NumberOptions = RequiredOptions & {
   unitAliases?: string[];
   rangeMessage?: string;
 };
-
-/** Longer than any number, date, time or address, so that no parser sees oversized input. */
-const PARSED_TEXT_MAX_LENGTH = 300;
 
 const t = getTranslator('ui');
 
