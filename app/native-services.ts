@@ -13,7 +13,9 @@ import { nativeReportFiles } from '@/src/lib/report-files/native-report-files';
 import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
 import type { Services } from '@/src/shared/services/services';
 
-export function createNativeServices(firebaseOptions: FirebaseOptions): Services {
+export function createNativeServices(
+  firebaseOptions: FirebaseOptions,
+): Omit<Services, 'privacyPolicyUrl'> {
   return {
     firebase: createFirebaseConnection(
       initializeApp(firebaseOptions),

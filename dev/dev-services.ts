@@ -20,7 +20,7 @@ type DevServices = Services & {
 /** The imports are dynamic because each side throws when it is loaded on the other platform. */
 async function createPlatformServices(
   deviceLink: FakeDeviceLink,
-): Promise<Omit<Services, 'network'>> {
+): Promise<Omit<Services, 'network' | 'privacyPolicyUrl'>> {
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('@/dev/browser/browser-services');
     return { ...createBrowserServices(EMULATOR_FIREBASE_OPTIONS), deviceLink };
@@ -39,5 +39,6 @@ export async function createDevServices(): Promise<DevServices> {
     simulatedLink: HAS_REAL_DEVICES ? null : simulatedLink,
     // The emulators need no internet connection, so only the Airplane mode control goes offline.
     network: createNetworkMonitor(),
+    privacyPolicyUrl: 'https://spirolume.example/privacy',
   };
 }

@@ -11,7 +11,7 @@ import type { Services } from '@/src/shared/services/services';
 
 export function createBrowserServices(
   firebaseOptions: FirebaseOptions,
-): Omit<Services, 'deviceLink' | 'network'> {
+): Omit<Services, 'deviceLink' | 'network' | 'privacyPolicyUrl'> {
   return {
     firebase: createFirebaseConnection(initializeApp(firebaseOptions), browserLocalPersistence),
     databaseDriver: browserDatabaseDriver,

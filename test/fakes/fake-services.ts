@@ -21,5 +21,6 @@ export function createFakeServices() {
     notifications: createFakeNotifications(),
     DatePicker: () => null,
     openSystemSettings: jest.fn(async () => {}),
+    privacyPolicyUrl: 'https://clinic.example/privacy',
   } satisfies Services;
 }

@@ -27,6 +27,7 @@ const SETTINGS = {
   EXPO_PUBLIC_FIREBASE_API_KEY: 'placeholder',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-placeholder',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'placeholder',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://clinic.example/privacy',
 };
 
 /** Returns the component that index.ts registers. Firebase has no user, so it sends no request. */

@@ -21,6 +21,7 @@ export type Services = {
   notifications: Notifications;
   DatePicker: DatePicker;
   openSystemSettings: () => Promise<void>;
+  privacyPolicyUrl: string;
 };
 
 export const ServicesContext = createContext<Services | null>(null);
