@@ -15,3 +15,14 @@ export function buildSummarySession(
     patient,
   );
 }
+
+/** A summary session with FEV1 and FVC at grade A. */
+export function buildGradedSession(
+  date: string,
+  summary: Partial<SessionSummaryValues>,
+  overrides: Partial<Session> = {},
+  patient?: Patient,
+): Session {
+  const grades = { grade: 'A', fev1Grade: 'A', fvcGrade: 'A' } as const;
+  return buildSummarySession(date, summary, { ...grades, ...overrides }, patient);
+}

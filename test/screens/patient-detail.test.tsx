@@ -9,7 +9,7 @@ import { buildSpo2Trace } from '@/test/builders/oximetry-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildOximetryDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
-import { buildSummarySession } from '@/test/builders/summary-session-builder';
+import { buildGradedSession, buildSummarySession } from '@/test/builders/summary-session-builder';
 import { buildSymptom } from '@/test/builders/symptom-builder';
 import {
   pressButton,
@@ -73,6 +73,15 @@ describe('the trend', () => {
     ).toBeOnTheScreen();
   });
 
+  it('hides home tests on request', async () => {
+    const homeTest = buildSummarySession('2027-01-06', { fev1L: 1.5 }, { isSupervised: false });
+    await openDetail([...MONTHLY_SESSIONS, homeTest]);
+
+    await pressControl('checkbox', 'Show home tests');
+
+    expect(screen.getByLabelText(/^FEV1 trend with 3 results/)).toBeOnTheScreen();
+  });
+
   it('follows the units setting', async () => {
     await openDetail(MONTHLY_SESSIONS, (writer) =>
       writer.savePreference(unitsPreference, { ...DEFAULT_UNITS, volume: 'mL' }),
@@ -100,7 +109,7 @@ describe('the session list', () => {
 
     await openDetail([pre.session, post!.session], (writer) => writer.saveRecord('bdTest', bdTest));
 
-    expect(screen.getByRole('button', { name: /bronchodilator/i })).toHaveTextContent(
+    expect(screen.getByRole('button', { name: /Bronchodilator/ })).toHaveTextContent(
       /Response Positive/,
     );
   });
@@ -188,7 +197,20 @@ describe('the symptom log', () => {
 });
 
 describe('patient detail', () => {
-  it('says so when the patient is deleted elsewhere', async () => {
+  it('states the latest change', async () => {
+    await openDetail([
+      buildGradedSession('2026-02-01', { fev1L: 2.5 }),
+      buildGradedSession('2027-01-05', { fev1L: 2 }),
+    ]);
+
+    expect(
+      screen.getByText(
+        'FEV1 −500 mL (−20.0%) from 1 Feb 2026 to 5 Jan 2027. Fall beyond expected variation.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the deleted state when sync deletes the patient', async () => {
     const { store } = await openDetail(MONTHLY_SESSIONS);
 
     await writeRecords(store, (writer) => writer.deleteLocalCopy('patient', 'patient-1'));

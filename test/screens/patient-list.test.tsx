@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { sessionResults, trials } from '@/src/lib/database/tables';
 import type { Patient } from '@/src/records/patient';
 import { buildPatient } from '@/test/builders/patient-builder';
-import { buildSummarySession } from '@/test/builders/summary-session-builder';
+import { buildGradedSession, buildSummarySession } from '@/test/builders/summary-session-builder';
 import { advanceTime, pressControl, typeText, writeRecords } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 
@@ -17,11 +17,11 @@ const INES = buildPatient({
 });
 const SESSION = buildSummarySession('2026-06-01', { fev1PctPred: 66.9, fev1Z: -2.25 });
 
-function renderList(patients: Patient[]) {
+function renderList(patients: Patient[], sessions = [SESSION]) {
   return renderApp({
     seed: (writer) => {
       patients.forEach((patient) => writer.saveLocalCopy('patient', patient));
-      writer.saveLocalCopy('session', SESSION);
+      sessions.forEach((session) => writer.saveLocalCopy('session', session));
     },
   });
 }
@@ -49,6 +49,32 @@ describe('the patient list', () => {
     expect(screen.getByRole('button', { name: /^Marta/ })).toHaveTextContent(/FEV1 67%↓1 Jun 2026/);
   });
 
+  it('marks a fall beyond expected variation', async () => {
+    await renderList(
+      [{ ...MARTA, diagnoses: ['ipf'] }],
+      [
+        buildGradedSession('2025-07-01', { fvcL: 3.1 }),
+        buildGradedSession('2026-06-01', { fvcL: 2.72 }),
+      ],
+    );
+
+    expect(
+      screen.getByRole('button', { name: /FVC fall beyond expected variation/ }),
+    ).toHaveTextContent(/FVC decline/);
+  });
+
+  it('marks an unsupervised FEV1', async () => {
+    await renderList([MARTA], [{ ...SESSION, isSupervised: false }]);
+
+    expect(screen.getByText('Unsupervised')).toBeOnTheScreen();
+  });
+
+  it('dates an FEV1 that is older than the last test', async () => {
+    await renderList([MARTA], [SESSION, buildSummarySession('2026-09-01', {}, { type: 'peak' })]);
+
+    expect(screen.getByText('FEV1: 1 Jun 2026')).toBeOnTheScreen();
+  });
+
   it('searches without regard to case, accents or name order', async () => {
     await renderList([MARTA, INES]);
 
@@ -57,10 +83,10 @@ describe('the patient list', () => {
     expect(getListedNames()).toEqual(['Inês Sousa']);
   });
 
-  it('says when no patient matches', async () => {
+  it('shows the empty state when no patient matches', async () => {
     await renderList([MARTA]);
 
-    await searchPatients('%');
+    await searchPatients('Kowalska');
 
     expect(screen.getByText('No matching patients')).toBeOnTheScreen();
   });
@@ -73,7 +99,7 @@ describe('the patient list', () => {
     expect(getListedNames()).toEqual(['Marta Nowak']);
   });
 
-  it('drops a filter when its last patient leaves the study', async () => {
+  it('clears the filter when no patient has its study code', async () => {
     const { store } = await renderList([MARTA, INES]);
     await pressControl('radio', 'AIRE-2');
 

@@ -1,22 +1,21 @@
 import { isLowGrade } from '@/src/clinical/interpretation/interpret-spirometry';
-import { calculateReferenceValues } from '@/src/clinical/reference/calculate-reference-values';
 import {
-  getParameterEquationSet,
-  selectEquationSet,
-} from '@/src/clinical/reference/select-equation-set';
+  calculateReference,
+  listMeasurements,
+  selectCommonEquationSet,
+  type Measurement,
+  type TrendParameter,
+} from '@/src/clinical/trend/measurements';
 import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
 import type { EquationSet, Grade, RefSet, Session } from '@/src/records/session';
 
-export const TREND_PARAMETERS = ['FEV1', 'FVC', 'PEF'] as const;
-
-export type TrendParameter = (typeof TREND_PARAMETERS)[number];
-
-export type TrendQuery = {
+export type TrendSelection = {
   parameter: TrendParameter;
   period: TrendPeriod;
-  refSet: RefSet;
-  now: Date;
+  includesHomeTests: boolean;
 };
+
+export type TrendQuery = TrendSelection & { refSet: RefSet; now: Date };
 
 export type TrendResult = Pick<Session, 'id' | 'type'> & {
   timeMs: number;
@@ -37,49 +36,17 @@ export type Trend = {
   equationSet: EquationSet | null;
   /** GLI-2012 replaced ERS/ECSC, which does not cover every result. */
   isFallback: boolean;
+  /** The unsupervised results in the period, whether or not results includes them. */
+  homeTestCount: number;
 };
 
-/** PEF comes from the trials that qualify for FEV1, so it takes that grade. */
-const SESSION_FIELDS = {
-  FEV1: { valueField: 'fev1L', gradeField: 'fev1Grade' },
-  FVC: { valueField: 'fvcL', gradeField: 'fvcGrade' },
-  PEF: { valueField: 'pefLps', gradeField: 'fev1Grade' },
-} as const;
-
-type Measurement = { session: Session; value: number };
-
-function listMeasurements(
-  sessions: readonly Session[],
-  { parameter, period, now }: TrendQuery,
-): Measurement[] {
-  const periodStart = getPeriodStart(period, now);
-  return sessions
-    .filter(({ status }) => status === 'completed')
-    .filter(({ startedAt }) => periodStart === null || startedAt >= periodStart)
-    .map((session) => ({ session, value: session.summary[SESSION_FIELDS[parameter].valueField] }))
-    .filter((measurement): measurement is Measurement => measurement.value !== null);
-}
-
-function buildResult(
-  { session, value }: Measurement,
-  parameter: TrendParameter,
-  equationSet: EquationSet,
-): TrendResult {
-  const { sex, ethnicity, ageYears, heightCm } = session.demographics;
-  const reference = calculateReferenceValues({
-    sex,
-    ethnicity,
-    ageYears,
-    heightCm,
-    parameter,
-    equationSet,
-    measuredValue: value,
-  });
-  const grade = session[SESSION_FIELDS[parameter].gradeField];
+function buildResult(measurement: Measurement, equationSet: EquationSet): TrendResult {
+  const { session, timeMs, value, grade } = measurement;
+  const reference = calculateReference(measurement, equationSet);
   return {
     id: session.id,
     type: session.type,
-    timeMs: Date.parse(session.startedAt),
+    timeMs,
     value,
     lln: reference?.lln ?? null,
     pctPred: reference?.pctPred ?? null,
@@ -90,24 +57,22 @@ function buildResult(
   };
 }
 
-/**
- * Plots the completed sessions of one patient, given in any order. Reference values are recalculated
- * from each session's own demographics under one equation set, whichever set it was recorded with.
- */
+/** Plots the completed sessions of one patient, given in any order, under one equation set. */
 export function buildTrend(sessions: readonly Session[], query: TrendQuery): Trend {
-  const measurements = listMeasurements(sessions, query);
-  if (measurements.length === 0) return { results: [], equationSet: null, isFallback: false };
+  const periodStart = getPeriodStart(query.period, query.now);
+  const inPeriod = listMeasurements(sessions, query.parameter).filter(
+    ({ session }) => session.startedAt >= periodStart,
+  );
+  const supervised = inPeriod.filter(({ session }) => session.isSupervised);
+  const homeTestCount = inPeriod.length - supervised.length;
+  const measurements = query.includesHomeTests ? inPeriod : supervised;
+  if (measurements.length === 0) {
+    return { results: [], equationSet: null, isFallback: false, homeTestCount };
+  }
 
-  const selections = measurements.map(({ session }) =>
-    selectEquationSet(query.refSet, session.demographics),
-  );
-  const fallback = selections.find(({ fallbackReason }) => fallbackReason !== null);
-  const equationSet = getParameterEquationSet(
-    query.parameter,
-    (fallback ?? selections[0]).equationSet,
-  );
+  const { equationSet, isFallback } = selectCommonEquationSet(measurements, query.refSet);
   const results = measurements
-    .map((measurement) => buildResult(measurement, query.parameter, equationSet))
+    .map((measurement) => buildResult(measurement, equationSet))
     .sort((left, right) => left.timeMs - right.timeMs);
-  return { results, equationSet, isFallback: equationSet === fallback?.equationSet };
+  return { results, equationSet, isFallback, homeTestCount };
 }

@@ -1,17 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
 
+import { findLatestChange, type ParameterChange } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
 import { patients, sessions } from '@/src/lib/database/tables';
+import { readTestHistory } from '@/src/modules/trends/trends-repository';
 import type { Patient } from '@/src/records/patient';
+import type { Session } from '@/src/records/session';
 
 export type PatientOverview = {
   patient: Patient;
   hasDuplicateId: boolean;
   /** The start of the latest completed session of any type. */
   lastTestAt: string | null;
-  /** fev1PctPred and fev1Z come from the latest completed session that has them. */
-  fev1PctPred: number | null;
-  fev1Z: number | null;
+  /** The latest completed session that has an FEV1 with a predicted value. */
+  fev1Session: Session | null;
+  latestChange: ParameterChange | null;
 };
 
 const completedSessions = sql`${sessions}
@@ -31,12 +34,12 @@ export function findPatientOverview(database: Database, patientId: string): Pati
       patient: patients.record,
       hasDuplicateId: hasDuplicateId.mapWith(Boolean),
       lastTestAt: sql<string | null>`(select max(${sessions.startedAt}) from ${completedSessions})`,
-      fev1PctPred: sessions.fev1PctPred,
-      fev1Z: sessions.fev1Z,
+      fev1Session: sessions.record,
     })
     .from(patients)
     .leftJoin(sessions, eq(sessions.id, lastFev1SessionId))
     .where(eq(patients.id, patientId))
     .get();
-  return overview ?? null;
+  if (overview === undefined) return null;
+  return { ...overview, latestChange: findLatestChange(readTestHistory(database, patientId)) };
 }

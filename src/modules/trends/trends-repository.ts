@@ -1,20 +1,52 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
 
+import {
+  compareWithEarlierTests,
+  type ParameterChange,
+  type TestHistory,
+} from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
+import { getPreference } from '@/src/lib/database/preferences';
+import { findRecord } from '@/src/lib/database/record-rows';
 import { sessions } from '@/src/lib/database/tables';
 import type { Session } from '@/src/records/session';
+import { refSetPreference } from '@/src/shared/store/clinic-preferences';
 
-/** Returns the patient's completed sessions since periodStart, or all of them when it is null. */
-export function listTrendSessions(
-  database: Database,
-  patientId: string,
-  periodStart: string | null,
-): Session[] {
-  const isInPeriod = periodStart === null ? undefined : gte(sessions.startedAt, periodStart);
+const isSupervised = sql`json_extract(${sessions.record}, '$.isSupervised')`;
+
+function listCompletedSessions(database: Database, patientId: string, condition: SQL): Session[] {
   return database
     .select({ record: sessions.record })
     .from(sessions)
-    .where(and(eq(sessions.status, 'completed'), eq(sessions.patientId, patientId), isInPeriod))
+    .where(and(eq(sessions.status, 'completed'), eq(sessions.patientId, patientId), condition))
     .all()
     .map((row) => row.record);
+}
+
+export function listTrendSessions(
+  database: Database,
+  patientId: string,
+  periodStart: string,
+): Session[] {
+  return listCompletedSessions(database, patientId, gte(sessions.startedAt, periodStart));
+}
+
+/** Omits home tests, which are numerous and never compared. */
+export function readTestHistory(database: Database, patientId: string): TestHistory {
+  return {
+    sessions: listCompletedSessions(database, patientId, isSupervised),
+    diagnoses: findRecord(database, 'patient', patientId)?.diagnoses ?? [],
+    refSet: getPreference(database, refSetPreference),
+  };
+}
+
+/** testSessions are those of one test: a single session, or a pre and a post session. */
+export function readChanges(
+  database: Database,
+  testSessions: readonly Session[],
+): ParameterChange[] {
+  return compareWithEarlierTests(
+    testSessions,
+    readTestHistory(database, testSessions[0].patientId),
+  );
 }

@@ -29,7 +29,7 @@ describe('findPatientOverview', () => {
 
     expect(findPatientOverview(database, PATIENT.id)).toMatchObject({
       lastTestAt: peakFlow.startedAt,
-      fev1PctPred: 67,
+      fev1Session: forced,
     });
   });
 
@@ -41,7 +41,7 @@ describe('findPatientOverview', () => {
 
     expect(findPatientOverview(database, PATIENT.id)).toMatchObject({
       lastTestAt: forced.startedAt,
-      fev1PctPred: 67,
+      fev1Session: forced,
     });
   });
 });
@@ -66,7 +66,7 @@ describe('listHistoryEntries', () => {
     ]);
   });
 
-  it('returns both sessions of a pair whose bronchodilator test has not arrived', async () => {
+  it('returns both sessions of a pair whose bronchodilator test is not in the database', async () => {
     const database = await createDatabase([pre.session, post!.session]);
 
     expect(listHistoryEntries(database, PATIENT.id, 5)).toHaveLength(2);

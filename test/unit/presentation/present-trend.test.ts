@@ -11,6 +11,7 @@ import { getPrimitives } from '@/test/unit/charts/chart-queries';
 const QUERY: TrendQuery = {
   parameter: 'FEV1',
   period: 'all',
+  includesHomeTests: true,
   refSet: 'GLI',
   now: new Date(2026, 7, 15),
 };
@@ -40,11 +41,19 @@ describe('presentTrend', () => {
     ]);
   });
 
-  it.each([
-    ['peak', 'L/min'],
-    ['forced', 'L/s'],
-  ] as const)('shows the PEF of %s sessions in %s', (type, expectedUnit) => {
-    expect(buildModel([{ ...SESSION_AT_60, type }], { parameter: 'PEF' }).unit).toBe(expectedUnit);
+  it.each(['peak', 'forced'] as const)('shows the PEF of %s sessions in L/min', (type) => {
+    expect(buildModel([{ ...SESSION_AT_60, type }], { parameter: 'PEF' }).unit).toBe('L/min');
+  });
+
+  it('suggests showing home tests when hiding them leaves no result', () => {
+    const model = buildModel([{ ...SESSION_AT_60, isSupervised: false }], {
+      includesHomeTests: false,
+    });
+
+    expect(model).toMatchObject({
+      hasHomeTests: true,
+      notices: [expect.stringMatching(/Show home tests/)],
+    });
   });
 
   it('extends the time axis to a session dated after now', () => {
@@ -67,7 +76,7 @@ describe('presentTrend', () => {
 });
 
 describe('describeTrendPoint', () => {
-  it('states in words what the marker shows', () => {
+  it('describes each flag of the marker', () => {
     const { points } = buildModel([{ ...SESSION_AT_60, fev1Grade: 'D', isSupervised: false }]);
 
     expect(describeTrendPoint(points[0], 'mL')).toEqual({

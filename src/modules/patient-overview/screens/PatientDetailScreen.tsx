@@ -5,13 +5,16 @@ import { OpenBdTestList } from '@/src/modules/bronchodilator/components/OpenBdTe
 import { DemographicsCard } from '@/src/modules/patient-overview/components/DemographicsCard';
 import { SessionHistory } from '@/src/modules/patient-overview/components/SessionHistory';
 import type { OverviewScreenProps } from '@/src/modules/patient-overview/overview-routes';
-import { usePatientOverview } from '@/src/modules/patient-overview/use-patient-overview';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import { formatPatientId } from '@/src/modules/patients/patient-labels';
+import { hasDuplicateIdNo } from '@/src/modules/patients/patients-repository';
 import { ReminderSection } from '@/src/modules/reminders/components/ReminderSection';
 import { SymptomLog } from '@/src/modules/symptoms/components/SymptomLog';
+import { LatestChange } from '@/src/modules/trends/components/LatestChange';
 import { TrendCard } from '@/src/modules/trends/components/TrendCard';
+import { readTestHistory } from '@/src/modules/trends/trends-repository';
 import { formatFullName } from '@/src/shared/format/patient-text';
+import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { Banner } from '@/src/shared/ui/Banner';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
@@ -22,9 +25,10 @@ export function PatientDetailScreen({
 }: OverviewScreenProps<'PatientDetail'>): ReactElement {
   const { t } = useTranslation('patients');
   const { patientId } = route.params;
-  const overview = usePatientOverview(patientId);
-  if (overview === null) return <DeletedPatient />;
-  const { patient, hasDuplicateId } = overview;
+  const patient = useRecord('patient', patientId);
+  const hasDuplicateId = useLocalQuery(hasDuplicateIdNo, patient?.patientIdNo ?? '', patientId);
+  const history = useLocalQuery(readTestHistory, patientId);
+  if (patient === null) return <DeletedPatient />;
 
   return (
     <ScreenLayout
@@ -47,7 +51,8 @@ export function PatientDetailScreen({
       )}
       <DemographicsCard patient={patient} />
       <OpenBdTestList patientId={patientId} />
-      <TrendCard patientId={patientId} />
+      <LatestChange history={history} />
+      <TrendCard patientId={patientId} history={history} />
       <SessionHistory patientId={patientId} />
       <SymptomLog patientId={patientId} />
       <ReminderSection patient={patient} />

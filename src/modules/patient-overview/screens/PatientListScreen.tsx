@@ -15,11 +15,13 @@ import { Row } from '@/src/shared/ui/Row';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { SearchField } from '@/src/shared/ui/SearchField';
 import { Stack } from '@/src/shared/ui/Stack';
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function PatientListScreen({
   navigation,
 }: OverviewScreenProps<'PatientList'>): ReactElement {
   const { t } = useTranslation('patients');
+  const now = useNow();
   const { text, query, changeText } = usePatientSearch();
   const studyCodes = useLocalQuery(listStudyCodes);
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
@@ -66,6 +68,7 @@ export function PatientListScreen({
         renderRow={(patientId) => (
           <PatientOverviewRow
             patientId={patientId}
+            now={now}
             onPress={() => navigation.navigate('PatientDetail', { patientId })}
           />
         )}

@@ -1,31 +1,54 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TrendParameter } from '@/src/clinical/trend/build-trend';
-import { DEFAULT_TREND_PERIOD } from '@/src/clinical/trend/trend-period';
+import type { TrendSelection } from '@/src/clinical/trend/build-trend';
+import type { TestHistory } from '@/src/clinical/trend/compare-tests';
+import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
+import { getPeriodStart } from '@/src/clinical/trend/trend-period';
 import { TrendPlot } from '@/src/modules/trends/components/TrendPlot';
-import { useTrendModel } from '@/src/modules/trends/use-trend-model';
+import { listTrendSessions } from '@/src/modules/trends/trends-repository';
 import {
-  TREND_PARAMETER_OPTIONS,
-  TREND_PERIOD_OPTIONS,
+  listParameterOptions,
+  listPeriodOptions,
+  presentTrend,
 } from '@/src/shared/presentation/trend/present-trend';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { useUnits } from '@/src/shared/store/use-units';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
+import { Checkbox } from '@/src/shared/ui/Checkbox';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import { useNow } from '@/src/shared/ui/use-now';
 
-export function TrendCard({ patientId }: { patientId: string }): ReactElement {
+type TrendCardProps = { patientId: string; history: TestHistory };
+
+export function TrendCard({ patientId, history }: TrendCardProps): ReactElement {
   const { t } = useTranslation('trends');
-  const [parameter, setParameter] = useState<TrendParameter>('FEV1');
-  const [period, setPeriod] = useState(DEFAULT_TREND_PERIOD);
-  const model = useTrendModel(patientId, parameter, period);
+  const units = useUnits();
+  const now = useNow();
+  // Until the clinician changes a control, the selection follows the sessions that sync adds.
+  const [userSelection, setSelection] = useState<TrendSelection | null>(null);
+  const selection = useMemo(
+    () => userSelection ?? selectInitialTrend(history, now),
+    [userSelection, history, now],
+  );
+  const sessions = useLocalQuery(
+    listTrendSessions,
+    patientId,
+    getPeriodStart(selection.period, now),
+  );
+  const model = useMemo(
+    () => presentTrend(sessions, { ...selection, refSet: history.refSet, now }, units),
+    [sessions, selection, history.refSet, now, units],
+  );
 
   return (
     <Card padding="compact">
       <SegmentedControl
         label={t('parameter')}
-        options={TREND_PARAMETER_OPTIONS}
-        value={parameter}
-        onChange={setParameter}
+        options={listParameterOptions()}
+        value={selection.parameter}
+        onChange={(parameter) => setSelection({ ...selection, parameter })}
       />
       {model.points.length > 0 && <TrendPlot model={model} />}
       {model.notices.map((notice) => (
@@ -33,10 +56,17 @@ export function TrendCard({ patientId }: { patientId: string }): ReactElement {
       ))}
       <SegmentedControl
         label={t('period')}
-        options={TREND_PERIOD_OPTIONS}
-        value={period}
-        onChange={setPeriod}
+        options={listPeriodOptions()}
+        value={selection.period}
+        onChange={(period) => setSelection({ ...selection, period })}
       />
+      {model.hasHomeTests && (
+        <Checkbox
+          label={t('showHomeTests')}
+          isChecked={selection.includesHomeTests}
+          onChange={(includesHomeTests) => setSelection({ ...selection, includesHomeTests })}
+        />
+      )}
     </Card>
   );
 }

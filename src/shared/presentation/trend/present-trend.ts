@@ -1,12 +1,11 @@
 import {
   buildTrend,
-  TREND_PARAMETERS,
   type Trend,
-  type TrendParameter,
   type TrendQuery,
   type TrendResult,
 } from '@/src/clinical/trend/build-trend';
-import { getPeriodStart, TREND_PERIODS } from '@/src/clinical/trend/trend-period';
+import { TREND_PARAMETERS, type TrendParameter } from '@/src/clinical/trend/measurements';
+import { getPeriodStart, TREND_PERIODS, type TrendPeriod } from '@/src/clinical/trend/trend-period';
 import type { Session } from '@/src/records/session';
 import type { Range } from '@/src/shared/charts/scale';
 import { formatCalendarDate } from '@/src/shared/format/dates';
@@ -14,6 +13,7 @@ import { formatDecimal } from '@/src/shared/format/numbers';
 import { formatQuantity, type DisplayUnit, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { getEquationSetLabel, getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
+import type { Option } from '@/src/shared/ui/option';
 
 /** With a width and a height, these are the options of buildTrendChart. */
 export type TrendModel = {
@@ -24,45 +24,37 @@ export type TrendModel = {
   timeRangeMs: Range;
   /** Explains an empty trend, a replaced reference set or a missing normal range. */
   notices: string[];
+  /** The period has unsupervised results, whether or not points includes them. */
+  hasHomeTests: boolean;
 };
 
 const translate = getTranslator('trends');
 
-export const TREND_PARAMETER_OPTIONS = TREND_PARAMETERS.map((value) => ({
-  value,
-  label: getParamLabel(value),
-}));
+export function listParameterOptions(): Option<TrendParameter>[] {
+  return TREND_PARAMETERS.map((value) => ({ value, label: getParamLabel(value) }));
+}
 
-export const TREND_PERIOD_OPTIONS = TREND_PERIODS.map((value) => ({
-  value,
-  label: translate(`periods.${value}`),
-}));
-
-function selectUnit({ results }: Trend, parameter: TrendParameter, units: Units): DisplayUnit {
-  if (parameter !== 'PEF') return units.volume;
-  return results.every(({ type }) => type === 'peak') ? units.peakFlow : units.flow;
+export function listPeriodOptions(): Option<TrendPeriod>[] {
+  return TREND_PERIODS.map((value) => ({ value, label: translate(`periods.${value}`) }));
 }
 
 function getTimeRangeMs({ results }: Trend, { period, now }: TrendQuery): Range {
-  const periodStart = getPeriodStart(period, now);
   const nowMs = now.getTime();
   return {
-    min: periodStart === null ? (results[0]?.timeMs ?? nowMs) : Date.parse(periodStart),
+    min: period === 'all' ? (results[0]?.timeMs ?? nowMs) : Date.parse(getPeriodStart(period, now)),
     // The clock of the phone that recorded a session can be ahead of this one.
     max: Math.max(nowMs, results.at(-1)?.timeMs ?? nowMs),
   };
 }
 
 function buildNotices(
-  { results, equationSet, isFallback }: Trend,
+  { results, equationSet, isFallback, homeTestCount }: Trend,
   { parameter, period }: TrendQuery,
 ): string[] {
   if (equationSet === null) {
-    return [
-      translate(period === 'all' ? 'emptyAll' : 'empty', {
-        parameterLabel: getParamLabel(parameter),
-      }),
-    ];
+    const parameterLabel = getParamLabel(parameter);
+    if (homeTestCount > 0) return [translate('emptyClinic', { parameterLabel })];
+    return [translate(period === 'all' ? 'emptyAll' : 'empty', { parameterLabel })];
   }
   const notices: string[] = [];
   if (isFallback) notices.push(translate('fallback'));
@@ -84,10 +76,11 @@ export function presentTrend(
   return {
     parameterLabel: getParamLabel(query.parameter),
     referenceLabel: trend.equationSet === null ? '' : getEquationSetLabel(trend.equationSet),
-    unit: selectUnit(trend, query.parameter, units),
+    unit: query.parameter === 'PEF' ? units.peakFlow : units.volume,
     points: trend.results,
     timeRangeMs: getTimeRangeMs(trend, query),
     notices: buildNotices(trend, query),
+    hasHomeTests: trend.homeTestCount > 0,
   };
 }
 
