@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { getDocsFromServer } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
 
 import type { Account } from '@/panel/src/data/account';
+import { buildPageQuery } from '@/panel/src/data/page-query';
 import { parseDocuments } from '@/panel/src/data/parse-documents';
-import { buildPatientSearch, listStudyCodes } from '@/panel/src/patients/patient-queries';
+import {
+  buildPatientList,
+  findPatientWithSimilarId,
+  listStudyCodes,
+} from '@/panel/src/patients/patient-queries';
 import { insertPatient, savePatientChanges } from '@/panel/src/patients/patient-writes';
 import { patientSchema } from '@/src/records/patient';
 import { createTombstone, getDocumentPath } from '@/src/records/server-documents';
@@ -19,20 +25,25 @@ import {
   readServerDocument,
   writeServerDocument,
 } from '@/test/emulator/support/server-data';
+import { createEmulatorConnection } from '@/test/fakes/emulator-connection';
+import { PUNCTUATION_CASES } from '@/test/fixtures/search-cases';
 
 afterAll(closeConnections);
 
 async function createPanelAccount(): Promise<Account> {
   const testAccount = await createTestAccount();
-  const { firestore } = await connectAccount(testAccount);
-  return { firestore, ownerId: testAccount.uid };
+  return { ...(await connectAccount(testAccount)), ownerId: testAccount.uid };
+}
+
+async function searchPatients(account: Account, searchText: string, studyCode = '') {
+  const { docs } = await getDocsFromServer(
+    buildPageQuery(buildPatientList(account, { searchText, studyCode })),
+  );
+  return parseDocuments(docs, patientSchema).records;
 }
 
 async function searchLastNames(account: Account, searchText: string, studyCode = '') {
-  const { query, isMatch } = buildPatientSearch(account, { searchText, studyCode });
-  const { docs } = await getDocsFromServer(query);
-  const { records } = parseDocuments(docs, patientSchema);
-  return records.filter(isMatch).map(({ lastName }) => lastName);
+  return (await searchPatients(account, searchText, studyCode)).map(({ lastName }) => lastName);
 }
 
 describe('patient search', () => {
@@ -65,12 +76,92 @@ describe('patient search', () => {
     expect(await searchLastNames(account, 'mart', 'CF-LONG')).toEqual(['Martini']);
   });
 
-  it('finds nobody for 100,000 characters', async () => {
+  it('returns no match for 100,000 characters', async () => {
     expect(await searchLastNames(account, 'x'.repeat(100_000))).toEqual([]);
   });
 
   it('lists each study code once', async () => {
     expect(await listStudyCodes(account)).toEqual(['AIRE-2', 'CF-LONG']);
+  });
+});
+
+describe('punctuation', () => {
+  let account: Account;
+
+  beforeAll(async () => {
+    account = await createPanelAccount();
+  });
+
+  it.each(PUNCTUATION_CASES)('finds %j by %p', async (fields, searchText) => {
+    const patient = await createServerPatient(account.ownerId, fields);
+
+    expect(await searchPatients(account, searchText)).toContainEqual(patient);
+  });
+
+  it('reports 11-2 as similar to 1-12', async () => {
+    const patient = await createServerPatient(account.ownerId, { patientIdNo: '1-12' });
+
+    expect(await findPatientWithSimilarId(account, '11-2', undefined)).toEqual(patient);
+  });
+
+  it('saves a patient whose fields have the maximum length and word count', async () => {
+    const letters = [...'abcdefghijklmnopqrstuvwxyzαβγδεζηθικλμνξ'];
+    const patient = buildPatient({
+      id: randomUUID(),
+      ownerId: account.ownerId,
+      firstName: letters.join('-'),
+      lastName: [...letters].reverse().join(' '),
+      patientIdNo: letters.slice(0, 20).join('7'),
+    });
+
+    expect(await insertPatient(account, patient)).toBe('saved');
+  });
+});
+
+describe('updateSearchKeys', () => {
+  async function createLegacyPatient({ ownerId }: Account) {
+    const patient = buildPatient({ id: randomUUID(), ownerId, lastName: "O'Brien" });
+    const path = getDocumentPath('patient', patient.id);
+    const keys = { sortKey: "o'brien marta", patientIdKey: '40217', searchPrefixes: ["o'brien"] };
+    await writeServerDocument(path, { ...patient, ...keys });
+    return path;
+  }
+
+  function updateSearchKeys({ functions }: Pick<Account, 'functions'>) {
+    return httpsCallable(functions, 'updateSearchKeys')();
+  }
+
+  it('makes a 1.0.0 patient searchable without punctuation', async () => {
+    const account = await createPanelAccount();
+    await createLegacyPatient(account);
+
+    await updateSearchKeys(account);
+
+    expect(await searchLastNames(account, 'Marta OBrien')).toEqual(["O'Brien"]);
+  });
+
+  it('preserves serverUpdatedAt', async () => {
+    const account = await createPanelAccount();
+    const path = await createLegacyPatient(account);
+    const { serverUpdatedAt } = (await readServerDocument(path))!;
+
+    await updateSearchKeys(account);
+
+    expect(await readServerDocument(path)).toMatchObject({ serverUpdatedAt });
+  });
+
+  it("does not modify another clinician's patient", async () => {
+    const path = await createLegacyPatient(await createPanelAccount());
+
+    await updateSearchKeys(await createPanelAccount());
+
+    expect(await readServerDocument(path)).toMatchObject({ searchPrefixes: ["o'brien"] });
+  });
+
+  it('rejects an unauthenticated caller', async () => {
+    await expect(updateSearchKeys(createEmulatorConnection())).rejects.toMatchObject({
+      code: 'functions/unauthenticated',
+    });
   });
 });
 
@@ -106,7 +197,7 @@ describe('patient writes', () => {
     expect(await savePatientChanges(account, id, { patientIdNo: 'AB-12' })).toBe('duplicateId');
   });
 
-  it("keeps the server's values of the fields that an edit leaves out", async () => {
+  it("keeps the server's values of the fields that an edit omits", async () => {
     const serverFields = { weightKg: 64, companionLinked: true };
     const { id } = await createServerPatient(account.ownerId, serverFields);
 
@@ -126,7 +217,7 @@ describe('patient writes', () => {
     expect(await searchLastNames(account, 'kow')).toEqual(['Kowalska']);
   });
 
-  it('leaves a deleted patient deleted', async () => {
+  it('does not restore a tombstoned patient', async () => {
     const patient = await createServerPatient(account.ownerId);
     const path = getDocumentPath('patient', patient.id);
     await writeServerDocument(path, createTombstone(patient));

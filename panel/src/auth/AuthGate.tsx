@@ -9,7 +9,7 @@ import { LoadingState } from '@/panel/src/ui/LoadingState';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 
 export function AuthGate({ firebase }: { firebase: FirebaseConnection }): ReactElement {
-  const { auth, firestore } = firebase;
+  const { auth } = firebase;
   // undefined until Firebase has read the stored sign-in.
   const [user, setUser] = useState<User | null>();
   const [hasTimedOut, setHasTimedOut] = useState(false);
@@ -32,7 +32,7 @@ export function AuthGate({ firebase }: { firebase: FirebaseConnection }): ReactE
   if (user === undefined) return <LoadingState />;
   if (user === null) return <SignInPage auth={auth} hasTimedOut={hasTimedOut} />;
   return (
-    <AccountContext key={user.uid} value={{ firestore, ownerId: user.uid }}>
+    <AccountContext key={user.uid} value={{ ...firebase, ownerId: user.uid }}>
       <SignedInLayout email={user.email} onSignOut={signOutAndReload} />
     </AccountContext>
   );

@@ -1,13 +1,8 @@
-import {
-  collection,
-  query,
-  where,
-  type Firestore,
-  type Query,
-  type QueryConstraint,
-} from 'firebase/firestore';
+import { collection, query, where, type Query, type QueryConstraint } from 'firebase/firestore';
 
-export type Account = { firestore: Firestore; ownerId: string };
+import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
+
+export type Account = FirebaseConnection & { ownerId: string };
 
 /** The security rules refuse any query without the ownerId filter. */
 export function buildOwnedQuery(

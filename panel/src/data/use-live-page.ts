@@ -1,9 +1,14 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase/firestore';
-import { useState } from 'react';
 import type { z } from 'zod';
 
 import type { LiveState } from '@/panel/src/data/live-state';
-import { buildPageQuery, PAGE_SIZE } from '@/panel/src/data/page-query';
+import {
+  buildPageQuery,
+  getPageCursor,
+  PAGE_SIZE,
+  type ListQuery,
+  type PageCursor,
+} from '@/panel/src/data/page-query';
+import { usePageState } from '@/panel/src/data/page-state';
 import { parseDocuments } from '@/panel/src/data/parse-documents';
 import { useServerDocuments } from '@/panel/src/data/use-server-documents';
 
@@ -12,24 +17,23 @@ export type Pagination = { pageNumber: number; showPrevious?: () => void; showNe
 
 type RecordPage<Item> = { records: Item[]; pagination: Pagination };
 
-/** The cursors belong to one listQuery, so the calling component needs a key that changes with it. */
+/** The cursors are stored under filterKey, which must differ for each listQuery of a page. */
 export function useLivePage<Item>(
-  listQuery: Query,
+  listQuery: ListQuery,
   schema: z.ZodType<Item>,
-  pageSize = PAGE_SIZE,
+  filterKey = '',
 ): LiveState<RecordPage<Item>> {
-  const [cursors, setCursors] = useState<QueryDocumentSnapshot[]>([]);
-  const { documents, ...listener } = useServerDocuments(
-    buildPageQuery(listQuery, pageSize, cursors.at(-1)),
-  );
+  const [cursors, setCursors] = usePageState<PageCursor[]>(`cursors${filterKey}`, []);
+  const { documents, ...listener } = useServerDocuments(buildPageQuery(listQuery, cursors.at(-1)));
   if (!documents) return { ...listener, data: undefined, skippedCount: 0 };
 
-  const { records, skippedCount } = parseDocuments(documents.slice(0, pageSize), schema);
-  const hasNextPage = documents.length > pageSize;
+  const { records, skippedCount } = parseDocuments(documents.slice(0, PAGE_SIZE), schema);
+  const nextCursor =
+    documents.length > PAGE_SIZE ? getPageCursor(listQuery, documents[PAGE_SIZE - 1]) : undefined;
   const pagination = {
     pageNumber: cursors.length + 1,
     showPrevious: cursors.length > 0 ? () => setCursors(cursors.slice(0, -1)) : undefined,
-    showNext: hasNextPage ? () => setCursors([...cursors, documents[pageSize - 1]]) : undefined,
+    showNext: nextCursor && (() => setCursors([...cursors, nextCursor])),
   };
   return { ...listener, data: { records, pagination }, skippedCount };
 }

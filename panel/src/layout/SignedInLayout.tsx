@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, Outlet, ScrollRestoration } from 'react-router';
+import { NavLink, Outlet } from 'react-router';
 
 import { useClinician } from '@/panel/src/data/use-clinician';
-import { EMPTY_PATIENT_FILTER } from '@/panel/src/patients/patient-queries';
+import { useScrollRestoration } from '@/panel/src/layout/use-scroll-restoration';
+import { useSearchKeyUpdate } from '@/panel/src/patients/use-search-key-update';
 import { Banner } from '@/panel/src/ui/Banner';
 import { Logo } from '@/panel/src/ui/Logo';
 
@@ -12,8 +13,8 @@ type SignedInLayoutProps = { email: string | null; onSignOut: () => void };
 export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): ReactElement {
   const { t } = useTranslation(['panel', 'auth']);
   const { isOffline } = useClinician();
-  // The filter outlives the Patients page here, because a URL would put names in the history.
-  const patientFilterState = useState(EMPTY_PATIENT_FILTER);
+  useScrollRestoration();
+  useSearchKeyUpdate();
 
   return (
     <>
@@ -36,9 +37,8 @@ export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): React
       </header>
       <main className="container stack">
         {isOffline && <Banner tone="warning" text={t('offline.banner')} />}
-        <Outlet context={patientFilterState} />
+        <Outlet />
       </main>
-      <ScrollRestoration />
     </>
   );
 }

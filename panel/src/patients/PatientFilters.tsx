@@ -1,36 +1,27 @@
-import { useQuery } from '@tanstack/react-query';
-import debounce from 'lodash.debounce';
-import { useMemo, type Dispatch, type ReactElement, type SetStateAction } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/panel/src/data/account-context';
-import { listStudyCodes, type PatientFilter } from '@/panel/src/patients/patient-queries';
+import type { PatientFilter } from '@/panel/src/patients/patient-queries';
+import { useStudyCodes } from '@/panel/src/patients/use-study-codes';
 import { SelectField } from '@/panel/src/ui/SelectField';
 import { TextField } from '@/panel/src/ui/TextField';
+import { SEARCH_TEXT_MAX_LENGTH } from '@/src/records/patient-keys';
 
 const SEARCH_DEBOUNCE_MS = 200;
 
-export type PatientFilterState = [PatientFilter, Dispatch<SetStateAction<PatientFilter>>];
+type PatientFiltersProps = { filter: PatientFilter; onChange: (filter: PatientFilter) => void };
 
-export function PatientFilters({ state }: { state: PatientFilterState }): ReactElement {
+export function PatientFilters({ filter, onChange }: PatientFiltersProps): ReactElement {
   const { t } = useTranslation(['panel', 'patients']);
-  const [filter, setFilter] = state;
-  const account = useAccount();
-  const { data: storedCodes = [] } = useQuery({
-    queryKey: ['studyCodes', account.ownerId],
-    queryFn: () => listStudyCodes(account),
-    retry: true,
-  });
-  // The selected code stays listed after its last patient has left it, so that it can be cleared.
-  const studyCodes = [...new Set([...storedCodes, filter.studyCode])].filter(Boolean);
-  const setSearchText = useMemo(
-    () =>
-      debounce(
-        (searchText: string) => setFilter((current) => ({ ...current, searchText })),
-        SEARCH_DEBOUNCE_MS,
-      ),
-    [setFilter],
-  );
+  // The selected code remains an option when no patient has it, so that it can be cleared.
+  const studyCodes = [...new Set([...useStudyCodes(), filter.studyCode])].filter(Boolean);
+  const [searchText, setSearchText] = useState(filter.searchText);
+  const applySearchText = useEffectEvent(() => onChange({ ...filter, searchText }));
+
+  useEffect(() => {
+    const timerId = setTimeout(() => applySearchText(), SEARCH_DEBOUNCE_MS);
+    return () => clearTimeout(timerId);
+  }, [searchText]);
 
   return (
     <div role="search" className="filters">
@@ -38,8 +29,9 @@ export function PatientFilters({ state }: { state: PatientFilterState }): ReactE
         label={t('patients.search')}
         type="search"
         autoComplete="off"
+        maxLength={SEARCH_TEXT_MAX_LENGTH}
         placeholder={t('patients:list.search')}
-        defaultValue={filter.searchText}
+        value={searchText}
         onChange={({ target }) => setSearchText(target.value)}
       />
       {studyCodes.length > 0 && (
@@ -48,7 +40,7 @@ export function PatientFilters({ state }: { state: PatientFilterState }): ReactE
           emptyLabel={t('patients.allStudies')}
           options={studyCodes.map((code) => ({ value: code, label: code }))}
           value={filter.studyCode}
-          onChange={({ target }) => setFilter({ ...filter, studyCode: target.value })}
+          onChange={({ target }) => onChange({ ...filter, studyCode: target.value })}
         />
       )}
     </div>

@@ -5,8 +5,10 @@ import { Link, useParams } from 'react-router';
 import { Page } from '@/panel/src/layout/Page';
 import { PatientLoader } from '@/panel/src/patients/PatientLoader';
 import { TrendCard } from '@/panel/src/patients/TrendCard';
+import { useTestHistory } from '@/panel/src/patients/use-test-history';
 import { SessionTable } from '@/panel/src/sessions/SessionTable';
 import { Badge } from '@/panel/src/ui/Badge';
+import { LiveContent } from '@/panel/src/ui/LiveContent';
 import type { Patient } from '@/src/records/patient';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { formatFullName } from '@/src/shared/format/patient-text';
@@ -15,6 +17,7 @@ import { SEPARATOR } from '@/src/shared/presentation/labels';
 function PatientOverview({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation(['patients', 'panel', 'ui']);
   const { id, patientIdNo, dob, sex, heightCm, weightKg, diagnoses, studyCode, email } = patient;
+  const historyState = useTestHistory(id);
   const details = [
     t('ui:patientId', { patientIdNo }),
     t('detail.born', { date: formatCalendarDate(dob) }),
@@ -41,7 +44,9 @@ function PatientOverview({ patient }: { patient: Patient }): ReactElement {
         ))}
         {studyCode && <Badge label={studyCode} tone="neutral" />}
       </div>
-      <TrendCard patientId={id} />
+      <LiveContent state={historyState}>
+        {(history) => <TrendCard patientId={id} history={history} />}
+      </LiveContent>
       <h2>{t('sessions.title')}</h2>
       <SessionTable label={t('sessions.title')} patientId={id} />
     </Page>

@@ -4,12 +4,18 @@ import { Link } from 'react-router';
 
 import { useAccount } from '@/panel/src/data/account-context';
 import { useLivePage } from '@/panel/src/data/use-live-page';
-import { buildPatientSearch, type PatientFilter } from '@/panel/src/patients/patient-queries';
+import { useLiveRecords } from '@/panel/src/data/use-live-records';
+import {
+  buildPatientList,
+  buildWholeIdQuery,
+  type PatientFilter,
+} from '@/panel/src/patients/patient-queries';
 import { Badge } from '@/panel/src/ui/Badge';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
 import { PagedTable } from '@/panel/src/ui/PagedTable';
 import { Placeholder } from '@/panel/src/ui/Placeholder';
 import { patientSchema, type Patient } from '@/src/records/patient';
+import { getPatientSortKey } from '@/src/records/patient-keys';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { formatFullName, formatInitials } from '@/src/shared/format/patient-text';
 
@@ -38,10 +44,28 @@ function PatientRow({ patient }: { patient: Patient }): ReactElement {
   );
 }
 
+/** A whole ID number can be the prefix of many others, so its matches lead the first page. */
+function orderPatients(
+  patients: Patient[],
+  wholeIdMatches: Patient[],
+  pageNumber: number,
+): Patient[] {
+  const otherPatients = patients
+    .filter((patient) => !wholeIdMatches.some(({ id }) => id === patient.id))
+    .sort((left, right) => (getPatientSortKey(left) < getPatientSortKey(right) ? -1 : 1));
+  return pageNumber === 1 ? [...wholeIdMatches, ...otherPatients] : otherPatients;
+}
+
 export function PatientTable({ filter }: { filter: PatientFilter }): ReactElement {
   const { t } = useTranslation(['panel', 'patients']);
-  const { query, pageSize, isMatch } = buildPatientSearch(useAccount(), filter);
-  const pageState = useLivePage(query, patientSchema, pageSize);
+  const account = useAccount();
+  const pageState = useLivePage(
+    buildPatientList(account, filter),
+    patientSchema,
+    JSON.stringify(filter),
+  );
+  const wholeIdMatches =
+    useLiveRecords(buildWholeIdQuery(account, filter), patientSchema).data ?? [];
   const emptyState =
     filter.searchText || filter.studyCode ? (
       <Placeholder title={t('patients:noMatch.title')} message={t('patients.noMatch')} />
@@ -55,7 +79,7 @@ export function PatientTable({ filter }: { filter: PatientFilter }): ReactElemen
         <PagedTable
           label={t('patients.title')}
           columns={COLUMNS}
-          rows={records.filter(isMatch).map((patient) => (
+          rows={orderPatients(records, wholeIdMatches, pagination.pageNumber).map((patient) => (
             <PatientRow key={patient.id} patient={patient} />
           ))}
           pagination={pagination}

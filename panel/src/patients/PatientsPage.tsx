@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Link, useOutletContext } from 'react-router';
+import { Link, useLocation } from 'react-router';
 
+import { usePageState } from '@/panel/src/data/page-state';
 import { Page } from '@/panel/src/layout/Page';
-import { PatientFilters, type PatientFilterState } from '@/panel/src/patients/PatientFilters';
+import { PatientFilters } from '@/panel/src/patients/PatientFilters';
 import { PatientTable } from '@/panel/src/patients/PatientTable';
 
 export function PatientsPage(): ReactElement {
   const { t } = useTranslation(['panel', 'patients']);
-  const filterState = useOutletContext<PatientFilterState>();
-  const [filter] = filterState;
+  const location = useLocation();
+  const [filter, setFilter] = usePageState('filter', { searchText: '', studyCode: '' });
 
   return (
     <Page
@@ -21,8 +22,8 @@ export function PatientsPage(): ReactElement {
         </Link>
       }
     >
-      <PatientFilters state={filterState} />
-      <PatientTable key={JSON.stringify(filter)} filter={filter} />
+      <PatientFilters key={location.key} filter={filter} onChange={setFilter} />
+      <PatientTable filter={filter} />
     </Page>
   );
 }

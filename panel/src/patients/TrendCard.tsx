@@ -2,57 +2,73 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/panel/src/data/account-context';
+import { usePageState } from '@/panel/src/data/page-state';
 import { useLiveRecords } from '@/panel/src/data/use-live-records';
-import { inferRefSet } from '@/panel/src/patients/infer-ref-set';
 import { TrendFigure } from '@/panel/src/patients/TrendFigure';
-import { buildSessionsQuery } from '@/panel/src/sessions/session-queries';
+import { buildTrendQuery } from '@/panel/src/sessions/session-queries';
+import { Banner } from '@/panel/src/ui/Banner';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
 import { SegmentedControl } from '@/panel/src/ui/SegmentedControl';
-import type { TrendParameter } from '@/src/clinical/trend/build-trend';
-import { DEFAULT_TREND_PERIOD, getPeriodStart } from '@/src/clinical/trend/trend-period';
-import { sessionSchema, type Session } from '@/src/records/session';
+import { findLatestChange, type TestHistory } from '@/src/clinical/trend/compare-tests';
+import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
+import { getPeriodStart } from '@/src/clinical/trend/trend-period';
+import { sessionSchema } from '@/src/records/session';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
+import { summarizeChange } from '@/src/shared/presentation/trend/present-change';
 import {
+  listParameterOptions,
+  listPeriodOptions,
   presentTrend,
-  TREND_PARAMETER_OPTIONS,
-  TREND_PERIOD_OPTIONS,
-  type TrendModel,
 } from '@/src/shared/presentation/trend/present-trend';
 
-export function TrendCard({ patientId }: { patientId: string }): ReactElement {
-  const { t } = useTranslation(['trends', 'panel']);
-  const [parameter, setParameter] = useState<TrendParameter>('FEV1');
-  const [period, setPeriod] = useState(DEFAULT_TREND_PERIOD);
-  const [now] = useState(() => new Date());
-  const query = buildSessionsQuery(useAccount(), { patientId, since: getPeriodStart(period, now) });
-  const sessionsState = useLiveRecords(query, sessionSchema);
+type TrendCardProps = { patientId: string; history: TestHistory };
 
-  function buildModel(sessions: Session[]): TrendModel {
-    const refSet = inferRefSet(sessions);
-    return presentTrend(sessions, { parameter, period, refSet, now }, DEFAULT_UNITS);
-  }
+export function TrendCard({ patientId, history }: TrendCardProps): ReactElement {
+  const { t } = useTranslation(['trends', 'panel']);
+  const [now] = useState(() => new Date());
+  const [selection, setSelection] = usePageState('trend', selectInitialTrend(history, now));
+  const sessionsState = useLiveRecords(
+    buildTrendQuery(useAccount(), patientId, getPeriodStart(selection.period, now)),
+    sessionSchema,
+  );
+  const query = { ...selection, refSet: history.refSet, now };
+  const model = sessionsState.data && presentTrend(sessionsState.data, query, DEFAULT_UNITS);
+  const latestChange = findLatestChange(history);
 
   return (
     <section className="card stack">
       <div className="row spread">
         <h2>{t('panel:trend.title')}</h2>
         <div className="row">
+          {model?.hasHomeTests && (
+            <label className="checkbox">
+              <input
+                type="checkbox"
+                checked={selection.includesHomeTests}
+                onChange={({ target }) =>
+                  setSelection({ ...selection, includesHomeTests: target.checked })
+                }
+              />
+              {t('showHomeTests')}
+            </label>
+          )}
           <SegmentedControl
             label={t('parameter')}
-            options={TREND_PARAMETER_OPTIONS}
-            value={parameter}
-            onChange={setParameter}
+            options={listParameterOptions()}
+            value={selection.parameter}
+            onChange={(parameter) => setSelection({ ...selection, parameter })}
           />
           <SegmentedControl
             label={t('period')}
-            options={TREND_PERIOD_OPTIONS}
-            value={period}
-            onChange={setPeriod}
+            options={listPeriodOptions()}
+            value={selection.period}
+            onChange={(period) => setSelection({ ...selection, period })}
           />
         </div>
       </div>
-      <LiveContent state={sessionsState}>
-        {(sessions) => <TrendFigure model={buildModel(sessions)} />}
+      {latestChange && <Banner {...summarizeChange(latestChange)} />}
+      <LiveContent state={{ ...sessionsState, data: model }}>
+        {(loadedModel) => <TrendFigure model={loadedModel} />}
       </LiveContent>
     </section>
   );

@@ -1,47 +1,96 @@
 import {
+  and,
+  FieldPath,
   getDocsFromServer,
   limit,
+  or,
   orderBy,
+  query,
   where,
   type Query,
-  type QueryConstraint,
+  type QueryCompositeFilterConstraint,
 } from 'firebase/firestore';
 
 import { buildOwnedQuery, type Account } from '@/panel/src/data/account';
-import { PAGE_SIZE } from '@/panel/src/data/page-query';
-import type { Patient } from '@/src/records/patient';
-import { toSearchPrefix } from '@/src/records/patient-document';
-import { getPatientSearchText, getSearchTerms } from '@/src/records/patient-keys';
+import type { ListQuery } from '@/panel/src/data/page-query';
+import { parseDocuments } from '@/panel/src/data/parse-documents';
+import { patientSchema, type Patient } from '@/src/records/patient';
+import { toSearchPrefix, toWholeIdEntry } from '@/src/records/patient-document';
+import {
+  getPatientIdKey,
+  getSearchTerms,
+  splitQuery,
+  toSearchKey,
+} from '@/src/records/patient-keys';
 import { COLLECTIONS } from '@/src/records/server-documents';
 
 /** An empty string applies no filter. */
 export type PatientFilter = { searchText: string; studyCode: string };
 
-export const EMPTY_PATIENT_FILTER: PatientFilter = { searchText: '', studyCode: '' };
+/** ID numbers that differ only in punctuation, such as 1-12 and 11-2, share one entry. */
+const MAX_WHOLE_ID_MATCH_COUNT = 4;
 
-/** The page size when isMatch may reject most of the documents that the server returns. */
-const CANDIDATE_PAGE_SIZE = 200;
-
-type PatientSearch = { query: Query; pageSize: number; isMatch: (patient: Patient) => boolean };
-
-function buildPrefixConstraint(terms: string[]): QueryConstraint {
-  const [longestTerm] = [...terms].sort((left, right) => right.length - left.length);
-  // The joined terms find an ID number that was typed with spaces.
-  const prefixes = new Set([longestTerm, terms.join('')].map(toSearchPrefix));
-  return where('searchPrefixes', 'array-contains-any', [...prefixes]);
+function buildStudyQuery(account: Account, studyCode: string): Query {
+  const filters = studyCode ? [where('studyCode', '==', studyCode)] : [];
+  return buildOwnedQuery(account, COLLECTIONS.patient, ...filters);
 }
 
-/** Firestore allows one array filter, so query applies the longest term and isMatch all of them. */
-export function buildPatientSearch(account: Account, filter: PatientFilter): PatientSearch {
-  const terms = getSearchTerms(filter.searchText);
-  const constraints: QueryConstraint[] = [orderBy('sortKey')];
-  if (terms.length > 0) constraints.push(buildPrefixConstraint(terms));
-  if (filter.studyCode) constraints.push(where('studyCode', '==', filter.studyCode));
-  return {
-    query: buildOwnedQuery(account, COLLECTIONS.patient, ...constraints),
-    pageSize: terms.length > 1 ? CANDIDATE_PAGE_SIZE : PAGE_SIZE,
-    isMatch: (patient) => terms.every((term) => getPatientSearchText(patient).includes(term)),
-  };
+function buildTermsFilter(terms: string[]): QueryCompositeFilterConstraint {
+  const prefixes = new Set(terms.filter(Boolean).map(toSearchPrefix));
+  return and(
+    ...[...prefixes].map((prefix) => where(new FieldPath('searchPrefixMap', prefix), '==', true)),
+  );
+}
+
+/** Returns matches only. Those of several terms are in id order, because no index can sort them. */
+export function buildPatientList(
+  account: Account,
+  { searchText, studyCode }: PatientFilter,
+): ListQuery {
+  const studyQuery = buildStudyQuery(account, studyCode);
+  const terms = getSearchTerms(searchText);
+  if (terms.length <= 1) {
+    const filters = terms.map((term) =>
+      where('searchPrefixes', 'array-contains', toSearchPrefix(term)),
+    );
+    return {
+      filteredQuery: query(studyQuery, ...filters),
+      sortFields: ['sortKey'],
+      direction: 'asc',
+    };
+  }
+  // The stored text may lack the punctuation of searchText, or its spaces too.
+  const alternatives = [terms, splitQuery(searchText).map(toSearchKey), [terms.join('')]];
+  const filter = or(...alternatives.map(buildTermsFilter));
+  return { filteredQuery: query(studyQuery, filter), sortFields: [], direction: 'asc' };
+}
+
+/** Matches the patients whose whole ID number is searchText, whatever its punctuation. */
+export function buildWholeIdQuery(
+  account: Account,
+  { searchText, studyCode }: PatientFilter,
+): Query {
+  return query(
+    buildStudyQuery(account, studyCode),
+    where('searchPrefixes', 'array-contains', toWholeIdEntry(searchText)),
+    limit(MAX_WHOLE_ID_MATCH_COUNT),
+  );
+}
+
+/** Returns a patient other than ownPatientId whose ID number differs only in punctuation. */
+export async function findPatientWithSimilarId(
+  account: Account,
+  patientIdNo: string,
+  ownPatientId: string | undefined,
+): Promise<Patient | null> {
+  const { docs } = await getDocsFromServer(
+    buildWholeIdQuery(account, { searchText: patientIdNo, studyCode: '' }),
+  );
+  const idKey = getPatientIdKey(patientIdNo);
+  const similarPatient = parseDocuments(docs, patientSchema).records.find(
+    (patient) => patient.id !== ownPatientId && getPatientIdKey(patient.patientIdNo) !== idKey,
+  );
+  return similarPatient ?? null;
 }
 
 /** Firestore has no DISTINCT, so this reads one patient for each code that follows previousCode. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/panel/src/data/account-context';
 import { useLivePage } from '@/panel/src/data/use-live-page';
-import { buildSessionsQuery } from '@/panel/src/sessions/session-queries';
+import { buildSessionList } from '@/panel/src/sessions/session-queries';
 import { SessionRow } from '@/panel/src/sessions/SessionRow';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
 import { PagedTable } from '@/panel/src/ui/PagedTable';
@@ -21,7 +21,7 @@ export function SessionTable({
   patientId?: string;
 }): ReactElement {
   const { t } = useTranslation('panel');
-  const pageState = useLivePage(buildSessionsQuery(useAccount(), { patientId }), sessionSchema);
+  const pageState = useLivePage(buildSessionList(useAccount(), patientId), sessionSchema);
 
   return (
     <LiveContent state={pageState}>

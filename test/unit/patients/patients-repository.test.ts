@@ -4,8 +4,10 @@ import {
   listPatientIds,
   listStudyCodes,
 } from '@/src/modules/patients/patients-repository';
+import { findPatientWithSimilarId } from '@/src/modules/patients/similar-id-repository';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { createMemoryStore } from '@/test/fakes/memory-store';
+import { PUNCTUATION_CASES } from '@/test/fixtures/search-cases';
 
 const PATIENTS = [
   { id: 'sousa', firstName: 'Inês', lastName: 'Sousa', patientIdNo: 'AB-12', studyCode: 'CF' },
@@ -40,11 +42,22 @@ describe('listPatientIds', () => {
     [' ab–12 ', ['sousa']],
     ['40217', ['oneill']],
     ['402 17', ['oneill']],
-    ['_', ['zak']],
-    ['%', []],
+    ['x_1', ['zak']],
+    ['4%7', []],
     ['ines zak', []],
   ])('matches %p to %j', (query, expectedIds) => {
     expect(searchPatients(query)).toEqual(expectedIds);
+  });
+
+  it.each(PUNCTUATION_CASES)('finds %j by %p', async (fields, query) => {
+    const store = await createMemoryStore();
+    store.runTransaction((writer) => writer.saveRecord('patient', buildPatient(fields)));
+
+    expect(listPatientIds(store.database, { query, studyCode: null }, 10)).toEqual(['patient-1']);
+  });
+
+  it('does not match the parts of an ID number in another order', () => {
+    expect(searchPatients('17-402')).toEqual([]);
   });
 
   it('combines the search with the study code', () => {
@@ -53,6 +66,22 @@ describe('listPatientIds', () => {
 
   it('returns no match for a pasted text of 5,000 words', () => {
     expect(searchPatients('word '.repeat(5000))).toEqual([]);
+  });
+});
+
+describe('findPatientWithSimilarId', () => {
+  it.each([
+    ['ab12', 'sousa'],
+    ['A/B.1-2', 'sousa'],
+    ['ab - 12', undefined],
+    ['B-12', undefined],
+    ['%', undefined],
+  ])('matches %p to %s', (patientIdNo, expectedId) => {
+    expect(findPatientWithSimilarId(database, patientIdNo, undefined)?.id).toBe(expectedId);
+  });
+
+  it("ignores the patient's own ID number", () => {
+    expect(findPatientWithSimilarId(database, 'AB12', 'sousa')).toBeNull();
   });
 });
 
