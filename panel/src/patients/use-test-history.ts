@@ -2,9 +2,9 @@ import { useAccount } from '@/panel/src/data/account-context';
 import type { LiveState } from '@/panel/src/data/live-state';
 import { useClinician } from '@/panel/src/data/use-clinician';
 import { useLiveRecord, useLiveRecords } from '@/panel/src/data/use-live-records';
-import { inferRefSet } from '@/panel/src/patients/infer-ref-set';
 import { buildSupervisedSessionsQuery } from '@/panel/src/sessions/session-queries';
 import type { TestHistory } from '@/src/clinical/trend/compare-tests';
+import { DEFAULT_REF_SET } from '@/src/records/clinician';
 import { patientSchema } from '@/src/records/patient';
 import { COLLECTIONS } from '@/src/records/server-documents';
 import { sessionSchema } from '@/src/records/session';
@@ -24,7 +24,7 @@ export function useTestHistory(patientId: string): LiveState<TestHistory> {
   const history = {
     sessions: sessions.data,
     diagnoses: patient.data?.diagnoses ?? [],
-    refSet: inferRefSet(sessions.data),
+    refSet: clinician.data?.refSet ?? DEFAULT_REF_SET,
   };
   return { ...sessions, retry, data: history };
 }

@@ -6,11 +6,10 @@ import {
   type TestHistory,
 } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
-import { getPreference } from '@/src/lib/database/preferences';
 import { findRecord } from '@/src/lib/database/record-rows';
 import { sessions } from '@/src/lib/database/tables';
 import type { Session } from '@/src/records/session';
-import { refSetPreference } from '@/src/shared/store/clinic-preferences';
+import { getRefSet } from '@/src/shared/store/account-settings';
 
 const isSupervised = sql`json_extract(${sessions.record}, '$.isSupervised')`;
 
@@ -36,7 +35,7 @@ export function readTestHistory(database: Database, patientId: string): TestHist
   return {
     sessions: listCompletedSessions(database, patientId, isSupervised),
     diagnoses: findRecord(database, 'patient', patientId)?.diagnoses ?? [],
-    refSet: getPreference(database, refSetPreference),
+    refSet: getRefSet(database),
   };
 }
 
