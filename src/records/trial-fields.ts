@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
+import { createSamplesSchema } from '@/src/records/samples';
 
 export const MAX_TRIAL_COUNT = 8;
 export const FLOW_SAMPLE_RATE_HZ = 100;
@@ -22,9 +23,7 @@ export const flowTrialFieldsSchema = trialFieldsSchema.extend({
   /** The trial was excluded with Repeat, not with Reject. */
   isRepeated: z.boolean(),
   /** BTPS flow in L/s, expiration positive, including the inspirations around the blow. */
-  flowSamples: z
-    .array(z.number().min(-FLOW_LIMIT_LPS).max(FLOW_LIMIT_LPS))
-    .max(MAX_FLOW_SAMPLE_COUNT),
+  flowSamples: createSamplesSchema(MAX_FLOW_SAMPLE_COUNT, FLOW_LIMIT_LPS),
   /** Cumulative volume of flowSamples in L. */
-  volumeSamples: z.array(z.number()).max(MAX_FLOW_SAMPLE_COUNT),
+  volumeSamples: createSamplesSchema(MAX_FLOW_SAMPLE_COUNT),
 });
