@@ -222,14 +222,17 @@ service cloud.firestore {
         return data.size() == 6 && hasValidDemographics(data) && data.ageYears is number;
       }
 
+      // A sum is a number only if every term is. No type of session has more than six values.
+      function areSummaryNumbers(values) {
+        return values.size() <= 12
+          && (values[0] + values[1] + values[2] + values[3] + values[4] + values[5]) is number;
+      }
+
       function isValidSummary(data) {
         return data.keys().hasOnly(['fev1L', 'fev1PctPred', 'fev1Z', 'fvcL', 'pefLps', 'vcL',
             'spo2MinPercent', 'spo2MeanPercent', 'hasSpo2BelowRange', 'spo2LowDurationS',
             'spo2BaselinePercent', 'spo2NadirPercent', 'restingHeartRateBpm'])
-          && isOptionalNumber(data.fev1L) && isOptionalNumber(data.fev1PctPred)
-          && isOptionalNumber(data.fev1Z) && isOptionalNumber(data.fvcL)
-          && isOptionalNumber(data.pefLps) && isOptionalNumber(data.vcL)
-          && isOptionalNumber(data.spo2MinPercent) && isOptionalNumber(data.spo2MeanPercent)
+          && areSummaryNumbers(data.values().removeAll([null, true, false]).concat([0, 0, 0, 0, 0, 0]))
           && data.hasSpo2BelowRange is bool;
       }
 
@@ -254,7 +257,7 @@ service cloud.firestore {
       // Rules have no loops and evaluate at most 1,000 expressions, so only the newest is checked.
       function areValidCorrections(corrections) {
         return corrections == []
-          || (isList(corrections, 20) && isValidCorrection(corrections[corrections.size() - 1]));
+          || (isList(corrections, 100) && isValidCorrection(corrections[corrections.size() - 1]));
       }
 
       function isValidPriorDose(data) {
@@ -323,7 +326,6 @@ service cloud.firestore {
           }[kind]);
         }
 
-        // A sum is a number only if every term is.
         function hasValidForcedValues(data) {
           return (data.expirationStartIndex + data.expirationEndIndex + data.timeZeroS + data.fev1L
               + data.fvcL + data.pefLps + data.fef2575Lps + data.fef25Lps + data.fef50Lps

@@ -216,7 +216,7 @@ describe('what the schemas allow', () => {
           deviceLastCalibration: '2026-06-01',
           calibrationState: 'checked_today',
           demographics: { ...demographics, weightKg: 70 },
-          summary: { ...summary, vcL: 4, spo2MinPercent: 90, spo2MeanPercent: 95 },
+          summary: { ...summary, vcL: 4 },
           corrections: Array(MAX_CORRECTION_COUNT).fill(correction),
         }),
       ),
