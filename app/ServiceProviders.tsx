@@ -1,10 +1,11 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type PropsWithChildren, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { startErrorLog } from '@/src/lib/error-log/stored-error-log';
 import { i18n } from '@/src/shared/i18n/i18n';
 import { ServicesContext, type Services } from '@/src/shared/services/services';
 import { createQueryClient } from '@/src/shared/store/query-client';
@@ -16,6 +17,8 @@ export function ServiceProviders({
   children,
 }: PropsWithChildren<{ services: Services }>): ReactElement {
   const [queryClient] = useState(createQueryClient);
+  // A layout effect, so that the log has started before any child's effect can fail.
+  useLayoutEffect(() => startErrorLog(services.secureStorage), [services]);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

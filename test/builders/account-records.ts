@@ -48,6 +48,7 @@ export function buildAccountRecords(ownerId = OWNER_ID): StoredRecords {
       ...createIds(),
       subject: 'Pairing',
       message: 'The spirometer is not listed.',
+      errorLog: null,
       appVersion: '1.0.0',
       createdAt: INSTANT,
       sendState: 'queued',

@@ -6,7 +6,10 @@ import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { supportRequests } from '@/src/lib/database/tables';
 import { SUPPORT_DAILY_LIMIT, type SupportRequest } from '@/src/records/support-request';
 
-type NewSupportRequest = Pick<SupportRequest, 'id' | 'ownerId' | 'subject' | 'message'>;
+type NewSupportRequest = Pick<
+  SupportRequest,
+  'id' | 'ownerId' | 'subject' | 'message' | 'errorLog'
+>;
 
 export function insertSupportRequest(writer: RecordWriter, fields: NewSupportRequest): void {
   writer.saveRecord('supportRequest', {
@@ -30,8 +33,8 @@ export function listRecentSupportRequests(database: Database): SupportRequest[] 
 }
 
 /** Counts by UTC day, as the server does. */
-export function hasReachedDailyLimit(requests: SupportRequest[]): boolean {
-  const utcDate = new Date().toISOString().slice(0, 10);
+export function hasReachedDailyLimit(requests: SupportRequest[], now: Date): boolean {
+  const utcDate = now.toISOString().slice(0, 10);
   return (
     requests.filter(({ createdAt }) => createdAt.startsWith(utcDate)).length >= SUPPORT_DAILY_LIMIT
   );

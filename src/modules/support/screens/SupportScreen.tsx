@@ -1,10 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
+import { readErrorLog } from '@/src/lib/error-log/stored-error-log';
 import { useAccount } from '@/src/modules/auth/account-context';
 import { SupportRequestList } from '@/src/modules/support/components/SupportRequestList';
 import {
@@ -18,7 +20,7 @@ import {
   SUPPORT_SUBJECT_MAX_LENGTH,
 } from '@/src/records/support-request';
 import { buildTextSchema } from '@/src/shared/format/field-schemas';
-import { getTranslator } from '@/src/shared/i18n/i18n';
+import { useServices } from '@/src/shared/services/services';
 import { useStore } from '@/src/shared/store/store-context';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
@@ -26,50 +28,53 @@ import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
+import { FormCheckbox } from '@/src/shared/ui/form/FormCheckbox';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
-
-const translate = getTranslator('reports');
-
-const formSchema = z.object({
-  subject: buildTextSchema({
-    maxLength: SUPPORT_SUBJECT_MAX_LENGTH,
-    requiredMessage: translate('support.subjectRequired'),
-  }),
-  message: buildTextSchema({
-    maxLength: SUPPORT_MESSAGE_MAX_LENGTH,
-    requiredMessage: translate('support.messageRequired'),
-  }),
-});
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function SupportScreen(): ReactElement {
-  const { t } = useTranslation('reports');
+  const { t } = useTranslation(['reports', 'common']);
   const { email } = useAccount();
   const store = useStore();
   const { commitWrite, writeError } = useLocalWrite();
-  // One id for each draft, so that a double tap saves one request.
-  const [draftId, setDraftId] = useState(store.createId);
+  const { secureStorage } = useServices();
+  const { data: storedLog = null } = useQuery({
+    queryKey: ['errorLog'],
+    queryFn: () => readErrorLog(secureStorage),
+  });
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const requests = useLocalQuery(listRecentSupportRequests);
+  const formSchema = z.object({
+    subject: buildTextSchema({
+      maxLength: SUPPORT_SUBJECT_MAX_LENGTH,
+      requiredMessage: t('support.subjectRequired'),
+    }),
+    message: buildTextSchema({
+      maxLength: SUPPORT_MESSAGE_MAX_LENGTH,
+      requiredMessage: t('support.messageRequired'),
+    }),
+    isLogAttached: z.boolean(),
+  });
   const { control, handleSubmit, reset, formState } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { subject: '', message: '' },
+    defaultValues: { subject: '', message: '', isLogAttached: false },
   });
   const guard = useDiscardGuard(formState.isDirty);
-  const isAtLimit = hasReachedDailyLimit(requests);
+  const isAtLimit = hasReachedDailyLimit(requests, useNow());
 
   function startNextDraft(): void {
-    setDraftId(store.createId());
     setHasSubmitted(true);
     reset();
     Keyboard.dismiss();
   }
 
-  const submitForm = handleSubmit((values) => {
-    const fields = { id: draftId, ownerId: store.ownerId, ...values };
+  const submitForm = handleSubmit(({ isLogAttached, ...values }) => {
+    const errorLog = isLogAttached ? storedLog : null;
+    const fields = { id: store.createId(), ownerId: store.ownerId, errorLog, ...values };
     commitWrite((writer) => insertSupportRequest(writer, fields), startNextDraft);
   });
 
@@ -100,6 +105,9 @@ export function SupportScreen(): ReactElement {
           hint={t('support.messageHint')}
           multiline
         />
+        {storedLog !== null && (
+          <FormCheckbox control={control} name="isLogAttached" label={t('common:attachErrorLog')} />
+        )}
       </Card>
       <SupportRequestList requests={requests} />
       <DiscardGuard guard={guard} />
