@@ -15,6 +15,7 @@ import { FormSelectField } from '@/src/shared/ui/form/FormSelectField';
 import { TableCard } from '@/src/shared/ui/results/TableCard';
 import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { ContentWidthContext } from '@/src/shared/ui/use-content-width';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
 const SEX_OPTIONS = [
@@ -178,7 +179,11 @@ it('names each column in the accessible label of a table row', async () => {
     footnote: null,
   };
 
-  await renderAsync(<TableCard table={table} />);
+  await renderAsync(
+    <ContentWidthContext value={330}>
+      <TableCard table={table} />
+    </ContentWidthContext>,
+  );
 
   expect(screen.getByLabelText('FEV1 (L), Best 1.78 low, Pred 2.66')).toBeOnTheScreen();
 });

@@ -49,7 +49,7 @@ export function ChartView<BuiltChart extends Chart>({
   onPress,
   children,
 }: ChartViewProps<BuiltChart>): ReactElement {
-  const { width, onLayout } = useContentWidth();
+  const width = useContentWidth();
   const chart = useMemo(() => buildChart(width), [buildChart, width]);
   const elements = useMemo(() => chart.primitives.map(renderPrimitive), [chart]);
 
@@ -58,7 +58,6 @@ export function ChartView<BuiltChart extends Chart>({
       accessible
       role="img"
       aria-label={chart.summary}
-      onLayout={onLayout}
       onStartShouldSetResponder={() => onPress !== undefined}
       onResponderRelease={({ nativeEvent }) =>
         onPress?.(chart, { x: nativeEvent.locationX, y: nativeEvent.locationY })

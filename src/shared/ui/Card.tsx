@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { cardShadow, colors, radii, spacing, type SpacingName } from '@/src/shared/theme/tokens';
 import { ActionPressable } from '@/src/shared/ui/ActionPressable';
+import { ContentWidthContext } from '@/src/shared/ui/use-content-width';
 
 export type CardVariant = 'default' | 'leading' | 'highlighted' | 'tinted';
 
@@ -33,7 +34,16 @@ export function Card({
     padding && { padding: spacing[padding] },
     style,
   ];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  const outerWidth = use(ContentWidthContext);
+  const frame = { ...styles.default, ...styles[variant] };
+  const inset = frame.borderWidth + (padding ? spacing[padding] : frame.padding);
+  const content = (
+    <ContentWidthContext value={outerWidth && outerWidth - 2 * inset}>
+      {children}
+    </ContentWidthContext>
+  );
+
+  if (!onPress) return <View style={cardStyle}>{content}</View>;
 
   return (
     <ActionPressable
@@ -42,7 +52,7 @@ export function Card({
       onPress={() => onPress()}
       style={({ pressed }) => [cardStyle, pressed && styles.pressed]}
     >
-      {children}
+      {content}
     </ActionPressable>
   );
 }

@@ -65,9 +65,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingVertical: spacing.compact,
     color: colors.text,
-    // InputFrame draws the focus ring.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: {
     minHeight: 2 * sizes.touchTarget,

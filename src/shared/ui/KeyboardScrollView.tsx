@@ -14,7 +14,11 @@ import { spacing } from '@/src/shared/theme/tokens';
 /** Leaves room for the hint or error below the input. */
 const INPUT_MARGIN = spacing.extraLarge;
 
-type KeyboardScrollViewProps = { contentStyle?: StyleProp<ViewStyle>; children: ReactNode };
+type KeyboardScrollViewProps = {
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollResetKey?: string;
+  children: ReactNode;
+};
 
 /**
  * Keeps the focused input visible after a KeyboardAvoidingView has shortened this view. Android's
@@ -22,6 +26,7 @@ type KeyboardScrollViewProps = { contentStyle?: StyleProp<ViewStyle>; children: 
  */
 export function KeyboardScrollView({
   contentStyle,
+  scrollResetKey,
   children,
 }: KeyboardScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
@@ -43,10 +48,13 @@ export function KeyboardScrollView({
     return () => subscription.remove();
   }, []);
 
+  useEffect(() => {
+    if (viewportRef.current.offsetY > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
+
   return (
     <ScrollView
       ref={scrollViewRef}
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {

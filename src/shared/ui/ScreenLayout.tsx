@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/src/shared/theme/tokens';
 import { KeyboardScrollView } from '@/src/shared/ui/KeyboardScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from '@/src/shared/ui/ScreenHeader';
+import { ContentWidthContext } from '@/src/shared/ui/use-content-width';
 import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
 const GUTTERS = { regular: spacing.large, narrow: spacing.medium };
@@ -19,6 +20,8 @@ type ScreenLayoutProps = ScreenHeaderProps & {
   footer?: ReactNode;
   /** A white bar, or buttons directly on the canvas. */
   footerVariant?: 'bar' | 'plain';
+  /** The content scrolls to its top when this changes. */
+  scrollResetKey?: string;
   children: ReactNode;
 };
 
@@ -27,6 +30,7 @@ export function ScreenLayout({
   isScrollable = true,
   footer,
   footerVariant = 'bar',
+  scrollResetKey,
   children,
   ...headerProps
 }: ScreenLayoutProps): ReactElement {
@@ -37,6 +41,9 @@ export function ScreenLayout({
   const contentInset = footer ? 0 : bottomInset;
   const gutterWidth = GUTTERS[isNarrow ? 'narrow' : gutter];
   const columnStyle = [styles.column, { paddingHorizontal: gutterWidth }];
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const contentWidth = Math.floor(Math.min(safeWidth, sizes.contentMaxWidth) - 2 * gutterWidth);
+  const content = <ContentWidthContext value={contentWidth}>{children}</ContentWidthContext>;
 
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
@@ -51,13 +58,14 @@ export function ScreenLayout({
       <ScreenHeader {...headerProps} gutterWidth={gutterWidth} />
       {isScrollable ? (
         <KeyboardScrollView
+          scrollResetKey={scrollResetKey}
           contentStyle={[columnStyle, { paddingBottom: contentInset + spacing.medium }]}
         >
-          {children}
+          {content}
         </KeyboardScrollView>
       ) : (
         <View style={[columnStyle, styles.fixedContent, { paddingBottom: contentInset }]}>
-          {children}
+          {content}
         </View>
       )}
       {footer ? (

@@ -19,7 +19,7 @@ export function SwitchRow({ label, hint, isOn, onChange }: SwitchRowProps): Reac
     <Row>
       <ActionPressable
         accessible={false}
-        tabIndex={-1}
+        focusable={false}
         onPress={() => onChange(!isOn)}
         style={({ pressed }) => [styles.label, pressed && styles.pressed]}
       >

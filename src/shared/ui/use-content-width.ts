@@ -1,24 +1,10 @@
-import { useState } from 'react';
-import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { createContext } from 'react';
 
-import { sizes, spacing } from '@/src/shared/theme/tokens';
+import { useRequiredContext } from '@/src/shared/services/use-required-context';
 
-/** The narrow gutter, and the border and compact padding of a card, on both sides. */
-const CARD_INSETS = 2 * (spacing.medium + 1 + spacing.compact);
+export const ContentWidthContext = createContext<number | null>(null);
 
-type ContentWidth = { width: number; onLayout: (event: LayoutChangeEvent) => void };
-
-/** Measures a view. Until its first layout, assumes that it fills a card, so it is never blank. */
-export function useContentWidth(): ContentWidth {
-  const { width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(
-    Math.floor(Math.min(windowWidth, sizes.contentMaxWidth) - CARD_INSETS),
-  );
-
-  function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden screen reports a width of 0.
-    if (layout.width > 0) setWidth(Math.floor(layout.width));
-  }
-
-  return { width, onLayout };
+/** The inner width of the nearest Card or ScreenLayout. It is known before the first layout. */
+export function useContentWidth(): number {
+  return useRequiredContext(ContentWidthContext, 'ContentWidthContext');
 }

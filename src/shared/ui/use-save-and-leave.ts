@@ -17,8 +17,6 @@ export function useSaveAndLeave(hasChanges: boolean): SaveAndLeave {
   const { commitWrite, writeError } = useLocalWrite();
 
   const saveAndLeave: CommitWrite = (operation, onSaved = () => navigation.goBack()) => {
-    // The second press of a double tap arrives after the first has left the screen.
-    if (!navigation.isFocused()) return;
     commitWrite(operation, (value) => {
       guard.allowLeave();
       onSaved(value);

@@ -23,12 +23,19 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
-/** Both presses arrive before the next render. */
+// ActionPressable remembers its last tap across tests, so each double tap has a later timestamp.
+let touchTimestampMs = 0;
+
+/** Two touches at one position, which both arrive before the next render. */
 export async function pressButtonTwice(name: Name) {
   const button = screen.getByRole('button', { name });
   await act(async () => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    for (const delayMs of [1000, 100]) {
+      touchTimestampMs += delayMs;
+      const nativeEvent = { pageX: 0, pageY: 0, timestamp: touchTimestampMs };
+      fireEvent(button, 'pressIn', { nativeEvent });
+      fireEvent.press(button);
+    }
   });
   await advanceTime(10);
 }

@@ -57,7 +57,6 @@ export function MessageList({ patientId, ref }: MessageListProps): ReactElement 
     <FlatList
       ref={ref}
       inverted
-      tabIndex={0}
       data={messages}
       renderItem={renderMessage}
       keyboardShouldPersistTaps="handled"

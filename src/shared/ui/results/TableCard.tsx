@@ -12,7 +12,7 @@ import { useContentWidth } from '@/src/shared/ui/use-content-width';
 
 export function TableCard({ title, table }: { title?: string; table: TableModel }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { width, onLayout } = useContentWidth();
+  const width = useContentWidth();
   const layout = calculateTableLayout(table, width, fontScale);
 
   const grid = (
@@ -42,15 +42,15 @@ export function TableCard({ title, table }: { title?: string; table: TableModel 
           {title}
         </Typography>
       ) : null}
-      <View onLayout={onLayout}>
-        {layout.width > width ? (
-          <ScrollView horizontal persistentScrollbar tabIndex={0}>
-            {grid}
-          </ScrollView>
-        ) : (
-          grid
-        )}
-      </View>
+
+      {layout.width > width ? (
+        <ScrollView horizontal persistentScrollbar>
+          {grid}
+        </ScrollView>
+      ) : (
+        grid
+      )}
+
       {table.footnote ? <Typography variant="caption">{table.footnote}</Typography> : null}
     </Card>
   );

@@ -1,0 +1,49 @@
+import { act, renderHook } from '@testing-library/react-native';
+import type { PropsWithChildren } from 'react';
+
+import type { Database } from '@/src/lib/database/database-driver';
+import { patients } from '@/src/lib/database/tables';
+import { StoreContext } from '@/src/shared/store/store-context';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
+import { buildClinician } from '@/test/builders/clinician-builder';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { createMemoryStore } from '@/test/fakes/memory-store';
+
+async function renderPatientQuery() {
+  const account = { store: await createMemoryStore() };
+  account.store.runTransaction((writer) => writer.saveRecord('patient', buildPatient()));
+  const listPatients = jest.fn((database: Database) => database.select().from(patients).all());
+  const hook = renderHook(() => useLocalQuery(listPatients), {
+    wrapper: ({ children }: PropsWithChildren) => (
+      <StoreContext value={account.store}>{children}</StoreContext>
+    ),
+  });
+  const saveRecord = (recordType, record) =>
+    act(() => account.store.runTransaction((writer) => writer.saveRecord(recordType, record)));
+  return { ...hook, account, listPatients, saveRecord };
+}
+
+it('returns the new value after a write to a table that it reads', async () => {
+  const { result, saveRecord } = await renderPatientQuery();
+
+  saveRecord('patient', buildPatient({ id: 'patient-2' }));
+
+  expect(result.current).toHaveLength(2);
+});
+
+it('does not read again after a write to another table', async () => {
+  const { listPatients, saveRecord } = await renderPatientQuery();
+
+  saveRecord('clinician', buildClinician());
+
+  expect(listPatients).toHaveBeenCalledTimes(1);
+});
+
+it("returns none of the previous store's records after the account changes", async () => {
+  const { result, account, rerender } = await renderPatientQuery();
+
+  account.store = await createMemoryStore();
+  rerender({});
+
+  expect(result.current).toEqual([]);
+});
