@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { mutePreference } from '@/src/shared/feedback/mute-preference';
+import { mutePreference } from '@/src/shared/feedback/use-spoken-prompt';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { Icon } from '@/src/shared/ui/Icon';

@@ -5,6 +5,7 @@ import { initReactI18next } from 'react-i18next';
 
 import { isolateDirection } from '@/src/shared/format/text-direction';
 import { catalogue } from '@/src/shared/i18n/catalogue';
+import { coachingTranslations } from '@/src/shared/i18n/coaching-translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,7 +19,7 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en-GB',
   defaultNS: 'common',
-  resources: { 'en-GB': catalogue },
+  resources: { 'en-GB': catalogue, ...coachingTranslations },
   initAsync: false,
   // React and the html tag escape markup, so this only isolates the direction of each value.
   interpolation: { escapeValue: true, escape: isolateDirection },

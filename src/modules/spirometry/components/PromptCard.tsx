@@ -37,7 +37,7 @@ function PlateauMeter({ recorder }: { recorder: TrialRecorder }): ReactElement {
 export function PromptCard({ recorder, hasPlateauMeter }: PromptCardProps): ReactElement {
   const { t } = useTranslation('spirometry');
   const prompt = useSyncExternalStore(recorder.subscribe, () => selectPrompt(recorder.getState()));
-  useSpokenPrompt(t(`prompt.${prompt}`));
+  useSpokenPrompt(prompt === 'zeroing' ? 'prompt.holdStill' : `prompt.${prompt}`);
 
   return (
     <Card variant="tinted" padding="compact">
