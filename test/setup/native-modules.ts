@@ -16,7 +16,13 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
-jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn(async () => {}) }));
+jest.mock('expo-speech', () => ({
+  speak: jest.fn(),
+  stop: jest.fn(async () => {}),
+  getAvailableVoicesAsync: jest.fn(async () => [{ language: 'en-GB' }, { language: 'pl-PL' }]),
+}));
+
+jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 
 // Jest has no layout, and FlashList renders no rows in a viewport without a size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {

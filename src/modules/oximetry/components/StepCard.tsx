@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecordingStep } from '@/src/modules/oximetry/recording-step';
 import { playHaptic } from '@/src/shared/feedback/haptics';
-import { useSpokenPrompt } from '@/src/shared/feedback/use-spoken-prompt';
 import { formatMinutesSeconds } from '@/src/shared/format/dates';
 import { Card } from '@/src/shared/ui/Card';
 import { Row } from '@/src/shared/ui/Row';
@@ -16,7 +15,6 @@ export function StepCard({ step: { name, remainingS }, isSpoken }: StepCardProps
   const { t } = useTranslation('oximetry');
   const instruction = t(`step.${name}.instruction`);
 
-  useSpokenPrompt(isSpoken && name !== 'waiting' ? instruction : null);
   useEffect(() => {
     if (name !== 'waiting') playHaptic('prompt');
   }, [name]);
