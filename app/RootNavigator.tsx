@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TabNavigator } from '@/app/TabNavigator';
 import { DeleteAccountScreen } from '@/src/modules/account-deletion/screens/DeleteAccountScreen';
 import { BronchodilatorTestScreen } from '@/src/modules/bronchodilator/screens/BronchodilatorTestScreen';
+import { GiveBronchodilatorScreen } from '@/src/modules/bronchodilator/screens/GiveBronchodilatorScreen';
 import { ChatThreadScreen } from '@/src/modules/chat/screens/ChatThreadScreen';
 import { DevicePairingScreen } from '@/src/modules/devices/screens/DevicePairingScreen';
 import { OximetryLiveScreen } from '@/src/modules/oximetry/screens/OximetryLiveScreen';
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
       <RootStack.Screen name="DevicePairing" component={DevicePairingScreen} />
       <RootStack.Screen name="PreTestCheck" component={PreTestCheckScreen} />
       <RootStack.Screen name="SpirometryTest" component={SpirometryTestScreen} />
+      <RootStack.Screen name="GiveBronchodilator" component={GiveBronchodilatorScreen} />
       <RootStack.Screen name="BronchodilatorTest" component={BronchodilatorTestScreen} />
       <RootStack.Screen name="OximetrySetup" component={OximetrySetupScreen} />
       <RootStack.Screen name="OximetryLive" component={OximetryLiveScreen} />

@@ -5,6 +5,7 @@ import { BdTestScheduler } from '@/src/modules/bronchodilator/BdTestScheduler';
 import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
 import { useRecordingRecovery } from '@/src/modules/oximetry/use-recording-recovery';
 import { ReportsProvider } from '@/src/modules/reports/ReportsProvider';
+import { OpenTestUpdater } from '@/src/modules/results/OpenTestUpdater';
 import { SyncProvider } from '@/src/modules/sync/SyncProvider';
 import { useServices } from '@/src/shared/services/services';
 
@@ -17,6 +18,7 @@ export function SignedInApp(): ReactElement {
       <DevicesProvider link={deviceLink}>
         <ReportsProvider files={reportFiles}>
           <BdTestScheduler />
+          <OpenTestUpdater />
           <RootNavigator />
         </ReportsProvider>
       </DevicesProvider>

@@ -10,7 +10,10 @@ const oximetryValuesSchema = z.array(z.number().nullable()).min(1);
 
 /** BTPS flow in L/s at 100 Hz, expiration positive. */
 export const flowRecordingSchema = recordingIdSchema.extend({
-  flowSamples: flowTrialFieldsSchema.shape.flowSamples.min(1),
+  flowSamples: flowTrialFieldsSchema.shape.flowSamples.refine(
+    (samples) => samples.length > 0,
+    'flowSamples must not be empty',
+  ),
 });
 
 /** One value for each second; null is a missing value. */

@@ -1,6 +1,6 @@
 import { buildHomeTestEvent } from '@/dev/companion/patient-events';
 import { gradeHomeTest } from '@/functions/src/companion/grade-home-test';
-import { correctSession } from '@/src/clinical/session/correct-session';
+import { correctTest } from '@/src/clinical/session/correct-test';
 import type { StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
 import type { Patient } from '@/src/records/patient';
 import type { SessionDetails } from '@/src/records/session-details';
@@ -39,18 +39,18 @@ function buildCorrectedSession(formerPatient: Patient, patient: Patient): Sessio
       preTestCheck: {
         isHeightCurrent: true,
         contraindications: ['haemoptysis'],
-        lastBronchodilator: 'saba',
-        hoursSinceBronchodilator: 2.5,
+        replacedHeight: null,
+        purpose: 'diagnostic',
+        medications: [{ drugClass: 'saba', hoursSinceDose: 2.5 }],
       },
     },
   });
-  const correction = { patientId: patient.id, demographics: patient, correctedAt: INSTANT };
-  const moved = correctSession(recorded, {
-    ...correction,
-    demographics: { ...patient, heightCm: 196 },
-    correctedAt: '2026-06-01T12:00:00.000Z',
-  });
-  return correctSession(moved, correction);
+  const moved = correctTest(
+    { bdTest: null, sessions: [recorded] },
+    { kind: 'move', patientId: patient.id, details: { ...patient, heightCm: 196 } },
+    '2026-06-01T12:00:00.000Z',
+  );
+  return correctTest(moved, { kind: 'details', details: patient }, INSTANT).sessions[0];
 }
 
 function buildHomeTest(patient: Patient): SessionDetails {

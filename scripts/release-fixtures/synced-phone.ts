@@ -28,10 +28,7 @@ function storeEdits(writer: RecordWriter): void {
   const session = getRecord(writer.database, 'session', 'corrected');
   writer.updateRecord('patient', 'patient-1', { diagnoses: ['asthma', 'copd'], weightKg: 68 });
   saveSessionChanges(writer, 'slow', { comment: 'Tired today.' });
-  saveCorrection(writer, session, {
-    patientId: session.patientId,
-    demographics: { ...session.demographics, heightCm: 168 },
-  });
+  saveCorrection(writer, session.id, { kind: 'details', details: { heightCm: 168 } });
   writer.deleteRecord('patient', 'patient-2');
   markConversationRead(writer, 'patient-1');
   writer.updateRecord('clinician', session.ownerId, {

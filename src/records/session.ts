@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { priorDoseSchema } from '@/src/records/bd-test';
 import { CALIBRATION_STATES } from '@/src/records/calibration-check';
+import { correctionSchema, MAX_CORRECTION_COUNT } from '@/src/records/correction';
 import { DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import {
   calendarDateSchema,
@@ -12,20 +13,17 @@ import {
   ownedRecordSchema,
 } from '@/src/records/fields';
 import { oximetryContextSchema } from '@/src/records/oximetry';
-import { patientSchema } from '@/src/records/patient';
+import { patientDetailsSchema } from '@/src/records/patient';
 import { preTestCheckSchema } from '@/src/records/pre-test-check';
 
 /** From best to worst. */
 export const GRADES = ['A', 'B', 'C', 'D', 'E', 'U', 'F'] as const;
 export const LOCATIONS = ['office', 'bedside', 'home'] as const;
 export const REF_SETS = ['GLI', 'GLI_GLOBAL', 'ERS'] as const;
-export const MAX_CORRECTION_COUNT = 20;
 
 const gradeSchema = z.enum(GRADES).nullable();
 
-const demographicsSchema = patientSchema
-  .pick({ sex: true, dob: true, heightCm: true, weightKg: true, ethnicity: true })
-  .extend({ ageYears: z.number().min(0).max(130) });
+const demographicsSchema = patientDetailsSchema.extend({ ageYears: z.number().min(0).max(130) });
 
 /** The values that lists and trends show, so that they read neither results nor samples. */
 const summarySchema = z.object({
@@ -43,12 +41,6 @@ const summarySchema = z.object({
   spo2BaselinePercent: z.number().nullable().default(null),
   spo2NadirPercent: z.number().nullable().default(null),
   restingHeartRateBpm: z.number().nullable().default(null),
-});
-
-const correctionSchema = z.object({
-  correctedAt: instantSchema,
-  /** Null when the session was moved from another patient, whose data must not travel with it. */
-  previousDemographics: demographicsSchema.nullable(),
 });
 
 export const sessionSchema = ownedRecordSchema.extend({

@@ -1,12 +1,17 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
-import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import {
+  compareSessions,
+  evaluateBdTest,
+  type Comparison,
+} from '@/src/clinical/bronchodilator/compare-sessions';
 import { DEFAULT_DOSE_PRESET } from '@/src/clinical/bronchodilator/presets';
 import type { BdTest } from '@/src/records/bd-test';
 import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { Patient } from '@/src/records/patient';
 import type { RefSet } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
+import type { TestDetails } from '@/src/records/test-details';
 import { buildPatient } from '@/test/builders/patient-builder';
 import {
   buildEqualTrials,
@@ -30,6 +35,8 @@ type BdPairOptions = {
   preTrials?: ForcedTrial[];
   /** Null builds a test without a post session. */
   postTrials?: ForcedTrial[] | null;
+  /** From the default dose time to the first post trial. Each later trial follows by 1 min. */
+  firstPostTrialMin?: number;
 };
 
 type BdPair = { bdTest: BdTest; pre: SessionDetails; post: SessionDetails | null };
@@ -66,6 +73,7 @@ export function buildBdPair(options: BdPairOptions = {}): BdPair {
     refSet = 'GLI',
     preTrials,
     postTrials = buildMeasuredTrials(2.11, 3.24),
+    firstPostTrialMin = 16,
   } = options;
   const openTest = buildBdTest(options.bdTest, patient);
   const { id: bdPairId, preId, startedAt } = openTest;
@@ -84,19 +92,23 @@ export function buildBdPair(options: BdPairOptions = {}): BdPair {
       type: 'bd_post',
       bdPairId,
       refSet,
-      startedAt: offsetInstant(startedAt, 21),
+      startedAt: offsetInstant(startedAt, firstPostTrialMin + 4),
     },
     trials: postTrials,
   });
-  const closedAt = offsetInstant(startedAt, 26);
-  const bdTest = { ...openTest, postId, actualWaitMin: 16, closedAt, ...options.bdTest };
-  const { verdict } = compareSessions(bdTest, pre, post).decision;
-  return { bdTest: { ...bdTest, verdict }, pre, post };
+  const closedAt = offsetInstant(startedAt, firstPostTrialMin + 14);
+  const bdTest = { ...openTest, postId, closedAt, ...options.bdTest };
+  return { bdTest: evaluateBdTest(bdTest, pre, post), pre, post };
 }
 
 export function buildComparison(options: BdPairOptions = {}): Comparison {
   const { bdTest, pre, post } = buildBdPair(options);
   return compareSessions(bdTest, pre, post);
+}
+
+export function buildPairedTest(options: BdPairOptions = {}): TestDetails {
+  const { bdTest, pre, post } = buildBdPair(options);
+  return { bdTest, sessions: post ? [pre, post] : [pre] };
 }
 
 /** Compares two sessions of MAN_AGED_60 whose trials override FEV1 2.00 L, FVC 3.50 L and FET 6 s. */

@@ -1,6 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { insertOwnBdTest } from '@/src/modules/sessions/own-bd-tests';
 import { buildBdPair } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
@@ -11,7 +12,7 @@ export type StoredBdTestOptions = NonNullable<Parameters<typeof buildBdPair>[0]>
 export function storeBdTest(writer: RecordWriter, options: StoredBdTestOptions = {}) {
   const pair = buildBdPair(options);
   writer.saveRecord('patient', options.patient ?? buildPatient());
-  writer.saveRecord('bdTest', pair.bdTest);
+  insertOwnBdTest(writer, pair.bdTest);
   storeSessionDetails(writer, pair.pre);
   if (pair.post) storeSessionDetails(writer, pair.post);
   return pair;

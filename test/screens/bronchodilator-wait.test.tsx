@@ -121,6 +121,27 @@ describe('the wait', () => {
     expect(screen.getByText(expected)).toBeVisible();
   });
 
+  it('identifies a waiting patient by date of birth and ID', async () => {
+    await renderOpenBdTest(5);
+
+    await pressButton('Test another patient');
+    await pressTab('Test, 1 waiting');
+
+    expect(screen.getByText('Born 12 Aug 1968 · ID 40217')).toBeVisible();
+  });
+
+  it.each(['Forced', 'Bronchodilator'])('opens from Continue with the type %s', async (type) => {
+    await renderOpenBdTest(5);
+    await pressButton('Test another patient');
+    await pressButton(/^Marta Nowak/);
+    await pressButton('New test');
+
+    await pressControl('radio', type);
+    await pressButton('Continue');
+
+    expect(screen.getByText('Time until the post test')).toBeVisible();
+  });
+
   it('ends without a post session as incomplete', async () => {
     await renderOpenBdTest(5);
 
@@ -139,7 +160,7 @@ describe('the wait', () => {
     expect(screen.getByText('Incomplete test')).toBeVisible();
   });
 
-  it('says that the test is deleted when its patient is', async () => {
+  it('shows the deleted state after its patient is deleted', async () => {
     const { store } = await renderOpenBdTest(5);
 
     await writeRecords(store, (writer) => writer.deleteRecord('patient', 'patient-1'));

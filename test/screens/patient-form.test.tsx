@@ -12,10 +12,10 @@ import {
   pressButton,
   pressButtonTwice,
   pressControl,
-  selectOption,
   typeText,
   writeRecords,
 } from '@/test/screens/support/actions';
+import { fillPatientForm } from '@/test/screens/support/patient-form';
 import { renderApp } from '@/test/screens/support/render-app';
 
 const PATIENT = buildPatient({ patientIdNo: 'AB-12' });
@@ -23,13 +23,7 @@ const PATIENT = buildPatient({ patientIdNo: 'AB-12' });
 async function fillNewPatientForm(seed?: (writer: RecordWriter) => void) {
   const app = await renderApp({ seed });
   await pressButton('Add');
-  await typeText('First name', 'Inês');
-  await typeText('Last name', 'Sousa');
-  await typeText('Patient ID number', '40260');
-  await pressControl('radio', 'Female');
-  await typeText('Date of birth', '3.4.1981');
-  await typeText('Height', '172,5');
-  await selectOption('Ethnicity group', 'Caucasian');
+  await fillPatientForm();
   return app;
 }
 
@@ -72,6 +66,31 @@ describe('adding a patient', () => {
 
     expect(screen.getByText('Another patient already has this ID number.')).toBeOnTheScreen();
     expect(store.database.select().from(patients).all()).toHaveLength(1);
+  });
+
+  it.each([
+    ['No, save as entered', 'Inês Sousa'],
+    ['Yes, use their record', 'Marta Nowak'],
+  ])('with an ID that differs only in punctuation, "%s" opens %s', async (answer, expectedName) => {
+    await fillNewPatientForm((writer) => writer.saveRecord('patient', PATIENT));
+    await typeText('Patient ID number', 'A-B12');
+
+    await pressButton('Save');
+    await pressButton(answer);
+
+    expect(screen.getByRole('heading', { name: expectedName })).toBeOnTheScreen();
+  });
+
+  it('suggests a swap for a height of 70 and a weight of 170', async () => {
+    await fillNewPatientForm();
+    await typeText('Height', '70');
+    await typeText(/^Weight/, '170');
+
+    await pressButton('Save');
+    await pressButton('Swap to 170 cm and 70 kg');
+    await pressButton('Save');
+
+    expect(screen.getByText(/170 cm · 70 kg$/)).toBeOnTheScreen();
   });
 
   it('creates one patient on a double tap', async () => {
@@ -130,9 +149,24 @@ describe('editing a patient', () => {
     });
   });
 
+  it('merges a diagnosis that arrived while the form was open', async () => {
+    const { store } = await openEditForm();
+    await pressControl('checkbox', 'COPD');
+    await writeRecords(store, (writer) =>
+      writer.saveLocalCopy('patient', { ...PATIENT, diagnoses: ['bronchiectasis'] }),
+    );
+
+    await pressButton('Save');
+
+    expect(findRecord(store.database, 'patient', PATIENT.id)?.diagnoses).toEqual([
+      'bronchiectasis',
+      'copd',
+    ]);
+  });
+
   it.each([
     ['Date of birth', '12/08/1969', 'CorrectEarlierSessions'],
-    ['Height', '165', 'PatientDetail'],
+    ['Weight (optional)', '68', 'PatientDetail'],
   ])('after a change of %s to %s opens %s', async (label, text, expectedRoute) => {
     const { navigation } = await openEditForm();
 
@@ -148,10 +182,10 @@ describe('editing a patient', () => {
     await writeRecords(store, (writer) => writer.saveLocalCopy('patient', otherPatient));
     await act(async () => navigation.navigate('PatientForm', { patientId: otherPatient.id }));
 
-    await typeText('Height', '190');
+    await typeText('Height', '168');
     await pressButton('Save');
 
-    expect(findRecord(store.database, 'patient', otherPatient.id)?.heightCm).toBe(190);
+    expect(findRecord(store.database, 'patient', otherPatient.id)?.heightCm).toBe(168);
     expect(findRecord(store.database, 'patient', PATIENT.id)).toEqual(PATIENT);
   });
 
@@ -176,13 +210,27 @@ describe('deleting a patient', () => {
     expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
   });
 
-  it("leaves no way back to the patient's detail", async () => {
+  it("removes the patient's detail from the navigation stack", async () => {
     const { navigation } = await openEditForm();
 
     await pressButton('Delete patient');
     await pressButton('Delete');
 
     expect(navigation.canGoBack()).toBe(false);
+  });
+
+  it('returns to the list after a second deletion', async () => {
+    const { store } = await openEditForm();
+    await writeRecords(store, (writer) =>
+      writer.saveRecord('patient', buildPatient({ id: 'patient-2' })),
+    );
+    await pressButton('Delete patient');
+    await pressButton('Delete');
+
+    for (const name of [/^Marta Nowak/, 'Edit patient', 'Delete patient', 'Delete'])
+      await pressButton(name);
+
+    expect(screen.getByText('No patients yet')).toBeOnTheScreen();
   });
 
   it('keeps the patient when cancelled', async () => {

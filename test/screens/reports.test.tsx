@@ -132,7 +132,13 @@ describe('Email report', () => {
     await receiveFailure(store, 'mail_unavailable');
 
     const corrections = [
-      { correctedAt: new Date(Date.now() + 1).toISOString(), previousDemographics: null },
+      {
+        correctedAt: new Date(Date.now() + 1).toISOString(),
+        kind: 'move',
+        reason: null,
+        before: {},
+        after: {},
+      },
     ];
     await writeRecords(store, (writer) =>
       writer.updateRecord('session', sessionId, { corrections }),

@@ -4,9 +4,11 @@ import { findRecord } from '@/src/lib/database/record-rows';
 import { bdTests } from '@/src/lib/database/tables';
 import { listInProgressSessions } from '@/src/modules/sessions/sessions-repository';
 import type { Patient } from '@/src/records/patient';
-import { buildBdTest } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
+import { buildPreTestCheck } from '@/test/builders/pre-test-check-builder';
+import { buildSession } from '@/test/builders/session-builder';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { storeOpenBdTest } from '@/test/builders/stored-bd-test';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
 import {
@@ -16,6 +18,7 @@ import {
   pressControl,
   pressTab,
   typeText,
+  writeRecords,
 } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import { createPairedStore, renderSpirometryTest } from '@/test/screens/support/spirometry';
@@ -82,18 +85,19 @@ describe('the Test tab', () => {
   });
 
   it('counts the waiting bronchodilator tests on its badge', async () => {
-    const bdTest = buildBdTest({ startedAt: new Date().toISOString() });
-    const session = { id: bdTest.preId, type: 'bd_pre', bdPairId: bdTest.id } as const;
-
-    await renderApp({
-      store: await createPairedStore(),
-      seed(writer) {
-        storeSessionDetails(writer, buildForcedDetails({ session }));
-        writer.saveRecord('bdTest', bdTest);
-      },
-    });
+    await renderApp({ seed: (writer) => storeOpenBdTest(writer, 5) });
 
     expect(screen.getByRole('button', { name: 'Test, 1 waiting' })).toHaveTextContent(/1/);
+  });
+
+  it('identifies the patient of an unfinished session by date of birth and ID', async () => {
+    await renderSpirometryTest({ trials: [buildForcedTrial()] });
+
+    await pressButton('Close');
+    await pressButton('Leave');
+    await pressTab('Test');
+
+    expect(screen.getByText('Born 12 Aug 1968 · ID 40217')).toBeVisible();
   });
 
   it('keeps the trials of an abandoned session', async () => {
@@ -171,8 +175,9 @@ describe('the pre-test check', () => {
     expect(listSessions()[0].preTestCheck).toEqual({
       isHeightCurrent: false,
       contraindications: null,
-      lastBronchodilator: null,
-      hoursSinceBronchodilator: null,
+      replacedHeight: null,
+      purpose: null,
+      medications: null,
     });
   });
 
@@ -195,13 +200,74 @@ describe('the pre-test check', () => {
     expect(listSessions()[0].preTestCheck?.contraindications).toEqual(['aneurysm']);
   });
 
-  it('warns of a bronchodilator within its withholding time', async () => {
-    await renderPreTestCheck();
+  async function enterTwoMedications() {
+    const app = await renderPreTestCheck();
+    await pressControl('checkbox', 'LAMA');
+    await typeText('Hours since LAMA', '20');
+    await pressControl('checkbox', 'SABA');
+    await typeText('Hours since SABA', '6,5');
+    return app;
+  }
 
-    await pressControl('radio', 'SABA');
-    await typeText('Hours since the dose', '2,5');
+  it('records several classes with their hours', async () => {
+    const { listSessions } = await enterTwoMedications();
 
-    expect(screen.getByText(/This dose may still be acting/)).toBeVisible();
+    await pressButton('None apply, continue');
+
+    expect(listSessions()[0].preTestCheck?.medications).toEqual([
+      { drugClass: 'saba', hoursSinceDose: 6.5 },
+      { drugClass: 'lama', hoursSinceDose: 20 },
+    ]);
+  });
+
+  it('warns about withholding only for a diagnostic test', async () => {
+    await enterTwoMedications();
+    expect(screen.getByText(/^LAMA may still be acting/)).toBeVisible();
+
+    await pressControl('radio', 'On usual treatment');
+
+    expect(screen.queryByText(/may still be acting/)).toBeNull();
+  });
+
+  it("offers the last visit's classes without their hours", async () => {
+    const { store } = await renderPreTestCheck();
+    const preTestCheck = buildPreTestCheck({
+      medications: [{ drugClass: 'lama', hoursSinceDose: 40 }],
+    });
+    await writeRecords(store, (writer) =>
+      writer.saveRecord('session', buildSession({ preTestCheck })),
+    );
+
+    await pressButton('As at the last visit: LAMA');
+
+    expect(screen.getByLabelText('Hours since LAMA')).toHaveDisplayValue('');
+  });
+
+  it('asks for confirmation before it stores a height that has jumped', async () => {
+    const { listSessions } = await renderPreTestCheck();
+    await typeText('Height', '177');
+    await pressButton('None apply, continue');
+    expect(listSessions()).toEqual([]);
+
+    await pressButton('177 cm is correct');
+
+    expect(listSessions()).toMatchObject([{ demographics: { heightCm: 177 } }]);
+  });
+
+  it('offers a test of the same day for correction before the first blow', async () => {
+    const { store } = await renderPreTestCheck();
+    const session = { startedAt: new Date().toISOString() };
+    await writeRecords(store, (writer) =>
+      storeSessionDetails(writer, buildForcedDetails({ session })),
+    );
+    await typeText('Height', '163');
+
+    await pressButton('None apply, continue');
+    await pressButton('Correct 1 test');
+    await advanceTime(100);
+
+    expect(findRecord(store.database, 'session', 'session-1')?.demographics.heightCm).toBe(163);
+    expect(screen.getByText('Start trial 1')).toBeVisible();
   });
 
   it('starts one session on a double tap', async () => {

@@ -25,7 +25,7 @@ function PatientEditor({ patient }: { patient: Patient }): ReactElement {
         onSave={(fields) =>
           savePatientChanges(
             account,
-            patient.id,
+            initialPatient,
             getPatientChanges(initialPatient, fields, new Date()),
           )
         }

@@ -8,9 +8,9 @@ import { SelectField } from '@/panel/src/ui/SelectField';
 import { TextField } from '@/panel/src/ui/TextField';
 import type { PatientFormValues } from '@/src/shared/forms/patient-form';
 import {
-  DIAGNOSIS_OPTIONS,
-  ETHNICITY_OPTIONS,
-  SEX_OPTIONS,
+  listDiagnosisOptions,
+  listEthnicityOptions,
+  listSexOptions,
 } from '@/src/shared/forms/patient-options';
 import { canEditStudyCode } from '@/src/shared/forms/study-code-access';
 
@@ -41,11 +41,11 @@ export function PatientFormFields({ register, errors }: PatientFormFieldsProps):
       <section className="card stack">
         <h2>{t('form.referenceSection')}</h2>
         <div className="field-grid">
-          <SelectField {...bindField('sex')} options={SEX_OPTIONS} emptyLabel={emptyLabel} />
+          <SelectField {...bindField('sex')} options={listSexOptions()} emptyLabel={emptyLabel} />
           <TextField {...bindField('dob')} placeholder={t('ui:picker.placeholder.date')} />
           <SelectField
             {...bindField('ethnicity')}
-            options={ETHNICITY_OPTIONS}
+            options={listEthnicityOptions()}
             emptyLabel={emptyLabel}
             hint={t('form.ethnicityHint')}
           />
@@ -66,7 +66,7 @@ export function PatientFormFields({ register, errors }: PatientFormFieldsProps):
         <h2>{t('form.careSection')}</h2>
         <fieldset>
           <legend>{t('form.diagnoses')}</legend>
-          {DIAGNOSIS_OPTIONS.map(({ value, label }) => (
+          {listDiagnosisOptions().map(({ value, label }) => (
             <label key={value} className="checkbox">
               <input type="checkbox" value={value} {...register('diagnoses')} />
               {label}

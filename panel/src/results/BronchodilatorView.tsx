@@ -1,75 +1,90 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { usePageState } from '@/panel/src/data/page-state';
 import { useLiveRecord } from '@/panel/src/data/use-live-records';
 import { ComparisonView } from '@/panel/src/results/ComparisonView';
-import { SessionView } from '@/panel/src/results/SessionView';
+import { SessionView, type SessionViewProps } from '@/panel/src/results/SessionView';
+import { SpirometryView } from '@/panel/src/results/SpirometryView';
+import { TestFrame } from '@/panel/src/results/TestFrame';
 import { SessionDetailsLoader } from '@/panel/src/sessions/SessionDetailsLoader';
 import { Banner } from '@/panel/src/ui/Banner';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
 import { SegmentedControl } from '@/panel/src/ui/SegmentedControl';
-import { compareSessions } from '@/src/clinical/bronchodilator/compare-sessions';
+import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import { bdTestSchema, type BdTest } from '@/src/records/bd-test';
+import type { Patient } from '@/src/records/patient';
 import { COLLECTIONS } from '@/src/records/server-documents';
-import type { Session } from '@/src/records/session';
 import { getTestTitle } from '@/src/shared/presentation/labels';
 
 const COMPARISON_TAB = 'comparison';
 
-function ComparisonLoader({ bdTest }: { bdTest: BdTest }): ReactElement {
-  const { preId, postId } = bdTest;
+type BronchodilatorTabsProps = Pick<Comparison, 'bdTest' | 'pre' | 'post'> & { patient: Patient };
 
+function BronchodilatorTabs({ bdTest, pre, post, patient }: BronchodilatorTabsProps): ReactElement {
+  const { t } = useTranslation(['panel', 'comparison']);
+  // COMPARISON_TAB, or the id of the session to show.
+  const [tab, setTab] = usePageState('bronchodilatorTab', COMPARISON_TAB);
+  const sessions = post ? [pre, post] : [pre];
+  const shownDetails = sessions.find(({ session }) => session.id === tab);
+  const options = [
+    { value: COMPARISON_TAB, label: t('result.comparison') },
+    { value: pre.session.id, label: t('comparison:table.pre') },
+    ...(post ? [{ value: post.session.id, label: t('comparison:table.post') }] : []),
+  ];
+
+  return (
+    <TestFrame test={{ bdTest, sessions }} patient={patient}>
+      <SegmentedControl label={t('result.view')} options={options} value={tab} onChange={setTab} />
+      {shownDetails ? (
+        <SpirometryView key={tab} details={shownDetails} />
+      ) : (
+        <ComparisonView comparison={compareSessions(bdTest, pre, post)} />
+      )}
+    </TestFrame>
+  );
+}
+
+/** The post session of an open test is still on its phone. */
+function PairLoader(props: { bdTest: BdTest; patient: Patient }): ReactElement {
+  const { preId, postId, closedAt } = props.bdTest;
   return (
     <SessionDetailsLoader sessionId={preId}>
       {(pre) =>
-        postId ? (
+        postId && closedAt ? (
           <SessionDetailsLoader sessionId={postId}>
-            {(post) => <ComparisonView comparison={compareSessions(bdTest, pre, post)} />}
+            {(post) => <BronchodilatorTabs {...props} pre={pre} post={post} />}
           </SessionDetailsLoader>
         ) : (
-          <ComparisonView comparison={compareSessions(bdTest, pre, null)} />
+          <BronchodilatorTabs {...props} pre={pre} post={null} />
         )
       }
     </SessionDetailsLoader>
   );
 }
 
-function BronchodilatorTabs({ bdTest }: { bdTest: BdTest }): ReactElement {
-  const { t } = useTranslation(['panel', 'comparison']);
-  // COMPARISON_TAB, or the id of the session to show.
-  const [tab, setTab] = useState(COMPARISON_TAB);
-  const options = [
-    { value: COMPARISON_TAB, label: t('result.comparison') },
-    { value: bdTest.preId, label: t('comparison:table.pre') },
-    ...(bdTest.postId ? [{ value: bdTest.postId, label: t('comparison:table.post') }] : []),
-  ];
-
-  return (
-    <>
-      <SegmentedControl label={t('result.view')} options={options} value={tab} onChange={setTab} />
-      {tab === COMPARISON_TAB ? (
-        <ComparisonLoader bdTest={bdTest} />
-      ) : (
-        <SessionView sessionId={tab} />
-      )}
-    </>
-  );
-}
-
-/** A bronchodilator test is uploaded when it is closed, which is after its pre session. */
-export function BronchodilatorView({ session }: { session: Session }): ReactElement {
+/** A session can reach the server before its bronchodilator test, or outlive it. */
+export function BronchodilatorView({ session, patient }: SessionViewProps): ReactElement {
   const { t } = useTranslation('panel');
+  const [openedAt] = useState(() => new Date());
   const bdTestState = useLiveRecord(COLLECTIONS.bdTest, session.bdPairId, bdTestSchema);
   const singleSession = (
     <>
       <Banner tone="info" text={t('result.noComparison', { title: getTestTitle(session) })} />
-      <SessionView sessionId={session.id} />
+      <SessionView session={session} patient={patient} />
     </>
   );
 
   return (
     <LiveContent state={bdTestState}>
-      {(bdTest) => (bdTest ? <BronchodilatorTabs bdTest={bdTest} /> : singleSession)}
+      {(bdTest) =>
+        bdTest ? (
+          <PairLoader bdTest={applyExpiry(bdTest, openedAt)} patient={patient} />
+        ) : (
+          singleSession
+        )
+      }
     </LiveContent>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CurvesCard } from '@/panel/src/results/CurvesCard';
+import { ChangeCard } from '@/panel/src/results/ChangeCard';
+import { ForcedCurves } from '@/panel/src/results/ForcedCurves';
 import { Headline } from '@/panel/src/results/Headline';
 import { KeyValueCard } from '@/panel/src/results/KeyValueCard';
 import { ResultTable } from '@/panel/src/results/ResultTable';
@@ -13,31 +14,31 @@ import { presentComparison } from '@/src/shared/presentation/bronchodilator/pres
 
 export function ComparisonView({ comparison }: { comparison: Comparison }): ReactElement {
   const { t } = useTranslation('comparison');
-  const { bdTest, pre } = comparison;
+  const { bdTest, pre, post } = comparison;
   const model = presentComparison(comparison, DEFAULT_UNITS);
+  const series = buildComparisonSeries(comparison);
 
   return (
     <>
       <Headline headline={model.headline} notices={model.notices} comment={bdTest.comment} />
+      <ResultTable table={model.table} />
       <div className="columns">
         <div className="stack">
-          <ResultTable table={model.table} />
+          <ChangeCard sessions={post ? [pre.session, post.session] : [pre.session]} />
           <ZScoreCard rows={model.zScoreRows} />
-          <KeyValueCard
-            title={t('section.interpretation')}
-            rows={model.interpretationRows}
-            layout="stacked"
-          />
+          <KeyValueCard title={t('section.quality')} rows={model.qualityRows} />
+          <KeyValueCard title={t('section.dose')} rows={model.doseRows} />
           <KeyValueCard
             title={t('section.guidelines')}
             rows={model.guidelineRows}
             layout="stacked"
           />
         </div>
-        <div className="stack">
-          <CurvesCard series={buildComparisonSeries(comparison)} results={pre.results} />
-          <KeyValueCard title={t('section.dose')} rows={model.doseRows} />
-        </div>
+        {series.length > 0 && (
+          <section className="card stack">
+            <ForcedCurves series={series} results={pre.results} />
+          </section>
+        )}
       </div>
       <p className="caption">{model.footnote}</p>
     </>

@@ -18,7 +18,11 @@ export function KeyValueCard({
         {rows.map(({ label, value }, rowIndex) => (
           <div key={rowIndex}>
             <dt>{label}</dt>
-            <dd className="user-text">{value}</dd>
+            {value.split('\n').map((line, lineIndex) => (
+              <dd key={lineIndex} className="user-text">
+                {line}
+              </dd>
+            ))}
           </div>
         ))}
       </dl>

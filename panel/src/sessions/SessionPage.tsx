@@ -17,7 +17,8 @@ import { getTestTitle } from '@/src/shared/presentation/labels';
 
 function SessionOverview({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation('panel');
-  const { id, patientId, bdPairId, startedAt } = session;
+  const { patientId, bdPairId, startedAt } = session;
+  const View = bdPairId ? BronchodilatorView : SessionView;
 
   return (
     <PatientLoader patientId={patientId}>
@@ -27,7 +28,7 @@ function SessionOverview({ session }: { session: Session }): ReactElement {
           subtitle={<Link to={`/patients/${patientId}`}>{formatIdentityLine(patient)}</Link>}
           action={<time className="secondary">{formatDateTime(startedAt)}</time>}
         >
-          {bdPairId ? <BronchodilatorView session={session} /> : <SessionView sessionId={id} />}
+          <View session={session} patient={patient} />
         </Page>
       )}
     </PatientLoader>

@@ -1,32 +1,38 @@
 import {
+  getFallCautions,
+  getFetCautions,
+  getGradeCautions,
+  getWaitCautions,
+  type ComparisonCaution,
+} from '@/src/clinical/bronchodilator/comparison-cautions';
+import {
   decideVerdict,
   getEvaluableFigures,
-  RESPONSE_LIMIT_PCT_PRED,
   type Decision,
-  type ResponseFigure,
 } from '@/src/clinical/bronchodilator/decide-verdict';
 import {
+  assessChildCriterion,
   assessGinaCriterion,
   assessGoldCriterion,
-  type GinaCriterion,
+  type BaselineCriterion,
   type GoldCriterion,
 } from '@/src/clinical/bronchodilator/guideline-criteria';
 import {
   calculateParameterChange,
   type ParameterChange,
 } from '@/src/clinical/bronchodilator/parameter-change';
+import { measureActualWait, type ActualWait } from '@/src/clinical/bronchodilator/wait';
 import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
+import { isAcceptableGrade } from '@/src/clinical/interpretation/interpret-spirometry';
 import {
-  interpretSpirometry,
-  isLowGrade,
-} from '@/src/clinical/interpretation/interpret-spirometry';
+  getObstructionStatus,
+  type ObstructionStatus,
+} from '@/src/clinical/interpretation/patterns';
 import { toMilliseconds } from '@/src/clinical/signal/units';
 import type { BdTest } from '@/src/records/bd-test';
-import type { Grade, Session } from '@/src/records/session';
+import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 
-export const LONG_WAIT_LIMIT_MIN = 60;
-export const FET_INCREASE_LIMIT_S = 2;
 const ADULT_AGE_YEARS = 18;
 
 type ComparedParam = 'FEV1' | 'FVC' | 'FEV1FVC' | 'PEF' | 'FEF2575';
@@ -35,27 +41,23 @@ type ObstructionOutcome = 'absent' | 'resolved' | 'persists' | 'post_only';
 /** The FET of the trial that gave each session's reported FVC. */
 type FetChange = { preS: number | null; postS: number | null; changeS: number | null };
 
-export type ComparisonCaution =
-  | { code: 'pre_low_grade' | 'post_low_grade'; grade: Grade }
-  | { code: 'wait_overridden'; reason: string }
-  | { code: 'long_wait'; waitMin: number }
-  | { code: 'longer_fet'; changeS: number }
-  | ({ code: 'fall' } & ResponseFigure);
-
 export type Comparison = {
   bdTest: BdTest;
   pre: SessionDetails;
-  /** Null unless the post session is completed. */
+  /** Null unless the test is closed and its post session is completed. */
   post: SessionDetails | null;
   changes: Record<ComparedParam, ParameterChange>;
   fet: FetChange;
+  wait: ActualWait | null;
+  /** Under the current rules. Results show bdTest.verdict, which is the stored one. */
   decision: Decision;
   cautions: ComparisonCaution[];
-  /** Null unless both sessions have a pattern. */
+  /** Null unless each session shows obstruction or rules it out. */
   obstruction: ObstructionOutcome | null;
-  /** gina and gold are null under age 18, and without the values that they need. */
-  gina: GinaCriterion | null;
+  /** gina and gold apply from age 18, and child below it. Each is null without its values. */
+  gina: BaselineCriterion | null;
   gold: GoldCriterion | null;
+  child: BaselineCriterion | null;
 };
 
 function compareFet(pre: SessionDetails, post: SessionDetails | null): FetChange {
@@ -80,44 +82,18 @@ function compareParameters(
   };
 }
 
-function compareObstruction(pre: SessionDetails, post: SessionDetails): ObstructionOutcome | null {
-  const wasObstructed = interpretSpirometry(pre.results, pre.session.grade).isObstructed;
-  const { isObstructed } = interpretSpirometry(post.results, post.session.grade);
-  if (wasObstructed === null || isObstructed === null) return null;
-  if (wasObstructed) return isObstructed ? 'persists' : 'resolved';
-  return isObstructed ? 'post_only' : 'absent';
+/** Algorithm version 1 stored a non-obstructive pattern at any grade, so the grade is checked too. */
+function assessObstruction({ interpretation, grade }: Session): ObstructionStatus {
+  const status = getObstructionStatus(interpretation);
+  return status === 'absent' && !isAcceptableGrade(grade) ? 'undetermined' : status;
 }
 
-/** Grade F is not a caution, because it makes the verdict incomplete. */
-function getGradeCautions(
-  code: 'pre_low_grade' | 'post_low_grade',
-  session?: Session,
-): ComparisonCaution[] {
-  const grade = session?.grade;
-  return grade && grade !== 'F' && isLowGrade(grade) ? [{ code, grade }] : [];
-}
-
-function getWaitCautions({ overrideReason, actualWaitMin }: BdTest): ComparisonCaution[] {
-  const cautions: ComparisonCaution[] = [];
-  if (overrideReason !== null) cautions.push({ code: 'wait_overridden', reason: overrideReason });
-  if (actualWaitMin !== null && actualWaitMin > LONG_WAIT_LIMIT_MIN) {
-    cautions.push({ code: 'long_wait', waitMin: actualWaitMin });
-  }
-  return cautions;
-}
-
-/** In obstruction, a longer blow raises FVC without any bronchodilation. */
-function getFetCautions(decision: Decision, { changeS }: FetChange): ComparisonCaution[] {
-  const isFvcOnly =
-    decision.verdict === 'positive' && decision.figures.every(({ param }) => param === 'FVC');
-  const isLonger = changeS !== null && changeS > FET_INCREASE_LIMIT_S;
-  return isFvcOnly && isLonger ? [{ code: 'longer_fet', changeS }] : [];
-}
-
-function getFallCautions(figures: ResponseFigure[]): ComparisonCaution[] {
-  return figures
-    .filter(({ changePctPred }) => changePctPred < -RESPONSE_LIMIT_PCT_PRED)
-    .map((figure) => ({ code: 'fall', ...figure }));
+function compareObstruction(pre: Session, post: Session): ObstructionOutcome | null {
+  const preStatus = assessObstruction(pre);
+  const postStatus = assessObstruction(post);
+  if (preStatus === 'undetermined' || postStatus === 'undetermined') return null;
+  if (preStatus === 'present') return postStatus === 'present' ? 'persists' : 'resolved';
+  return postStatus === 'present' ? 'post_only' : 'absent';
 }
 
 /** Takes evaluated sessions. A storedPost that is in progress or abandoned counts as missing. */
@@ -126,9 +102,11 @@ export function compareSessions(
   pre: SessionDetails,
   storedPost: SessionDetails | null,
 ): Comparison {
-  const post = storedPost?.session.status === 'completed' ? storedPost : null;
+  const isComplete = bdTest.closedAt !== null && storedPost?.session.status === 'completed';
+  const post = isComplete ? storedPost : null;
   const changes = compareParameters(pre, post);
   const fet = compareFet(pre, post);
+  const wait = post && measureActualWait(bdTest, post);
   const decision = decideVerdict(changes, pre.session, post && post.session);
   const evaluableFigures = post ? getEvaluableFigures(changes, pre.session, post.session) : [];
   const isFev1Evaluable = evaluableFigures.some(({ param }) => param === 'FEV1');
@@ -139,16 +117,28 @@ export function compareSessions(
     post,
     changes,
     fet,
+    wait,
     decision,
     cautions: [
       ...getFallCautions(evaluableFigures),
       ...getGradeCautions('pre_low_grade', pre.session),
       ...getGradeCautions('post_low_grade', post?.session),
-      ...getWaitCautions(bdTest),
-      ...getFetCautions(decision, fet),
+      ...getWaitCautions(bdTest, wait),
+      ...getFetCautions(decision, fet.changeS),
     ],
-    obstruction: post && compareObstruction(pre, post),
+    obstruction: post && compareObstruction(pre.session, post.session),
     gina: isAdult && isFev1Evaluable ? assessGinaCriterion(changes.FEV1) : null,
-    gold: isAdult && post ? assessGoldCriterion(post.results) : null,
+    gold: isAdult && post ? assessGoldCriterion(post) : null,
+    child: !isAdult && isFev1Evaluable ? assessChildCriterion(changes.FEV1) : null,
   };
+}
+
+/** Derives the calculated fields of bdTest from its evaluated sessions. */
+export function evaluateBdTest(
+  bdTest: BdTest,
+  pre: SessionDetails,
+  post: SessionDetails | null,
+): BdTest {
+  const { decision, wait } = compareSessions(bdTest, pre, post);
+  return { ...bdTest, verdict: decision.verdict, actualWaitMin: wait && wait.firstBlowMin };
 }

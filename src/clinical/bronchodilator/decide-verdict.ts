@@ -1,12 +1,12 @@
 import type { ParameterChange } from '@/src/clinical/bronchodilator/parameter-change';
-import type { Grade, Session } from '@/src/records/session';
+import { isAcceptableGrade } from '@/src/clinical/interpretation/interpret-spirometry';
+import type { Session } from '@/src/records/session';
 
 /** ERS/ATS 2022. A change of exactly this size is not a response. */
 export const RESPONSE_LIMIT_PCT_PRED = 10;
 
 const RESPONSE_PARAMS = ['FEV1', 'FVC'] as const;
 const GRADE_FIELDS = { FEV1: 'fev1Grade', FVC: 'fvcGrade' } as const;
-const EVALUABLE_GRADES: readonly (Grade | null)[] = ['A', 'B', 'C', 'D', 'E'];
 
 type ResponseParam = (typeof RESPONSE_PARAMS)[number];
 export type ResponseFigure = { param: ResponseParam; changePctPred: number };
@@ -29,7 +29,7 @@ export function getEvaluableFigures(
   return RESPONSE_PARAMS.flatMap((param) => {
     const { changePctPred } = changes[param];
     const isGraded = [pre, post].every((session) =>
-      EVALUABLE_GRADES.includes(session[GRADE_FIELDS[param]]),
+      isAcceptableGrade(session[GRADE_FIELDS[param]]),
     );
     return isGraded && changePctPred !== null ? [{ param, changePctPred }] : [];
   });

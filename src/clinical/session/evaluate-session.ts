@@ -44,8 +44,11 @@ function evaluateForcedTrials(session: Session, trials: Trial[]): Evaluation {
     FEF2575: reported.fef2575Lps,
   };
   const results = buildResults(session, values, equationSet);
-  const { pattern } = interpretSpirometry(results, grades.grade);
-  return { results, equationSet, interpretation: pattern, grades };
+  const interpretation = interpretSpirometry(results, {
+    ...grades,
+    isFvcWaived: reported.isFvcWaived,
+  });
+  return { results, equationSet, interpretation, grades };
 }
 
 function evaluateSlowTrials(session: Session, trials: Trial[]): Evaluation {

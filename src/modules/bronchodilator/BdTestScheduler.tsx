@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-import { getWaitDeadline, isBdTestExpired } from '@/src/clinical/bronchodilator/wait';
+import { getWaitDeadline, isBdTestInProgress } from '@/src/clinical/bronchodilator/wait';
 import type { LocalNotification } from '@/src/lib/notifications/notifications';
 import { closeExpiredBdTests } from '@/src/modules/bronchodilator/open-bd-tests';
 import { useOpenBdTests } from '@/src/modules/bronchodilator/use-open-bd-tests';
@@ -38,7 +38,7 @@ function useExpiry(openTests: BdTest[]): void {
 
     function checkExpiry(): void {
       const now = new Date();
-      if (!openTests.some((bdTest) => isBdTestExpired(bdTest, now))) return;
+      if (openTests.every((bdTest) => isBdTestInProgress(bdTest, now))) return;
       // A failed write leaves the test open, and the next poll retries it.
       store.tryTransaction((writer) => closeExpiredBdTests(writer, now));
     }

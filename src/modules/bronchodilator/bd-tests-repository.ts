@@ -1,61 +1,57 @@
-import { DEFAULT_DOSE_PRESET } from '@/src/clinical/bronchodilator/presets';
-import { calculateActualWaitMin, isWaitComplete } from '@/src/clinical/bronchodilator/wait';
+import { createBdTest } from '@/src/clinical/bronchodilator/create-bd-test';
+import { isWaitComplete } from '@/src/clinical/bronchodilator/wait';
+import { evaluateSession } from '@/src/clinical/session/evaluate-session';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { findSessionBdTest, recalculateVerdict } from '@/src/modules/sessions/session-pairs';
+import { insertOwnBdTest } from '@/src/modules/sessions/own-bd-tests';
+import {
+  findSessionBdTest,
+  getTestDetails,
+  recalculateVerdict,
+} from '@/src/modules/sessions/session-pairs';
 import {
   insertSession,
-  listTrials,
+  refreshPriorDoses,
   saveSessionChanges,
-  type NewSessionFields,
 } from '@/src/modules/sessions/sessions-repository';
-import type { BdTest } from '@/src/records/bd-test';
+import type { Dose } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
 
-type NewBdTest = { bdTestId: string; sessionFields: Omit<NewSessionFields, 'type'> };
 type NewPostSession = { bdTestId: string; sessionId: string; overrideReason: string | null };
 
-/** Starts a bronchodilator test, and returns its pre session. */
-export function insertBdTest(
-  writer: RecordWriter,
-  { bdTestId, sessionFields }: NewBdTest,
-): Session {
-  const pre = insertSession(writer, { ...sessionFields, type: 'bd_pre', bdPairId: bdTestId });
-  writer.saveRecord('bdTest', {
-    ...DEFAULT_DOSE_PRESET,
-    id: bdTestId,
-    ownerId: pre.ownerId,
-    patientId: pre.patientId,
-    preId: pre.id,
-    postId: null,
-    dosedAt: null,
-    actualWaitMin: null,
-    overrideReason: null,
-    verdict: 'incomplete',
-    comment: null,
-    startedAt: pre.startedAt,
-    closedAt: null,
-  });
-  return pre;
+const NO_POST_SESSION = { postId: null, actualWaitMin: null, overrideReason: null };
+
+/** Makes a forced session the pre session of a new bronchodilator test, and returns that test's id. */
+export function insertBdTest(writer: RecordWriter, pre: Session): string {
+  const bdTest = createBdTest(pre);
+  saveSessionChanges(writer, pre.id, { type: 'bd_pre', bdPairId: bdTest.id, comment: null });
+  insertOwnBdTest(writer, bdTest);
+  return bdTest.id;
 }
 
-export function reopenPreSession(writer: RecordWriter, bdTestId: string): void {
-  const { preId, dosedAt } = getRecord(writer.database, 'bdTest', bdTestId);
-  if (dosedAt !== null) throw new Error(`dosedAt must be null to add trials, received ${dosedAt}`);
-  saveSessionChanges(writer, preId, { status: 'in_progress' });
+/** Records or edits the dose of an open test. A forced session becomes a pre session only here. */
+export function saveDose(writer: RecordWriter, preId: string, dose: Dose): string {
+  const pre = getRecord(writer.database, 'session', preId);
+  const bdTestId = pre.bdPairId ?? insertBdTest(writer, pre);
+  writer.updateRecord('bdTest', bdTestId, dose);
+  refreshPriorDoses(writer, pre.patientId, pre.startedAt);
+  return bdTestId;
 }
 
-/** Returns the id of the post session. A repeated call returns the session that it already made. */
+export function reopenPreSession(writer: RecordWriter, pre: Session): void {
+  const dosedAt = findSessionBdTest(writer.database, pre)?.dosedAt;
+  if (dosedAt) throw new Error(`dosedAt must be null to add trials, received ${dosedAt}`);
+  saveSessionChanges(writer, pre.id, { status: 'in_progress' });
+}
+
 export function startPostSession(
   writer: RecordWriter,
   { bdTestId, sessionId, overrideReason }: NewPostSession,
-): string {
+): void {
   const { database } = writer;
   const bdTest = getRecord(database, 'bdTest', bdTestId);
-  if (bdTest.postId !== null) return bdTest.postId;
-
-  const now = new Date();
-  const isEarly = !isWaitComplete(bdTest, now);
+  if (bdTest.postId !== null) throw new Error(`bdTestId "${bdTestId}" already has a post session`);
+  const isEarly = !isWaitComplete(bdTest, new Date());
   if (bdTest.dosedAt === null || (isEarly && overrideReason === null)) {
     throw new Error(`bdTestId "${bdTestId}" needs a completed wait or an overrideReason`);
   }
@@ -71,29 +67,27 @@ export function startPostSession(
   });
   writer.updateRecord('bdTest', bdTestId, {
     postId: sessionId,
-    actualWaitMin: calculateActualWaitMin(bdTest.dosedAt, now),
     overrideReason: isEarly ? overrideReason : null,
   });
-  return sessionId;
 }
-
-const NO_POST_SESSION = { postId: null, actualWaitMin: null, overrideReason: null };
 
 export function closeBdTestWithoutPost(writer: RecordWriter, bdTestId: string): void {
   const closedAt = new Date().toISOString();
   writer.updateRecord('bdTest', bdTestId, { ...NO_POST_SESSION, closedAt });
 }
 
-/** The wait ends at the first trial, which a restart or a flat device can delay. */
-function closeBdTestWithPost(writer: RecordWriter, { id, dosedAt }: BdTest, post: Session): void {
-  const firstTrialAt = listTrials(writer.database, post.id).at(0)?.recordedAt ?? post.startedAt;
-  writer.updateRecord('bdTest', id, {
-    postId: post.id,
-    actualWaitMin:
-      dosedAt === null ? null : calculateActualWaitMin(dosedAt, new Date(firstTrialAt)),
-    closedAt: new Date().toISOString(),
-  });
-  recalculateVerdict(writer, id);
+/** Another device can correct or move the pre session while the post session is in progress. */
+function closeBdTestWithPost(writer: RecordWriter, bdTestId: string, postId: string): void {
+  const [pre, storedPost] = getTestDetails(writer.database, postId).sessions;
+  const { patientId, demographics } = pre.session;
+  const post = evaluateSession(
+    { ...storedPost.session, patientId, demographics },
+    storedPost.trials,
+  );
+  writer.saveRecord('session', post.session);
+  writer.saveRecord('sessionResults', { id: postId, results: post.results });
+  writer.updateRecord('bdTest', bdTestId, { postId, closedAt: new Date().toISOString() });
+  recalculateVerdict(writer, bdTestId);
 }
 
 /**
@@ -105,12 +99,12 @@ export function applySessionEnd(writer: RecordWriter, session: Session): void {
   if (bdTest === null) return;
   const status = findRecord(writer.database, 'session', session.id)?.status ?? 'deleted';
 
-  if (session.type === 'bd_pre') {
+  if (session.id === bdTest.preId) {
     if (status === 'deleted') writer.deleteRecord('bdTest', bdTest.id);
     if (status === 'abandoned') closeBdTestWithoutPost(writer, bdTest.id);
   } else if (status === 'deleted') {
     writer.updateRecord('bdTest', bdTest.id, NO_POST_SESSION);
   } else {
-    closeBdTestWithPost(writer, bdTest, session);
+    closeBdTestWithPost(writer, bdTest.id, session.id);
   }
 }

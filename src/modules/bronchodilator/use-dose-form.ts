@@ -1,34 +1,31 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
-import {
-  buildDoseSchema,
-  getDoseFormValues,
-  type Dose,
-  type DoseFormValues,
-} from '@/src/modules/bronchodilator/dose-form';
+import { saveDose } from '@/src/modules/bronchodilator/bd-tests-repository';
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
+import { buildDoseSchema, getDoseFormValues, type DoseForm } from '@/src/shared/forms/dose-form';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 
-export type DoseForm = UseFormReturn<DoseFormValues, unknown, Dose>;
+type DoseFormState = {
+  form: DoseForm;
+  submitDose: (onSaved?: (bdTestId: string) => void) => Promise<void>;
+  writeError: string | undefined;
+};
 
-type DoseFormState = { form: DoseForm; submitDose: () => void; writeError: string | undefined };
-
-export function useDoseForm(
-  bdTest: BdTest,
-  pre: SessionDetails,
-  onSaved?: () => void,
-): DoseFormState {
+export function useDoseForm(bdTest: BdTest, pre: SessionDetails): DoseFormState {
   const { commitWrite, writeError } = useLocalWrite();
   const form = useForm({
-    resolver: zodResolver(buildDoseSchema(bdTest, pre)),
+    resolver: zodResolver(buildDoseSchema(bdTest, [pre])),
     defaultValues: getDoseFormValues(bdTest),
   });
 
-  function saveDose(dose: Dose): void {
-    commitWrite((writer) => writer.updateRecord('bdTest', bdTest.id, dose), onSaved);
-  }
-
-  return { form, submitDose: form.handleSubmit(saveDose), writeError };
+  return {
+    form,
+    submitDose: (onSaved) =>
+      form.handleSubmit((dose) =>
+        commitWrite((writer) => saveDose(writer, pre.session.id, dose), onSaved),
+      )(),
+    writeError,
+  };
 }

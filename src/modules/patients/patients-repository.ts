@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import { patients, sessions } from '@/src/lib/database/tables';
+import { patients } from '@/src/lib/database/tables';
 import { getPatientIdKey, getSearchTerms } from '@/src/records/patient-keys';
 
 export const PATIENT_PAGE_SIZE = 50;
@@ -54,14 +54,4 @@ export function hasDuplicateIdNo(
     .limit(1)
     .get();
   return duplicate !== undefined;
-}
-
-export function hasSessions(database: Database, patientId: string): boolean {
-  const session = database
-    .select({ id: sessions.id })
-    .from(sessions)
-    .where(eq(sessions.patientId, patientId))
-    .limit(1)
-    .get();
-  return session !== undefined;
 }

@@ -1,61 +1,56 @@
 import { z } from 'zod';
 
-import type { EnteredDemographics } from '@/src/modules/results/corrections-repository';
-import { ETHNICITIES, SEXES, type Patient } from '@/src/records/patient';
+import { isOnOrAfterDate } from '@/src/clinical/session/correction-offers';
+import { CORRECTION_REASON_MAX_LENGTH } from '@/src/records/correction';
+import { ETHNICITIES, SEXES, type PatientDetails } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
-import { formatCalendarDate, formatDateInput, toCalendarDate } from '@/src/shared/format/dates';
-import { getChangedFields } from '@/src/shared/forms/changed-fields';
-import { buildDobSchema, heightSchema, weightSchema } from '@/src/shared/forms/demographic-fields';
+import { formatCalendarDate, formatDateInput } from '@/src/shared/format/dates';
+import { buildTextSchema } from '@/src/shared/format/field-schemas';
+import {
+  buildDobSchema,
+  buildHeightSchema,
+  buildWeightSchema,
+} from '@/src/shared/forms/demographic-fields';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
-const translate = getTranslator('results');
+const translate = getTranslator('corrections');
 
-export type CorrectionFormValues = Pick<Patient, 'sex' | 'ethnicity'> &
-  Record<'dob' | 'heightCm' | 'weightKg', string>;
+export type CorrectionFormValues = Pick<PatientDetails, 'sex' | 'ethnicity'> &
+  Record<'dob' | 'heightCm' | 'weightKg' | 'reason', string>;
+export type CorrectionFields = PatientDetails & { reason: string };
 
-export function isBornBySession(dob: string, { startedAt }: Session): boolean {
-  return dob <= toCalendarDate(startedAt);
-}
-
-export function buildCorrectionSchema(
-  session: Session,
-  initialDob: string,
-): z.ZodType<EnteredDemographics, CorrectionFormValues> {
-  return z.object({
-    sex: z.enum(SEXES),
-    dob: buildDobSchema(initialDob).refine(
-      (dob) => isBornBySession(dob, session),
-      translate('correction.dobAfterTest', { date: formatCalendarDate(session.startedAt) }),
-    ),
-    heightCm: heightSchema,
-    weightKg: weightSchema,
-    ethnicity: z.enum(ETHNICITIES),
+export function buildReasonSchema(): z.ZodType<string, string> {
+  return buildTextSchema({
+    maxLength: CORRECTION_REASON_MAX_LENGTH,
+    requiredMessage: translate('reason.required'),
   });
 }
 
-export function getCorrectionFormValues(demographics: EnteredDemographics): CorrectionFormValues {
-  const { sex, dob, heightCm, weightKg, ethnicity } = demographics;
+export function buildCorrectionSchema(
+  { startedAt }: Session,
+  initialDob: string,
+): z.ZodType<CorrectionFields, CorrectionFormValues> {
+  return z.object({
+    sex: z.enum(SEXES),
+    dob: buildDobSchema(initialDob).refine(
+      (dob) => isOnOrAfterDate(startedAt, dob),
+      translate('form.dobAfterTest', { date: formatCalendarDate(startedAt) }),
+    ),
+    heightCm: buildHeightSchema(),
+    weightKg: buildWeightSchema(),
+    ethnicity: z.enum(ETHNICITIES),
+    reason: buildReasonSchema(),
+  });
+}
+
+export function getCorrectionFormValues(details: PatientDetails): CorrectionFormValues {
+  const { sex, dob, heightCm, weightKg, ethnicity } = details;
   return {
     sex,
     dob: formatDateInput(dob),
     heightCm: String(heightCm),
     weightKg: String(weightKg ?? ''),
     ethnicity,
+    reason: translate('reason.default'),
   };
-}
-
-/**
- * Returns the corrected fields whose wrong value patient still has. A height that was measured again
- * since the session is therefore kept.
- */
-export function getSharedCorrections(
-  patient: Patient,
-  { demographics }: Session,
-  corrected: EnteredDemographics,
-): Partial<EnteredDemographics> {
-  const entries = Object.entries(getChangedFields(demographics, corrected)).filter(([name]) => {
-    const field = name as keyof EnteredDemographics;
-    return patient[field] === demographics[field];
-  });
-  return Object.fromEntries(entries);
 }

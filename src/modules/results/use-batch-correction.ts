@@ -1,26 +1,31 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
-import { findRecord } from '@/src/lib/database/record-rows';
 import {
-  isSessionOutdated,
-  listMissingSessionIds,
-  saveCorrection,
-} from '@/src/modules/results/corrections-repository';
+  hasDetails,
+  selectOfferedDetails,
+  type DetailsChange,
+} from '@/src/clinical/session/correction-offers';
+import { findRecord } from '@/src/lib/database/record-rows';
+import { logError } from '@/src/lib/error-log/error-log';
+import { saveCorrection } from '@/src/modules/results/corrections-repository';
+import { listMissingSessionIds } from '@/src/modules/sessions/session-pairs';
 import { downloadSession } from '@/src/modules/sync/download-session';
-import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
-import type { Patient } from '@/src/records/patient';
+import { type SyncClient } from '@/src/modules/sync/sync-client';
 import type { Session } from '@/src/records/session';
 import { useServices } from '@/src/shared/services/services';
 import { useStore } from '@/src/shared/store/store-context';
 
 /** Reads the session again, because it may have been deleted, moved or corrected meanwhile. */
-function applyPatientDetails({ store }: SyncClient, sessionId: string, patient: Patient): void {
-  const session = findRecord(store.database, 'session', sessionId);
-  if (session?.patientId !== patient.id || !isSessionOutdated(session, patient)) return;
-  const { id: patientId, sex, dob, ethnicity } = patient;
-  const demographics = { ...session.demographics, sex, dob, ethnicity };
-  store.runTransaction((writer) => saveCorrection(writer, session, { patientId, demographics }));
+function applyChange(
+  { store }: SyncClient,
+  { id, patientId }: Session,
+  change: DetailsChange,
+): void {
+  const session = findRecord(store.database, 'session', id);
+  const details = session?.patientId === patientId ? selectOfferedDetails(session, change) : {};
+  if (!hasDetails(details)) return;
+  store.runTransaction((writer) => saveCorrection(writer, id, { kind: 'patient_record', details }));
 }
 
 function yieldToEventLoop(): Promise<void> {
@@ -28,21 +33,24 @@ function yieldToEventLoop(): Promise<void> {
 }
 
 /**
- * Gives sessions the sex, dob and ethnicity of patient, one transaction each, until the screen is
- * left. Resolves to the number of sessions that failed.
+ * Applies change to sessions, one transaction each, until the screen is left. Resolves to the number
+ * of sessions that failed.
  */
-export function useBatchCorrection(patient: Patient): UseMutationResult<number, Error, Session[]> {
+export function useBatchCorrection(
+  change: DetailsChange,
+): UseMutationResult<number, Error, Session[]> {
   const store = useStore();
   const { firebase, network } = useServices();
   const controllerRef = useRef<AbortController>(null);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
-  async function downloadAndCorrect(client: SyncClient, session: Session): Promise<void> {
-    await yieldToEventLoop();
-    throwIfAborted(client);
-    const missingIds = network.isOnline() ? listMissingSessionIds(store.database, session) : [];
+  /** Resolves to false when the trials of session are missing and the phone is offline. */
+  async function downloadAndCorrect(client: SyncClient, session: Session): Promise<boolean> {
+    const missingIds = listMissingSessionIds(store.database, session);
+    if (missingIds.length > 0 && !network.isOnline()) return false;
     for (const sessionId of missingIds) await downloadSession(client, sessionId);
-    applyPatientDetails(client, session.id, patient);
+    applyChange(client, session, change);
+    return true;
   }
 
   return useMutation({
@@ -52,7 +60,12 @@ export function useBatchCorrection(patient: Patient): UseMutationResult<number, 
       const client = { store, firestore: firebase.firestore, signal: controllerRef.current.signal };
       let failureCount = 0;
       for (const session of sessions) {
-        await downloadAndCorrect(client, session).catch(() => (failureCount += 1));
+        await yieldToEventLoop();
+        if (client.signal.aborted) break;
+        const isCorrected = await downloadAndCorrect(client, session).catch((error) =>
+          logError('results.correctTests', error),
+        );
+        if (!isCorrected) failureCount += 1;
       }
       return failureCount;
     },

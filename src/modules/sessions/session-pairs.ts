@@ -1,10 +1,16 @@
-import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import {
+  compareSessions,
+  evaluateBdTest,
+  type Comparison,
+} from '@/src/clinical/bronchodilator/compare-sessions';
+import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import type { Database } from '@/src/lib/database/database-driver';
-import { findRecord } from '@/src/lib/database/record-rows';
+import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
+import { listTrials } from '@/src/modules/sessions/sessions-repository';
 import type { BdTest } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
+import type { TestDetails } from '@/src/records/test-details';
 
 export function findSessionBdTest(database: Database, { bdPairId }: Session): BdTest | null {
   return bdPairId === null ? null : findRecord(database, 'bdTest', bdPairId);
@@ -17,22 +23,54 @@ export function listPairedSessionIds(database: Database, session: Session): stri
   return [...new Set([bdTest.preId, bdTest.postId, session.id])].filter((id) => id !== null);
 }
 
+/**
+ * Returns the ids of those of session and its pair whose trials are not downloaded. The post session
+ * of an open test can be in progress on another phone, and is then not missing.
+ */
+export function listMissingSessionIds(database: Database, session: Session): string[] {
+  const bdTest = findSessionBdTest(database, session);
+  return listPairedSessionIds(database, session).filter((sessionId) => {
+    const status = findRecord(database, 'session', sessionId)?.status;
+    if (status === undefined) return bdTest?.closedAt !== null || sessionId === bdTest.preId;
+    return status !== 'in_progress' && findRecord(database, 'sessionResults', sessionId) === null;
+  });
+}
+
+/** Returns null for a deleted session, and until the trials of its whole test are on this phone. */
+export function findTestDetails(database: Database, sessionId: string): TestDetails | null {
+  const ownSession = findRecord(database, 'session', sessionId);
+  if (ownSession === null || listMissingSessionIds(database, ownSession).length > 0) return null;
+  const sessions = listPairedSessionIds(database, ownSession)
+    .flatMap((id) => findRecord(database, 'session', id) ?? [])
+    .map((session) => ({
+      session,
+      trials: listTrials(database, session.id),
+      results: findRecord(database, 'sessionResults', session.id)?.results ?? [],
+    }));
+  return { bdTest: findSessionBdTest(database, ownSession), sessions };
+}
+
+/** Throws for a test whose trials are not downloaded, which an evaluation would grade F. */
+export function getTestDetails(database: Database, sessionId: string): TestDetails {
+  const test = findTestDetails(database, sessionId);
+  if (test === null)
+    throw new Error(`The test of sessionId "${sessionId}" has no trials on this phone`);
+  return test;
+}
+
 /** Returns null until the details of the test's ended sessions are on this phone. */
 export function findComparison(database: Database, bdTestId: string): Comparison | null {
   const bdTest = findRecord(database, 'bdTest', bdTestId);
-  const pre = bdTest && findSessionDetails(database, bdTest.preId);
-  if (bdTest === null || pre === null) return null;
-  if (bdTest.postId === null || bdTest.closedAt === null) return compareSessions(bdTest, pre, null);
-  const post = findSessionDetails(database, bdTest.postId);
-  return post && compareSessions(bdTest, pre, post);
+  const test = bdTest && findTestDetails(database, bdTest.preId);
+  if (bdTest === null || test === null) return null;
+  const [pre, post = null] = test.sessions;
+  return compareSessions(applyExpiry(bdTest, new Date()), pre, post);
 }
 
 export function recalculateVerdict(writer: RecordWriter, bdTestId: string): void {
-  const comparison = findComparison(writer.database, bdTestId);
-  if (comparison === null) throw new Error(`bdTestId "${bdTestId}" has a session without details`);
-  writer.updateRecord('bdTest', bdTestId, { verdict: comparison.decision.verdict });
-  // Even unchanged, these fields must follow the sessions when two phones correct the same test.
-  writer.queueUpload({ recordType: 'bdTest', recordId: bdTestId }, ['patientId', 'verdict']);
+  const bdTest = getRecord(writer.database, 'bdTest', bdTestId);
+  const [pre, post = null] = getTestDetails(writer.database, bdTest.preId).sessions;
+  writer.saveRecord('bdTest', evaluateBdTest(bdTest, pre, post));
 }
 
 /** Deletes session. A bronchodilator test is deleted whole, with both of its sessions. */

@@ -1,18 +1,23 @@
 import { desc, eq } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 
+import { findPriorDose } from '@/src/clinical/bronchodilator/withholding';
 import { createEmptySession } from '@/src/clinical/session/create-session';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
 import type { Database } from '@/src/lib/database/database-driver';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { sessions, trials } from '@/src/lib/database/tables';
+import {
+  listPatientBdTests,
+  listPatientSessions,
+} from '@/src/modules/sessions/patient-tests-repository';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { Trial } from '@/src/records/trial';
 import { getRefSet } from '@/src/shared/store/account-settings';
 
-export type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> &
-  Partial<Session>;
+type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> & Partial<Session>;
 
 export function listTrials(database: Database, sessionId: string): Trial[] {
   return database
@@ -44,11 +49,16 @@ export function findSessionDetails(database: Database, sessionId: string): Sessi
 
 /** Starts a session now, with the patient's current demographics and the selected reference set. */
 export function insertSession(writer: RecordWriter, fields: NewSessionFields): Session {
-  const session = createEmptySession(getRecord(writer.database, 'patient', fields.patientId), {
+  const emptySession = createEmptySession(getRecord(writer.database, 'patient', fields.patientId), {
     refSet: getRefSet(writer.database),
     startedAt: new Date().toISOString(),
     ...fields,
   });
+  const priorDose = findPriorDose(
+    listPatientBdTests(writer.database, fields.patientId),
+    emptySession,
+  );
+  const session = { ...emptySession, priorDose };
   writer.saveRecord('session', session);
   return session;
 }
@@ -59,6 +69,16 @@ export function saveSessionChanges(
   changes: Partial<Session>,
 ): void {
   writer.updateRecord('session', sessionId, { ...changes, updatedAt: new Date().toISOString() });
+}
+
+/** Updates priorDose from since onwards, after a dose was recorded, corrected or moved. */
+export function refreshPriorDoses(writer: RecordWriter, patientId: string, since: string): void {
+  const bdTests = listPatientBdTests(writer.database, patientId);
+  for (const session of listPatientSessions(writer.database, patientId, since)) {
+    const priorDose = findPriorDose(bdTests, session);
+    if (!isEqual(priorDose, session.priorDose))
+      saveSessionChanges(writer, session.id, { priorDose });
+  }
 }
 
 /** Calculates and stores the results. An abandoned session keeps its trials and results too. */

@@ -1,47 +1,62 @@
-import { differenceInYears } from 'date-fns/differenceInYears';
-import { parseISO } from 'date-fns/parseISO';
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { calculateAgeYears } from '@/src/clinical/age';
 import type { Patient } from '@/src/records/patient';
-import { CONTRAINDICATIONS, preTestCheckSchema } from '@/src/records/pre-test-check';
-import { toCalendarDate } from '@/src/shared/format/dates';
+import {
+  BRONCHODILATOR_CLASSES,
+  CONTRAINDICATIONS,
+  MAX_HOURS_SINCE_DOSE,
+  TEST_PURPOSES,
+  type BronchodilatorClass,
+  type PreTestCheck,
+} from '@/src/records/pre-test-check';
 import { buildDecimalSchema, makeOptional } from '@/src/shared/format/field-schemas';
-import { heightSchema } from '@/src/shared/forms/demographic-fields';
+import { buildHeightSchema } from '@/src/shared/forms/demographic-fields';
 
-const ADULT_HEIGHT_AGE_YEARS = 20;
+type Choices = {
+  isHeightConfirmed: boolean;
+  contraindications: NonNullable<PreTestCheck['contraindications']>;
+  purpose: NonNullable<PreTestCheck['purpose']>;
+};
 
-export const preTestFormSchema = z.object({
-  heightCm: heightSchema,
-  isHeightConfirmed: z.boolean(),
-  contraindications: z.array(z.enum(CONTRAINDICATIONS)),
-  lastBronchodilator: preTestCheckSchema.shape.lastBronchodilator,
-  hoursSinceBronchodilator: makeOptional(
+type PreTestFormInput = Choices & {
+  heightCm: string;
+  medications: { drugClass: BronchodilatorClass; hoursSinceDose: string }[] | null;
+};
+export type PreTestFormValues = Choices & Pick<PreTestCheck, 'medications'> & { heightCm: number };
+export type PreTestControl = Control<PreTestFormInput, unknown, PreTestFormValues>;
+
+export function buildHoursSchema(): z.ZodType<number | null, string> {
+  return makeOptional(
     buildDecimalSchema({
       min: 0,
-      max: 999,
+      max: MAX_HOURS_SINCE_DOSE,
       unit: 'h',
       unitAliases: ['hours', 'hour', 'hrs', 'hr'],
     }),
-  ),
-});
+  );
+}
 
-export type PreTestFormInput = z.input<typeof preTestFormSchema>;
-export type PreTestFormValues = z.output<typeof preTestFormSchema>;
+export function buildPreTestSchema(): z.ZodType<PreTestFormValues, PreTestFormInput> {
+  const medicationSchema = z.object({
+    drugClass: z.enum(BRONCHODILATOR_CLASSES),
+    hoursSinceDose: buildHoursSchema(),
+  });
+  return z.object({
+    heightCm: buildHeightSchema(),
+    isHeightConfirmed: z.boolean(),
+    contraindications: z.array(z.enum(CONTRAINDICATIONS)),
+    purpose: z.enum(TEST_PURPOSES),
+    medications: z.array(medicationSchema).nullable(),
+  });
+}
 
 export function getInitialFormInput({ heightCm }: Patient): PreTestFormInput {
   return {
     heightCm: String(heightCm),
     isHeightConfirmed: false,
     contraindications: [],
-    lastBronchodilator: null,
-    hoursSinceBronchodilator: '',
+    purpose: 'diagnostic',
+    medications: null,
   };
-}
-
-/** Height is confirmed at each visit while the patient may still grow, and yearly after that. */
-export function isHeightDue({ dob, heightConfirmedOn }: Patient, now: Date): boolean {
-  return calculateAgeYears(dob, now) < ADULT_HEIGHT_AGE_YEARS
-    ? heightConfirmedOn < toCalendarDate(now)
-    : differenceInYears(now, parseISO(heightConfirmedOn)) >= 1;
 }

@@ -18,26 +18,30 @@ const METRES_PATTERN = /^[0-2]([.,]\d+ ?m?| ?m ?\d*)$/;
 
 const t = getTranslator('patients');
 
-export const heightSchema = z
-  .string()
-  .refine((text) => !METRES_PATTERN.test(normalizeInput(text)), t('error.heightInMetres'))
-  .pipe(
+export function buildHeightSchema(): z.ZodType<number, string> {
+  return z
+    .string()
+    .refine((text) => !METRES_PATTERN.test(normalizeInput(text)), t('error.heightInMetres'))
+    .pipe(
+      buildDecimalSchema({
+        min: HEIGHT_MIN_CM,
+        max: HEIGHT_MAX_CM,
+        unit: 'cm',
+        rangeMessage: t('error.heightRange', { min: HEIGHT_MIN_CM, max: HEIGHT_MAX_CM }),
+      }),
+    );
+}
+
+export function buildWeightSchema(): z.ZodType<number | null, string> {
+  return makeOptional(
     buildDecimalSchema({
-      min: HEIGHT_MIN_CM,
-      max: HEIGHT_MAX_CM,
-      unit: 'cm',
-      rangeMessage: t('error.heightRange', { min: HEIGHT_MIN_CM, max: HEIGHT_MAX_CM }),
+      min: WEIGHT_MIN_KG,
+      max: WEIGHT_MAX_KG,
+      unit: 'kg',
+      rangeMessage: t('error.weightRange', { min: WEIGHT_MIN_KG, max: WEIGHT_MAX_KG }),
     }),
   );
-
-export const weightSchema = makeOptional(
-  buildDecimalSchema({
-    min: WEIGHT_MIN_KG,
-    max: WEIGHT_MAX_KG,
-    unit: 'kg',
-    rangeMessage: t('error.weightRange', { min: WEIGHT_MIN_KG, max: WEIGHT_MAX_KG }),
-  }),
-);
+}
 
 function isAgeInRange(dob: string): boolean {
   const ageYears = Math.floor(calculateAgeYears(dob, new Date()));

@@ -18,58 +18,73 @@ import {
   makeOptional,
 } from '@/src/shared/format/field-schemas';
 import { getChangedFields } from '@/src/shared/forms/changed-fields';
-import { buildDobSchema, heightSchema, weightSchema } from '@/src/shared/forms/demographic-fields';
+import {
+  buildDobSchema,
+  buildHeightSchema,
+  buildWeightSchema,
+} from '@/src/shared/forms/demographic-fields';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 const t = getTranslator('patients');
 
-const formSchema = z.object({
-  firstName: buildTextSchema({
-    maxLength: NAME_MAX_LENGTH,
-    requiredMessage: t('error.firstNameRequired'),
-  }),
-  lastName: buildTextSchema({
-    maxLength: NAME_MAX_LENGTH,
-    requiredMessage: t('error.lastNameRequired'),
-  }),
-  patientIdNo: buildTextSchema({
-    maxLength: PATIENT_ID_NO_MAX_LENGTH,
-    requiredMessage: t('error.patientIdRequired'),
-  }),
-  sex: buildChoiceSchema(SEXES, { requiredMessage: t('error.sexRequired') }),
-  dob: z.string(),
-  heightCm: heightSchema,
-  weightKg: weightSchema,
-  ethnicity: buildChoiceSchema(ETHNICITIES, { requiredMessage: t('error.ethnicityRequired') }),
-  diagnoses: patientSchema.shape.diagnoses,
-  studyCode: z
-    .string()
-    .transform(normalizeCode)
-    .pipe(makeOptional(buildTextSchema({ maxLength: STUDY_CODE_MAX_LENGTH }))),
-  email: makeOptional(buildEmailSchema()),
-});
+type TextFieldName =
+  | 'firstName'
+  | 'lastName'
+  | 'patientIdNo'
+  | 'dob'
+  | 'heightCm'
+  | 'weightKg'
+  | 'studyCode'
+  | 'email';
+
+/** The patient's fields that the form edits, as stored. */
+export type PatientFields = Pick<Patient, TextFieldName | 'sex' | 'ethnicity' | 'diagnoses'>;
 
 /** The form's values as typed. */
-export type PatientFormValues = z.input<typeof formSchema>;
-/** The patient's fields that the form edits, as stored. */
-export type PatientFields = z.output<typeof formSchema>;
+export type PatientFormValues = Record<TextFieldName, string> & {
+  sex: Patient['sex'] | null;
+  ethnicity: Patient['ethnicity'] | null;
+  diagnoses: Patient['diagnoses'];
+};
 
-/**
- * patient is null for a new patient. isPatientIdTaken is called only for a new or changed ID number,
- * so a duplicate that arrived by sync does not block other edits.
- */
+/** A duplicate or similar ID number that arrived by sync must not block other edits. */
+export function isNewIdNo(patient: Patient | null, patientIdNo: string): boolean {
+  return patient === null || getPatientIdKey(patientIdNo) !== getPatientIdKey(patient.patientIdNo);
+}
+
+/** patient is null for a new patient. isPatientIdTaken is called only for a new ID number. */
 export function buildPatientFormSchema(
   patient: Patient | null,
   isPatientIdTaken: (patientIdNo: string) => boolean | Promise<boolean>,
 ): z.ZodType<PatientFields, PatientFormValues> {
-  const registeredIdKey = patient && getPatientIdKey(patient.patientIdNo);
-  return formSchema.extend({
-    dob: buildDobSchema(patient?.dob),
-    patientIdNo: formSchema.shape.patientIdNo.refine(
+  return z.object({
+    firstName: buildTextSchema({
+      maxLength: NAME_MAX_LENGTH,
+      requiredMessage: t('error.firstNameRequired'),
+    }),
+    lastName: buildTextSchema({
+      maxLength: NAME_MAX_LENGTH,
+      requiredMessage: t('error.lastNameRequired'),
+    }),
+    patientIdNo: buildTextSchema({
+      maxLength: PATIENT_ID_NO_MAX_LENGTH,
+      requiredMessage: t('error.patientIdRequired'),
+    }).refine(
       async (patientIdNo) =>
-        getPatientIdKey(patientIdNo) === registeredIdKey || !(await isPatientIdTaken(patientIdNo)),
+        !isNewIdNo(patient, patientIdNo) || !(await isPatientIdTaken(patientIdNo)),
       t('error.patientIdDuplicate'),
     ),
+    sex: buildChoiceSchema(SEXES, { requiredMessage: t('error.sexRequired') }),
+    dob: buildDobSchema(patient?.dob),
+    heightCm: buildHeightSchema(),
+    weightKg: buildWeightSchema(),
+    ethnicity: buildChoiceSchema(ETHNICITIES, { requiredMessage: t('error.ethnicityRequired') }),
+    diagnoses: patientSchema.shape.diagnoses,
+    studyCode: z
+      .string()
+      .transform(normalizeCode)
+      .pipe(makeOptional(buildTextSchema({ maxLength: STUDY_CODE_MAX_LENGTH }))),
+    email: makeOptional(buildEmailSchema()),
   });
 }
 

@@ -6,6 +6,7 @@ import chat from '@/src/shared/i18n/en-GB/chat.json';
 import coaching from '@/src/shared/i18n/en-GB/coaching.json';
 import common from '@/src/shared/i18n/en-GB/common.json';
 import comparison from '@/src/shared/i18n/en-GB/comparison.json';
+import corrections from '@/src/shared/i18n/en-GB/corrections.json';
 import devices from '@/src/shared/i18n/en-GB/devices.json';
 import csvExport from '@/src/shared/i18n/en-GB/export.json';
 import notices from '@/src/shared/i18n/en-GB/notices.json';
@@ -36,6 +37,7 @@ export const catalogue = {
   coaching,
   common,
   comparison,
+  corrections,
   devices,
   export: csvExport,
   notices,

@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { DetailsChange } from '@/src/clinical/session/correction-offers';
 import type { OximetryContext } from '@/src/records/oximetry';
 import type { TestLocation } from '@/src/records/session';
 
@@ -23,16 +24,18 @@ export type TabParamList = {
   SettingsTab: undefined;
 };
 
-/** The params of Tabs that return to the patient list. */
-export const PATIENT_LIST_PARAMS: NavigatorScreenParams<TabParamList> = {
-  screen: 'PatientsTab',
-  params: { screen: 'PatientList', pop: true },
-};
+/** A new object each time: React Navigation ignores nested params that it has already consumed. */
+export function createPatientListParams(): NavigatorScreenParams<TabParamList> {
+  return { screen: 'PatientsTab', params: { screen: 'PatientList', pop: true } };
+}
+
+/** The screen whose picker receives a new patient. */
+export type PatientSelector = 'newTest' | SessionParams;
 
 /** Every route but Tabs covers the tab bar. */
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  PatientForm: PatientParams | undefined;
+  PatientForm: { patientId?: string; selectFor?: PatientSelector } | undefined;
   SymptomForm: PatientParams & { symptomId?: string };
   DevicePairing: { kind: 'spirometer' | 'oximeter' } | undefined;
   CalibrationCheck: undefined;
@@ -43,7 +46,7 @@ export type RootStackParamList = {
   TrialReview: SessionParams;
   SpirometryResult: SessionParams;
   CorrectDetails: SessionParams & { patientId?: string };
-  CorrectEarlierSessions: PatientParams;
+  CorrectEarlierSessions: PatientParams & { change: DetailsChange };
   /** The dose, the wait or the comparison, whichever the test has reached. */
   BronchodilatorTest: { bdTestId: string };
   GiveBronchodilator: SessionParams;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { correctSession } from '@/src/clinical/session/correct-session';
+import { correctTest } from '@/src/clinical/session/correct-test';
 import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import type { Patient } from '@/src/records/patient';
 import { buildPatient } from '@/test/builders/patient-builder';
@@ -23,11 +23,13 @@ export function recordSession({ store }: Phone, patient: Patient, sessionId?: st
 
 /** Recalculates the session with the demographics of patient, who may be another one. */
 export function applyCorrection({ store }: Phone, sessionId: string, patient: Patient): void {
-  const corrected = correctSession(findSessionDetails(store.database, sessionId)!, {
-    patientId: patient.id,
-    demographics: patient,
-    correctedAt: new Date().toISOString(),
-  });
+  const details = findSessionDetails(store.database, sessionId)!;
+  const kind = details.session.patientId === patient.id ? 'details' : 'move';
+  const [corrected] = correctTest(
+    { bdTest: null, sessions: [details] },
+    { kind, patientId: patient.id, details: patient },
+    new Date().toISOString(),
+  ).sessions;
   store.runTransaction((writer) => storeSessionDetails(writer, corrected));
 }
 

@@ -1,26 +1,26 @@
 import { execFileSync } from 'node:child_process';
 
-import { buildDoseSchema, type DoseFormValues } from '@/src/modules/bronchodilator/dose-form';
+import { buildDoseSchema, getDoseFormValues } from '@/src/shared/forms/dose-form';
 import { buildBdPair } from '@/test/builders/bd-test-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 
 const DOSE_RANGE_ERROR = 'Enter a value from 1 to 10000 µg.';
 const WAIT_RANGE_ERROR = 'Enter a value from 10 to 30 min.';
-const TIME_RANGE_ERROR = 'Enter a time from 09:03, when the pre test ended, to now.';
+const TIME_RANGE_ERROR = 'Enter a time from 09:03, when the pre test ended, to 09:20.';
 
 function toInstant(timeLocal: string) {
   return new Date(`2026-06-01T${timeLocal}`).toISOString();
 }
 
 /** The last pre trial was recorded at 09:03, and it is now 09:20:30. */
-function parseDose(values: Partial<DoseFormValues>, dosedAt: string | null = null) {
+function parseDose(values: Record<string, string>, dosedAt: string | null = null) {
   const { bdTest, pre } = buildBdPair({
     bdTest: { startedAt: toInstant('09:00'), dosedAt },
     preTrials: buildEqualTrials(),
     postTrials: null,
   });
   const defaults = { drug: 'salbutamol', doseMcg: '400', waitMin: '15', dosedAt: '' };
-  return buildDoseSchema(bdTest, pre).safeParse({ ...defaults, ...values });
+  return buildDoseSchema(bdTest, [pre]).safeParse({ ...defaults, ...values });
 }
 
 describe('the dose form', () => {
@@ -66,11 +66,31 @@ describe('the dose form', () => {
   });
 });
 
+describe('the dose time of a test whose first post trial was at 09:21', () => {
+  it.each(['', '09:22'])('refuses "%s"', (dosedAt) => {
+    const trials = buildEqualTrials();
+    const { bdTest, pre, post } = buildBdPair({
+      bdTest: { startedAt: toInstant('09:00') },
+      preTrials: trials,
+      postTrials: trials,
+    });
+
+    const { error } = buildDoseSchema(bdTest, [pre, post!]).safeParse({
+      ...getDoseFormValues(bdTest),
+      dosedAt,
+    });
+
+    expect(error?.issues[0].message).toBe(
+      'Enter a time from 09:03, when the pre test ended, to 09:21.',
+    );
+  });
+});
+
 describe('a typed dose time in Warsaw', () => {
   /** Jest cannot change its own time zone, so resolveDoseTime runs in a child process. */
   function resolveInWarsaw(timeLocal: string, now: string) {
     const script = `
-      const { resolveDoseTime } = require('./src/modules/bronchodilator/dose-time.ts');
+      const { resolveDoseTime } = require('./src/shared/forms/dose-time.ts');
       const now = new Date('${now}');
       const earliest = new Date(now - 30 * 60_000);
       process.stdout.write(JSON.stringify(resolveDoseTime('${timeLocal}', earliest, now)));`;

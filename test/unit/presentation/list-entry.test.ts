@@ -57,9 +57,14 @@ describe('the list entry of a bronchodilator test', () => {
     });
   });
 
-  it('shows an open test as pending', () => {
+  it.each([
+    ['2026-06-01T21:04:00Z', 'In progress'],
+    ['2026-06-01T21:05:00Z', 'Incomplete'],
+  ])('shows an open test dosed at 09:05 at %s as %s', (instant, expected) => {
     const { bdTest, pre } = buildBdPair({ postTrials: null });
 
-    expect(buildBdTestListEntry(bdTest, pre.session, null, NOW).values[0].value).toBe('Pending');
+    expect(buildBdTestListEntry(bdTest, pre.session, null, new Date(instant)).values[0].value).toBe(
+      expected,
+    );
   });
 });

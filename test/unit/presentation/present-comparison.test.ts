@@ -1,5 +1,7 @@
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
+import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
+import { calculateTableLayout } from '@/src/shared/ui/results/table-layout';
 import { buildExactComparison, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
 import { getCellTexts, getValuesByLabel } from '@/test/unit/presentation/model-text';
@@ -12,31 +14,43 @@ function buildModel(...parameters: Parameters<typeof buildExactComparison>) {
 describe('a positive comparison', () => {
   const model = buildModel({}, { fev1L: 2.4 });
 
-  it('leads with the verdict and the figure that decided it', () => {
+  it('leads with both findings, the deciding figure and the verdict', () => {
     expect(model.headline).toMatchObject({
-      title: 'Positive response',
+      title: 'Mild obstruction; significant response',
       sentences: [
         'FEV1 rose by 13.3% of predicted; the limit is 10%.',
         'Obstruction resolved after salbutamol.',
       ],
-      badges: [{ label: 'Pre A' }, { label: 'Post A' }, { label: '400 µg · 16 min' }],
+      badges: [
+        { label: 'Positive response' },
+        { label: 'Pre A' },
+        { label: 'Post A' },
+        { label: '400 µg · 16 min' },
+      ],
     });
   });
 
-  it.each([
-    ['FEV1', ['2.00', '2.40', '+0.40', '+13.3']],
-    ['FVC', ['3.50', '3.50', '0.00', '0.0']],
-    ['FEV1/FVC', ['0.57', '0.69', '+0.11', '–']],
-    ['FET', ['6.0', '6.0', '0.0', '–']],
-    ['FEV1 grade', ['A', 'A', '–', '–']],
-  ])('tabulates %s', (label, expected) => {
-    expect(getCellTexts(model.table, label)).toEqual(expected);
+  // ECSC predicts 4.30 x 1.70 - 0.029 x 60 - 2.49 = 3.08 L, with a standard deviation of 0.51 L.
+  it('tabulates the reference values, both sessions and the change', () => {
+    const { table } = buildModel(
+      {},
+      { fev1L: 2.4 },
+      { patient: { ...MAN_AGED_60, heightCm: 170 }, refSet: 'ERS' },
+    );
+
+    expect(getCellTexts(table, 'FEV1')?.join(' ')).toBe(
+      '3.08 2.24 2.00↓ −2.12 65 2.40 −1.33 78 +0.40 +13.0',
+    );
+  });
+
+  it('marks a low ratio', () => {
+    expect(getCellTexts(model.table, 'FEV1/FVC')).toContain('0.57↓');
   });
 
   it('highlights only the figure of the response', () => {
     const cells = model.table.rows.flatMap((row) => row.cells);
 
-    expect(cells.filter(({ emphasis }) => emphasis)).toEqual([
+    expect(cells.filter(({ emphasis }) => emphasis === 'highlight')).toEqual([
       { text: '+13.3', emphasis: 'highlight' },
     ]);
   });
@@ -45,16 +59,72 @@ describe('a positive comparison', () => {
     expect(getValuesByLabel(model.guidelineRows)).toEqual({
       'GINA (ATS/ERS 2005)':
         'Met: FEV1 changed by +20.0% of baseline and +0.40 L; the criterion is at least 12% and 0.20 L.',
-      GOLD: 'Post FEV1/FVC 0.69 is below 0.70; FEV1 is 80% of predicted, grade 1.',
+      GOLD: 'If COPD is diagnosed, the GOLD grade is 1: post FEV1/FVC 0.69 is below 0.70, and FEV1 is 80% of predicted.',
     });
   });
 
-  it('interprets both sessions', () => {
-    expect(getValuesByLabel(model.interpretationRows)).toEqual({
-      'Pre-bronchodilator': expect.stringMatching(/^Mild obstruction\./),
-      'Post-bronchodilator': expect.stringMatching(/^Within normal limits\./),
+  it('lists the grades and FET of each session', () => {
+    expect(model.qualityRows[1]).toEqual({
+      label: 'Post-bronchodilator',
+      value: 'FEV1 grade A · FVC grade A · FET 6.0 s',
     });
   });
+});
+
+describe('the interpretation', () => {
+  it.each([
+    ['Moderate obstruction; no significant response', buildModel({ fev1L: 1.6 }, { fev1L: 1.7 })],
+    ['Mild obstruction after the dose; no significant response', buildModel({ fev1L: 2.8 }, {})],
+    ['Mild obstruction; response not assessed', buildModel({}, { errorCodes: ['BEV'] })],
+    ['Mild obstruction; test in progress', buildModel({}, {}, { postTrials: null })],
+  ])('has the title "%s"', (expected, { headline }) => {
+    expect(headline.title).toBe(expected);
+  });
+
+  it('does not call persistent obstruction with a normal FEV1 a normal variant', () => {
+    const { sentences } = buildModel({}, { fev1L: 2.4, fvcL: 4 }).headline;
+
+    expect(sentences.slice(1)).toEqual(['Mild obstruction persists after salbutamol.']);
+  });
+
+  it('does not rule out obstruction from post blows that stop early', () => {
+    const { sentences } = buildModel(
+      {},
+      { fev1L: 2.1, fvcL: 2.74, errorCodes: ['EARLY_TERMINATION'] },
+    ).headline;
+
+    expect(sentences.slice(1)).toEqual(['After salbutamol: Low FEV1, obstruction not ruled out.']);
+  });
+
+  it('shows a stored verdict that the current rules would not give', () => {
+    const comparison = buildExactComparison({}, { fev1L: 2.4 });
+    const bdTest = { ...comparison.bdTest, verdict: 'negative' as const };
+
+    expect(
+      presentComparison({ ...comparison, bdTest }, DEFAULT_UNITS).headline.badges[0].label,
+    ).toBe('Negative response');
+  });
+});
+
+describe('the phone tables', () => {
+  it.each([
+    ['L', 1.3],
+    ['mL', 1.3],
+  ] as const)(
+    'fit the 302 pt card of a 360 pt window in %s at font scale %d',
+    (volume, fontScale) => {
+      const { table } = presentComparison(buildExactComparison({}, { fev1L: 2.4 }), {
+        ...DEFAULT_UNITS,
+        volume,
+      });
+
+      const widths = Object.values(splitComparisonTable(table)).map(
+        (part) => calculateTableLayout(part, 302, fontScale).width,
+      );
+
+      expect(widths).toEqual([302, 302]);
+    },
+  );
 });
 
 describe('other comparisons', () => {
@@ -66,7 +136,7 @@ describe('other comparisons', () => {
     ],
     [
       'There is no completed post-bronchodilator session.',
-      buildModel({}, {}, { postTrials: null }),
+      buildModel({}, {}, { postTrials: null, bdTest: { closedAt: '2026-06-01T09:30:00.000Z' } }),
     ],
     [
       'The pre-bronchodilator session is graded F, so there is no valid baseline.',
@@ -86,7 +156,7 @@ describe('other comparisons', () => {
     const { doseRows } = buildModel(
       {},
       {},
-      { bdTest: { actualWaitMin: 8, overrideReason: 'Transport waiting' } },
+      { firstPostTrialMin: 8, bdTest: { overrideReason: 'Transport waiting' } },
     );
 
     expect(getValuesByLabel(doseRows)).toMatchObject({
@@ -99,9 +169,9 @@ describe('other comparisons', () => {
   it('keeps a typed reason as text', () => {
     const overrideReason = '$t(title) {{reason}} $& <b>';
 
-    expect(buildModel({}, {}, { bdTest: { overrideReason } }).notices[0].text).toContain(
-      overrideReason,
-    );
+    expect(
+      buildModel({}, {}, { firstPostTrialMin: 8, bdTest: { overrideReason } }).notices[0].text,
+    ).toContain(overrideReason);
   });
 
   it('does not show the preset as given when no dose was recorded', () => {

@@ -7,6 +7,8 @@ import {
   buildStatusTiles,
   describeTrialCode,
 } from '@/src/shared/presentation/spirometry/trial-messages';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { buildPreTestCheck } from '@/test/builders/pre-test-check-builder';
 import {
   buildEqualTrials,
   buildForcedDetails,
@@ -46,6 +48,26 @@ describe('the headline', () => {
     });
   });
 
+  it('shows a stored pattern that the current rules would not give', () => {
+    const details = buildForcedDetails({ trials: OBSTRUCTED_TRIALS });
+    const session = { ...details.session, interpretation: 'normal' };
+
+    expect(presentSpirometry({ ...details, session }, DEFAULT_UNITS).headline.title).toBe(
+      'Within normal limits',
+    );
+  });
+
+  it.each([
+    ['forced', buildForcedDetails],
+    ['slow', buildSlowDetails],
+  ])('asks to check the details of a %s test with a height of 70 cm', (_, buildDetails) => {
+    const details = buildDetails({ patient: buildPatient({ heightCm: 70, weightKg: 170 }) });
+
+    expect(presentSpirometry(details, DEFAULT_UNITS).headline.sentences).toEqual([
+      expect.stringContaining('Check the patient’s details'),
+    ]);
+  });
+
   it('asks for caution at a low grade', () => {
     expect(presentForced([buildForcedTrial()]).headline.sentences).toContain(
       'Quality grade E: interpret with caution.',
@@ -76,7 +98,7 @@ describe('the headline', () => {
     );
   });
 
-  it('says when a slow session has no accepted trial', () => {
+  it('has the title "No result" for a slow session without an accepted trial', () => {
     expect(presentSpirometry(buildSlowDetails({ trials: [] }), DEFAULT_UNITS).headline.title).toBe(
       'No result',
     );
@@ -164,7 +186,7 @@ describe('trials', () => {
     ]);
   });
 
-  it('says what to tell the patient after an error', () => {
+  it('has a coaching sentence for an error code', () => {
     expect(describeTrialCode('EARLY_TERMINATION').coaching).toBe(
       'Keep blowing until I tell you to stop, even when you feel empty.',
     );
@@ -194,12 +216,7 @@ describe('other sections', () => {
     [[], 'None apply'],
     [['aneurysm' as const, 'haemoptysis' as const], 'Aneurysm; Haemoptysis'],
   ])('shows the contraindications %j as "%s"', (contraindications, expected) => {
-    const preTestCheck = {
-      isHeightCurrent: true,
-      contraindications,
-      lastBronchodilator: null,
-      hoursSinceBronchodilator: null,
-    };
+    const preTestCheck = buildPreTestCheck({ contraindications });
 
     const { preTestRows } = presentForced(OBSTRUCTED_TRIALS, { preTestCheck });
 

@@ -45,8 +45,10 @@ describe('rounding next to a limit', () => {
     [14.7, '14.7 min'],
     [15.2, '15 min'],
     [60.2, '60.2 min'],
-  ])('shows %d min of a 15 min wait as %s', (actualWaitMin, expected) => {
-    expect(formatActualWait(buildBdTest({ waitMin: 15, actualWaitMin }))).toBe(expected);
+  ])('shows %d min of a 15 min wait as %s', (firstBlowMin, expected) => {
+    const wait = { firstBlowMin, lastBlowMin: firstBlowMin };
+
+    expect(formatActualWait({ bdTest: buildBdTest({ waitMin: 15 }), wait })).toBe(expected);
   });
 });
 

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLinks';
+import { ReviewTrialsButton } from '@/src/modules/results/components/ReviewTrialsButton';
+import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
+import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { useUnits } from '@/src/shared/store/use-units';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
@@ -23,26 +26,27 @@ export function ComparisonSections({
   const units = useUnits();
   const comparison = compareSessions(bdTest, pre, post);
   const model = presentComparison(comparison, units);
+  const sessions = post ? [pre.session, post.session] : [pre.session];
+  const tables = splitComparisonTable(model.table);
 
   return (
     <>
       <HeadlineCard headline={model.headline} />
       <NoticeList notices={model.notices} />
-      <TableCard table={model.table} />
+      <TableCard table={tables.main} />
+      <ChangeCard sessions={sessions} />
       <ForcedCurvesCard
         series={buildComparisonSeries(comparison)}
         predictedFvcL={comparison.changes.FVC.predicted}
         units={units}
       />
       <ZScoreCard rows={model.zScoreRows} />
-      <KeyValueCard
-        title={t('section.interpretation')}
-        rows={model.interpretationRows}
-        layout="stacked"
-      />
+      <TableCard title={t('section.flows')} table={tables.flows} />
+      <KeyValueCard title={t('section.quality')} rows={model.qualityRows} layout="stacked" />
+      <ReviewTrialsButton sessionId={pre.session.id} />
       <KeyValueCard title={t('section.guidelines')} rows={model.guidelineRows} layout="stacked" />
       <Typography variant="caption">{model.footnote}</Typography>
-      <SessionLinks sessions={post ? [pre.session, post.session] : [pre.session]} />
+      <SessionLinks sessions={sessions} />
       <KeyValueCard title={t('section.dose')} rows={model.doseRows} />
     </>
   );

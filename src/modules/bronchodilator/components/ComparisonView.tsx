@@ -1,29 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import { ComparisonSections } from '@/src/modules/bronchodilator/components/ComparisonSections';
 import { DownloadState } from '@/src/modules/results/components/DownloadState';
-import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
 import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
-import { useSessionDetails } from '@/src/modules/sessions/use-session-details';
 import type { BdTest } from '@/src/records/bd-test';
+import { useNow } from '@/src/shared/ui/use-now';
 
-/** The outcome of a closed test. */
+/** The outcome of a closed test, or the state of a test that is open on another phone. */
 export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
   const { t } = useTranslation('comparison');
-  const post = useSessionDetails(bdTest.postId);
+  const now = useNow();
 
-  // A post session that is not downloaded yet must not read as a missing one.
-  if (bdTest.postId !== null && post === null) {
-    return (
-      <PatientScreenLayout title={t('title')} patientId={bdTest.patientId}>
-        <DownloadState sessionId={bdTest.postId} />
-      </PatientScreenLayout>
-    );
-  }
   return (
     <ResultLayout sessionId={bdTest.preId} title={t('title')}>
-      {(pre) => <ComparisonSections bdTest={bdTest} pre={pre} post={post} />}
+      {(pre, test) =>
+        test ? (
+          <ComparisonSections
+            bdTest={applyExpiry(bdTest, now)}
+            pre={pre}
+            post={test.sessions.at(1) ?? null}
+          />
+        ) : (
+          // A post session that is not downloaded yet must not read as a missing one.
+          bdTest.postId && <DownloadState sessionId={bdTest.postId} />
+        )
+      }
     </ResultLayout>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DoseFields } from '@/src/modules/bronchodilator/components/DoseFields';
 import { useDoseForm } from '@/src/modules/bronchodilator/use-dose-form';
+import { DoseFields } from '@/src/modules/results/components/DoseFields';
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
@@ -11,7 +11,7 @@ type EditDoseDialogProps = { bdTest: BdTest; pre: SessionDetails; onClose: () =>
 
 export function EditDoseDialog({ bdTest, pre, onClose }: EditDoseDialogProps): ReactElement {
   const { t } = useTranslation(['bronchodilator', 'common']);
-  const { form, submitDose, writeError } = useDoseForm(bdTest, pre, onClose);
+  const { form, submitDose, writeError } = useDoseForm(bdTest, pre);
 
   return (
     <ConfirmDialog
@@ -19,7 +19,7 @@ export function EditDoseDialog({ bdTest, pre, onClose }: EditDoseDialogProps): R
       title={t('dose.edit')}
       confirmLabel={t('common:save')}
       error={writeError}
-      onConfirm={submitDose}
+      onConfirm={() => submitDose(onClose)}
       onCancel={onClose}
     >
       <DoseFields form={form} />

@@ -10,20 +10,12 @@ import { useIsWaitComplete } from '@/src/modules/bronchodilator/use-countdown';
 import { IdentityCard } from '@/src/modules/results/components/IdentityCard';
 import { OVERRIDE_REASON_MAX_LENGTH, type BdTest } from '@/src/records/bd-test';
 import { buildTextSchema } from '@/src/shared/format/field-schemas';
-import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
-
-const overrideSchema = z.object({
-  reason: buildTextSchema({
-    maxLength: OVERRIDE_REASON_MAX_LENGTH,
-    requiredMessage: getTranslator('bronchodilator')('override.reasonRequired'),
-  }),
-});
 
 type StartPostDialogProps = { bdTest: BdTest; onClose: () => void };
 
@@ -35,8 +27,12 @@ export function StartPostDialog({ bdTest, onClose }: StartPostDialogProps): Reac
   const { commitWrite, writeError } = useLocalWrite();
   const patient = useRecord('patient', bdTest.patientId);
   const isEarly = !useIsWaitComplete(bdTest);
+  const reasonSchema = buildTextSchema({
+    maxLength: OVERRIDE_REASON_MAX_LENGTH,
+    requiredMessage: t('override.reasonRequired'),
+  });
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(overrideSchema),
+    resolver: zodResolver(z.object({ reason: reasonSchema })),
     defaultValues: { reason: '' },
   });
 
@@ -44,10 +40,7 @@ export function StartPostDialog({ bdTest, onClose }: StartPostDialogProps): Reac
     const fields = { bdTestId: bdTest.id, sessionId: store.createId(), overrideReason };
     commitWrite(
       (writer) => startPostSession(writer, fields),
-      (sessionId) => {
-        // The second press of a double tap gets the first one's session, which is already open.
-        if (sessionId === fields.sessionId) navigation.replace('SpirometryTest', { sessionId });
-      },
+      () => navigation.replace('SpirometryTest', { sessionId: fields.sessionId }),
     );
   }
 

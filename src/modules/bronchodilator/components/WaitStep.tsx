@@ -12,7 +12,7 @@ import type { WaitText } from '@/src/modules/bronchodilator/wait-text';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
 import type { BdTest } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
-import { PATIENT_LIST_PARAMS, type RootNavigation } from '@/src/shared/navigation/routes';
+import { createPatientListParams, type RootNavigation } from '@/src/shared/navigation/routes';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
@@ -32,7 +32,10 @@ export function WaitStep({ bdTest, pre, waitText }: WaitStepProps): ReactElement
   const footer = isComplete ? (
     <Button label={t('wait.start')} onPress={() => setDialog('startPost')} />
   ) : (
-    <Button label={t('wait.leave')} onPress={() => navigation.popTo('Tabs', PATIENT_LIST_PARAMS)} />
+    <Button
+      label={t('wait.leave')}
+      onPress={() => navigation.popTo('Tabs', createPatientListParams())}
+    />
   );
 
   return (

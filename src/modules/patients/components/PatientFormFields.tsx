@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { PatientFields, PatientFormValues } from '@/src/shared/forms/patient-form';
 import {
-  DIAGNOSIS_OPTIONS,
-  ETHNICITY_OPTIONS,
-  SEX_OPTIONS,
+  listDiagnosisOptions,
+  listEthnicityOptions,
+  listSexOptions,
 } from '@/src/shared/forms/patient-options';
 import { canEditStudyCode } from '@/src/shared/forms/study-code-access';
 import { useStore } from '@/src/shared/store/store-context';
@@ -59,7 +59,12 @@ function DemographicFields({ control }: PatientFormFieldsProps): ReactElement {
   const { t } = useTranslation('patients');
   return (
     <Card gap="medium">
-      <FormChoiceField control={control} name="sex" label={t('form.sex')} options={SEX_OPTIONS} />
+      <FormChoiceField
+        control={control}
+        name="sex"
+        label={t('form.sex')}
+        options={listSexOptions()}
+      />
       <FormDateField control={control} name="dob" label={t('form.dob')} />
       <FormTextField
         control={control}
@@ -81,7 +86,7 @@ function DemographicFields({ control }: PatientFormFieldsProps): ReactElement {
         name="ethnicity"
         label={t('form.ethnicity')}
         hint={t('form.ethnicityHint')}
-        options={ETHNICITY_OPTIONS}
+        options={listEthnicityOptions()}
       />
     </Card>
   );
@@ -97,7 +102,7 @@ function CareFields({ control }: PatientFormFieldsProps): ReactElement {
         name="diagnoses"
         label={t('form.diagnoses')}
         variant="multiChips"
-        options={DIAGNOSIS_OPTIONS}
+        options={listDiagnosisOptions()}
       />
       {canEditStudyCode(clinician) && (
         <FormTextField

@@ -8,13 +8,18 @@ import { PatientCard } from '@/src/modules/patients/components/PatientCard';
 import { PatientList } from '@/src/modules/patients/components/PatientList';
 import { usePatientSearch } from '@/src/modules/patients/use-patient-search';
 import type { Patient } from '@/src/records/patient';
-import type { RootNavigation } from '@/src/shared/navigation/routes';
+import type { PatientSelector, RootNavigation } from '@/src/shared/navigation/routes';
 import { useRecord } from '@/src/shared/store/use-local-query';
+import { Button } from '@/src/shared/ui/Button';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { SearchField } from '@/src/shared/ui/SearchField';
 
 type SelectionProps = { onSelect: (patient: Patient) => void };
-type PickerContentProps = SelectionProps & { onCancel: () => void };
+type PickerContentProps = SelectionProps & {
+  onCancel: () => void;
+  /** The screen that receives a patient who is added here. By default, that patient opens. */
+  selectFor?: PatientSelector;
+};
 
 function PickerRow({
   patientId,
@@ -24,18 +29,24 @@ function PickerRow({
   return patient && <PatientCard patient={patient} onPress={() => onSelect(patient)} />;
 }
 
-function PickerContent({ onSelect, onCancel }: PickerContentProps): ReactElement {
+function PickerContent({ onSelect, onCancel, selectFor }: PickerContentProps): ReactElement {
   const { t } = useTranslation('patients');
   const navigation = useNavigation<RootNavigation>();
   const { text, query, changeText } = usePatientSearch();
 
   function openPatientForm(): void {
     onCancel();
-    navigation.navigate('PatientForm');
+    navigation.navigate('PatientForm', { selectFor });
   }
 
   return (
-    <ScreenLayout title={t('picker.title')} header="close" onBack={onCancel} isScrollable={false}>
+    <ScreenLayout
+      title={t('picker.title')}
+      header="close"
+      onBack={onCancel}
+      isScrollable={false}
+      action={<Button variant="link" label={t('picker.add')} onPress={openPatientForm} />}
+    >
       <SearchField label={t('list.search')} value={text} onChangeText={changeText} />
       <PatientList
         filter={{ query, studyCode: null }}

@@ -4,20 +4,33 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getRecordedHeight } from '@/src/clinical/height';
+import { diffDetails } from '@/src/clinical/session/correction-offers';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
+import { EntryQuestionDialog } from '@/src/modules/patients/components/EntryQuestionDialog';
 import { PatientFormFields } from '@/src/modules/patients/components/PatientFormFields';
-import { hasDuplicateIdNo, hasSessions } from '@/src/modules/patients/patients-repository';
+import { hasDuplicateIdNo } from '@/src/modules/patients/patients-repository';
+import { findPatientWithSimilarId } from '@/src/modules/patients/similar-id-repository';
+import { useCorrectionOffer } from '@/src/modules/sessions/use-correction-offer';
 import type { Patient } from '@/src/records/patient';
 import { formatFullName, formatIdentityLine } from '@/src/shared/format/patient-text';
+import {
+  buildHeightQuestion,
+  buildSamePatientQuestion,
+  type EntryQuestion,
+} from '@/src/shared/forms/entry-questions';
 import {
   buildNewPatient,
   buildPatientFormSchema,
   getPatientChanges,
   getPatientFormValues,
+  isNewIdNo,
   type PatientFields,
 } from '@/src/shared/forms/patient-form';
+import { useEntryQuestions } from '@/src/shared/forms/use-entry-questions';
 import {
-  PATIENT_LIST_PARAMS,
+  createPatientListParams,
+  type PatientSelector,
   type RootNavigation,
   type RootScreenProps,
 } from '@/src/shared/navigation/routes';
@@ -31,54 +44,79 @@ import { FieldError } from '@/src/shared/ui/FieldError';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
-/** These do not change in life, so an edit means that earlier sessions used a wrong value. */
-const CONSTANT_DEMOGRAPHICS = ['sex', 'dob', 'ethnicity'] as const;
+type PatientFormProps = { patient: Patient | null; selectFor?: PatientSelector };
 
-function PatientForm({ patient }: { patient: Patient | null }): ReactElement {
+function PatientForm({ patient, selectFor }: PatientFormProps): ReactElement {
   const { t } = useTranslation('patients');
   const { database, ownerId, createId } = useStore();
   const navigation = useNavigation<RootNavigation>();
+  const offerCorrections = useCorrectionOffer();
+  const questions = useEntryQuestions();
   const [initialPatient] = useState(patient);
   const [schema] = useState(() =>
     buildPatientFormSchema(patient, (patientIdNo) =>
       hasDuplicateIdNo(database, patientIdNo, patient?.id),
     ),
   );
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: getPatientFormValues(initialPatient),
   });
   const { guard, saveAndLeave, writeError } = useSaveAndLeave(formState.isDirty);
 
-  function addPatient(fields: PatientFields): void {
-    const patientId = createId();
-    const newPatient = buildNewPatient({ id: patientId, ownerId }, fields, new Date());
+  /** Returns to the picker's screen with the patient selected, or opens the patient. */
+  function openPatient(patientId: string): void {
+    guard.allowLeave();
+    if (selectFor === 'newTest')
+      return navigation.popTo('Tabs', { screen: 'TestTab', params: { patientId } });
+    if (selectFor) return navigation.popTo('CorrectDetails', { ...selectFor, patientId });
     const params = { screen: 'PatientDetail', params: { patientId }, initial: false } as const;
+    navigation.popTo('Tabs', { screen: 'PatientsTab', params });
+  }
+
+  function addPatient(fields: PatientFields): void {
+    const newPatient = buildNewPatient({ id: createId(), ownerId }, fields, new Date());
     saveAndLeave(
       (writer) => writer.saveRecord('patient', newPatient),
-      () => navigation.popTo('Tabs', { screen: 'PatientsTab', params }),
+      () => openPatient(newPatient.id),
     );
   }
 
-  function editPatient(patientId: string, changes: Partial<Patient>): void {
-    const isCorrection = CONSTANT_DEMOGRAPHICS.some((name) => name in changes);
+  function editPatient(base: Patient, fields: PatientFields): void {
+    const now = new Date();
+    const edited = { ...base, ...getPatientChanges(base, fields, now) };
     saveAndLeave(
-      (writer) => writer.updateRecord('patient', patientId, changes),
-      () =>
-        isCorrection && hasSessions(database, patientId)
-          ? navigation.replace('CorrectEarlierSessions', { patientId })
-          : navigation.goBack(),
+      (writer) => writer.saveEdit('patient', base.id, { base, edited }),
+      () => {
+        navigation.goBack();
+        offerCorrections(base.id, diffDetails(base, fields, now.toISOString()));
+      },
+    );
+  }
+
+  function findSamePatientQuestion({ patientIdNo }: PatientFields): EntryQuestion | null {
+    if (!isNewIdNo(initialPatient, patientIdNo)) return null;
+    const similarPatient = findPatientWithSimilarId(database, patientIdNo, initialPatient?.id);
+    return (
+      similarPatient &&
+      buildSamePatientQuestion(similarPatient, () => openPatient(similarPatient.id))
     );
   }
 
   function savePatient(fields: PatientFields): void {
-    if (initialPatient === null) addPatient(fields);
-    else editPatient(initialPatient.id, getPatientChanges(initialPatient, fields, new Date()));
+    const previousHeight = initialPatient && getRecordedHeight(initialPatient);
+    questions.askQuestions(
+      [
+        findSamePatientQuestion(fields),
+        buildHeightQuestion({ ...fields, measuredAt: new Date() }, previousHeight, setValue),
+      ],
+      () => (initialPatient ? editPatient(initialPatient, fields) : addPatient(fields)),
+    );
   }
 
   function openPatientList(): void {
     guard.allowLeave();
-    navigation.popTo('Tabs', PATIENT_LIST_PARAMS);
+    navigation.popTo('Tabs', createPatientListParams());
   }
 
   return (
@@ -104,14 +142,15 @@ function PatientForm({ patient }: { patient: Patient | null }): ReactElement {
           onSaved={openPatientList}
         />
       )}
+      <EntryQuestionDialog questions={questions} />
       <DiscardGuard guard={guard} />
     </ScreenLayout>
   );
 }
 
 export function PatientFormScreen({ route }: RootScreenProps<'PatientForm'>): ReactElement {
-  const patientId = route.params?.patientId;
+  const { patientId, selectFor } = route.params ?? {};
   const patient = useRecord('patient', patientId);
   if (patientId !== undefined && patient === null) return <DeletedPatient />;
-  return <PatientForm key={patientId} patient={patient} />;
+  return <PatientForm key={patientId} patient={patient} selectFor={selectFor} />;
 }

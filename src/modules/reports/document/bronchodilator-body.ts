@@ -33,6 +33,7 @@ import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
 import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 
 const translate = getTranslator('reports');
+const translateComparison = getTranslator('comparison');
 
 function buildOverlaidCurves({ pre, post }: Comparison, units: Units): Block | null {
   const series = buildComparisonSeries({ pre, post });
@@ -84,16 +85,11 @@ export function buildBronchodilatorBody(comparison: Comparison, units: Units): R
     blocks: [
       buildHeadline(model.headline),
       ...model.notices.map(buildNotice),
-      buildColumns(
-        buildSection(translate('document.comparison'), buildTable(model.table)),
-        stackBlocks([buildZScoreSection(model.zScoreRows), dose], BLOCK_GAP_PX),
-      ),
+      buildSection(translate('document.comparison'), buildTable(model.table)),
       buildOverlaidCurves(comparison, units),
-      buildFieldSection(
-        translate('document.interpretation'),
-        [...model.interpretationRows, ...model.guidelineRows],
-        2,
-      ),
+      buildColumns(dose, buildZScoreSection(model.zScoreRows)),
+      buildFieldSection(translateComparison('section.quality'), model.qualityRows, 2),
+      buildFieldSection(translateComparison('section.guidelines'), model.guidelineRows, 2),
       ...buildSessionBlocks(pre, units),
       ...(post ? buildSessionBlocks(post, units) : []),
     ],

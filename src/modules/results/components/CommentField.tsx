@@ -1,9 +1,15 @@
 import debounce from 'lodash.debounce';
-import { useEffect, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import { COMMENT_MAX_LENGTH } from '@/src/records/fields';
 import type { Session } from '@/src/records/session';
 import { useBackgroundListener } from '@/src/shared/feedback/use-background-listener';
@@ -18,7 +24,10 @@ const SAVE_DELAY_MS = 700;
 /** The leading call reveals a failing write at the first keystroke, before the screen is left. */
 const SAVE_OPTIONS = { leading: true, maxWait: 5000 };
 
-export type CommentFieldHandle = { flushComment: () => void };
+export type CommentFieldHandle = {
+  /** Writes a pending comment. Returns false while the text is too long or its write has failed. */
+  flushComment: () => boolean;
+};
 
 type CommentFieldProps = { session: Session; ref: Ref<CommentFieldHandle> };
 
@@ -27,31 +36,50 @@ export function CommentField({ session, ref }: CommentFieldProps): ReactElement 
   const { t } = useTranslation('results');
   const { commitWrite, writeError } = useLocalWrite();
   const bdTest = useRecord('bdTest', session.bdPairId);
+  const storedComment = (bdTest ?? session).comment;
   const [draft, setDraft] = useState<string | null>(null);
+  // base is the comment that the draft derives from, for the merge with an edit from another device.
+  const editRef = useRef({ base: storedComment, isSaved: true });
   const [scheduleWrite] = useState(() => debounce(commitWrite, SAVE_DELAY_MS, SAVE_OPTIONS));
-  const text = draft ?? (bdTest ?? session).comment ?? '';
+  const text = draft ?? storedComment ?? '';
   const excessLength = text.length - COMMENT_MAX_LENGTH;
   const error = excessLength > 0 ? t('comment.tooLong', { count: excessLength }) : writeError;
   const guard = useDiscardGuard(error !== undefined);
 
-  useImperativeHandle(ref, () => ({ flushComment: scheduleWrite.flush }), [scheduleWrite]);
-  useBackgroundListener(scheduleWrite.flush);
-  useEffect(() => scheduleWrite.flush, [scheduleWrite]);
-
-  function saveComment(writer: RecordWriter, newText: string): void {
-    const comment = newText.trim() === '' ? null : newText;
-    if (bdTest) writer.updateRecord('bdTest', bdTest.id, { comment });
-    else saveSessionChanges(writer, session.id, { comment });
+  function saveComment(writer: RecordWriter, comment: string | null): void {
+    const base = { comment: editRef.current.base };
+    const updatedAt = new Date().toISOString();
+    if (bdTest) writer.saveEdit('bdTest', bdTest.id, { base, edited: { comment } });
+    else writer.saveEdit('session', session.id, { base, edited: { comment, updatedAt } });
   }
 
   function changeText(newText: string): void {
+    editRef.current = {
+      base: draft === null ? storedComment : editRef.current.base,
+      isSaved: false,
+    };
     setDraft(newText);
     if (newText.length > COMMENT_MAX_LENGTH) return;
+    const comment = newText.trim() === '' ? null : newText;
     scheduleWrite(
-      (writer) => saveComment(writer, newText),
-      () => setDraft((latestDraft) => (latestDraft === newText ? null : latestDraft)),
+      (writer) => saveComment(writer, comment),
+      () => {
+        editRef.current = { base: comment, isSaved: true };
+        setDraft((latestDraft) => (latestDraft === newText ? null : latestDraft));
+      },
     );
   }
+
+  function flushComment(): boolean {
+    // Scheduling the draft again retries a write that failed.
+    if (draft !== null) changeText(draft);
+    scheduleWrite.flush();
+    return excessLength <= 0 && editRef.current.isSaved;
+  }
+
+  useImperativeHandle(ref, () => ({ flushComment }));
+  useBackgroundListener(scheduleWrite.flush);
+  useEffect(() => scheduleWrite.flush, [scheduleWrite]);
 
   return (
     <Card>

@@ -11,38 +11,44 @@ import {
 import { DeletedTestView } from '@/src/modules/results/components/DeletedTestView';
 import { DeleteTestButton } from '@/src/modules/results/components/DeleteTestButton';
 import { DownloadState } from '@/src/modules/results/components/DownloadState';
+import { HistoryCard } from '@/src/modules/results/components/HistoryCard';
+import {
+  DetailsMismatchBanner,
+  RecalculationBanner,
+} from '@/src/modules/results/components/OutdatedBanners';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
 import { TestDetailsCard } from '@/src/modules/results/components/TestDetailsCard';
 import { UnfinishedTestView } from '@/src/modules/results/components/UnfinishedTestView';
 import { useHasActiveReport } from '@/src/modules/results/use-has-active-report';
-import { useSessionDetails } from '@/src/modules/sessions/use-session-details';
+import { isResumable } from '@/src/modules/sessions/open-session';
+import { useTestDetails } from '@/src/modules/sessions/use-test-details';
 import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
+import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
+import type { TestDetails } from '@/src/records/test-details';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { getTestTitle } from '@/src/shared/presentation/labels';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
 
-type ResultLayoutProps = {
-  sessionId: string;
+type ContentProps = {
   /** Defaults to the name of the session's test. */
   title?: string;
-  children: (details: SessionDetails) => ReactNode;
+  /** test is null while the other session of a bronchodilator test is not downloaded. */
+  children: (details: SessionDetails, test: TestDetails | null) => ReactNode;
 };
 
-/** Everything that result screens share, around the sections that children renders. */
-export function ResultLayout({ sessionId, title, children }: ResultLayoutProps): ReactElement {
-  const { t } = useTranslation('results');
+function EndedTestLayout({
+  session,
+  title,
+  children,
+}: ContentProps & { session: Session }): ReactElement {
+  const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
-  const session = useRecord('session', sessionId);
-  const details = useSessionDetails(sessionId);
+  const sessionId = session.id;
+  const { details, test } = useTestDetails(session);
   const hasActiveReport = useHasActiveReport(sessionId);
   const commentRef = useRef<CommentFieldHandle>(null);
-
-  if (session === null) return <DeletedTestView />;
-  if (session.status === 'in_progress' && session.type !== 'oximetry') {
-    return <UnfinishedTestView session={session} />;
-  }
 
   const headerProps = { title: title ?? getTestTitle(session), patientId: session.patientId };
   if (details === null) {
@@ -55,6 +61,7 @@ export function ResultLayout({ sessionId, title, children }: ResultLayoutProps):
   return (
     <PatientScreenLayout
       {...headerProps}
+      scrollResetKey={session.corrections.at(-1)?.correctedAt}
       action={<SyncStateIcon sessionId={sessionId} />}
       footer={
         <ReportActions
@@ -63,17 +70,31 @@ export function ResultLayout({ sessionId, title, children }: ResultLayoutProps):
         />
       }
     >
+      {test && <RecalculationBanner test={test} />}
+      <DetailsMismatchBanner session={session} />
       {hasActiveReport && <ReportSendList sessionId={sessionId} />}
-      {children(details)}
+      {children(details, test)}
       <TestDetailsCard session={session} />
-      <CommentField key={sessionId} ref={commentRef} session={session} />
+      <HistoryCard sessions={(test?.sessions ?? [details]).map((entry) => entry.session)} />
+      <CommentField ref={commentRef} session={session} />
       {!hasActiveReport && <ReportSendList sessionId={sessionId} />}
       <Button
-        label={t('correction.title')}
+        label={t('form.title')}
         variant="secondary"
         onPress={() => navigation.navigate('CorrectDetails', { sessionId })}
       />
       <DeleteTestButton session={session} />
     </PatientScreenLayout>
   );
+}
+
+/** Everything that result screens share, around the sections that children renders. */
+export function ResultLayout({
+  sessionId,
+  ...contentProps
+}: ContentProps & { sessionId: string }): ReactElement {
+  const session = useRecord('session', sessionId);
+  if (session === null) return <DeletedTestView />;
+  if (isResumable(session)) return <UnfinishedTestView session={session} />;
+  return <EndedTestLayout key={sessionId} session={session} {...contentProps} />;
 }

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getObstructionStatus } from '@/src/clinical/interpretation/patterns';
 import { BdTestLink } from '@/src/modules/results/components/BdTestLink';
+import { GiveBronchodilatorAction } from '@/src/modules/results/components/GiveBronchodilatorAction';
+import { ReviewTrialsButton } from '@/src/modules/results/components/ReviewTrialsButton';
+import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { findResult } from '@/src/records/result';
 import type { SessionDetails } from '@/src/records/session-details';
 import { ChartView } from '@/src/shared/charts/ChartView';
@@ -24,16 +28,20 @@ export function SpirometrySections({ details }: { details: SessionDetails }): Re
   const { t } = useTranslation('results');
   const units = useUnits();
   const model = presentSpirometry(details, units);
-  const { bdPairId, type } = details.session;
-  const LeadingCard = type === 'peak' || type === 'slow' ? ValueHeadlineCard : HeadlineCard;
+  const { id: sessionId, bdPairId, interpretation } = details.session;
+  const isObstructed = getObstructionStatus(interpretation) === 'present';
+  const LeadingCard = model.headline.grade === null ? ValueHeadlineCard : HeadlineCard;
   const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
 
   return (
     <>
       <LeadingCard headline={model.headline} />
       <NoticeList notices={model.notices} />
+      {isObstructed && <GiveBronchodilatorAction details={details} isProminent />}
       {bdPairId !== null && <BdTestLink bdTestId={bdPairId} />}
       {details.results.length > 0 && <TableCard table={model.parameterTable} />}
+      {!isObstructed && <GiveBronchodilatorAction details={details} />}
+      <ChangeCard sessions={[details.session]} />
       <ZScoreCard rows={model.zScoreRows} />
       <ForcedCurvesCard
         hasInspiratoryLimb
@@ -54,6 +62,7 @@ export function SpirometrySections({ details }: { details: SessionDetails }): Re
       {details.trials.length > 0 && (
         <TableCard title={t('section.trials')} table={model.trialTable} />
       )}
+      {details.trials.length > 0 && <ReviewTrialsButton sessionId={sessionId} />}
       <Typography variant="caption">{model.footnote}</Typography>
       <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
     </>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +7,7 @@ import { CorrectionForm } from '@/src/modules/results/components/CorrectionForm'
 import { DeletedTestView } from '@/src/modules/results/components/DeletedTestView';
 import { DownloadState } from '@/src/modules/results/components/DownloadState';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
-import { listMissingSessionIds } from '@/src/modules/results/corrections-repository';
+import { findTestDetails, listMissingSessionIds } from '@/src/modules/sessions/session-pairs';
 import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
@@ -19,39 +20,46 @@ import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
 type MissingPatientViewProps = { session: Session; onChoosePatient: () => void };
 
 function MissingPatientView({ session, onChoosePatient }: MissingPatientViewProps): ReactElement {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['corrections', 'results']);
 
   return (
     <PatientScreenLayout
-      title={t('correction.title')}
+      title={t('form.title')}
       patientId={session.patientId}
-      footer={<Button label={t('correction.choosePatient')} onPress={onChoosePatient} />}
+      footer={<Button label={t('form.choosePatient')} onPress={onChoosePatient} />}
     >
       <Banner
         tone="warning"
-        title={t('identity.deleted')}
-        message={t('correction.patientDeleted')}
+        title={t('results:identity.deleted')}
+        message={t('form.patientDeleted')}
       />
-      <KeyValueCard title={t('section.session')} rows={buildSessionRows(session)} />
+      <KeyValueCard title={t('results:section.session')} rows={buildSessionRows(session)} />
     </PatientScreenLayout>
   );
 }
 
-function CorrectionView({ session }: { session: Session }): ReactElement {
-  const { t } = useTranslation('results');
-  const [patientId, setPatientId] = useState(session.patientId);
+function CorrectionView({
+  session,
+  patientId,
+}: {
+  session: Session;
+  patientId: string;
+}): ReactElement {
+  const { t } = useTranslation('corrections');
+  const navigation = useNavigation<RootScreenProps<'CorrectDetails'>['navigation']>();
   const [isPicking, setIsPicking] = useState(false);
   const patient = useRecord('patient', patientId);
+  const test = useLocalQuery(findTestDetails, session.id);
   const [missingSessionId] = useLocalQuery(listMissingSessionIds, session);
 
   function selectPatient({ id }: Patient): void {
-    setPatientId(id);
+    navigation.setParams({ patientId: id });
     setIsPicking(false);
   }
 
-  if (missingSessionId) {
+  if (test === null) {
     return (
-      <PatientScreenLayout title={t('correction.title')} patientId={session.patientId}>
+      <PatientScreenLayout title={t('form.title')} patientId={session.patientId}>
         <DownloadState sessionId={missingSessionId} />
       </PatientScreenLayout>
     );
@@ -63,13 +71,14 @@ function CorrectionView({ session }: { session: Session }): ReactElement {
       ) : (
         <CorrectionForm
           key={patient.id}
-          session={session}
+          test={test}
           patient={patient}
           onChangePatient={() => setIsPicking(true)}
         />
       )}
       <PatientPicker
         isVisible={isPicking}
+        selectFor={{ sessionId: session.id }}
         onSelect={selectPatient}
         onCancel={() => setIsPicking(false)}
       />
@@ -77,7 +86,10 @@ function CorrectionView({ session }: { session: Session }): ReactElement {
   );
 }
 
+/** The patientId parameter is the patient that the test is to move to. */
 export function CorrectDetailsScreen({ route }: RootScreenProps<'CorrectDetails'>): ReactElement {
   const session = useRecord('session', route.params.sessionId);
-  return session ? <CorrectionView key={session.id} session={session} /> : <DeletedTestView />;
+  if (session === null) return <DeletedTestView />;
+  const patientId = route.params.patientId ?? session.patientId;
+  return <CorrectionView key={session.id} session={session} patientId={patientId} />;
 }

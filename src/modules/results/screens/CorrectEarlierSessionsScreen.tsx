@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { DetailsChange } from '@/src/clinical/session/correction-offers';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
-import { OutdatedSessionCard } from '@/src/modules/results/components/OutdatedSessionCard';
+import { CorrectionOfferCard } from '@/src/modules/results/components/CorrectionOfferCard';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
-import { isBornBySession } from '@/src/modules/results/correction-form';
-import { listOutdatedSessions } from '@/src/modules/results/corrections-repository';
 import { useBatchCorrection } from '@/src/modules/results/use-batch-correction';
+import { listPatientOffers } from '@/src/modules/sessions/offers-repository';
 import type { Patient } from '@/src/records/patient';
+import { useOfferSelection } from '@/src/shared/forms/use-offer-selection';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { spacing } from '@/src/shared/theme/tokens';
@@ -20,21 +21,19 @@ import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ListSeparator } from '@/src/shared/ui/ListSeparator';
 import { Typography } from '@/src/shared/ui/Typography';
 
-function OutdatedSessionList({ patient }: { patient: Patient }): ReactElement {
-  const { t } = useTranslation('results', { keyPrefix: 'earlier' });
+function OfferList({ patient, change }: { patient: Patient; change: DetailsChange }): ReactElement {
+  const { t } = useTranslation('corrections', { keyPrefix: 'offers' });
   const navigation = useNavigation();
-  const [isExcludedById, setIsExcludedById] = useState<Record<string, boolean>>({});
-  const { mutate, isPending, data: failureCount = 0 } = useBatchCorrection(patient);
-  const sessions = useLocalQuery(listOutdatedSessions, patient);
-  const selectedSessions = sessions.filter(
-    (session) => !isExcludedById[session.id] && isBornBySession(patient.dob, session),
-  );
+  const { mutate, isPending, data: failureCount = 0 } = useBatchCorrection(change);
+  const offers = useLocalQuery(listPatientOffers, patient.id, change);
+  const { selectedOffers, setOfferSelected } = useOfferSelection(offers);
 
   function correctSelected(): void {
-    mutate(selectedSessions, { onSuccess: (count) => count === 0 && navigation.goBack() });
+    const sessions = selectedOffers.map(({ session }) => session);
+    mutate(sessions, { onSuccess: (count) => count === 0 && navigation.goBack() });
   }
 
-  if (sessions.length === 0) {
+  if (offers.length === 0) {
     return (
       <PatientScreenLayout title={t('title')} patientId={patient.id}>
         <EmptyState icon="task-alt" title={t('emptyTitle')} message={t('emptyMessage')} />
@@ -50,8 +49,8 @@ function OutdatedSessionList({ patient }: { patient: Patient }): ReactElement {
         <>
           {failureCount > 0 && <Banner tone="danger" message={t('failed')} />}
           <Button
-            label={t('submit', { count: selectedSessions.length })}
-            isDisabled={selectedSessions.length === 0}
+            label={t('submit', { count: selectedOffers.length })}
+            isDisabled={selectedOffers.length === 0}
             isBusy={isPending}
             onPress={correctSelected}
           />
@@ -60,16 +59,13 @@ function OutdatedSessionList({ patient }: { patient: Patient }): ReactElement {
       }
     >
       <FlashList
-        data={sessions}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item: session }) => (
-          <OutdatedSessionCard
-            session={session}
-            isCorrectable={isBornBySession(patient.dob, session)}
-            isChecked={!isExcludedById[session.id]}
-            onChange={(isChecked) =>
-              setIsExcludedById({ ...isExcludedById, [session.id]: !isChecked })
-            }
+        data={offers}
+        keyExtractor={({ session }) => session.id}
+        renderItem={({ item: offer }) => (
+          <CorrectionOfferCard
+            offer={offer}
+            isChecked={selectedOffers.includes(offer)}
+            onChange={(isChecked) => setOfferSelected(offer, isChecked)}
           />
         )}
         ItemSeparatorComponent={ListSeparator}
@@ -85,7 +81,11 @@ export function CorrectEarlierSessionsScreen({
   route,
 }: RootScreenProps<'CorrectEarlierSessions'>): ReactElement {
   const patient = useRecord('patient', route.params.patientId);
-  return patient ? <OutdatedSessionList patient={patient} /> : <DeletedPatient />;
+  return patient ? (
+    <OfferList patient={patient} change={route.params.change} />
+  ) : (
+    <DeletedPatient />
+  );
 }
 
 const styles = StyleSheet.create({ bottomPadding: { paddingBottom: spacing.medium } });

@@ -1,37 +1,22 @@
 import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import {
-  isWithinWithholdingTime,
-  WITHHOLDING_HOURS,
-} from '@/src/clinical/bronchodilator/withholding';
-import {
-  isHeightDue,
-  type PreTestFormInput,
-  preTestFormSchema,
-  type PreTestFormValues,
-} from '@/src/modules/test-setup/pre-test-form';
+import { isHeightDue } from '@/src/clinical/height';
+import type { PreTestControl } from '@/src/modules/test-setup/pre-test-form';
 import type { Patient } from '@/src/records/patient';
-import {
-  BRONCHODILATOR_CLASSES,
-  CONTRAINDICATIONS,
-  type PreTestCheck,
-} from '@/src/records/pre-test-check';
+import { CONTRAINDICATIONS } from '@/src/records/pre-test-check';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
 import { Checkbox } from '@/src/shared/ui/Checkbox';
-import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { DividedCard } from '@/src/shared/ui/DividedCard';
-import { Field } from '@/src/shared/ui/Field';
 import { FormCheckbox } from '@/src/shared/ui/form/FormCheckbox';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 import { Section } from '@/src/shared/ui/Section';
+import { useNow } from '@/src/shared/ui/use-now';
 
-const DRUG_CLASS_CHOICES = ['none', ...BRONCHODILATOR_CLASSES] as const;
-
-type FieldsProps = { control: Control<PreTestFormInput, unknown, PreTestFormValues> };
+type FieldsProps = { control: PreTestControl };
 
 export function HeightFields({
   control,
@@ -39,7 +24,7 @@ export function HeightFields({
 }: FieldsProps & { patient: Patient }): ReactElement {
   const { t } = useTranslation('testSetup');
   const { fieldState } = useController({ control, name: 'heightCm' });
-  const isDue = isHeightDue(patient, new Date());
+  const isDue = isHeightDue(patient, useNow());
 
   return (
     <Card>
@@ -84,48 +69,5 @@ export function ContraindicationFields({ control }: FieldsProps): ReactElement {
         ))}
       </DividedCard>
     </Section>
-  );
-}
-
-export function BronchodilatorFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation(['testSetup', 'results']);
-  const { field: drugField } = useController({ control, name: 'lastBronchodilator' });
-  const { field: hoursField } = useController({ control, name: 'hoursSinceBronchodilator' });
-  const lastBronchodilator = drugField.value;
-  const hoursSinceBronchodilator =
-    preTestFormSchema.shape.hoursSinceBronchodilator.safeParse(hoursField.value).data ?? null;
-
-  function selectDrugClass(drugClass: PreTestCheck['lastBronchodilator']): void {
-    // The hidden hours field must be neither stored nor able to fail validation.
-    if (drugClass === 'none') hoursField.onChange('');
-    drugField.onChange(drugClass);
-  }
-
-  return (
-    <Card>
-      <Field label={t('check.lastBronchodilator')}>
-        <ChipGroup
-          label={t('check.lastBronchodilator')}
-          options={DRUG_CLASS_CHOICES.map((value) => ({
-            value,
-            label: t(`results:bronchodilatorClass.${value}`),
-          }))}
-          value={lastBronchodilator}
-          onChange={selectDrugClass}
-        />
-      </Field>
-      {lastBronchodilator !== null && lastBronchodilator !== 'none' && (
-        <FormTextField
-          control={control}
-          name="hoursSinceBronchodilator"
-          label={t('check.hours')}
-          hint={t('check.withholdingTime', { hours: WITHHOLDING_HOURS[lastBronchodilator] })}
-          inputMode="decimal"
-        />
-      )}
-      {isWithinWithholdingTime({ lastBronchodilator, hoursSinceBronchodilator }) && (
-        <Banner tone="warning" message={t('check.withholdingWarning')} />
-      )}
-    </Card>
   );
 }

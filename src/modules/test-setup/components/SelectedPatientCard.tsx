@@ -9,11 +9,13 @@ import { Avatar } from '@/src/shared/ui/Avatar';
 import { Button } from '@/src/shared/ui/Button';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
 import { ListCard } from '@/src/shared/ui/ListCard';
+import { useNow } from '@/src/shared/ui/use-now';
 
 type SelectedPatientCardProps = { patient: Patient | null; onChoose: () => void };
 
 export function SelectedPatientCard({ patient, onChoose }: SelectedPatientCardProps): ReactElement {
   const { t } = useTranslation('testSetup');
+  const now = useNow();
   if (!patient) {
     return (
       <ListCard
@@ -27,7 +29,7 @@ export function SelectedPatientCard({ patient, onChoose }: SelectedPatientCardPr
   }
 
   const { dob, heightCm, patientIdNo } = patient;
-  const ageYears = formatDecimal(calculateAgeYears(dob, new Date()), 1);
+  const ageYears = formatDecimal(calculateAgeYears(dob, now), 1);
   return (
     <ListCard
       leading={<Avatar initials={formatInitials(patient)} />}

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PatientIdentity } from '@/src/modules/results/components/IdentityCard';
+import { isResumable } from '@/src/modules/sessions/open-session';
 import { listInProgressSessions } from '@/src/modules/sessions/sessions-repository';
 import { abandonSession } from '@/src/modules/spirometry/session-ending';
 import { countTrials } from '@/src/modules/spirometry/trials-repository';
@@ -35,7 +37,7 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
   return (
     <Card variant="highlighted">
       <Stack gap="none">
-        <Typography variant="bodyStrong">{name}</Typography>
+        <PatientIdentity patient={patient} />
         <Typography variant="secondary">{details.join(SEPARATOR)}</Typography>
       </Stack>
       <Columns>
@@ -64,7 +66,7 @@ function UnfinishedSessionCard({ session }: { session: Session }): ReactElement 
 
 export function UnfinishedSessionList(): ReactElement | null {
   const { t } = useTranslation('testSetup');
-  const sessions = useLocalQuery(listInProgressSessions).filter(({ type }) => type !== 'oximetry');
+  const sessions = useLocalQuery(listInProgressSessions).filter(isResumable);
   if (sessions.length === 0) return null;
 
   return (

@@ -1,4 +1,5 @@
-import { LONG_WAIT_LIMIT_MIN } from '@/src/clinical/bronchodilator/compare-sessions';
+import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import { LONG_WAIT_LIMIT_MIN } from '@/src/clinical/bronchodilator/comparison-cautions';
 import { RESPONSE_LIMIT_PCT_PRED } from '@/src/clinical/bronchodilator/decide-verdict';
 import type { BdTest } from '@/src/records/bd-test';
 import { getTranslator } from '@/src/shared/i18n/i18n';
@@ -15,10 +16,18 @@ export function formatChangePctPred(changePctPred: number | null): string {
 }
 
 /** Returns null before the post session. A shortened wait never rounds up to the planned one. */
-export function formatActualWait({ actualWaitMin, waitMin }: BdTest): string | null {
-  if (actualWaitMin === null) return null;
-  const limits = { lower: [waitMin], upper: [LONG_WAIT_LIMIT_MIN] };
-  return translate('minutes', { value: formatNearLimits(actualWaitMin, 0, limits) });
+export function formatActualWait({
+  bdTest,
+  wait,
+}: Pick<Comparison, 'bdTest' | 'wait'>): string | null {
+  if (wait === null) return null;
+  const limits = { lower: [bdTest.waitMin], upper: [LONG_WAIT_LIMIT_MIN] };
+  return translate('minutes', { value: formatNearLimits(wait.firstBlowMin, 0, limits) });
+}
+
+/** The stored verdict of a closed test. */
+export function getBdOutcome({ closedAt, verdict }: BdTest): BdTest['verdict'] | 'open' {
+  return closedAt === null ? 'open' : verdict;
 }
 
 export function formatDrugName(drug: string): string {

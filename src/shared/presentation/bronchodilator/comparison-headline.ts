@@ -1,14 +1,27 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
-import type { Decision, ResponseFigure } from '@/src/clinical/bronchodilator/decide-verdict';
+import type { ResponseFigure } from '@/src/clinical/bronchodilator/decide-verdict';
+import { getObstructionStatus, needsLungVolumes } from '@/src/clinical/interpretation/patterns';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import {
   formatActualWait,
   formatChangePctPred,
+  getBdOutcome,
 } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { BadgeModel, HeadlineModel } from '@/src/shared/presentation/display-models';
 import { buildGradeBadge, getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
+import {
+  explainMissingPattern,
+  getPatternTitle,
+} from '@/src/shared/presentation/spirometry/spirometry-headline';
 
 const translate = getTranslator('comparison');
+
+const OUTCOME_TONES = {
+  positive: 'primary',
+  negative: 'primary',
+  incomplete: 'warning',
+  open: 'info',
+} as const;
 
 export function describeChange({ param, changePctPred }: ResponseFigure): string {
   const values = {
@@ -19,35 +32,74 @@ export function describeChange({ param, changePctPred }: ResponseFigure): string
   return translate(changePctPred > 0 ? 'change.rise' : 'change.fall', values);
 }
 
-function describeDecision(decision: Decision): string {
-  if (decision.verdict === 'incomplete') return translate(`incomplete.${decision.reason}`);
-  const [first, second] = decision.figures.map(describeChange);
-  return second
-    ? translate('figures.both', { first, second })
-    : translate('figures.single', { first });
+/** The baseline pattern, unless only the post session shows obstruction or any abnormality. */
+function formatLeadingPattern({ pre, post }: Comparison): string {
+  const prePattern = pre.session.interpretation;
+  const postPattern = post?.session.interpretation ?? null;
+  const isNewObstruction =
+    getObstructionStatus(postPattern) === 'present' &&
+    getObstructionStatus(prePattern) !== 'present';
+  const isNewFinding = prePattern === 'normal' && postPattern !== null && postPattern !== 'normal';
+  return isNewObstruction || isNewFinding
+    ? translate('headline.postPattern', { pattern: getPatternTitle(postPattern) })
+    : getPatternTitle(prePattern);
 }
 
-function buildBadges({ bdTest, pre, post }: Comparison): BadgeModel[] {
-  const preGrade = pre.session.grade;
-  const postGrade = post?.session.grade;
-  const badges: BadgeModel[] = [];
-  if (preGrade) badges.push(buildGradeBadge(preGrade, translate('badge.pre', { grade: preGrade })));
-  if (postGrade)
-    badges.push(buildGradeBadge(postGrade, translate('badge.post', { grade: postGrade })));
+function describeResponse({ bdTest, decision }: Comparison): string[] {
+  if (bdTest.closedAt === null) return [translate('inProgress')];
+  // The figures of the current rules would contradict a stored verdict that differs from theirs.
+  if (decision.verdict !== bdTest.verdict) return [];
+  if (decision.verdict === 'incomplete') return [translate(`incomplete.${decision.reason}`)];
+  const [first, second] = decision.figures.map(describeChange);
+  return [translate(second ? 'figures.both' : 'figures.single', { first, second })];
+}
+
+function describePostPattern({ bdTest: { drug }, post, obstruction }: Comparison): string[] {
+  if (!post?.session.interpretation) return [];
+  const { interpretation } = post.session;
+  const values = { drug, pattern: getPatternTitle(interpretation) };
+  if (obstruction === null) return [translate('postPattern', values)];
+  const outcome = translate(`obstruction.${obstruction}`, values);
+  const hasOtherFinding =
+    getObstructionStatus(interpretation) === 'absent' && interpretation !== 'normal';
+  return hasOtherFinding ? [outcome, translate('postPattern', values)] : [outcome];
+}
+
+function listAdvice({ pre, post }: Comparison): string[] {
+  const latest = post ?? pre;
+  if (needsLungVolumes(latest.session.interpretation)) return [translate('lungVolumes')];
+  return [...new Set([pre, latest].flatMap(explainMissingPattern))];
+}
+
+function buildBadges(comparison: Comparison): BadgeModel[] {
+  const { bdTest } = comparison;
+  const outcome = getBdOutcome(bdTest);
+  const badges: BadgeModel[] = [
+    { label: translate(`verdict.${outcome}`), tone: OUTCOME_TONES[outcome] },
+  ];
+  for (const stage of ['pre', 'post'] as const) {
+    const grade = comparison[stage]?.session.grade;
+    if (grade) badges.push(buildGradeBadge(grade, translate(`badge.${stage}`, { grade })));
+  }
   if (bdTest.dosedAt) {
-    const parts = [translate('dose', { doseMcg: bdTest.doseMcg }), formatActualWait(bdTest)];
+    const parts = [translate('dose', { doseMcg: bdTest.doseMcg }), formatActualWait(comparison)];
     badges.push({ label: parts.filter((part) => part !== null).join(SEPARATOR), tone: 'neutral' });
   }
   return badges;
 }
 
+/** The title has both findings, the sentences are the whole interpretation, and a badge has the verdict. */
 export function buildComparisonHeadline(comparison: Comparison): HeadlineModel {
-  const { decision, obstruction, bdTest } = comparison;
-  const sentences = [describeDecision(decision)];
-  if (obstruction) sentences.push(translate(`obstruction.${obstruction}`, { drug: bdTest.drug }));
   return {
-    title: translate(`verdict.${decision.verdict}`),
-    sentences,
+    title: translate('headline.title', {
+      pattern: formatLeadingPattern(comparison),
+      response: translate(`headline.${getBdOutcome(comparison.bdTest)}`),
+    }),
+    sentences: [
+      ...describeResponse(comparison),
+      ...describePostPattern(comparison),
+      ...listAdvice(comparison),
+    ],
     badges: buildBadges(comparison),
     grade: null,
   };

@@ -1,83 +1,113 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { findResult } from '@/src/records/result';
-import { addPlusSign, formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
-import type { Units } from '@/src/shared/format/units';
+import { addPlusSign, MISSING_VALUE } from '@/src/shared/format/numbers';
+import type { DisplayUnit, Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatChangePctPred } from '@/src/shared/presentation/bronchodilator/comparison-format';
-import type { TableModel, TableRowModel } from '@/src/shared/presentation/display-models';
-import { getParamLabel } from '@/src/shared/presentation/labels';
+import type {
+  TableCellModel,
+  TableModel,
+  TableRowModel,
+} from '@/src/shared/presentation/display-models';
+import { getParamLabel, SEPARATOR } from '@/src/shared/presentation/labels';
 import {
   formatParameterValue,
   getDisplayUnit,
 } from '@/src/shared/presentation/spirometry/parameter-format';
 import {
+  buildResultCells,
   formatReferenceFootnote,
+  getExtraDecimalCount,
   getMarkedLabel,
 } from '@/src/shared/presentation/spirometry/parameter-table';
 
 const translate = getTranslator('comparison');
 
-const COLUMNS = ['pre', 'post', 'change', 'changePctPred'] as const;
-const ROW_PARAMS = ['FEV1', 'FVC', 'FEV1FVC', 'PEF', 'FEF2575'] as const;
+const COLUMNS = [
+  'predicted',
+  'lln',
+  'pre',
+  'preZ',
+  'prePctPred',
+  'post',
+  'postZ',
+  'postPctPred',
+  'change',
+  'changePctPred',
+] as const;
+const MAIN_PARAMS = ['FEV1', 'FVC', 'FEV1FVC'] as const;
+const ROW_PARAMS = [...MAIN_PARAMS, 'PEF', 'FEF2575'] as const;
 
-function buildParameterRow(
-  param: (typeof ROW_PARAMS)[number],
-  { changes, decision, pre }: Comparison,
-  units: Units,
-): TableRowModel {
-  const values = changes[param];
-  const unit = getDisplayUnit(param, pre.session.type, units);
-  const preResult = findResult(pre.results, param);
+type RowParam = (typeof ROW_PARAMS)[number];
+
+function buildChangeCells(
+  param: RowParam,
+  { changes, decision }: Comparison,
+  unit: DisplayUnit | null,
+): TableCellModel[] {
+  const { change, changePctPred } = changes[param];
   const isResponse =
     decision.verdict === 'positive' && decision.figures.some((figure) => figure.param === param);
-  const changePctPred = addPlusSign(
-    formatChangePctPred(param === 'FEV1FVC' ? null : values.changePctPred),
-  );
-  return {
-    label: preResult ? getMarkedLabel(preResult, pre.session) : getParamLabel(param),
-    unit,
-    cells: [
-      { text: formatParameterValue(values.pre, unit) },
-      { text: formatParameterValue(values.post, unit) },
-      { text: addPlusSign(formatParameterValue(values.change, unit)) },
-      { text: changePctPred, emphasis: isResponse ? 'highlight' : undefined },
-    ],
-  };
+  return [
+    { text: addPlusSign(formatParameterValue(change, unit)), emphasis: 'strong' },
+    {
+      text: addPlusSign(formatChangePctPred(param === 'FEV1FVC' ? null : changePctPred)),
+      emphasis: isResponse ? 'highlight' : undefined,
+    },
+  ];
 }
 
-function buildQualityRow(
-  label: string,
-  unit: string | null,
-  texts: (string | null | undefined)[],
-): TableRowModel {
+function buildRow(param: RowParam, comparison: Comparison, units: Units): TableRowModel {
+  const { session } = comparison.pre;
+  const unit = getDisplayUnit(param, session.type, units);
+  const results = [comparison.pre, comparison.post].map((details) =>
+    findResult(details?.results ?? [], param),
+  );
+  const measuredResults = results.filter((result) => result !== undefined);
+  const extraDecimalCount = getExtraDecimalCount(measuredResults, unit);
+  const [pre, post] = results.map(
+    (result) => result && buildResultCells(result, unit, extraDecimalCount),
+  );
+  const reference = pre ?? post;
+  const valueCells = [
+    reference?.predicted,
+    reference?.lln,
+    ...[pre, post].flatMap((cells) => [cells?.best, cells?.z, cells?.pctPred]),
+  ];
   return {
-    label,
+    label: reference ? getMarkedLabel(measuredResults[0], session) : getParamLabel(param),
     unit,
-    cells: COLUMNS.map((_, index) => ({ text: texts[index] ?? MISSING_VALUE })),
+    cells: [
+      ...valueCells.map((cell) => cell ?? { text: MISSING_VALUE }),
+      ...buildChangeCells(param, comparison, unit),
+    ],
   };
 }
 
 export function buildComparisonTable(comparison: Comparison, units: Units): TableModel {
-  const { fet, pre, post } = comparison;
-  const fetTexts = [
-    formatDecimal(fet.preS, 1),
-    formatDecimal(fet.postS, 1),
-    addPlusSign(formatDecimal(fet.changeS, 1)),
-  ];
   return {
     columns: COLUMNS.map((column) => translate(`table.${column}`)),
-    rows: [
-      ...ROW_PARAMS.map((param) => buildParameterRow(param, comparison, units)),
-      buildQualityRow(translate('table.fet'), 's', fetTexts),
-      buildQualityRow(translate('table.fev1Grade'), null, [
-        pre.session.fev1Grade,
-        post?.session.fev1Grade,
-      ]),
-      buildQualityRow(translate('table.fvcGrade'), null, [
-        pre.session.fvcGrade,
-        post?.session.fvcGrade,
-      ]),
-    ],
-    footnote: formatReferenceFootnote(pre),
+    rows: ROW_PARAMS.map((param) => buildRow(param, comparison, units)),
+    footnote: [formatReferenceFootnote(comparison.pre), translate('table.lowKey')].join(SEPARATOR),
+  };
+}
+
+function transposeTable({ columns, rows, footnote }: TableModel): TableModel {
+  return {
+    columns: rows.map(({ label, unit }) => (unit ? `${label} ${unit}` : label)),
+    rows: columns.map((label, columnIndex) => ({
+      label,
+      unit: null,
+      cells: rows.map(({ cells }) => cells[columnIndex]),
+    })),
+    footnote,
+  };
+}
+
+/** Ten columns do not fit a phone, so it shows one column for each parameter. */
+export function splitComparisonTable(table: TableModel): Record<'main' | 'flows', TableModel> {
+  return {
+    main: transposeTable({ ...table, rows: table.rows.slice(0, MAIN_PARAMS.length) }),
+    flows: transposeTable({ ...table, rows: table.rows.slice(MAIN_PARAMS.length) }),
   };
 }

@@ -1,9 +1,9 @@
+import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import {
   FET_INCREASE_LIMIT_S,
   LONG_WAIT_LIMIT_MIN,
-  type Comparison,
   type ComparisonCaution,
-} from '@/src/clinical/bronchodilator/compare-sessions';
+} from '@/src/clinical/bronchodilator/comparison-cautions';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import {
@@ -13,7 +13,7 @@ import {
 import {
   buildDoseRows,
   buildGuidelineRows,
-  buildInterpretationRows,
+  buildQualityRows,
 } from '@/src/shared/presentation/bronchodilator/comparison-rows';
 import { buildComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import type {
@@ -33,8 +33,8 @@ type ComparisonModel = {
   headline: HeadlineModel;
   table: TableModel;
   zScoreRows: ZScoreRowModel[];
-  /** The values of interpretationRows and guidelineRows are sentences, which need the full width. */
-  interpretationRows: KeyValueModel[];
+  qualityRows: KeyValueModel[];
+  /** Their values are sentences, which need the full width. */
   guidelineRows: KeyValueModel[];
   doseRows: KeyValueModel[];
   /** The cautions of the comparison, then the notices of its two sessions. */
@@ -42,13 +42,18 @@ type ComparisonModel = {
   footnote: string;
 };
 
+function describeShortWait(reason: string | null): string {
+  const text = translate('caution.short_wait');
+  return reason === null ? text : `${text} ${translate('caution.overrideReason', { reason })}`;
+}
+
 function describeCaution(caution: ComparisonCaution): string {
   switch (caution.code) {
     case 'pre_low_grade':
     case 'post_low_grade':
       return translate(`caution.${caution.code}`, { grade: caution.grade });
-    case 'wait_overridden':
-      return translate('caution.wait_overridden', { reason: caution.reason });
+    case 'short_wait':
+      return describeShortWait(caution.overrideReason);
     case 'long_wait':
       return translate('caution.long_wait', {
         minutes: formatNearLimits(caution.waitMin, 0, { upper: [LONG_WAIT_LIMIT_MIN] }),
@@ -88,9 +93,9 @@ export function presentComparison(comparison: Comparison, units: Units): Compari
     headline: buildComparisonHeadline(comparison),
     table: buildComparisonTable(comparison, units),
     zScoreRows: buildZScoreRows(comparison.pre.results, comparison.post?.results),
-    interpretationRows: buildInterpretationRows(comparison),
+    qualityRows: buildQualityRows(comparison),
     guidelineRows: buildGuidelineRows(comparison, units),
-    doseRows: buildDoseRows(comparison.bdTest),
+    doseRows: buildDoseRows(comparison),
     notices: [...cautions, ...mergeSessionNotices(comparison, units)],
     footnote: translate('footnote'),
   };

@@ -1,9 +1,11 @@
+import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import type { BdTest } from '@/src/records/bd-test';
 import type { OximetryContext } from '@/src/records/oximetry';
 import { GRADES, type Session } from '@/src/records/session';
 import { formatRelativeDate } from '@/src/shared/format/dates';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { getBdOutcome } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { KeyValueModel, ListEntryModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel, getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
 import { formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
@@ -68,7 +70,7 @@ export function buildBdTestListEntry(
   const grade = GRADES.findLast(
     (candidate) => candidate === pre.grade || candidate === post?.grade,
   );
-  const outcome = bdTest.closedAt === null ? 'open' : bdTest.verdict;
+  const outcome = getBdOutcome(applyExpiry(bdTest, now));
   return {
     title: translateComparison('list.title'),
     subtitle: formatSubtitle(pre, now),

@@ -1,4 +1,4 @@
-import type { PreTestCheck } from '@/src/records/pre-test-check';
+import type { BronchodilatorClass, Medication, PreTestCheck } from '@/src/records/pre-test-check';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 
@@ -10,25 +10,33 @@ function formatContraindications({ contraindications }: PreTestCheck): string {
   return contraindications.map((code) => translate(`contraindication.${code}`)).join('; ');
 }
 
-function formatLastBronchodilator({
-  lastBronchodilator,
-  hoursSinceBronchodilator: hours,
-}: PreTestCheck): string {
-  if (lastBronchodilator === null) return translate('notRecorded');
-  const drugClass = translate(`bronchodilatorClass.${lastBronchodilator}`);
-  if (lastBronchodilator === 'none') return drugClass;
+/** "SABA, LAMA" */
+export function formatDrugClasses(drugClasses: readonly BronchodilatorClass[]): string {
+  return drugClasses.map((drugClass) => translate(`bronchodilatorClass.${drugClass}`)).join(', ');
+}
+
+function formatMedication({ drugClass: classCode, hoursSinceDose: hours }: Medication): string {
+  const drugClass = formatDrugClasses([classCode]);
   return hours === null
     ? translate('preTest.doseTimeUnknown', { drugClass })
     : translate('preTest.doseTime', { drugClass, hours });
+}
+
+function formatMedications({ medications }: PreTestCheck): string {
+  if (medications === null) return translate('notRecorded');
+  if (medications.length === 0) return translate('preTest.noMedication');
+  return medications.map(formatMedication).join('; ');
 }
 
 export function buildPreTestRows(check: PreTestCheck): KeyValueModel[] {
   const height = translate(
     check.isHeightCurrent ? 'preTest.heightCurrent' : 'preTest.heightOutdated',
   );
+  const purpose = translate(check.purpose ? `purpose.${check.purpose}` : 'notRecorded');
   return [
     { label: translate('preTest.height'), value: height },
     { label: translate('preTest.contraindications'), value: formatContraindications(check) },
-    { label: translate('preTest.lastBronchodilator'), value: formatLastBronchodilator(check) },
+    { label: translate('preTest.purpose'), value: purpose },
+    { label: translate('preTest.medications'), value: formatMedications(check) },
   ];
 }

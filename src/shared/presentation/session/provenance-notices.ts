@@ -1,34 +1,33 @@
+import { listUnwithheldMedications } from '@/src/clinical/bronchodilator/withholding';
+import type { PreTestCheck } from '@/src/records/pre-test-check';
 import type { Session } from '@/src/records/session';
-import { formatCalendarDate, formatDateTime } from '@/src/shared/format/dates';
+import { formatTime } from '@/src/shared/format/dates';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { formatDose } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
-import { formatDemographics } from '@/src/shared/presentation/labels';
+import { formatDrugClasses } from '@/src/shared/presentation/session/pre-test-rows';
 
 const translate = getTranslator('results');
 
-function describeCorrection({
-  correctedAt,
-  previousDemographics,
-}: Session['corrections'][number]): string {
-  const date = formatDateTime(correctedAt);
-  if (!previousDemographics) return translate('notice.moved', { date });
-  return translate('notice.corrected', {
-    date,
-    demographics: formatDemographics(previousDemographics),
-    ethnicity: translate(`ethnicity.${previousDemographics.ethnicity}`),
-    dob: formatCalendarDate(previousDemographics.dob),
-  });
+function describePreTestCheck(check: PreTestCheck): string[] {
+  const texts: string[] = check.isHeightCurrent ? [] : [translate('notice.heightOutdated')];
+  const drugClasses = formatDrugClasses(
+    listUnwithheldMedications(check).map(({ drugClass }) => drugClass),
+  );
+  if (drugClasses !== '') texts.push(translate('notice.notWithheld', { drugClasses }));
+  return texts;
 }
 
-/** States how any type of session was obtained, and how it was changed afterwards. */
+/** The circumstances that qualify a session of any type. */
 export function buildProvenanceNotices(session: Session): NoticeModel[] {
-  const notices: NoticeModel[] = [];
-  if (session.status !== 'completed')
-    notices.push({ text: translate(`notice.${session.status}`), tone: 'warning' });
-  if (!session.isSupervised)
-    notices.push({ text: translate('notice.unsupervised'), tone: 'warning' });
-  for (const correction of session.corrections) {
-    notices.push({ text: describeCorrection(correction), tone: 'info' });
+  const { status, isSupervised, preTestCheck, priorDose } = session;
+  const texts: string[] = [];
+  if (status !== 'completed') texts.push(translate(`notice.${status}`));
+  if (!isSupervised) texts.push(translate('notice.unsupervised'));
+  if (preTestCheck) texts.push(...describePreTestCheck(preTestCheck));
+  if (priorDose) {
+    const values = { dose: formatDose(priorDose), time: formatTime(priorDose.dosedAt) };
+    texts.push(translate('notice.priorDose', values));
   }
-  return notices;
+  return texts.map((text) => ({ text, tone: 'warning' }));
 }

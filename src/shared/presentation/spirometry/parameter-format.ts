@@ -17,6 +17,10 @@ import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
 const RATIO_DECIMAL_COUNT = 2;
 const FEV1_Z_LIMITS = { lower: [LLN_Z, SEVERE_LIMIT_Z], upper: [MODERATE_LIMIT_Z] };
 
+export function getFlowUnit(sessionType: SessionType, units: Units): DisplayUnit {
+  return sessionType === 'peak' ? units.peakFlow : units.flow;
+}
+
 /** Returns null for a ratio. */
 export function getDisplayUnit(
   param: ResultParam,
@@ -24,7 +28,7 @@ export function getDisplayUnit(
   units: Units,
 ): DisplayUnit | null {
   if (RESULT_UNITS[param] === 'L') return units.volume;
-  if (RESULT_UNITS[param] === 'L/s') return sessionType === 'peak' ? units.peakFlow : units.flow;
+  if (RESULT_UNITS[param] === 'L/s') return getFlowUnit(sessionType, units);
   return null;
 }
 

@@ -4,7 +4,7 @@ import { sortResults, type Result } from '@/src/records/result';
 import type { EquationSet, Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { formatDecimal } from '@/src/shared/format/numbers';
-import type { Units } from '@/src/shared/format/units';
+import type { DisplayUnit, Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type {
   TableCellModel,
@@ -45,22 +45,34 @@ function buildValueCell(value: string, isLow: boolean): TableCellModel {
   };
 }
 
+/** A low value that would round to its LLN needs one more decimal, as does that LLN. */
+export function getExtraDecimalCount(results: readonly Result[], unit: DisplayUnit | null): number {
+  const isAmbiguous = ({ value, lln, z }: Result): boolean =>
+    isBelowLln(z) && formatParameterValue(value, unit) === formatParameterValue(lln, unit);
+  return results.some(isAmbiguous) ? 1 : 0;
+}
+
+export function buildResultCells(
+  { param, value, predicted, lln, z, pctPred }: Result,
+  unit: DisplayUnit | null,
+  extraDecimalCount: number,
+): Record<(typeof COLUMNS)[number], TableCellModel> {
+  return {
+    best: buildValueCell(formatParameterValue(value, unit, extraDecimalCount), isBelowLln(z)),
+    predicted: { text: formatParameterValue(predicted, unit) },
+    lln: { text: formatParameterValue(lln, unit, extraDecimalCount) },
+    z: { text: formatZScore(z, param) },
+    pctPred: { text: formatDecimal(pctPred, 0) },
+  };
+}
+
 function buildRow(result: Result, session: Session, units: Units): TableRowModel {
-  const { param, value, predicted, lln, z, pctPred } = result;
-  const unit = getDisplayUnit(param, session.type, units);
-  const isLow = isBelowLln(z);
-  const isRoundedToLln = formatParameterValue(value, unit) === formatParameterValue(lln, unit);
-  const extraDecimalCount = isLow && isRoundedToLln ? 1 : 0;
+  const unit = getDisplayUnit(result.param, session.type, units);
+  const cells = buildResultCells(result, unit, getExtraDecimalCount([result], unit));
   return {
     label: getMarkedLabel(result, session),
     unit,
-    cells: [
-      buildValueCell(formatParameterValue(value, unit, extraDecimalCount), isLow),
-      { text: formatParameterValue(predicted, unit) },
-      { text: formatParameterValue(lln, unit, extraDecimalCount) },
-      { text: formatZScore(z, param) },
-      { text: formatDecimal(pctPred, 0) },
-    ],
+    cells: COLUMNS.map((column) => cells[column]),
   };
 }
 

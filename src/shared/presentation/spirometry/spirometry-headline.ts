@@ -1,7 +1,10 @@
 import {
-  interpretSpirometry,
   isBelowLln,
+  isImplausiblyHigh,
+  isLowGrade,
+  selectPatternScores,
 } from '@/src/clinical/interpretation/interpret-spirometry';
+import { isPattern } from '@/src/clinical/interpretation/patterns';
 import { findResult, type Result } from '@/src/records/result';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
@@ -24,18 +27,41 @@ function buildParameterGradeBadges({
   ].filter((badge) => badge !== null);
 }
 
-export function buildForcedHeadline({ session, results }: SessionDetails): HeadlineModel {
-  const { grade } = session;
-  const { pattern, cautions } = interpretSpirometry(results, grade);
+export function getPatternTitle(interpretation: string | null): string {
+  return translate(isPattern(interpretation) ? `pattern.${interpretation}.title` : 'noPattern');
+}
+
+/** Returns no sentence for a session that has a pattern. */
+export function explainMissingPattern({ session, results }: SessionDetails): string[] {
+  if (session.interpretation !== null) return [];
+  const scores = selectPatternScores(results, session.fev1Grade);
+  return 'reason' in scores ? [translate(`caution.${scores.reason}`)] : [];
+}
+
+/** The stored conclusion of a forced session. It needs neither trials nor results. */
+export function buildPatternHeadline(session: Session): HeadlineModel {
+  const { interpretation, grade } = session;
   return {
-    title: pattern ? translate(`pattern.${pattern}.title`) : translate('noPattern'),
+    title: getPatternTitle(interpretation),
     sentences: [
-      ...(pattern ? [translate(`pattern.${pattern}.sentence`)] : []),
-      ...cautions.map((caution) => translate(`caution.${caution}`, { grade })),
+      ...(isPattern(interpretation) ? [translate(`pattern.${interpretation}.sentence`)] : []),
+      ...(isLowGrade(grade) ? [translate('caution.low_grade', { grade })] : []),
     ],
     badges: buildParameterGradeBadges(session),
     grade,
   };
+}
+
+export function buildForcedHeadline(details: SessionDetails): HeadlineModel {
+  const headline = buildPatternHeadline(details.session);
+  return { ...headline, sentences: [...headline.sentences, ...explainMissingPattern(details)] };
+}
+
+function describeValue({ z, pctPred }: Result): string[] {
+  if (pctPred === null) return [];
+  if (isImplausiblyHigh(z)) return [translate('caution.implausible_value')];
+  const percent = formatDecimal(pctPred, 0);
+  return [translate(isBelowLln(z) ? 'value.low' : 'value.notLow', { percent })];
 }
 
 function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): HeadlineModel {
@@ -47,13 +73,9 @@ function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): Head
       grade: null,
     };
   }
-  const { param, value, z, pctPred } = result;
-  const comparison = translate(isBelowLln(z) ? 'value.low' : 'value.notLow', {
-    percent: formatDecimal(pctPred, 0),
-  });
   return {
-    title: `${getParamLabel(param)} ${formatQuantity(value, unit)}`,
-    sentences: pctPred === null ? [] : [comparison],
+    title: `${getParamLabel(result.param)} ${formatQuantity(result.value, unit)}`,
+    sentences: describeValue(result),
     badges: [],
     grade: null,
   };

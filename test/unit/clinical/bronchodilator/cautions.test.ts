@@ -1,3 +1,4 @@
+import { compareSessions } from '@/src/clinical/bronchodilator/compare-sessions';
 import { buildExactComparison } from '@/test/builders/bd-test-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
@@ -20,27 +21,43 @@ describe('bronchodilator cautions', () => {
     ]);
   });
 
-  it('records an overridden wait with its reason', () => {
-    const bdTest = { overrideReason: 'Transport waiting', actualWaitMin: 8 };
+  it.each([
+    [14, [{ code: 'short_wait', overrideReason: 'Transport waiting' }]],
+    [15, []],
+  ])(
+    'judges an overridden 15 min wait whose first blow came at %d min',
+    (firstPostTrialMin, expected) => {
+      const bdTest = { overrideReason: 'Transport waiting' };
 
-    expect(buildExactComparison({}, {}, { bdTest }).cautions).toEqual([
-      { code: 'wait_overridden', reason: 'Transport waiting' },
-    ]);
-  });
-
-  it('reports a long wait when the first post trial came long after an override', () => {
-    const bdTest = { overrideReason: 'Transport waiting', actualWaitMin: 75 };
-
-    const { cautions } = buildExactComparison({}, {}, { bdTest });
-
-    expect(cautions).toContainEqual({ code: 'long_wait', waitMin: 75 });
-  });
+      expect(buildExactComparison({}, {}, { bdTest, firstPostTrialMin }).cautions).toEqual(
+        expected,
+      );
+    },
+  );
 
   it.each([
-    [60, []],
-    [60.1, [{ code: 'long_wait', waitMin: 60.1 }]],
-  ])('judges a wait of %d min', (actualWaitMin, expected) => {
-    expect(buildExactComparison({}, {}, { bdTest: { actualWaitMin } }).cautions).toEqual(expected);
+    [58, []],
+    [59, [{ code: 'long_wait', waitMin: 61 }]],
+  ])('judges the last of three blows that start at %d min', (firstPostTrialMin, expected) => {
+    expect(buildExactComparison({}, {}, { firstPostTrialMin }).cautions).toEqual(expected);
+  });
+
+  it('measures the wait without a rejected first blow', () => {
+    const { bdTest, pre, post } = buildExactComparison({}, {}, { firstPostTrialMin: 105 });
+    const rejectedTrial = buildForcedTrial({
+      accepted: false,
+      recordedAt: '2026-06-01T09:20:00.000Z',
+    });
+
+    const comparison = compareSessions(bdTest, pre, {
+      ...post!,
+      trials: [rejectedTrial, ...post!.trials],
+    });
+
+    expect(comparison).toMatchObject({
+      wait: { firstBlowMin: 105 },
+      cautions: [{ code: 'long_wait', waitMin: 107 }],
+    });
   });
 
   it.each([

@@ -101,7 +101,37 @@ describe('obstruction', () => {
   });
 });
 
+describe('post blows of 2.10 L and 2.74 L that stop early, after obstruction at grade A', () => {
+  const comparison = buildExactComparison(
+    {},
+    { fev1L: 2.1, fvcL: 2.74, errorCodes: ['EARLY_TERMINATION'] },
+  );
+
+  it('give neither an obstruction outcome nor a GOLD criterion', () => {
+    expect(comparison).toMatchObject({ obstruction: null, gold: null });
+  });
+
+  it('give neither for the pattern that algorithm version 1 stored', () => {
+    const { bdTest, pre, post } = comparison;
+    const session = { ...post!.session, interpretation: 'possible_restriction' };
+
+    expect(compareSessions(bdTest, pre, { ...post!, session })).toMatchObject({
+      obstruction: null,
+      gold: null,
+    });
+  });
+});
+
 describe('other criteria', () => {
+  it.each([
+    [1.12, true],
+    [1.119, false],
+  ])("the children's criterion with FEV1 from 1.00 L to %d L is met: %s", (fev1L, expected) => {
+    const patient = { ...MAN_AGED_60, dob: '2018-01-01', heightCm: 128 };
+
+    expect(buildExactComparison({ fev1L: 1 }, { fev1L }, { patient }).child?.isMet).toBe(expected);
+  });
+
   it.each([
     [2, 2.24, true],
     [2, 2.239, false],

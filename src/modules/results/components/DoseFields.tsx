@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_DOSE_PRESET, DOSE_PRESETS } from '@/src/clinical/bronchodilator/presets';
-import { DOSE_UNIT, WAIT_UNIT } from '@/src/modules/bronchodilator/dose-form';
-import type { DoseForm } from '@/src/modules/bronchodilator/use-dose-form';
+import { DOSE_UNIT, WAIT_UNIT, type DoseForm } from '@/src/shared/forms/dose-form';
 import { formatDrugName } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { Columns } from '@/src/shared/ui/Columns';
@@ -16,7 +15,9 @@ function findPreset(drug: string): (typeof DOSE_PRESETS)[number] | undefined {
   return DOSE_PRESETS.find((preset) => preset.drug === drug);
 }
 
-export function DoseFields({ form }: { form: DoseForm }): ReactElement {
+type DoseFieldsProps = { form: DoseForm; isTimeRequired?: boolean };
+
+export function DoseFields({ form, isTimeRequired }: DoseFieldsProps): ReactElement {
   const { t } = useTranslation('bronchodilator');
   const { control, getValues, reset } = form;
   const [drugChoice, setDrugChoice] = useState(findPreset(getValues('drug'))?.drug ?? OTHER_DRUG);
@@ -71,8 +72,7 @@ export function DoseFields({ form }: { form: DoseForm }): ReactElement {
         control={control}
         name="dosedAt"
         label={t('dose.time')}
-        placeholder={t('dose.now')}
-        hint={t('dose.timeHint')}
+        {...(!isTimeRequired && { placeholder: t('dose.now'), hint: t('dose.timeHint') })}
       />
     </>
   );

@@ -9,18 +9,23 @@ import { DEFAULT_UNITS } from '@/src/shared/format/units';
 
 const FLOW_VOLUME_MAX_HEIGHT_PX = 420;
 
-type CurvesCardProps = { series: ForcedSeries[]; results: Result[] };
+type ForcedCurvesProps = { series: ForcedSeries[]; results: Result[] };
 
-export function CurvesCard({ series, results }: CurvesCardProps): ReactElement | null {
+export function ForcedCurves({ series, results }: ForcedCurvesProps): ReactElement | null {
   if (series.length === 0) return null;
   const options = { series, units: DEFAULT_UNITS };
   const predictedFvcL = findResult(results, 'FVC')?.predicted;
 
   return (
-    <section className="card stack">
+    <>
       <ChartFigure
         buildChart={(width) =>
-          buildFlowVolumeChart({ ...options, width, maxHeight: FLOW_VOLUME_MAX_HEIGHT_PX })
+          buildFlowVolumeChart({
+            ...options,
+            width,
+            maxHeight: FLOW_VOLUME_MAX_HEIGHT_PX,
+            hasInspiratoryLimb: true,
+          })
         }
       />
       <ChartFigure
@@ -28,6 +33,6 @@ export function CurvesCard({ series, results }: CurvesCardProps): ReactElement |
           buildVolumeTimeChart({ ...options, width, height: CHART_HEIGHT_PX, predictedFvcL })
         }
       />
-    </section>
+    </>
   );
 }

@@ -1,13 +1,15 @@
+import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
+import { getLastTrialTime } from '@/src/clinical/bronchodilator/create-bd-test';
 import { DOSE_PRESETS } from '@/src/clinical/bronchodilator/presets';
-import { resolveDoseTime } from '@/src/modules/bronchodilator/dose-time';
 import {
   DRUG_MAX_LENGTH,
   LONGEST_WAIT_MIN,
   MAX_DOSE_MCG,
   SHORTEST_WAIT_MIN,
   type BdTest,
+  type Dose,
 } from '@/src/records/bd-test';
 import type { SessionDetails } from '@/src/records/session-details';
 import { formatTime } from '@/src/shared/format/dates';
@@ -18,24 +20,37 @@ import {
   buildTimeSchema,
   makeOptional,
 } from '@/src/shared/format/field-schemas';
+import { resolveDoseTime } from '@/src/shared/forms/dose-time';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 export const DOSE_UNIT = 'µg';
 export const WAIT_UNIT = 'min';
 
-export type Dose = Pick<BdTest, 'drug' | 'doseMcg' | 'waitMin'> & { dosedAt: string };
-export type DoseFormValues = Record<keyof Dose, string>;
+type DoseFormValues = Record<keyof Dose, string>;
+export type DoseForm = UseFormReturn<DoseFormValues, unknown, Dose>;
 
 const translate = getTranslator('bronchodilator');
 
-/** Blank text is the moment of submission. An unchanged time keeps the stored seconds. */
-function buildDosedAtSchema({ dosedAt }: BdTest, preEndedAt: Date): z.ZodType<string, string> {
+/**
+ * The dose lies between the last pre trial and the first post trial. Until the post test, blank text
+ * is the moment of submission. An unchanged time keeps the stored seconds.
+ */
+function buildDosedAtSchema(
+  { dosedAt, closedAt }: BdTest,
+  sessions: SessionDetails[],
+): z.ZodType<string, string> {
+  const earliest = getLastTrialTime(sessions[0]);
+  const waitEndedAt = sessions.at(1)?.trials.at(0)?.recordedAt ?? closedAt;
   return makeOptional(buildTimeSchema()).transform((timeLocal, context) => {
-    if (timeLocal === null) return new Date().toISOString();
+    if (timeLocal === null && waitEndedAt === null) return new Date().toISOString();
     if (dosedAt !== null && timeLocal === formatTime(dosedAt)) return dosedAt;
-    const instant = resolveDoseTime(timeLocal, preEndedAt, new Date());
+    const latest = new Date(waitEndedAt ?? Date.now());
+    const instant = timeLocal === null ? null : resolveDoseTime(timeLocal, earliest, latest);
     if (instant !== null) return instant.toISOString();
-    const message = translate('dose.timeOutOfRange', { earliest: formatTime(preEndedAt) });
+    const message = translate('dose.timeOutOfRange', {
+      earliest: formatTime(earliest),
+      latest: formatTime(latest),
+    });
     context.issues.push({ code: 'custom', input: timeLocal, message });
     return z.NEVER;
   });
@@ -45,11 +60,11 @@ function normalizeDrugName(name: string): string {
   return DOSE_PRESETS.find(({ drug }) => drug === name.toLowerCase())?.drug ?? name;
 }
 
+/** sessions is the pre session, followed by any post session. */
 export function buildDoseSchema(
   bdTest: BdTest,
-  pre: SessionDetails,
+  sessions: SessionDetails[],
 ): z.ZodType<Dose, DoseFormValues> {
-  const preEndedAt = new Date(pre.trials.at(-1)?.recordedAt ?? pre.session.startedAt);
   return z.object({
     drug: buildTextSchema({
       maxLength: DRUG_MAX_LENGTH,
@@ -67,7 +82,7 @@ export function buildDoseSchema(
       unit: WAIT_UNIT,
       unitAliases: ['mins', 'minutes'],
     }),
-    dosedAt: buildDosedAtSchema(bdTest, preEndedAt),
+    dosedAt: buildDosedAtSchema(bdTest, sessions),
   });
 }
 

@@ -1,0 +1,16 @@
+import { assessForcedTrial } from '@/src/clinical/forced/assess-forced-trial';
+import { assessFindings } from '@/src/clinical/forced/findings';
+import type { Trial } from '@/src/records/trial';
+
+/** Repeats the automatic assessment, and keeps what the clinician decided, marked or dismissed. */
+export function reassessTrial(trial: Trial, ageYears: number): Trial {
+  if (trial.kind !== 'forced') return trial;
+  const dismissedCodes = trial.findings
+    .filter(({ isDismissed }) => isDismissed)
+    .map(({ code }) => code);
+  const signalFindings = assessForcedTrial(trial.flowSamples, trial, ageYears).findings.map(
+    (finding) => ({ ...finding, isDismissed: dismissedCodes.includes(finding.code) }),
+  );
+  const clinicianFindings = trial.findings.filter(({ source }) => source === 'clinician');
+  return { ...trial, ...assessFindings([...signalFindings, ...clinicianFindings]) };
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findDetailsMismatch } from '@/src/clinical/session/correction-offers';
+import { saveCorrection } from '@/src/modules/results/corrections-repository';
+import type { Session } from '@/src/records/session';
+import type { TestDetails } from '@/src/records/test-details';
+import type { RootNavigation } from '@/src/shared/navigation/routes';
+import {
+  describeDetailsMismatch,
+  describeOutdatedResult,
+} from '@/src/shared/presentation/session/outdated-notices';
+import { useRecord } from '@/src/shared/store/use-local-query';
+import { useLocalWrite } from '@/src/shared/store/use-local-write';
+import { useUnits } from '@/src/shared/store/use-units';
+import { Banner } from '@/src/shared/ui/Banner';
+import { FieldError } from '@/src/shared/ui/FieldError';
+
+/** Renders nothing when the current rules give the stored result. */
+export function RecalculationBanner({ test }: { test: TestDetails }): ReactElement | null {
+  const { t } = useTranslation('corrections', { keyPrefix: 'outdated' });
+  const { commitWrite, writeError } = useLocalWrite();
+  const message = describeOutdatedResult(test, useUnits());
+  if (message === null) return null;
+
+  function recalculateTest(): void {
+    const sessionId = test.sessions[0].session.id;
+    commitWrite((writer) => saveCorrection(writer, sessionId, { kind: 'recalculation' }));
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      title={t('title')}
+      message={message}
+      action={{ label: t('action'), onPress: recalculateTest }}
+    >
+      {writeError && <FieldError message={writeError} />}
+    </Banner>
+  );
+}
+
+/** Renders nothing when session has the details that its patient had on that day. */
+export function DetailsMismatchBanner({ session }: { session: Session }): ReactElement | null {
+  const { t } = useTranslation('corrections');
+  const navigation = useNavigation<RootNavigation>();
+  const units = useUnits();
+  const patient = useRecord('patient', session.patientId);
+  const message = patient && describeDetailsMismatch(session, patient, units);
+  if (patient === null || message === null) return null;
+
+  const params = { patientId: patient.id, change: findDetailsMismatch(session, patient) };
+  const openOffers = (): void => navigation.navigate('CorrectEarlierSessions', params);
+  return (
+    <Banner
+      tone="warning"
+      message={message}
+      action={{ label: t('mismatch.action'), onPress: openOffers }}
+    />
+  );
+}
