@@ -35,5 +35,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// The emulators of the server tests run at the same time, and no screen test may reach them.
+global.fetch = () => Promise.reject(new TypeError('Network request failed'));
+
 // React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
 Error.stackTraceLimit = 10;

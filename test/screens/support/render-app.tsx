@@ -6,6 +6,7 @@ import { SignedInApp } from '@/app/SignedInApp';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { AccountContext } from '@/src/modules/auth/account-context';
+import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 import type { RootStackParamList } from '@/src/shared/navigation/routes';
 import { StoreContext } from '@/src/shared/store/store-context';
 import { buildClinician } from '@/test/builders/clinician-builder';
@@ -33,7 +34,10 @@ export async function renderApp({
   const clinician = buildClinician();
   const store = earlierStore ?? (await createMemoryStore());
   store.runTransaction((writer) => {
-    if (!earlierStore) writer.saveLocalCopy('clinician', clinician);
+    if (!earlierStore) {
+      writer.saveLocalCopy('clinician', clinician);
+      writer.savePreference(isRestoredPreference, true);
+    }
     seed?.(writer);
   });
   const navigation = createNavigationContainerRef<RootStackParamList>();
