@@ -4,6 +4,8 @@ import { render, screen } from '@testing-library/react-native';
 import { createElement, type ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 
+import { readFirebaseOptions } from '@/src/config/firebase-options';
+import { readPrivacyPolicyUrl } from '@/src/config/privacy-policy-url';
 import { sqlcipherDriver } from '@/src/lib/database/sqlcipher-driver';
 import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
 import { openAccountDatabase } from '@/src/modules/auth/account-database';
@@ -15,8 +17,9 @@ import { keychainEntries } from '@/test/native/support/native-keychain';
 import { resetNativeSqlite, sqliteState } from '@/test/native/support/native-sqlite';
 import { advanceTime } from '@/test/screens/support/actions';
 
-// jest-expo lacks the Android native modules that these two packages load on import.
+// jest-expo lacks the Android native modules that these packages load on import.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: () => {},
   getAllScheduledNotificationsAsync: async () => [],
@@ -54,11 +57,18 @@ async function storeAccountWithPatient() {
   await close();
 }
 
-// This comes first: Jest runs index.ts again only for as long as it has thrown.
-it('names a missing setting and says where to set it', () => {
-  expect(() => loadEntry({ ...SETTINGS, EXPO_PUBLIC_FIREBASE_APP_ID: '' })).toThrow(
+it('names a missing setting and the file that must define it', () => {
+  Object.assign(process.env, { ...SETTINGS, EXPO_PUBLIC_FIREBASE_APP_ID: '' });
+
+  expect(readFirebaseOptions).toThrow(
     'Missing environment variables: EXPO_PUBLIC_FIREBASE_APP_ID. Copy .env.example to .env',
   );
+});
+
+it.each(['', 'clinic.example/privacy'])('rejects the privacy policy address %p', (url) => {
+  Object.assign(process.env, { EXPO_PUBLIC_PRIVACY_POLICY_URL: url });
+
+  expect(readPrivacyPolicyUrl).toThrow('EXPO_PUBLIC_PRIVACY_POLICY_URL');
 });
 
 describe('with every setting', () => {

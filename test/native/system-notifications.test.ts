@@ -1,7 +1,9 @@
+import { ResultCode } from 'expo-intent-launcher';
 import * as ExpoNotifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { createSystemNotifications } from '@/src/lib/notifications/system-notifications';
+import { createSystemError } from '@/test/fakes/system-error';
 
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications/build/Notifications.types'),
@@ -15,6 +17,11 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+}));
+
+const mockStartActivity = jest.fn();
+jest.mock('expo-intent-launcher/build/ExpoIntentLauncher', () => ({
+  startActivity: (...parameters: unknown[]) => mockStartActivity(...parameters),
 }));
 
 const library = ExpoNotifications as unknown as Record<keyof typeof ExpoNotifications, jest.Mock>;
@@ -112,9 +119,56 @@ it('does not ask again after a denial', async () => {
 });
 
 it('resolves when the system refuses to schedule', async () => {
-  library.scheduleNotificationAsync.mockRejectedValue(new Error('Source is not authorized'));
+  library.scheduleNotificationAsync.mockRejectedValue(createSystemError());
 
   const replacement = createSystemNotifications().replaceAll([buildNotification('first')]);
 
   await expect(replacement).resolves.toBeUndefined();
+});
+
+describe('requestExactAlarms', () => {
+  function createNotificationsOn(os: typeof Platform.OS, version: number) {
+    jest.replaceProperty(Platform, 'OS', os);
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+    return createSystemNotifications();
+  }
+
+  beforeEach(() => {
+    mockStartActivity.mockResolvedValue({ resultCode: ResultCode.Success });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it.each([
+    ['android', 33],
+    ['ios', 34],
+  ] as const)('is absent on %s %d', (os, version) => {
+    expect(createNotificationsOn(os, version).requestExactAlarms).toBeUndefined();
+  });
+
+  it("opens this app's page of the setting on Android 14", async () => {
+    await createNotificationsOn('android', 34).requestExactAlarms!();
+
+    expect(mockStartActivity).toHaveBeenCalledWith(
+      'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+      {
+        data: 'package:eu.spirolume.app',
+      },
+    );
+  });
+
+  it('schedules a pending notification again', async () => {
+    const notifications = createNotificationsOn('android', 34);
+    await notifications.replaceAll([buildNotification('first')]);
+
+    await notifications.requestExactAlarms!();
+
+    expect(library.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  it('resolves with false when the permission was not granted', async () => {
+    mockStartActivity.mockResolvedValue({ resultCode: ResultCode.Canceled });
+
+    expect(await createNotificationsOn('android', 34).requestExactAlarms!()).toBe(false);
+  });
 });

@@ -1,3 +1,4 @@
+import { ActivityAction, ResultCode, startActivityAsync } from 'expo-intent-launcher';
 import {
   AndroidImportance,
   cancelScheduledNotificationAsync,
@@ -13,10 +14,15 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import appConfig from '@/app.json';
+import { logError } from '@/src/lib/error-log/error-log';
 import type { LocalNotification, Notifications } from '@/src/lib/notifications/notifications';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 const CHANNEL_ID = 'bronchodilator-wait';
+
+/** From Android 14, SCHEDULE_EXACT_ALARM is denied by default and a notification can be late. */
+const INEXACT_ALARM_API_LEVEL = 34;
 
 async function removeUnlisted(ids: string[]): Promise<void> {
   for (const { identifier } of await getAllScheduledNotificationsAsync()) {
@@ -52,6 +58,7 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
 export function createSystemNotifications(): Notifications {
   let queue = Promise.resolve();
   let hasRequestedPermission = false;
+  let currentNotifications: readonly LocalNotification[] = [];
 
   // The wait usually ends while the clinician is testing another patient in the app.
   setNotificationHandler({
@@ -76,10 +83,27 @@ export function createSystemNotifications(): Notifications {
 
   /** Calls run in order, so a cancellation cannot overtake an open permission prompt. */
   function replaceAll(notifications: readonly LocalNotification[]): Promise<void> {
-    // A failure is ignored because the countdown on the screen does not depend on a notification.
-    queue = queue.then(() => applyNotifications(notifications)).catch(() => {});
+    currentNotifications = notifications;
+    queue = queue
+      .then(() => applyNotifications(notifications))
+      .catch((error) => logError('notifications.schedule', error));
     return queue;
   }
 
-  return { replaceAll, cancelAll: () => replaceAll([]) };
+  async function requestExactAlarms(): Promise<boolean> {
+    const { resultCode } = await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+      data: `package:${appConfig.expo.android.package}`,
+    });
+    // The library chooses between an exact and an inexact alarm when it schedules a notification.
+    await replaceAll(currentNotifications);
+    return resultCode === ResultCode.Success;
+  }
+
+  const isInexactByDefault =
+    Platform.OS === 'android' && Platform.Version >= INEXACT_ALARM_API_LEVEL;
+  return {
+    replaceAll,
+    cancelAll: () => replaceAll([]),
+    requestExactAlarms: isInexactByDefault ? requestExactAlarms : undefined,
+  };
 }
