@@ -1,5 +1,7 @@
 import { createBrowserRouter, Navigate, type DataRouter } from 'react-router';
 
+import { DeleteAccountPage } from '@/panel/src/account/DeleteAccountPage';
+import { DeletionRequestedPage } from '@/panel/src/account/DeletionRequestedPage';
 import { AuthGate } from '@/panel/src/auth/AuthGate';
 import { NotFoundPage } from '@/panel/src/layout/NotFoundPage';
 import { RecoveryPage } from '@/panel/src/layout/RecoveryPage';
@@ -20,11 +22,13 @@ const PAGE_ROUTES = [
   { path: 'patients/:patientId/edit', Component: EditPatientPage },
   { path: 'sessions', Component: RecentSessionsPage },
   { path: 'sessions/:sessionId', Component: SessionPage },
+  { path: 'delete-account', Component: DeleteAccountPage },
   { path: '*', element: <NotFoundPage subject="page" /> },
 ];
 
 export function createPanelRouter(firebase: FirebaseConnection): DataRouter {
   return createBrowserRouter([
+    { path: 'delete-account/requested', Component: DeletionRequestedPage },
     {
       element: <AuthGate firebase={firebase} />,
       ErrorBoundary: RecoveryPage,

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BrandPage } from '@/panel/src/layout/BrandPage';
 import { Banner } from '@/panel/src/ui/Banner';
-import { Logo } from '@/panel/src/ui/Logo';
 import { getAuthFailure } from '@/src/lib/firebase/auth-failure';
 
 type AuthFormProps = Pick<ComponentProps<'form'>, 'onSubmit'> & {
@@ -24,20 +24,14 @@ export function AuthForm({
   onSubmit,
   children,
 }: AuthFormProps): ReactElement {
-  const { t } = useTranslation(['panel', 'auth']);
+  const { t } = useTranslation('auth');
 
   return (
-    <main className="brand-page">
-      <title>{t('documentTitle', { title })}</title>
-      <header>
-        <Logo />
-        <h1>{title}</h1>
-        <p className="secondary">{subtitle}</p>
-      </header>
+    <BrandPage title={title} subtitle={subtitle}>
       <form noValidate className="card leading stack" onSubmit={onSubmit}>
         {children}
         {request.error && (
-          <Banner tone="danger" text={t(`auth:failure.${getAuthFailure(request.error)}`)} />
+          <Banner tone="danger" text={t(`failure.${getAuthFailure(request.error)}`)} />
         )}
         <button className="button primary" disabled={request.isPending}>
           {submitLabel}
@@ -46,6 +40,6 @@ export function AuthForm({
           {link.label}
         </button>
       </form>
-    </main>
+    </BrandPage>
   );
 }

@@ -4,6 +4,7 @@ import { signInWithEmailAndPassword, type Auth } from 'firebase/auth';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useMatch } from 'react-router';
 import type { z } from 'zod';
 
 import { AuthForm } from '@/panel/src/auth/AuthForm';
@@ -17,6 +18,7 @@ type SignInPageProps = { auth: Auth; hasTimedOut: boolean };
 
 export function SignInPage({ auth, hasTimedOut }: SignInPageProps): ReactElement {
   const { t } = useTranslation(['auth', 'panel']);
+  const isDeletionRoute = useMatch('/delete-account') !== null;
   const [isResetting, setIsResetting] = useState(false);
   const { register, handleSubmit, getValues, formState } = useForm({
     resolver: zodResolver(signInFormSchema),
@@ -41,7 +43,7 @@ export function SignInPage({ auth, hasTimedOut }: SignInPageProps): ReactElement
   return (
     <AuthForm
       title={t('panel:signIn.title')}
-      subtitle={t('panel:signIn.subtitle')}
+      subtitle={t(isDeletionRoute ? 'panel:deleteAccount.signIn' : 'panel:signIn.subtitle')}
       submitLabel={t('signIn.submit')}
       request={request}
       link={{ label: t('signIn.forgotPassword'), onClick: () => setIsResetting(true) }}

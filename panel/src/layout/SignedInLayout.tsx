@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NavLink, Outlet } from 'react-router';
+import { Link, NavLink, Outlet } from 'react-router';
 
 import { useClinician } from '@/panel/src/data/use-clinician';
 import { useScrollRestoration } from '@/panel/src/layout/use-scroll-restoration';
@@ -39,6 +39,9 @@ export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): React
         {isOffline && <Banner tone="warning" text={t('offline.banner')} />}
         <Outlet />
       </main>
+      <footer className="container caption">
+        <Link to="/delete-account">{t('deleteAccount.title')}</Link>
+      </footer>
     </>
   );
 }

@@ -4,6 +4,8 @@
 
 body {
   margin: 0;
+  /* Scroll anchoring would move a restored scroll position as the content above it loads. */
+  overflow-anchor: none;
   background: var(--color-canvas);
   color: var(--color-text);
   font:

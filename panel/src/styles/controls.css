@@ -24,6 +24,12 @@ select {
   white-space: nowrap;
 }
 
+.button.danger {
+  border-color: var(--color-danger);
+  background: var(--color-danger);
+  color: var(--color-onPrimary);
+}
+
 .button.text {
   padding-inline: var(--spacing-compact);
   border: none;

@@ -122,6 +122,10 @@
   border-radius: var(--radius-leadingCard);
 }
 
+.card.narrow {
+  max-width: var(--size-contentMaxWidth);
+}
+
 .placeholder {
   align-items: center;
   padding-block: var(--spacing-huge);
