@@ -53,10 +53,13 @@ async function listAndroidPermissions(appManifest: AndroidManifest): Promise<str
   return [...names];
 }
 
+/** The manifest and property lists that the config plugins produce. */
+export function readNativeConfig(): NativeConfig {
+  return JSON.parse(runCommand('expo config --type introspect --json'))._internal.modResults;
+}
+
 /** Returns Android's permissions, and iOS's usage description keys and entitlements. */
-export async function listDeclaredPermissions(): Promise<string[]> {
-  const config = JSON.parse(runCommand('expo config --type introspect --json'));
-  const { android, ios }: NativeConfig = config._internal.modResults;
+export async function listDeclaredPermissions({ android, ios }: NativeConfig): Promise<string[]> {
   return [
     ...(await listAndroidPermissions(android.manifest)),
     ...Object.keys(ios.infoPlist).filter((key) => IOS_PERMISSION_KEY.test(key)),

@@ -1,13 +1,16 @@
-// Builds everything that ships, and fails on development content or an unexplained permission.
+// Builds everything that ships, and fails on a violation of release-rules.ts.
 import { readFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
 
 import { buildBundles } from '@/scripts/release/build-bundles';
-import { listDeclaredPermissions } from '@/scripts/release/declared-permissions';
+import { listDeclaredPermissions, readNativeConfig } from '@/scripts/release/declared-permissions';
+import { buildFunctionsLockfile, readLockfile } from '@/scripts/release/functions-lockfile';
 import {
   findDevelopmentContent,
   findMissingEntries,
+  findMissingPlistKeys,
   findPermissionMismatches,
+  findUntestedPackages,
   PERMISSIONS_PAGE_PATH,
   type Bundle,
 } from '@/scripts/release/release-rules';
@@ -21,12 +24,15 @@ function printSize({ filePath, content }: Bundle): void {
 }
 
 async function checkRelease(): Promise<void> {
-  const permissionNames = await listDeclaredPermissions();
+  const nativeConfig = readNativeConfig();
+  const permissionNames = await listDeclaredPermissions(nativeConfig);
   const bundles = buildBundles();
   bundles.forEach(printSize);
 
   const failures = [
     ...findPermissionMismatches(permissionNames, readFileSync(PERMISSIONS_PAGE_PATH, 'utf8')),
+    ...findMissingPlistKeys(nativeConfig.ios.infoPlist),
+    ...findUntestedPackages(buildFunctionsLockfile(), readLockfile('.')),
     ...findMissingEntries(bundles),
     ...bundles.flatMap(findDevelopmentContent),
   ];

@@ -1,4 +1,5 @@
 import { TEST_LOGINS } from '@/dev/test-logins';
+import type { Lockfile } from '@/scripts/release/functions-lockfile';
 
 export type Bundle = {
   filePath: string;
@@ -14,8 +15,12 @@ const DEVELOPMENT_PATH = /^(dev|test|scripts)\//;
 const TEST_CREDENTIALS = new Set(
   Object.values(TEST_LOGINS).flatMap(({ email, password }) => [email, password]),
 );
-/** A table row with a platform, a permission in backticks and an explanation. */
-const PERMISSION_ROW = /^\| (?:Android|iOS) +\| `([^`]+)` +\| \w/gm;
+/** A list item with permissions in backticks, a colon and an explanation. */
+const PERMISSION_ITEM = /^- `(.+?)`: \w/gm;
+const REQUIRED_PLIST_KEYS = {
+  UIApplicationSceneManifest: 'iOS 27 asserts at launch unless ios.enableSceneSupport is set',
+  ITSAppUsesNonExemptEncryption: 'set ios.config.usesNonExemptEncryption',
+};
 
 export function findDevelopmentContent({ filePath, content, sourcePaths }: Bundle): string[] {
   return [
@@ -33,7 +38,9 @@ export function findMissingEntries(bundles: Bundle[]): string[] {
 }
 
 export function findPermissionMismatches(declaredNames: string[], pageMarkdown: string): string[] {
-  const explainedNames = [...pageMarkdown.matchAll(PERMISSION_ROW)].map(([, name]) => name);
+  const explainedNames = [...pageMarkdown.matchAll(PERMISSION_ITEM)].flatMap(([, names]) =>
+    names.split('`, `'),
+  );
   return [
     ...declaredNames
       .filter((name) => !explainedNames.includes(name))
@@ -45,4 +52,23 @@ export function findPermissionMismatches(declaredNames: string[], pageMarkdown: 
       .filter((name) => !declaredNames.includes(name))
       .map((name) => `${name} is explained in ${PERMISSIONS_PAGE_PATH} but not declared`),
   ];
+}
+
+export function findMissingPlistKeys(infoPlist: object): string[] {
+  return Object.entries(REQUIRED_PLIST_KEYS)
+    .filter(([key]) => !(key in infoPlist))
+    .map(([key, remedy]) => `Info.plist lacks ${key}: ${remedy} in app.json`);
+}
+
+function listPackageVersions({ packages }: Lockfile): string[] {
+  return Object.entries(packages)
+    .filter(([location]) => location.includes('node_modules/'))
+    .map(([location, { version }]) => `${location.split('node_modules/').at(-1)}@${version}`);
+}
+
+export function findUntestedPackages(deployed: Lockfile, tested: Lockfile): string[] {
+  const testedVersions = new Set(listPackageVersions(tested));
+  return listPackageVersions(deployed)
+    .filter((packageVersion) => !testedVersions.has(packageVersion))
+    .map((packageVersion) => `The functions would install ${packageVersion}, which is untested`);
 }

@@ -2,7 +2,9 @@ import { TEST_LOGINS } from '@/dev/test-logins';
 import {
   findDevelopmentContent,
   findMissingEntries,
+  findMissingPlistKeys,
   findPermissionMismatches,
+  findUntestedPackages,
   type Bundle,
 } from '@/scripts/release/release-rules';
 
@@ -41,7 +43,7 @@ describe('bundles', () => {
 });
 
 describe('permissions', () => {
-  const PAGE = '| Android | `VIBRATE` | Haptic prompts |\n| Android | `CAMERA`  |                |';
+  const PAGE = '- `VIBRATE`: haptic prompts.\n- `CAMERA`:';
 
   it('accepts a declared permission with an explanation', () => {
     expect(findPermissionMismatches(['VIBRATE'], PAGE)).toEqual([]);
@@ -57,5 +59,26 @@ describe('permissions', () => {
     expect(findPermissionMismatches([], PAGE)).toEqual([
       expect.stringContaining('VIBRATE is explained'),
     ]);
+  });
+});
+
+describe('Info.plist', () => {
+  it('reports a missing scene manifest', () => {
+    expect(findMissingPlistKeys({ ITSAppUsesNonExemptEncryption: false })).toEqual([
+      expect.stringContaining('lacks UIApplicationSceneManifest'),
+    ]);
+  });
+});
+
+describe('function dependencies', () => {
+  const tested = { packages: { 'functions/node_modules/nodemailer': { version: '11.0.1' } } };
+
+  it.each([
+    ['11.0.1', 0],
+    ['11.0.2', 1],
+  ])('reports version %s %d times', (version, expectedCount) => {
+    const deployed = { packages: { '': {}, 'node_modules/nodemailer': { version } } };
+
+    expect(findUntestedPackages(deployed, tested)).toHaveLength(expectedCount);
   });
 });
