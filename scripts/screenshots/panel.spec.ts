@@ -29,6 +29,24 @@ test('the panel of a clinic with patients', async ({ page }) => {
   }
 });
 
+test('the change between tests in the panel', async ({ page }) => {
+  await signInToPanel(page, TEST_LOGINS.investigator);
+  await followLink(page, 'Søren Østergaard');
+  await waitForText(page, 'Normal range');
+  await capturePanelPage(page, 'panel-patient-decline');
+  await followLink(page, 'Forced');
+  await waitForText(page, 'The previous comparable test');
+  await capturePanelPage(page, 'panel-result-decline');
+});
+
+test('account deletion in the panel', async ({ page }) => {
+  await signInToPanel(page, TEST_LOGINS.empty, '/delete-account');
+  await capturePanelPage(page, 'panel-delete-account');
+  await page.goto(`${PANEL_URL}/delete-account/requested`);
+  await waitForText(page, 'Deletion requested');
+  await capturePanelPage(page, 'panel-deletion-requested');
+});
+
 test('the panel of a new clinic', async ({ page, context }) => {
   await page.goto(PANEL_URL);
   await waitForText(page, 'Online panel');

@@ -6,7 +6,7 @@ import {
 } from '@/scripts/screenshots/actions';
 import { captureScreen } from '@/scripts/screenshots/capture';
 import { test } from '@/scripts/screenshots/fixtures';
-import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
+import { openTab, pressButton, signUp, tapControl, typeText } from '@/test/e2e/support/account';
 import { addPatient, openPatient } from '@/test/e2e/support/patients';
 
 test('a clinic with patients', async ({ page }) => {
@@ -29,6 +29,17 @@ test('a clinic with patients', async ({ page }) => {
   await captureScreen(page, 'test-setup-empty');
   await pressButton(page, /Choose a patient/);
   await captureScreen(page, 'patient-picker');
+});
+
+test('the change between tests', async ({ page }) => {
+  await signInToSeededAccount(page);
+  await page.getByPlaceholder('Name or patient ID').fill('s');
+  await captureScreen(page, 'patients-marks');
+  await openPatient(page, 'Søren Østergaard');
+  await captureScreen(page, 'patient-decline');
+  await tapControl(page.getByRole('button', { name: /Forced/ }).first());
+  await waitForText(page, 'The previous comparable test');
+  await captureScreen(page, 'result-decline');
 });
 
 test('a new clinic', async ({ page }) => {

@@ -4,7 +4,8 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Platform } from 'react-native';
 
 import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
-import type { DatePickerProps } from '@/src/shared/ui/date-picker-context';
+import { DatePickerContext, type DatePickerProps } from '@/src/shared/ui/date-picker-context';
+import { DateField } from '@/src/shared/ui/DateField';
 
 const mockOpenDialog = jest.fn();
 
@@ -73,7 +74,7 @@ function defineAndroidTests() {
     renderPicker();
 
     expect(mockOpenDialog).toHaveBeenCalledWith(
-      expect.objectContaining({ minimumDate: new Date(1900, 0, 1).getTime() }),
+      expect.objectContaining({ minimumDate: new Date(1900, 0, 1, 12).getTime() }),
     );
   });
 
@@ -109,3 +110,39 @@ function defineIosTests() {
 }
 
 describe('NativeDatePicker', Platform.OS === 'ios' ? defineIosTests : defineAndroidTests);
+
+describe('DateField', () => {
+  /** Opens the picker, and returns the instants that the native side receives. */
+  function openPicker(value: string) {
+    mockOpenDialog.mockReset().mockReturnValue(new Promise(() => {}));
+    render(
+      <DatePickerContext value={NativeDatePicker}>
+        <DateField label="Date of birth" value={value} onChangeText={jest.fn()} />
+      </DatePickerContext>,
+    );
+    fireEvent.press(screen.getByRole('button'));
+    const options =
+      Platform.OS === 'ios'
+        ? screen.UNSAFE_getByProps({ displayIOS: 'spinner' }).props
+        : mockOpenDialog.mock.calls[0][0];
+    return {
+      selection: new Date(options.date ?? options.value),
+      maximum: new Date(options.maximumDate),
+    };
+  }
+
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 0, 30) }));
+
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['12/08/1968', new Date(1968, 7, 12, 12)],
+    ['', new Date(2027, 0, 8, 12)],
+  ])('opens the picker for %p at local noon', (value, expectedSelection) => {
+    expect(openPicker(value).selection).toEqual(expectedSelection);
+  });
+
+  it('limits the picker to the end of today', () => {
+    expect(openPicker('').maximum).toEqual(new Date(2027, 0, 8, 23, 59, 59, 999));
+  });
+});
