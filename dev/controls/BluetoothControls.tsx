@@ -18,6 +18,7 @@ const FAILURE_LABELS: Record<SimulatorSettings['connectionFailure'], string> = {
   none: 'Success',
   unreachable: 'No answer',
   pairing_failed: 'Pairing refused',
+  no_readings: 'Oximeter sends nothing',
   unsupported_profile: 'Unsupported firmware',
   not_btps: 'Spirometer without BTPS',
   spot_check_only: 'Spot-check oximeter',

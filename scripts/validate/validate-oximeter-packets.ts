@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { checkVendorPackets } from '@/scripts/validate/validate-vendor-packets';
 import type { ValidationCheck } from '@/scripts/validate/validation-check';
-import { parseContinuousMeasurement, parseSfloat } from '@/src/lib/bluetooth/oximeter-profile';
+import { parseContinuousMeasurement, parseSfloat } from '@/src/lib/bluetooth/oximeters/plx-decoder';
 
 type DecodedFields = Record<string, number | string | null | undefined>;
 type PacketCase = { name: string; format: string; hex: string; expected: DecodedFields };
@@ -47,5 +48,6 @@ export function validateOximeterPackets(directory: string): ValidationCheck[] {
       summary: `${cases.length} packets, compared exactly`,
       failures: cases.length > 0 ? cases.flatMap(findMismatches) : ['no cases found'],
     },
+    checkVendorPackets(directory),
   ];
 }

@@ -1,4 +1,9 @@
-import type { OximetryContext, OximetrySample, OximetryTrial } from '@/src/records/oximetry';
+import {
+  FULL_EXERCISE,
+  type OximetryContext,
+  type OximetrySample,
+  type OximetryTrial,
+} from '@/src/records/oximetry';
 import { OWNER_ID } from '@/test/builders/patient-builder';
 
 /** Returns durationS equal samples with a good signal. */
@@ -44,6 +49,7 @@ export function buildOximetryContext(overrides: Partial<OximetryContext> = {}): 
     plannedDurationS: overrides.protocol === 'sit_to_stand' ? 210 : 60,
     oxygenFlowLpm: null,
     spo2Target: '94-98',
+    exercise: overrides.protocol === 'sit_to_stand' ? FULL_EXERCISE : null,
     repetitionCount: null,
     partialReason: null,
     ...overrides,

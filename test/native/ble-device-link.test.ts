@@ -9,19 +9,22 @@ import {
   parseHex,
   UUIDS,
 } from '@/test/fakes/device/fake-peripherals';
+import { buildBerryMedModel, buildPc60Model } from '@/test/fakes/device/oximeter-peripherals';
 import { recordFlow, recordOximetry } from '@/test/fakes/device/stream-recorders';
 
 /** One flow for each 80 ms packet: 50 L/s in total, so the blow is 4 L. */
 const BLOW_FLOWS_MLPS = [5000, 9000, 8000, 7000, 6000, 5000, 4000, 3000, 2000, 1000];
 
-function createFixture() {
-  const spirometer = buildSpirometerPeripheral();
-  const bluetooth = createFakeBleManager([spirometer, buildOximeterPeripheral()]);
+const SPIROMETER = { id: 'spirometer-1', name: 'Flow 100', driverId: 'spirolume' };
+const OXIMETER = { id: 'oximeter-1', name: 'Pulse 200', driverId: 'plx' };
+
+function createFixture(peripherals = [buildSpirometerPeripheral(), buildOximeterPeripheral()]) {
+  const bluetooth = createFakeBleManager(peripherals);
   const createManager = jest.fn(() => bluetooth.manager);
   const link = createBleDeviceLink(createManager);
 
   async function startTrial() {
-    const trial = recordFlow(await link.connect('spirometer', spirometer.id, jest.fn()));
+    const trial = recordFlow(await link.connect('spirometer', SPIROMETER, jest.fn()));
     await jest.advanceTimersByTimeAsync(0);
     return trial;
   }
@@ -33,7 +36,7 @@ function createFixture() {
         flowSamplesMlps: Array(8).fill(flowMlps),
       });
       for (let copyIndex = 0; copyIndex < getCopyCount(packetIndex); copyIndex++) {
-        bluetooth.sendNotification(spirometer.id, UUIDS.flow, packet);
+        bluetooth.sendNotification(SPIROMETER.id, UUIDS.flow, packet);
       }
     });
   }
@@ -127,9 +130,26 @@ describe('scanning', () => {
     bluetooth.sendAdvertisements();
 
     expect(onDevice.mock.calls.flat()).toEqual([
-      { id: 'spirometer-1', kind: 'spirometer', name: 'Flow 100', rssiDbm: -58 },
-      { id: 'oximeter-1', kind: 'oximeter', name: 'Pulse 200', rssiDbm: -71 },
+      { ...SPIROMETER, kind: 'spirometer', rssiDbm: -58 },
+      { ...OXIMETER, kind: 'oximeter', rssiDbm: -71 },
     ]);
+  });
+
+  it.each([
+    ['a NUL-padded name without a service', buildBerryMedModel().peripheral, ['BerryMed']],
+    [
+      'another product with the PC-60FW service',
+      { ...buildPc60Model().peripheral, name: 'Lamp' },
+      [],
+    ],
+  ])('filters %s', (_, peripheral, expectedNames) => {
+    const { bluetooth, link } = createFixture([peripheral]);
+    const onDevice = jest.fn();
+
+    link.startScan(onDevice, jest.fn());
+    bluetooth.sendAdvertisements();
+
+    expect(onDevice.mock.calls.map(([{ name }]) => name)).toEqual(expectedNames);
   });
 
   it('leaks no listener when a second scan replaces the first', () => {
@@ -153,6 +173,65 @@ describe('scanning', () => {
     bluetooth.failScan(errorCode);
 
     expect(onFailure.mock.calls).toEqual([[expectedFailure]]);
+  });
+});
+
+describe('an attempt on a spirometer that is switched off', () => {
+  function startAttempt(isAutomatic: boolean) {
+    const { bluetooth, link } = createFixture([buildOximeterPeripheral()]);
+    const outcome = link
+      .connect('spirometer', SPIROMETER, jest.fn(), { isAutomatic })
+      .catch(({ code }) => code);
+    return { bluetooth, link, outcome };
+  }
+
+  it('does not block a scan when it is automatic', async () => {
+    const { bluetooth, link } = startAttempt(true);
+    await jest.advanceTimersByTimeAsync(1000);
+    const onDevice = jest.fn();
+
+    link.startScan(onDevice, jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+    bluetooth.sendAdvertisements();
+
+    expect(onDevice).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not delay a manual attempt when it is automatic', async () => {
+    const { bluetooth, link } = startAttempt(true);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    void link.connect('oximeter', OXIMETER, jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect([...bluetooth.connectedIds]).toEqual([OXIMETER.id]);
+  });
+
+  it('is cancelled by a scan that starts before the native call', async () => {
+    const { link, outcome } = startAttempt(true);
+    await Promise.resolve();
+
+    link.startScan(jest.fn(), jest.fn());
+
+    expect(await outcome).toBe('cancelled');
+  });
+
+  it('is not cancelled by a manual attempt when it is manual', async () => {
+    const { link, outcome } = startAttempt(false);
+
+    void link.connect('oximeter', OXIMETER, jest.fn());
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await outcome).toBe('unreachable');
+  });
+
+  it('does not consume the timeout of the next attempt', async () => {
+    const { link } = startAttempt(false);
+
+    const connection = link.connect('oximeter', OXIMETER, jest.fn(), { isAutomatic: true });
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect((await connection).device.id).toBe(OXIMETER.id);
   });
 });
 
@@ -198,7 +277,7 @@ describe('an unreliable link', () => {
   it('keeps the oximeter streaming when the spirometer disconnects', async () => {
     const { bluetooth, link, startTrial } = createFixture();
     await startTrial();
-    const { readings } = recordOximetry(await link.connect('oximeter', 'oximeter-1', jest.fn()));
+    const { readings } = recordOximetry(await link.connect('oximeter', OXIMETER, jest.fn()));
 
     bluetooth.dropConnection('spirometer-1');
     bluetooth.sendNotification('oximeter-1', UUIDS.continuousMeasurement, parseHex('00 6100 4800'));

@@ -49,7 +49,7 @@ describe('setup', () => {
     expect(screen.getByRole('radio', { name: '88–92%' })).toBeChecked();
   });
 
-  it('judges the result by the chosen oxygen flow and target', async () => {
+  it('evaluates the result with the chosen oxygen flow and target', async () => {
     await renderSetup();
     await pressControl('radio', '30 s');
     await pressControl('radio', 'Oxygen');
@@ -60,6 +60,35 @@ describe('setup', () => {
     await advanceSeconds(36);
 
     expect(screen.getByRole('heading', { name: 'SpO2 above target on oxygen' })).toBeVisible();
+  });
+});
+
+describe('the oxygen flow of an earlier recording', () => {
+  async function renderRepeat(elapsedMinutes: number) {
+    const session = buildSession({
+      type: 'oximetry',
+      oximetryContext: buildOximetryContext({ oxygenFlowLpm: 1.5 }),
+      startedAt: new Date(Date.now() - elapsedMinutes * 60_000).toISOString(),
+    });
+    await renderApp({
+      route: SETUP_ROUTE,
+      seed(writer) {
+        writer.saveRecord('patient', buildPatient());
+        writer.saveRecord('session', session);
+      },
+    });
+  }
+
+  it('is kept within 2 hours', async () => {
+    await renderRepeat(119);
+
+    expect(screen.getByLabelText('Oxygen flow')).toHaveDisplayValue('1.5');
+  });
+
+  it('is not kept after 2 hours', async () => {
+    await renderRepeat(121);
+
+    expect(screen.getByRole('radio', { name: 'Room air' })).toBeChecked();
   });
 });
 
@@ -86,8 +115,8 @@ describe('the live screen', () => {
   });
 
   it('clears the value while the oximeter is silent', async () => {
-    // The only reading arrives 10 s after the screen opens, which is 3 s ago.
-    await renderRecording(7, { oximetryRateHz: 0.1 });
+    // The only reading arrives 10 s after the screen opens, which is 4 s ago.
+    await renderRecording(8, { oximetryRateHz: 0.1 });
 
     expect(screen.getByLabelText('SpO2 not available')).toBeVisible();
   });
@@ -130,7 +159,7 @@ describe('the live screen', () => {
 describe('the result', () => {
   it.each([
     ['normal', 'Mean SpO2 meets the target'],
-    ['hypoxaemia', 'SpO2 below target'],
+    ['brief_dip', 'Low SpO2: 72%'],
     ['below_range', 'Severe hypoxaemia'],
     ['poor_perfusion', 'Excluded: poor perfusion'],
     ['finger_removed', 'Excluded: flagged by the oximeter'],
@@ -168,7 +197,7 @@ describe('the result', () => {
     expect(screen.getByText(/20 s of 1 min. The app went to the background/)).toBeVisible();
   });
 
-  it('is partial at the launch after the app was killed', async () => {
+  it('is partial after a process restart', async () => {
     const session = buildSession({
       type: 'oximetry',
       status: 'in_progress',

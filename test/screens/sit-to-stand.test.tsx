@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 
-import { pressButton, typeText } from '@/test/screens/support/actions';
+import { pressButton, pressControl, typeText } from '@/test/screens/support/actions';
 import { advanceSeconds, renderRecording } from '@/test/screens/support/oximetry';
 
 jest.mock('expo-haptics', () => ({
@@ -20,6 +20,10 @@ function renderSitToStand(elapsedS: number) {
     protocol: 'sit_to_stand',
     oximetryScenario: 'exertional_desaturation',
   });
+}
+
+function listSpokenTexts() {
+  return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
 }
 
 async function enterRepetitions(text: string) {
@@ -40,7 +44,7 @@ describe('coaching', () => {
 
     for (const durationS of STEP_DURATIONS_S) await advanceSeconds(durationS);
 
-    expect(jest.mocked(Speech.speak).mock.calls.map(([text]) => text)).toEqual([
+    expect(listSpokenTexts()).toEqual([
       'Sit still and breathe normally.',
       'Get ready to stand.',
       'Go. Stand and sit as often as you can.',
@@ -72,6 +76,81 @@ describe('coaching', () => {
   });
 });
 
+describe('a resting SpO2 below the target', () => {
+  function renderLowRest(elapsedS: number) {
+    return renderRecording(elapsedS, { protocol: 'sit_to_stand', oximetryScenario: 'hypoxaemia' });
+  }
+
+  it('does not announce the exercise before the confirmation', async () => {
+    await renderLowRest(26);
+
+    await advanceSeconds(20);
+
+    expect(screen.getByText('Resting SpO2 is 87%, below the target of 94–98%.')).toBeVisible();
+    expect(listSpokenTexts()).toEqual(['Sit still and breathe normally.', 'Stay seated.']);
+  });
+
+  it('does not record the wait for the confirmation', async () => {
+    await renderLowRest(75);
+
+    await pressButton('Start exercise');
+    await advanceSeconds(10);
+
+    expect(screen.getByText('0:50 left')).toBeVisible();
+  });
+});
+
+describe('an exercise that ends early', () => {
+  it('is advised below 80%', async () => {
+    await renderRecording(65, {
+      protocol: 'sit_to_stand',
+      oximetryScenario: 'severe_desaturation',
+    });
+
+    expect(screen.getByRole('heading', { name: 'Stopping is advised' })).toBeVisible();
+  });
+
+  it('continues with the full recovery and the live SpO2', async () => {
+    await renderSitToStand(52);
+
+    await pressButton('End exercise');
+    await advanceSeconds(5);
+
+    expect(screen.getByText('1:55 left')).toBeVisible();
+    expect(screen.getByLabelText(/^SpO2 \d+%$/)).toBeVisible();
+  });
+
+  it('reports its duration and reason on the result', async () => {
+    await renderSitToStand(52);
+    await pressButton('End exercise');
+    await pressControl('radio', 'Dizziness');
+
+    await advanceSeconds(120);
+    await pressButton('Skip to the result');
+
+    expect(screen.getByText(/The exercise ended after 22 s because of dizziness/)).toBeVisible();
+  });
+
+  it('keeps the live SpO2 after the recording is stopped', async () => {
+    await renderSitToStand(52);
+
+    await pressButton('Stop');
+    await pressButton('Stop and keep');
+    await advanceSeconds(5);
+
+    expect(screen.getByLabelText(/^SpO2 \d+%$/)).toBeVisible();
+  });
+
+  it('shows and speaks a disconnect as its cause', async () => {
+    const { services } = await renderSitToStand(52);
+
+    await act(async () => services.deviceLink.dropConnection('oximeter'));
+
+    expect(screen.getByRole('heading', { name: 'Oximeter disconnected' })).toBeVisible();
+    expect(listSpokenTexts().at(-1)).toBe('The oximeter has disconnected. Stop and sit down.');
+  });
+});
+
 describe('the repetitions', () => {
   it('are asked for before the result', async () => {
     await renderSitToStand(210);
@@ -90,7 +169,7 @@ describe('the repetitions', () => {
     expect(screen.getByText('23')).toBeVisible();
   });
 
-  it('survive the end of the recording while they are being typed', async () => {
+  it('stay in the open dialog when the recording ends', async () => {
     await renderSitToStand(205);
     await pressButton('Enter repetitions');
     await typeText('Repetitions', '23');

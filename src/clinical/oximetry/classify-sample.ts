@@ -37,3 +37,22 @@ export function getReading(sample: OximetrySample): Reading | null {
   const classifiedSample = classifySample(sample);
   return classifiedSample.status === 'excluded' ? null : classifiedSample;
 }
+
+export function listReadings(samples: readonly OximetrySample[]): Reading[] {
+  return samples.map(getReading).filter((reading) => reading !== null);
+}
+
+/** True when isLow holds in durationS consecutive seconds. An excluded second ends a run. */
+export function hasLowRun(
+  samples: readonly OximetrySample[],
+  durationS: number,
+  isLow: (spo2Percent: number) => boolean,
+): boolean {
+  let runDurationS = 0;
+  for (const sample of samples) {
+    const reading = getReading(sample);
+    runDurationS = reading && isLow(reading.spo2Percent) ? runDurationS + 1 : 0;
+    if (runDurationS === durationS) return true;
+  }
+  return false;
+}

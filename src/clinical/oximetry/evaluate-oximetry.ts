@@ -1,11 +1,17 @@
-import { getReading } from '@/src/clinical/oximetry/classify-sample';
-import { assessSignalQuality, type SignalQuality } from '@/src/clinical/oximetry/signal-quality';
+import { listReadings } from '@/src/clinical/oximetry/classify-sample';
+import { findLowReading, type LowReading } from '@/src/clinical/oximetry/low-reading';
 import {
-  analyzeSitToStand,
-  SIT_TO_STAND_PHASES,
-  type SitToStandFigures,
-} from '@/src/clinical/oximetry/sit-to-stand';
-import { getTargetFlag, type TargetFlag } from '@/src/clinical/oximetry/spo2-target';
+  calculateRestingHeartRateBpm,
+  getHeartRateFlag,
+  type HeartRateFlag,
+} from '@/src/clinical/oximetry/resting-heart-rate';
+import { assessSignalQuality, type SignalQuality } from '@/src/clinical/oximetry/signal-quality';
+import { analyzeSitToStand, type SitToStandFigures } from '@/src/clinical/oximetry/sit-to-stand';
+import {
+  getTargetFlag,
+  SPO2_TARGET_RANGES,
+  type TargetFlag,
+} from '@/src/clinical/oximetry/spo2-target';
 import {
   calculateStatistics,
   summarizeOximetry,
@@ -15,54 +21,76 @@ import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
 import type { Session } from '@/src/records/session';
 import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 
-/** The code that Session.interpretation stores for an oximetry session. */
-type OximetryFinding =
-  | 'severe_hypoxaemia'
-  | 'below_range_readings'
-  | 'insufficient_signal'
-  | 'desaturation'
-  | 'no_desaturation'
-  | 'exertion_inconclusive'
-  | TargetFlag
-  | 'target_met';
+/** The codes that Session.interpretation stores for an oximetry session. */
+const OXIMETRY_FINDINGS = [
+  'severe_hypoxaemia',
+  'desaturation',
+  'below_range_readings',
+  'low_reading',
+  'low_heart_rate',
+  'high_heart_rate',
+  'below_target',
+  'above_target',
+  'insufficient_signal',
+  'exertion_inconclusive',
+  'no_desaturation',
+  'above_target_on_air',
+  'target_met',
+] as const;
+
+export type OximetryFinding = (typeof OXIMETRY_FINDINGS)[number];
+type TargetComparison = TargetFlag | 'above_target_on_air' | 'target_met';
 
 /** spo2Percent and heartRateBpm are null when the signal is insufficient. */
 export type OximetryEvaluation = OximetrySummary & {
   finding: OximetryFinding;
   signalQuality: SignalQuality;
-  /** The flag of the mean SpO2. */
-  targetFlag: TargetFlag | null;
+  /** Over every second with a good signal, whatever the signal quality. It can be below 70. */
+  lowestSpo2Percent: number | null;
+  lowReading: LowReading | null;
+  /** The mean of a spot check, or the baseline of a sit-to-stand test. */
+  restingSpo2Percent: number | null;
+  /** Compares restingSpo2Percent with the target. */
+  targetComparison: TargetComparison | null;
+  restingHeartRateBpm: number | null;
+  heartRateFlag: HeartRateFlag | null;
   belowTargetDurationS: number;
   /** Always 0 on room air. */
   aboveTargetDurationS: number;
-  /** Null for a spot check, and when the signal is insufficient. */
+  /** Null for a spot check. */
   sitToStand: SitToStandFigures | null;
-  /** Sit-to-stand found no desaturation, but a phase has too little signal to rule it out. */
-  isExertionInconclusive: boolean;
 };
 
-/** Heuristic: desaturation is ruled out only with a good signal in this share of each phase. */
-const PHASE_MIN_COVERAGE = 0.5;
+type Figures = Omit<OximetryEvaluation, 'finding'>;
 
-function coversEveryPhase(samples: readonly OximetrySample[]): boolean {
-  return Object.values(SIT_TO_STAND_PHASES).every(({ startS, endS }) => {
-    const goodDurationS = samples.slice(startS, endS).filter(getReading).length;
-    return goodDurationS >= PHASE_MIN_COVERAGE * (endS - startS);
-  });
+function compareWithTarget(spo2Percent: number, context: OximetryContext): TargetComparison {
+  const isAboveTarget = spo2Percent > SPO2_TARGET_RANGES[context.spo2Target].maxPercent;
+  return (
+    getTargetFlag(spo2Percent, context) ?? (isAboveTarget ? 'above_target_on_air' : 'target_met')
+  );
 }
 
-/** The most serious finding comes first, so that a reassuring one never hides a low reading. */
-function selectFinding(figures: Omit<OximetryEvaluation, 'finding'>): OximetryFinding {
-  const { belowRangeDurationS, validDurationS, signalQuality, sitToStand, targetFlag } = figures;
-  if (signalQuality.level === 'insufficient') {
-    return belowRangeDurationS > 0 ? 'below_range_readings' : 'insufficient_signal';
+/** Returns the most serious abnormal finding that figures support. */
+function findAbnormality(figures: Figures): OximetryFinding | null {
+  const { belowRangeDurationS, validDurationS, signalQuality, targetComparison } = figures;
+  if (signalQuality.level !== 'insufficient' && belowRangeDurationS >= validDurationS) {
+    return 'severe_hypoxaemia';
   }
-  if (belowRangeDurationS >= validDurationS) return 'severe_hypoxaemia';
-  if (sitToStand?.isDesaturation) return 'desaturation';
+  if (figures.sitToStand?.isDesaturation) return 'desaturation';
   if (belowRangeDurationS > 0) return 'below_range_readings';
-  if (targetFlag) return targetFlag;
-  if (!sitToStand) return 'target_met';
-  return figures.isExertionInconclusive ? 'exertion_inconclusive' : 'no_desaturation';
+  if (figures.lowReading) return 'low_reading';
+  if (figures.heartRateFlag) return figures.heartRateFlag;
+  const isOffTarget = targetComparison === 'below_target' || targetComparison === 'above_target';
+  return isOffTarget ? targetComparison : null;
+}
+
+/** A reassuring finding needs enough data to rule the abnormality out. */
+function selectFinding(figures: Figures): OximetryFinding {
+  const { targetComparison, sitToStand } = figures;
+  const abnormality = findAbnormality(figures);
+  if (abnormality) return abnormality;
+  if (!sitToStand) return targetComparison ?? 'insufficient_signal';
+  return sitToStand.inconclusiveReason ? 'exertion_inconclusive' : 'no_desaturation';
 }
 
 export function getOximetryContext({ id, oximetryContext }: Session): OximetryContext {
@@ -74,31 +102,48 @@ export function getOximetrySamples(trials: readonly Trial[]): OximetrySample[] {
   return filterTrialsByKind(trials, 'oximetry')[0]?.oximetrySamples ?? [];
 }
 
+/** Returns null for an open session, and for a code that a later release stored. */
+export function getStoredFinding({ interpretation }: Session): OximetryFinding | null {
+  return OXIMETRY_FINDINGS.find((finding) => finding === interpretation) ?? null;
+}
+
 export function evaluateOximetry(
   samples: readonly OximetrySample[],
   context: OximetryContext,
+  ageYears: number,
 ): OximetryEvaluation {
   const summary = summarizeOximetry(samples);
   const signalQuality = assessSignalQuality(summary);
   const isReportable = signalQuality.level !== 'insufficient';
   const spo2Percent = isReportable ? summary.spo2Percent : null;
-  const readings = samples.map(getReading).filter((reading) => reading !== null);
-  const flags = readings.map((reading) => getTargetFlag(reading.spo2Percent, context));
+  const readings = listReadings(samples);
+  const valuesPercent = readings.map((reading) => reading.spo2Percent);
+  const flags = valuesPercent.map((valuePercent) => getTargetFlag(valuePercent, context));
   // A recording that is below 70% throughout has no valid second, but its heart rate was measured.
   const heartRateBpm =
     summary.heartRateBpm ?? calculateStatistics(readings.map((reading) => reading.heartRateBpm));
   const sitToStand =
-    isReportable && context.protocol === 'sit_to_stand' ? analyzeSitToStand(samples) : null;
+    context.protocol === 'sit_to_stand' ? analyzeSitToStand(samples, context.exercise) : null;
+  const restingSpo2Percent = sitToStand
+    ? sitToStand.baselineSpo2Percent
+    : (spo2Percent?.mean ?? null);
+  const restSamples = samples.slice(0, context.exercise?.startS);
+  const restingHeartRateBpm = calculateRestingHeartRateBpm(restSamples);
   const figures = {
     ...summary,
     spo2Percent,
     heartRateBpm: isReportable ? heartRateBpm : null,
     signalQuality,
-    targetFlag: spo2Percent && getTargetFlag(spo2Percent.mean, context),
+    lowestSpo2Percent: calculateStatistics(valuesPercent)?.min ?? null,
+    lowReading: findLowReading(samples, context.spo2Target),
+    restingSpo2Percent,
+    targetComparison:
+      restingSpo2Percent === null ? null : compareWithTarget(restingSpo2Percent, context),
+    restingHeartRateBpm,
+    heartRateFlag: getHeartRateFlag(restingHeartRateBpm, ageYears),
     belowTargetDurationS: flags.filter((flag) => flag === 'below_target').length,
     aboveTargetDurationS: flags.filter((flag) => flag === 'above_target').length,
     sitToStand,
-    isExertionInconclusive: sitToStand?.isDesaturation === false && !coversEveryPhase(samples),
   };
   return { ...figures, finding: selectFinding(figures) };
 }

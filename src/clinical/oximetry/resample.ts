@@ -17,21 +17,11 @@ const MISSING_SAMPLE: OximetrySample = {
 type TimedSample = { sample: OximetrySample; receivedAtMs: number };
 
 /** All times come from one monotonic clock. */
-type SampleBuffer = {
-  /** The end of the first second that has no sample yet. */
-  secondEndMs: number;
-  /** Oldest first. */
-  notifications: readonly TimedSample[];
+type Resampler = {
+  pushSample: (timedSample: TimedSample) => void;
+  /** Returns one sample for each second that has ended since the previous call. */
+  takeSamples: (nowMs: number) => OximetrySample[];
 };
-
-/** Centres a second on startMs, so that jitter does not move a 1 Hz reading into the next one. */
-export function createSampleBuffer(startMs: number): SampleBuffer {
-  return { secondEndMs: startMs + SAMPLE_INTERVAL_MS / 2, notifications: [] };
-}
-
-export function appendNotification(buffer: SampleBuffer, notification: TimedSample): SampleBuffer {
-  return { ...buffer, notifications: [...buffer.notifications, notification] };
-}
 
 /** A reading applies until the next one is overdue, so a lost notification leaves a gap. */
 function calculateHoldMs(history: readonly TimedSample[]): number {
@@ -39,6 +29,10 @@ function calculateHoldMs(history: readonly TimedSample[]): number {
   const intervalsMs = timesMs.slice(1).map((timeMs, index) => timeMs - timesMs[index]);
   const holdMs = (calculateMedian(intervalsMs) ?? SAMPLE_INTERVAL_MS) + JITTER_TOLERANCE_MS;
   return Math.min(holdMs, MAX_DEVICE_INTERVAL_MS + JITTER_TOLERANCE_MS);
+}
+
+function isBelowRange(sample: OximetrySample): boolean {
+  return classifySample(sample).status === 'below_range';
 }
 
 /** Selects the last reading of the second, unless that would drop one below 70%. */
@@ -49,24 +43,28 @@ function selectSample(history: readonly TimedSample[], secondEndMs: number): Oxi
   if (getAgeMs(latest) >= SAMPLE_INTERVAL_MS) {
     return getAgeMs(latest) < calculateHoldMs(history) ? latest.sample : MISSING_SAMPLE;
   }
-  const belowRange = history
-    .filter((notification) => getAgeMs(notification) < SAMPLE_INTERVAL_MS)
-    .find(({ sample }) => classifySample(sample).status === 'below_range');
+  const belowRange = history.find(
+    (timedSample) => isBelowRange(timedSample.sample) && getAgeMs(timedSample) < SAMPLE_INTERVAL_MS,
+  );
   return (belowRange ?? latest).sample;
 }
 
-/** Returns one sample for each second that has ended by nowMs, and the buffer for the next call. */
-export function resampleBuffer(
-  buffer: SampleBuffer,
-  nowMs: number,
-): { samples: OximetrySample[]; buffer: SampleBuffer } {
-  const samples: OximetrySample[] = [];
-  let { secondEndMs, notifications } = buffer;
-  while (secondEndMs <= nowMs) {
-    const history = notifications.filter(({ receivedAtMs }) => receivedAtMs <= secondEndMs);
-    samples.push(selectSample(history, secondEndMs));
-    notifications = notifications.slice(Math.max(0, history.length - HISTORY_LENGTH));
-    secondEndMs += SAMPLE_INTERVAL_MS;
-  }
-  return { samples, buffer: { secondEndMs, notifications } };
+/** Centres a second on startMs, so that jitter does not move a 1 Hz reading into the next one. */
+export function createResampler(startMs: number): Resampler {
+  const timedSamples: TimedSample[] = [];
+  let secondEndMs = startMs + SAMPLE_INTERVAL_MS / 2;
+
+  return {
+    pushSample: (timedSample) => void timedSamples.push(timedSample),
+    takeSamples(nowMs) {
+      const samples: OximetrySample[] = [];
+      while (secondEndMs <= nowMs) {
+        const history = timedSamples.filter(({ receivedAtMs }) => receivedAtMs <= secondEndMs);
+        samples.push(selectSample(history, secondEndMs));
+        timedSamples.splice(0, Math.max(0, history.length - HISTORY_LENGTH));
+        secondEndMs += SAMPLE_INTERVAL_MS;
+      }
+      return samples;
+    },
+  };
 }

@@ -1,102 +1,126 @@
-import { getReading, type Reading } from '@/src/clinical/oximetry/classify-sample';
+import { getReading, hasLowRun, listReadings } from '@/src/clinical/oximetry/classify-sample';
 import { calculateMedian } from '@/src/clinical/oximetry/median';
-import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
+import { calculateStatistics } from '@/src/clinical/oximetry/summarize-oximetry';
+import {
+  type Exercise,
+  FULL_EXERCISE,
+  type OximetryContext,
+  type OximetrySample,
+} from '@/src/records/oximetry';
 
-/** Each phase includes startS and excludes endS. */
-export const SIT_TO_STAND_PHASES = {
-  rest: { startS: 0, endS: 30 },
-  exercise: { startS: 30, endS: 90 },
-  recovery: { startS: 90, endS: 210 },
-};
-export const SIT_TO_STAND_DURATION_S = SIT_TO_STAND_PHASES.recovery.endS;
+export const EXERCISE_DURATION_S = FULL_EXERCISE.endS - FULL_EXERCISE.startS;
+export const RECOVERY_DURATION_S = 120;
+export const SIT_TO_STAND_DURATION_S = FULL_EXERCISE.endS + RECOVERY_DURATION_S;
 export const DESATURATION_FALL_POINTS = 4;
 
-const DESATURATION_HOLD_S = 3;
+const DESATURATION_MIN_DURATION_S = 3;
+const BASELINE_MIN_DURATION_S = 10;
 const RECOVERY_MARGIN_POINTS = 1;
 
-export type SitToStandPhase = keyof typeof SIT_TO_STAND_PHASES;
+// Heuristic: the nadir is expected late in the exercise or early in the recovery.
+const LATE_EXERCISE_DURATION_S = 30;
+const EARLY_RECOVERY_DURATION_S = 60;
+const MIN_COVERAGE_PERCENT = 80;
 
-/** A figure is null without the readings that it needs. Readings below 70% take part. */
+/** Why the recording cannot rule out desaturation. */
+export type InconclusiveReason = 'no_exercise' | 'no_baseline' | 'short_exercise' | 'low_coverage';
+
+/** A figure is null without the readings that it needs. Readings below 70% are included. */
 export type SitToStandFigures = {
   baselineSpo2Percent: number | null;
   nadirSpo2Percent: number | null;
   fallPoints: number | null;
   isDesaturation: boolean;
+  inconclusiveReason: InconclusiveReason | null;
+  exerciseDurationS: number;
   peakHeartRateBpm: number | null;
   /** From the end of exercise; null when no reading shows the return to baseline. */
   recoveryTimeS: number | null;
 };
 
-type TimedReading = Reading & { timeS: number };
-
-export function getSitToStandPhase(elapsedS: number): SitToStandPhase {
-  if (elapsedS < SIT_TO_STAND_PHASES.rest.endS) return 'rest';
-  return elapsedS < SIT_TO_STAND_PHASES.exercise.endS ? 'exercise' : 'recovery';
-}
-
 /** True when a recording of durationS has repetitions to report. */
-export function includesExercise({ protocol }: OximetryContext, durationS: number): boolean {
-  return protocol === 'sit_to_stand' && durationS > SIT_TO_STAND_PHASES.exercise.startS;
+export function includesExercise({ exercise }: OximetryContext, durationS: number): boolean {
+  return exercise !== null && durationS > exercise.startS;
 }
 
-function getTimedReadings(samples: readonly OximetrySample[]): TimedReading[] {
-  return samples.flatMap((sample, timeS) => {
-    const reading = getReading(sample);
-    return reading ? [{ ...reading, timeS }] : [];
-  });
+export function isExerciseShortened({ startS, endS }: Exercise): boolean {
+  return endS - startS < EXERCISE_DURATION_S;
+}
+
+export function calculateBaselinePercent(restSamples: readonly OximetrySample[]): number | null {
+  const valuesPercent = listReadings(restSamples).map(({ spo2Percent }) => spo2Percent);
+  return valuesPercent.length >= BASELINE_MIN_DURATION_S ? calculateMedian(valuesPercent) : null;
 }
 
 /** Rounds to 0.001 point, so that representation error cannot move a fall across a limit. */
-function calculateFallPoints(baselinePercent: number, reading: Reading): number {
-  return Math.max(0, Math.round((baselinePercent - reading.spo2Percent) * 1000) / 1000);
-}
-
-/** Returns the last of the lowest readings, so that recovery is timed after the final dip. */
-function findNadir(readings: TimedReading[]): TimedReading | null {
-  if (readings.length === 0) return null;
-  return readings.reduce((nadir, reading) =>
-    reading.spo2Percent <= nadir.spo2Percent ? reading : nadir,
-  );
-}
-
-/** The seconds must be consecutive: a gap is never interpolated. */
-function hasSustainedFall(readings: TimedReading[], baselinePercent: number): boolean {
-  const lowTimesS = readings
-    .filter((reading) => calculateFallPoints(baselinePercent, reading) >= DESATURATION_FALL_POINTS)
-    .map(({ timeS }) => timeS);
-  const lastOffset = DESATURATION_HOLD_S - 1;
-  return lowTimesS.some((timeS, index) => lowTimesS[index + lastOffset] === timeS + lastOffset);
+export function calculateFallPoints(baselinePercent: number, spo2Percent: number): number {
+  return Math.max(0, Math.round((baselinePercent - spo2Percent) * 1000) / 1000);
 }
 
 function findRecoveryTimeS(
-  readings: TimedReading[],
+  recoverySamples: readonly OximetrySample[],
   baselinePercent: number,
-  nadir: TimedReading,
+  nadirPercent: number,
 ): number | null {
-  const isAtBaseline = (reading: Reading): boolean =>
-    calculateFallPoints(baselinePercent, reading) <= RECOVERY_MARGIN_POINTS;
-  const { startS } = SIT_TO_STAND_PHASES.recovery;
-  const searchStartS = isAtBaseline(nadir) ? startS : Math.max(startS, nadir.timeS);
-  const recovery = readings.find(
-    (reading) => reading.timeS >= searchStartS && isAtBaseline(reading),
+  const isAtBaseline = (spo2Percent: number | undefined): boolean =>
+    spo2Percent !== undefined &&
+    calculateFallPoints(baselinePercent, spo2Percent) <= RECOVERY_MARGIN_POINTS;
+  const valuesPercent = recoverySamples.map((sample) => getReading(sample)?.spo2Percent);
+  const nadirIndex = isAtBaseline(nadirPercent) ? -1 : valuesPercent.lastIndexOf(nadirPercent);
+  const timeS = valuesPercent.findIndex(
+    (value, index) => index > nadirIndex && isAtBaseline(value),
   );
-  return recovery ? recovery.timeS - startS : null;
+  return timeS === -1 ? null : timeS;
 }
 
-export function analyzeSitToStand(samples: readonly OximetrySample[]): SitToStandFigures {
-  const readings = getTimedReadings(samples);
-  const restReadings = readings.filter(({ timeS }) => getSitToStandPhase(timeS) === 'rest');
-  const laterReadings = readings.slice(restReadings.length);
-  const heartRatesBpm = laterReadings.map(({ heartRateBpm }) => heartRateBpm);
-  const baselinePercent = calculateMedian(restReadings.map(({ spo2Percent }) => spo2Percent));
-  const nadir = findNadir(laterReadings);
-  const isComparable = baselinePercent !== null && nadir !== null;
-  return {
+function hasCoverage(samples: readonly OximetrySample[], startS: number, endS: number): boolean {
+  const goodDurationS = listReadings(samples.slice(startS, endS)).length;
+  return 100 * goodDurationS >= MIN_COVERAGE_PERCENT * (endS - startS);
+}
+
+function findInconclusiveReason(
+  samples: readonly OximetrySample[],
+  { startS, endS }: Pick<Exercise, 'startS' | 'endS'>,
+  baselinePercent: number | null,
+): InconclusiveReason | null {
+  if (endS === startS) return 'no_exercise';
+  if (baselinePercent === null) return 'no_baseline';
+  if (endS - startS < EXERCISE_DURATION_S) return 'short_exercise';
+  const isCovered =
+    hasCoverage(samples, endS - LATE_EXERCISE_DURATION_S, endS) &&
+    hasCoverage(samples, endS, endS + EARLY_RECOVERY_DURATION_S);
+  return isCovered ? null : 'low_coverage';
+}
+
+export function analyzeSitToStand(
+  samples: readonly OximetrySample[],
+  exercise: Exercise | null,
+): SitToStandFigures {
+  // A partial recording can end before either boundary.
+  const startS = Math.min(exercise?.startS ?? Infinity, samples.length);
+  const endS = Math.min(exercise?.endS ?? Infinity, samples.length);
+  const laterSamples = samples.slice(startS);
+  const laterReadings = listReadings(laterSamples);
+  const spo2Statistics = calculateStatistics(laterReadings.map(({ spo2Percent }) => spo2Percent));
+  const heartRates = calculateStatistics(laterReadings.map(({ heartRateBpm }) => heartRateBpm));
+  const baselinePercent = calculateBaselinePercent(samples.slice(0, startS));
+  const nadirPercent = spo2Statistics?.min ?? null;
+  const figures = {
     baselineSpo2Percent: baselinePercent,
-    nadirSpo2Percent: nadir && nadir.spo2Percent,
-    fallPoints: isComparable ? calculateFallPoints(baselinePercent, nadir) : null,
-    isDesaturation: isComparable && hasSustainedFall(laterReadings, baselinePercent),
-    peakHeartRateBpm: heartRatesBpm.length > 0 ? Math.max(...heartRatesBpm) : null,
-    recoveryTimeS: isComparable ? findRecoveryTimeS(laterReadings, baselinePercent, nadir) : null,
+    nadirSpo2Percent: nadirPercent,
+    inconclusiveReason: findInconclusiveReason(samples, { startS, endS }, baselinePercent),
+    exerciseDurationS: endS - startS,
+    peakHeartRateBpm: heartRates?.max ?? null,
+  };
+  if (baselinePercent === null || nadirPercent === null) {
+    return { ...figures, fallPoints: null, isDesaturation: false, recoveryTimeS: null };
+  }
+  const isDesaturated = (spo2Percent: number): boolean =>
+    calculateFallPoints(baselinePercent, spo2Percent) >= DESATURATION_FALL_POINTS;
+  return {
+    ...figures,
+    fallPoints: calculateFallPoints(baselinePercent, nadirPercent),
+    isDesaturation: hasLowRun(laterSamples, DESATURATION_MIN_DURATION_S, isDesaturated),
+    recoveryTimeS: findRecoveryTimeS(samples.slice(endS), baselinePercent, nadirPercent),
   };
 }

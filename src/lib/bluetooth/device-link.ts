@@ -5,11 +5,15 @@ export type Unsubscribe = () => void;
 
 export type AdapterState = 'ready' | 'permission_denied' | 'powered_off' | 'unsupported';
 
-export type DiscoveredDevice = Pick<Device, 'id' | 'kind' | 'name'> & { rssiDbm: number | null };
+/** Everything that connecting needs, so a paired device reconnects without a scan. */
+export type DeviceReference = Pick<Device, 'id' | 'name'> & { driverId: string };
+
+export type DiscoveredDevice = DeviceReference & { kind: DeviceKind; rssiDbm: number | null };
 
 export type ScanFailure = 'location_off' | 'scan_failed';
 
-export type Manoeuvre = 'forced' | 'slow' | 'peak';
+/** 'syringe' is a calibration check, which is measured without the BTPS correction. */
+export type Manoeuvre = 'forced' | 'slow' | 'peak' | 'syringe';
 
 /** Why a flow stream ended. The trial in progress must be discarded. */
 export type FlowFailure =
@@ -38,7 +42,7 @@ export type OximeterReading = {
   spo2Percent: number | null;
   heartRateBpm: number | null;
   perfusionIndexPercent: number | null;
-  signalState: 'ok' | 'poor_perfusion' | 'finger_out' | 'device_flag';
+  signalState: 'ok' | 'poor_perfusion' | 'finger_out' | 'wrong_mode' | 'device_flag';
 };
 
 export type OximetryListener = {
@@ -49,7 +53,12 @@ export type OximetryListener = {
 };
 
 /** The values that change while a device is connected. Null when one cannot be read. */
-export type DeviceLevels = { batteryPercent: number | null; rssiDbm: number | null };
+export type DeviceLevels = {
+  batteryPercent: number | null;
+  /** From a device that reports a battery state in place of a percentage. */
+  isBatteryLow?: boolean;
+  rssiDbm: number | null;
+};
 
 export type DeviceConnection = {
   device: Device;
@@ -71,14 +80,20 @@ export type OximeterConnection = DeviceConnection & {
 export type ConnectionByKind = { spirometer: SpirometerConnection; oximeter: OximeterConnection };
 
 export type ConnectionFailure =
-  'unreachable' | 'pairing_failed' | 'unsupported_profile' | 'not_btps' | 'spot_check_only';
+  | 'unreachable'
+  | 'pairing_failed'
+  | 'no_readings'
+  | 'unsupported_profile'
+  | 'not_btps'
+  | 'spot_check_only';
 
 export class DeviceConnectionError extends Error {
-  readonly failure: ConnectionFailure;
+  /** 'cancelled': a scan or a manual attempt took precedence over an automatic attempt. */
+  readonly code: ConnectionFailure | 'cancelled';
 
-  constructor(failure: ConnectionFailure, options?: ErrorOptions) {
-    super(`Device connection failed: ${failure}`, options);
-    this.failure = failure;
+  constructor(code: DeviceConnectionError['code'], options?: ErrorOptions) {
+    super(`Device connection failed: ${code}`, options);
+    this.code = code;
   }
 }
 
@@ -90,7 +105,7 @@ export type DeviceLink = {
   getAdapterState: () => Promise<AdapterState>;
   /** Reports each later change. */
   watchAdapterState: (onChange: (state: AdapterState) => void) => Unsubscribe;
-  /** Scans for both kinds and replaces any running scan. A device may be reported repeatedly. */
+  /** Replaces any running scan and cancels automatic attempts. It may report a device repeatedly. */
   startScan: (
     onDevice: (device: DiscoveredDevice) => void,
     onFailure: (failure: ScanFailure) => void,
@@ -98,7 +113,8 @@ export type DeviceLink = {
   /** Rejects with DeviceConnectionError. onConnectionLost is not called after disconnect(). */
   connect: <Kind extends DeviceKind>(
     kind: Kind,
-    deviceId: string,
+    target: DeviceReference,
     onConnectionLost: () => void,
+    options?: { isAutomatic: boolean },
   ) => Promise<ConnectionByKind[Kind]>;
 };

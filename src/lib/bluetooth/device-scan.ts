@@ -1,8 +1,9 @@
 import { type BleError, BleErrorCode, type BleManager, ScanMode } from 'react-native-ble-plx';
 
-import { DRIVERS } from '@/src/lib/bluetooth/connect-device';
+import { cleanDeviceText } from '@/src/lib/bluetooth/device-information';
 import type { DiscoveredDevice, ScanFailure, Unsubscribe } from '@/src/lib/bluetooth/device-link';
-import { DEVICE_KINDS } from '@/src/records/device';
+import { findAdvertisedDriver } from '@/src/lib/bluetooth/drivers';
+import { logError } from '@/src/lib/error-log/error-log';
 
 /** Core Bluetooth's value for an RSSI that it could not measure. */
 const UNAVAILABLE_RSSI = 127;
@@ -18,27 +19,29 @@ export function startDeviceScan(
     if (!isActive) return;
     isActive = false;
     // The library removes its listener before the native call, so a rejection leaks nothing.
-    manager.stopDeviceScan().catch(() => undefined);
+    manager.stopDeviceScan().catch((error) => logError('bluetooth.stopScan', error));
   }
 
-  function failScan({ errorCode }: BleError): void {
+  function failScan(error: BleError): void {
     if (!isActive) return;
     stopScan();
-    onFailure(errorCode === BleErrorCode.LocationServicesDisabled ? 'location_off' : 'scan_failed');
+    logError('bluetooth.scan', error);
+    onFailure(
+      error.errorCode === BleErrorCode.LocationServicesDisabled ? 'location_off' : 'scan_failed',
+    );
   }
 
-  const serviceUuids = DEVICE_KINDS.map((kind) => DRIVERS[kind].advertisedServiceUuid);
+  // There is no service filter, because some oximeters advertise only their name.
   manager
-    .startDeviceScan(serviceUuids, { scanMode: ScanMode.LowLatency }, (error, peripheral) => {
+    .startDeviceScan(null, { scanMode: ScanMode.LowLatency }, (error, peripheral) => {
       if (error) return failScan(error);
       if (!peripheral) return;
 
-      const { id, localName, name, rssi, serviceUUIDs } = peripheral;
+      const { id, rssi, serviceUUIDs } = peripheral;
+      const name = cleanDeviceText(peripheral.localName ?? peripheral.name ?? '');
+      const driver = findAdvertisedDriver({ name: name ?? '', serviceUuids: serviceUUIDs ?? [] });
       const rssiDbm = rssi === UNAVAILABLE_RSSI ? null : rssi;
-      const kind = DEVICE_KINDS.find((candidate) =>
-        serviceUUIDs?.includes(DRIVERS[candidate].advertisedServiceUuid),
-      );
-      if (kind) onDevice({ id, kind, name: localName ?? name, rssiDbm });
+      if (driver) onDevice({ id, name, driverId: driver.id, kind: driver.kind, rssiDbm });
     })
     .catch(failScan);
 

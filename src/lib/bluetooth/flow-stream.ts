@@ -1,5 +1,10 @@
 import { openControlPoint } from '@/src/lib/bluetooth/control-point';
-import type { FlowFailure, FlowListener, Unsubscribe } from '@/src/lib/bluetooth/device-link';
+import type {
+  FlowFailure,
+  FlowListener,
+  Manoeuvre,
+  SpirometerConnection,
+} from '@/src/lib/bluetooth/device-link';
 import { createFlowDecoder } from '@/src/lib/bluetooth/flow-decoder';
 import type { GattClient } from '@/src/lib/bluetooth/gatt-client';
 import {
@@ -11,7 +16,15 @@ import {
 const PACKET_TIMEOUT_MS = 1000;
 const STREAM_ID_COUNT = 256;
 
+const START_OPCODES: Record<Manoeuvre, number> = {
+  forced: OPCODES.start,
+  slow: OPCODES.start,
+  peak: OPCODES.start,
+  syringe: OPCODES.startUncorrected,
+};
+
 type FlowStream = {
+  manoeuvre: Manoeuvre;
   listener: FlowListener;
   /** Undefined while the sensor is being zeroed. */
   decodePacket?: (bytes: DataView) => void;
@@ -19,7 +32,7 @@ type FlowStream = {
 };
 
 /** Subscribes to a spirometer, and returns the function that starts each trial's stream. */
-export function openFlowChannel(client: GattClient): (listener: FlowListener) => Unsubscribe {
+export function openFlowChannel(client: GattClient): SpirometerConnection['startFlowStream'] {
   const sendCommand = openControlPoint(client);
   let activeStream: FlowStream | null = null;
   let streamId = 0;
@@ -64,14 +77,14 @@ export function openFlowChannel(client: GattClient): (listener: FlowListener) =>
       },
       onFailure: (failure) => failStream(stream, failure),
     });
-    const startFailure = await sendCommand([OPCODES.start, streamId]);
+    const startFailure = await sendCommand([START_OPCODES[stream.manoeuvre], streamId]);
     if (startFailure) return failStream(stream, startFailure);
     if (stream === activeStream) restartPacketTimer(stream);
   }
 
-  return (listener) => {
+  return (manoeuvre, listener) => {
     if (activeStream) stopStream(activeStream);
-    const stream = { listener };
+    const stream = { manoeuvre, listener };
     activeStream = stream;
     void startStream(stream);
     return () => stopStream(stream);

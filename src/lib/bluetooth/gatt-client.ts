@@ -1,12 +1,14 @@
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { BleManager, Characteristic } from 'react-native-ble-plx';
 
-import type { Unsubscribe } from '@/src/lib/bluetooth/device-link';
+import {
+  DeviceConnectionError,
+  type DeviceReference,
+  type Unsubscribe,
+} from '@/src/lib/bluetooth/device-link';
+import { logError } from '@/src/lib/error-log/error-log';
 
-/** Without a timeout, iOS waits for an absent device indefinitely. */
-const CONNECT_TIMEOUT_MS = 10_000;
-
-/** One connected peripheral, in bytes. No packet listener is called after it closes. */
+/** One connected peripheral, in bytes. Closing it rejects each request and ends each monitor. */
 export type GattClient = {
   deviceId: string;
   deviceName: string | null;
@@ -30,29 +32,49 @@ function decodeValue(characteristic: Characteristic | null): DataView {
   return new DataView(toByteArray(characteristic?.value ?? '').buffer);
 }
 
-export async function openGattClient(manager: BleManager, deviceId: string): Promise<GattClient> {
-  const peripheral = await manager.connectToDevice(deviceId, { timeout: CONNECT_TIMEOUT_MS });
-
-  // Subscribed after connecting, because Android first disconnects a device that is connected.
-  const subscriptions = [manager.onDeviceDisconnected(deviceId, () => void closeClient(true))];
+/** Call after connecting: on Android, connecting first disconnects a device that is connected. */
+export function createGattClient(manager: BleManager, target: DeviceReference): GattClient {
+  const deviceId = target.id;
+  const subscriptions = [manager.onDeviceDisconnected(deviceId, () => markClosed(true))];
   const closeListeners = new Set<(isLost: boolean) => void>();
+  let discovery: Promise<unknown> | undefined;
   let isClosed = false;
 
-  async function closeClient(isLost: boolean): Promise<void> {
+  function markClosed(isLost: boolean): void {
     if (isClosed) return;
     isClosed = true;
     subscriptions.forEach((subscription) => subscription.remove());
-    // It rejects when the device has already disconnected.
-    const cancellation = manager.cancelDeviceConnection(deviceId).catch(() => undefined);
     closeListeners.forEach((listener) => listener(isLost));
-    await cancellation;
+  }
+
+  async function closeClient(isLost: boolean): Promise<void> {
+    if (isClosed) return;
+    markClosed(isLost);
+    await manager
+      .cancelDeviceConnection(deviceId)
+      .catch((error) => logError('bluetooth.disconnect', error));
+  }
+
+  function addCloseListener(listener: (isLost: boolean) => void): Unsubscribe {
+    closeListeners.add(listener);
+    return () => void closeListeners.delete(listener);
+  }
+
+  function rejectOnClose<Value>(request: Promise<Value>): Promise<Value> {
+    return new Promise((resolve, reject) => {
+      const removeListener = addCloseListener(() =>
+        reject(new DeviceConnectionError('unreachable')),
+      );
+      void request.then(resolve, reject).finally(removeListener);
+    });
   }
 
   return {
     deviceId,
-    deviceName: peripheral.name,
+    deviceName: target.name,
     async discoverCharacteristics(serviceUuid) {
-      await manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
+      discovery ??= manager.discoverAllServicesAndCharacteristicsForDevice(deviceId);
+      await rejectOnClose(discovery);
       // On iOS, serviceUUIDs of the discovered device is always null.
       const services = await manager.servicesForDevice(deviceId);
       if (!services.some(({ uuid }) => uuid === serviceUuid)) return [];
@@ -60,14 +82,17 @@ export async function openGattClient(manager: BleManager, deviceId: string): Pro
       return characteristics.map(({ uuid }) => uuid);
     },
     async read(serviceUuid, uuid) {
-      return decodeValue(await manager.readCharacteristicForDevice(deviceId, serviceUuid, uuid));
+      const request = manager.readCharacteristicForDevice(deviceId, serviceUuid, uuid);
+      return decodeValue(await rejectOnClose(request));
     },
     async readRssiDbm() {
-      return (await manager.readRSSIForDevice(deviceId)).rssi;
+      return (await rejectOnClose(manager.readRSSIForDevice(deviceId))).rssi;
     },
     async write(serviceUuid, uuid, bytes) {
       const value = fromByteArray(Uint8Array.from(bytes));
-      await manager.writeCharacteristicWithResponseForDevice(deviceId, serviceUuid, uuid, value);
+      await rejectOnClose(
+        manager.writeCharacteristicWithResponseForDevice(deviceId, serviceUuid, uuid, value),
+      );
     },
     monitor(serviceUuid, uuid, onPacket) {
       if (isClosed) return;
@@ -81,10 +106,7 @@ export async function openGattClient(manager: BleManager, deviceId: string): Pro
         }),
       );
     },
-    addCloseListener(listener) {
-      closeListeners.add(listener);
-      return () => void closeListeners.delete(listener);
-    },
+    addCloseListener,
     isClosed: () => isClosed,
     close: () => closeClient(false),
   };

@@ -1,5 +1,6 @@
 import { readIdentity, readLevels } from '@/src/lib/bluetooth/device-information';
 import { DeviceConnectionError, type SpirometerConnection } from '@/src/lib/bluetooth/device-link';
+import type { Driver } from '@/src/lib/bluetooth/driver';
 import { openFlowChannel } from '@/src/lib/bluetooth/flow-stream';
 import type { GattClient } from '@/src/lib/bluetooth/gatt-client';
 import {
@@ -12,7 +13,7 @@ import {
 
 const REQUIRED_UUIDS = [FLOW_UUID, CONFIGURATION_UUID, CONTROL_POINT_UUID];
 
-export async function openSpirometer(client: GattClient): Promise<SpirometerConnection> {
+async function openSpirometer(client: GattClient): Promise<SpirometerConnection> {
   const uuids = await client.discoverCharacteristics(SPIROMETER_SERVICE_UUID);
   if (!REQUIRED_UUIDS.every((uuid) => uuids.includes(uuid))) {
     throw new DeviceConnectionError('unsupported_profile');
@@ -25,13 +26,20 @@ export async function openSpirometer(client: GattClient): Promise<SpirometerConn
       throw new DeviceConnectionError('pairing_failed', { cause });
     });
   const calibration = parseConfiguration(configuration);
-  const startStream = openFlowChannel(client);
+  const startFlowStream = openFlowChannel(client);
 
   return {
     device: { kind: 'spirometer', ...(await readIdentity(client)), ...calibration },
     readLevels: () => readLevels(client),
     disconnect: client.close,
-    // This profile streams in the same way for every manoeuvre.
-    startFlowStream: (_manoeuvre, listener) => startStream(listener),
+    startFlowStream,
   };
 }
+
+/** Firmware that implements the Spirolume flow profile. */
+export const spirolumeDriver: Driver<'spirometer'> = {
+  id: 'spirolume',
+  kind: 'spirometer',
+  matchesAdvertisement: ({ serviceUuids }) => serviceUuids.includes(SPIROMETER_SERVICE_UUID),
+  open: openSpirometer,
+};

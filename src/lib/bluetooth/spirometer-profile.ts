@@ -8,7 +8,13 @@ export const FLOW_UUID = 'a2af0002-82b2-4034-8c48-a0867e5e55c3';
 export const CONFIGURATION_UUID = 'a2af0004-82b2-4034-8c48-a0867e5e55c3';
 export const CONTROL_POINT_UUID = 'a2af0005-82b2-4034-8c48-a0867e5e55c3';
 
-export const OPCODES = { start: 0x01, stop: 0x02, zero: 0x03, response: 0x80 };
+export const OPCODES = {
+  start: 0x01,
+  stop: 0x02,
+  zero: 0x03,
+  startUncorrected: 0x04,
+  response: 0x80,
+};
 
 const PROFILE_VERSION = 1;
 const CONFIGURATION_LENGTH = 9;
@@ -16,6 +22,7 @@ const BTPS_FLAG = 0x01;
 
 const CONTROL_RESPONSE_LENGTH = 3;
 const RESULT_SUCCESS = 1;
+const RESULT_UNSUPPORTED = 2;
 const RESULT_FLOW_WHILE_ZEROING = 4;
 
 const FLOW_PACKET_LENGTH = 20;
@@ -61,6 +68,7 @@ export function parseControlResponse(packet: DataView): ControlResponse | null {
   const opcode = packet.getUint8(1);
   const result = packet.getUint8(2);
   if (result === RESULT_SUCCESS) return { opcode, failure: null };
+  if (result === RESULT_UNSUPPORTED) return { opcode, failure: 'unsupported_command' };
   if (result === RESULT_FLOW_WHILE_ZEROING) return { opcode, failure: 'flow_while_zeroing' };
   return { opcode, failure: 'command_failed' };
 }

@@ -4,14 +4,13 @@ import {
   DeviceConnectionError,
   type DeviceLevels,
   type DeviceLink,
+  type DeviceReference,
 } from '@/src/lib/bluetooth/device-link';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { getPreference } from '@/src/lib/database/preferences';
+import { logError } from '@/src/lib/error-log/error-log';
 import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
-import {
-  type DeviceReference,
-  rememberedDevicesPreference,
-} from '@/src/modules/devices/remembered-devices';
+import { rememberedDevicesPreference } from '@/src/modules/devices/remembered-devices';
 import type { DeviceKind } from '@/src/records/device';
 
 export type DeviceStatus = 'unpaired' | 'disconnected' | 'connecting' | 'connected';
@@ -31,12 +30,17 @@ export type ControllerState<Kind extends DeviceKind> = {
 export type DeviceController<Kind extends DeviceKind> = ObservableState<ControllerState<Kind>> & {
   /** Replaces the current device, and remembers the new one once it has connected. */
   connect: (target: DeviceReference) => Promise<void>;
-  /** Connects the remembered device, unless a device is connected or connecting. */
+  /** An automatic attempt on the remembered device. It does nothing unless canReconnect holds. */
   reconnect: () => Promise<void>;
   refreshLevels: () => Promise<void>;
   disconnect: () => void;
   forgetDevice: () => void;
 };
+
+/** After any other failure, an automatic attempt would repeat it or reopen the pairing dialog. */
+export function canReconnect({ status, failure }: ControllerState<DeviceKind>): boolean {
+  return status === 'disconnected' && (failure === null || failure === 'unreachable');
+}
 
 export function createDeviceController<Kind extends DeviceKind>(
   kind: Kind,
@@ -59,15 +63,12 @@ export function createDeviceController<Kind extends DeviceKind>(
   }
 
   function saveRememberedDevice(device: DeviceReference | null): void {
-    try {
-      const devices = getPreference(store.database, rememberedDevicesPreference);
-      store.runTransaction((writer) =>
-        writer.savePreference(rememberedDevicesPreference, { ...devices, [kind]: device }),
-      );
-      rememberedDevice = device;
-    } catch {
-      updateState({ hasWriteFailed: true });
-    }
+    const { failure } = store.tryTransaction((writer) => {
+      const devices = getPreference(writer.database, rememberedDevicesPreference);
+      writer.savePreference(rememberedDevicesPreference, { ...devices, [kind]: device });
+    });
+    if (failure) updateState({ hasWriteFailed: true });
+    else rememberedDevice = device;
   }
 
   function isConnectingTo(deviceId: string): boolean {
@@ -86,24 +87,33 @@ export function createDeviceController<Kind extends DeviceKind>(
     if (levels && connection === getState().connection) updateState({ levels });
   }
 
-  async function connect({ id, name }: DeviceReference): Promise<void> {
+  async function connect(
+    { id, name, driverId }: DeviceReference,
+    isAutomatic: boolean,
+  ): Promise<void> {
+    const target = { id, name, driverId };
     const previousState = getState();
     if (previousState.connection?.device.id === id) return;
     disconnect();
     // A retry keeps the last failure, so that its advice does not flicker on the screen.
     const lastFailure = previousState.target?.id === id ? previousState.failure : null;
-    updateState({ status: 'connecting', target: { id, name }, failure: lastFailure });
+    updateState({ status: 'connecting', target, failure: lastFailure });
     // A second attempt on one device would cancel the first, so the first one is reused.
     if (pendingDeviceIds.has(id)) return;
 
     pendingDeviceIds.add(id);
     try {
-      const connection = await link.connect(kind, id, () => updateState(getIdleState()));
+      const connection = await link.connect(kind, target, () => updateState(getIdleState()), {
+        isAutomatic,
+      });
       if (!isConnectingTo(id)) return void connection.disconnect();
-      saveRememberedDevice({ id, name });
+      saveRememberedDevice(target);
       updateState({ status: 'connected', connection, failure: null });
     } catch (error) {
-      const failure = error instanceof DeviceConnectionError ? error.failure : 'unreachable';
+      const code = error instanceof DeviceConnectionError ? error.code : 'unreachable';
+      const failure = code === 'cancelled' ? lastFailure : code;
+      // The retries on a device that is switched off would otherwise fill the log.
+      if (failure !== lastFailure) logError('devices.connect', error);
       if (isConnectingTo(id)) updateState(getIdleState(failure));
     } finally {
       pendingDeviceIds.delete(id);
@@ -114,11 +124,11 @@ export function createDeviceController<Kind extends DeviceKind>(
   return {
     getState,
     subscribe,
-    connect,
+    connect: (target) => connect(target, false),
     refreshLevels,
     disconnect,
     async reconnect() {
-      if (rememberedDevice && getState().status === 'disconnected') await connect(rememberedDevice);
+      if (rememberedDevice && canReconnect(getState())) await connect(rememberedDevice, true);
     },
     forgetDevice() {
       saveRememberedDevice(null);

@@ -1,15 +1,21 @@
 import { z } from 'zod';
 
+import type { DeviceReference } from '@/src/lib/bluetooth/device-link';
 import type { Preference } from '@/src/lib/database/preferences';
-import { DEVICE_KINDS, type DeviceKind } from '@/src/records/device';
+import type { DeviceKind } from '@/src/records/device';
 
-const deviceReferenceSchema = z.object({ id: z.string(), name: z.string().nullable() });
-
-export type DeviceReference = z.infer<typeof deviceReferenceSchema>;
+/** Release 1.0.0 had one driver for each kind, and stored no driverId. */
+function createReferenceSchema(defaultDriverId: string): z.ZodType<DeviceReference | null> {
+  const driverId = z.string().default(defaultDriverId);
+  return z.object({ id: z.string(), name: z.string().nullable(), driverId }).nullable();
+}
 
 /** Never synchronised, because an iOS device id is valid on one phone only. */
 export const rememberedDevicesPreference: Preference<Record<DeviceKind, DeviceReference | null>> = {
   key: 'rememberedDevices',
-  schema: z.record(z.enum(DEVICE_KINDS), deviceReferenceSchema.nullable()),
+  schema: z.object({
+    spirometer: createReferenceSchema('spirolume'),
+    oximeter: createReferenceSchema('plx'),
+  }),
   defaultValue: { spirometer: null, oximeter: null },
 };

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useSyncExternalStore } from 'react';
 
 import type { AdapterState } from '@/src/lib/bluetooth/device-link';
-import type { ControllerState } from '@/src/modules/devices/device-controller';
+import { canReconnect, type ControllerState } from '@/src/modules/devices/device-controller';
 import { useDevices } from '@/src/modules/devices/DevicesProvider';
 import type { Device, DeviceKind } from '@/src/records/device';
 
@@ -11,8 +11,6 @@ const RECONNECT_DELAY_MS = 3000;
 type DeviceHandle<Kind extends DeviceKind> = ControllerState<Kind> & {
   /** Null unless status is 'connected'. */
   device: Device | null;
-  /** Tries the remembered device now. It never prompts and never rejects. */
-  reconnect: () => Promise<void>;
 };
 
 export function useAdapterState(): AdapterState | null {
@@ -20,15 +18,21 @@ export function useAdapterState(): AdapterState | null {
   return useSyncExternalStore(adapter.subscribe, adapter.getState);
 }
 
+/** Unlike useDevice, it starts no connection attempt. */
+export function useDeviceState<Kind extends DeviceKind>(kind: Kind): ControllerState<Kind> {
+  const controller = useDevices().controllers[kind];
+  return useSyncExternalStore(controller.subscribe, controller.getState);
+}
+
 /** While the calling screen has focus, the remembered device reconnects by itself. */
 export function useDevice<Kind extends DeviceKind>(kind: Kind): DeviceHandle<Kind> {
   const { adapter, controllers } = useDevices();
   const controller = controllers[kind];
-  const state = useSyncExternalStore(controller.subscribe, controller.getState);
+  const state = useDeviceState(kind);
   const adapterState = useAdapterState();
 
   const reconnect = useCallback(async () => {
-    if (controller.getState().status !== 'disconnected') return;
+    if (!canReconnect(controller.getState())) return;
     if ((await adapter.checkAccess()) === 'ready') await controller.reconnect();
   }, [adapter, controller]);
 
@@ -39,9 +43,7 @@ export function useDevice<Kind extends DeviceKind>(kind: Kind): DeviceHandle<Kin
     }, [controller, reconnect]),
   );
 
-  // Another failure needs the clinician: a retry would only repeat it, or the pairing dialog.
-  const isRetryable = state.failure === null || state.failure === 'unreachable';
-  const shouldRetry = state.status === 'disconnected' && adapterState === 'ready' && isRetryable;
+  const shouldRetry = adapterState === 'ready' && canReconnect(state);
   useFocusEffect(
     useCallback(() => {
       if (!shouldRetry) return undefined;
@@ -50,5 +52,5 @@ export function useDevice<Kind extends DeviceKind>(kind: Kind): DeviceHandle<Kin
     }, [controller, shouldRetry]),
   );
 
-  return { ...state, device: state.connection?.device ?? null, reconnect };
+  return { ...state, device: state.connection?.device ?? null };
 }

@@ -2,11 +2,18 @@ import { classifySample } from '@/src/clinical/oximetry/classify-sample';
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import type { OximetrySample } from '@/src/records/oximetry';
 
+const SIGNAL_STATUSES: Record<OximeterReading['signalState'], OximetrySample['signalStatus']> = {
+  ok: 'ok',
+  poor_perfusion: 'poor_perfusion',
+  finger_out: 'device_flag',
+  wrong_mode: 'device_flag',
+  device_flag: 'device_flag',
+};
+
 /** Checks a device's reading. An excluded one keeps its reason and none of its values. */
 export function convertReading(reading: OximeterReading): OximetrySample {
   const { spo2Percent, heartRateBpm, signalState } = reading;
-  const signalStatus = signalState === 'finger_out' ? 'device_flag' : signalState;
-  const sample = { spo2Percent, heartRateBpm, signalStatus };
+  const sample = { spo2Percent, heartRateBpm, signalStatus: SIGNAL_STATUSES[signalState] };
   const classification = classifySample(sample);
   if (classification.status !== 'excluded') return sample;
   return { spo2Percent: null, heartRateBpm: null, signalStatus: classification.reason };

@@ -4,43 +4,43 @@ import type {
   OximeterReading,
   Unsubscribe,
 } from '@/src/lib/bluetooth/device-link';
-import type { LocalStore } from '@/src/lib/database/local-store';
-import { createObservableState } from '@/src/lib/observable-state';
+import type { LocalStore, WriteFailure } from '@/src/lib/database/local-store';
+import { createObservableState, type WritableState } from '@/src/lib/observable-state';
 import {
-  closeRecording,
-  type PartialReason,
-  saveRecording,
-} from '@/src/modules/oximetry/recordings-repository';
+  appendSample,
+  endExercise,
+  endRecordingEarly,
+  type RecordingProgress,
+  startExercise,
+} from '@/src/modules/oximetry/recording-progress';
+import { saveRecording } from '@/src/modules/oximetry/recordings-repository';
 import { startSampleStream } from '@/src/modules/oximetry/sample-stream';
-import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
+import { closeSession } from '@/src/modules/sessions/sessions-repository';
+import type {
+  ExerciseEndReason,
+  OximetryContext,
+  OximetrySample,
+  PartialReason,
+} from '@/src/records/oximetry';
 import type { TestLocation } from '@/src/records/session';
 
 export type RecordingPlan = { patientId: string; location: TestLocation; context: OximetryContext };
 
-export type RecorderState = {
-  status: 'waiting' | 'recording' | 'ended';
-  /** Null when there is no current reading. */
+export type RecorderState = RecordingProgress & {
+  /** Null when there is no current reading. It is updated in every status. */
   liveReading: OximeterReading | null;
-  /** One per second since the countdown started. */
-  samples: OximetrySample[];
-  hasWriteFailed: boolean;
+  writeFailure: WriteFailure | null;
 };
 
 /** Runs one recording. It writes synchronously, so nothing waits for a render in the background. */
 export class OximetryRecorder {
   readonly sessionId: string;
-  readonly state = createObservableState<RecorderState>({
-    status: 'waiting',
-    liveReading: null,
-    samples: [],
-    hasWriteFailed: false,
-  });
+  readonly state: WritableState<RecorderState>;
 
   private readonly trialId: string;
   private leadInSamples: OximetrySample[] = [];
   private deviceSerial: string | null = null;
-  private startedAt = new Date().toISOString();
-  private partialReason: PartialReason | null = null;
+  private startedAt: string | undefined;
 
   constructor(
     private readonly store: LocalStore,
@@ -48,15 +48,23 @@ export class OximetryRecorder {
   ) {
     this.sessionId = store.createId();
     this.trialId = store.createId();
+    this.state = createObservableState<RecorderState>({
+      status: 'waiting',
+      context: plan.context,
+      samples: [],
+      liveReading: null,
+      writeFailure: null,
+    });
   }
 
-  /** Detaching during the countdown ends the recording as interrupted. */
+  /** Detaching after the countdown has started ends the recording as interrupted. */
   attachOximeter(connection: OximeterConnection): Unsubscribe {
-    this.deviceSerial = connection.device.serial;
+    // An oximeter without the Device Information service often has its serial in its name.
+    const { serial, name } = connection.device;
+    if (this.hasStatus('waiting')) this.deviceSerial = serial ?? name;
     this.leadInSamples = [];
     const stopStream = startSampleStream(connection, {
-      onSamples: (samples) => this.handleSamples(samples),
-      onLiveReading: (reading) => this.setLiveReading(reading),
+      onSamples: (samples, liveReading) => this.handleSamples(samples, liveReading),
       onDisconnect: () => this.handleStreamEnd('disconnected'),
     });
     return () => {
@@ -66,63 +74,67 @@ export class OximetryRecorder {
   }
 
   startCountdown(): void {
-    if (this.state.getState().status !== 'waiting') return;
-    this.startedAt = new Date().toISOString();
-    this.state.updateState({ status: 'recording' });
+    if (this.hasStatus('waiting')) this.state.updateState({ status: 'recording' });
   }
 
-  /** Nothing is stored before the first sample. */
+  confirmExercise(): void {
+    if (this.hasStatus('confirming')) this.commitProgress(startExercise(this.state.getState()));
+  }
+
+  endExercise(): void {
+    this.commitProgress(endExercise(this.state.getState()));
+  }
+
+  setExerciseEndReason(endReason: ExerciseEndReason): void {
+    const { status, context, samples } = this.state.getState();
+    const exercise = context.exercise && { ...context.exercise, endReason };
+    this.commitProgress({ status, context: { ...context, exercise }, samples });
+  }
+
   stopRecording(reason: PartialReason): void {
-    const { status, samples } = this.state.getState();
-    if (status === 'ended') return;
-    this.partialReason = reason;
-    this.commitState('ended', samples);
+    if (this.hasStatus('ended')) return;
+    this.commitProgress(endRecordingEarly(this.state.getState(), reason));
   }
 
   retryWrite(): void {
-    const { status, samples, hasWriteFailed } = this.state.getState();
-    if (hasWriteFailed) this.commitState(status, samples);
+    this.commitProgress(this.state.getState());
   }
 
-  private handleSamples(newSamples: OximetrySample[]): void {
-    const { status, samples } = this.state.getState();
-    if (status === 'waiting') {
-      this.leadInSamples = [...this.leadInSamples, ...newSamples].slice(-START_SIGNAL_DURATION_S);
+  private hasStatus(status: RecorderState['status']): boolean {
+    return this.state.getState().status === status;
+  }
+
+  private handleSamples(samples: OximetrySample[], liveReading: OximeterReading | null): void {
+    this.state.updateState({ liveReading });
+    if (this.hasStatus('waiting')) {
+      this.leadInSamples = [...this.leadInSamples, ...samples].slice(-START_SIGNAL_DURATION_S);
       if (hasStableSignal(this.leadInSamples)) this.startCountdown();
-    } else if (status === 'recording') {
-      const { plannedDurationS } = this.plan.context;
-      const allSamples = [...samples, ...newSamples].slice(0, plannedDurationS);
-      this.commitState(allSamples.length === plannedDurationS ? 'ended' : 'recording', allSamples);
+    } else if (this.hasStatus('recording')) {
+      this.commitProgress(samples.reduce(appendSample, this.state.getState()));
     }
   }
 
   private handleStreamEnd(reason: PartialReason): void {
-    this.setLiveReading(null);
-    if (this.state.getState().status === 'recording') this.stopRecording(reason);
+    this.state.updateState({ liveReading: null });
+    if (!this.hasStatus('waiting')) this.stopRecording(reason);
   }
 
-  private setLiveReading(liveReading: OximeterReading | null): void {
-    if (liveReading !== this.state.getState().liveReading) this.state.updateState({ liveReading });
+  /** Nothing is stored before the first sample. */
+  private commitProgress({ status, context, samples }: RecordingProgress): void {
+    const progress = { status, context, samples };
+    const writeFailure = samples.length > 0 ? this.writeRecording(progress) : null;
+    this.state.updateState({ ...progress, writeFailure });
   }
 
-  /** Each write holds every sample, so one that succeeds makes up for all that failed. */
-  private commitState(status: RecorderState['status'], samples: OximetrySample[]): void {
-    let hasWriteFailed = false;
-    try {
-      if (samples.length > 0) this.writeRecording(status, samples);
-    } catch {
-      hasWriteFailed = true;
-    }
-    this.state.updateState({ status, samples, hasWriteFailed });
-  }
-
-  private writeRecording(status: RecorderState['status'], samples: OximetrySample[]): void {
+  /** Each write holds the whole recording, so a successful write supersedes every failed one. */
+  private writeRecording({ status, context, samples }: RecordingProgress): WriteFailure | null {
+    this.startedAt ??= new Date().toISOString();
     const { sessionId: id, trialId, deviceSerial, startedAt } = this;
-    const { patientId, location, context: oximetryContext } = this.plan;
-    const session = { id, patientId, location, deviceSerial, startedAt, oximetryContext };
-    this.store.runTransaction((writer) => {
-      saveRecording(writer, { session, trialId, samples });
-      if (status === 'ended') closeRecording(writer, id, this.partialReason);
-    });
+    const { patientId, location } = this.plan;
+    const session = { id, patientId, location, deviceSerial, startedAt };
+    return this.store.tryTransaction((writer) => {
+      saveRecording(writer, { session, trialId, context, samples });
+      if (status === 'ended') closeSession(writer, id, 'completed');
+    }).failure;
   }
 }

@@ -1,4 +1,5 @@
 import { classifySample, getReading } from '@/src/clinical/oximetry/classify-sample';
+import { LOW_READING_LIMITS_PERCENT } from '@/src/clinical/oximetry/low-reading';
 import { getTargetFlag } from '@/src/clinical/oximetry/spo2-target';
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import { convertReading } from '@/src/modules/oximetry/convert-reading';
@@ -14,7 +15,9 @@ const STATUS_TONES = {
   good: 'success',
   below_target: 'warning',
   above_target: 'warning',
+  low: 'danger',
   below_range: 'danger',
+  wrong_mode: 'warning',
   finger_out: 'info',
   poor_perfusion: 'info',
   device_flag: 'info',
@@ -37,10 +40,12 @@ function getLiveStatus(
   context: OximetryContext,
 ): keyof typeof STATUS_TONES {
   if (reading === null) return 'no_data';
-  if (reading.signalState === 'finger_out') return 'finger_out';
+  const { signalState } = reading;
+  if (signalState === 'finger_out' || signalState === 'wrong_mode') return signalState;
   const sample = classifySample(convertReading(reading));
   if (sample.status === 'excluded') return sample.reason;
   if (sample.status === 'below_range') return 'below_range';
+  if (sample.spo2Percent < LOW_READING_LIMITS_PERCENT[context.spo2Target]) return 'low';
   return getTargetFlag(sample.spo2Percent, context) ?? 'good';
 }
 
@@ -59,7 +64,9 @@ export function presentLiveReading(
     spo2: values && formatSpo2(values.spo2Percent, context.spo2Target),
     heartRate: values && formatDecimal(values.heartRateBpm, 0),
     perfusionIndex: reading && formatPerfusionIndex(reading.perfusionIndexPercent),
-    message: translate(`liveStatus.${status}`),
+    message: translate(`liveStatus.${status}`, {
+      limitPercent: LOW_READING_LIMITS_PERCENT[context.spo2Target],
+    }),
     tone: STATUS_TONES[status],
   };
 }

@@ -1,33 +1,47 @@
+import { findRestWarning, isStopAdvised } from '@/src/clinical/oximetry/exercise-safety';
 import {
-  getSitToStandPhase,
-  SIT_TO_STAND_PHASES,
-  type SitToStandPhase,
-} from '@/src/clinical/oximetry/sit-to-stand';
-import type { RecorderState } from '@/src/modules/oximetry/oximetry-recorder';
-import type { OximetryContext } from '@/src/records/oximetry';
+  getActiveExercise,
+  type RecordingProgress,
+} from '@/src/modules/oximetry/recording-progress';
+import { FULL_EXERCISE, type PartialReason } from '@/src/records/oximetry';
 
 const READY_NOTICE_S = 5;
 const EXERCISE_END_NOTICE_S = 15;
 
+export type StepName =
+  | RecordingProgress['status']
+  | PartialReason
+  | 'rest'
+  | 'ready'
+  | 'exercise'
+  | 'exercise_ending'
+  | 'stop_advised'
+  | 'recovery';
+
 export type RecordingStep = {
-  name: RecorderState['status'] | SitToStandPhase | 'ready' | 'exercise_ending';
+  name: StepName;
   /** Until the end of the spot check or of the sit-to-stand phase; null without a countdown. */
   remainingS: number | null;
 };
 
-export function getRecordingStep(
-  status: RecorderState['status'],
-  elapsedS: number,
-  { protocol, plannedDurationS }: OximetryContext,
-): RecordingStep {
-  if (status !== 'recording') return { name: status, remainingS: null };
-  if (protocol === 'spot_check') return { name: status, remainingS: plannedDurationS - elapsedS };
+export function getRecordingStep(progress: RecordingProgress): RecordingStep {
+  const { status, context, samples } = progress;
+  if (status !== 'recording') return { name: context.partialReason ?? status, remainingS: null };
 
-  const phase = getSitToStandPhase(elapsedS);
-  const remainingS = SIT_TO_STAND_PHASES[phase].endS - elapsedS;
-  if (phase === 'rest' && remainingS <= READY_NOTICE_S) return { name: 'ready', remainingS };
-  if (phase === 'exercise' && remainingS <= EXERCISE_END_NOTICE_S) {
-    return { name: 'exercise_ending', remainingS };
+  const exercise = getActiveExercise(progress);
+  if (exercise) {
+    const remainingS = exercise.endS - samples.length;
+    if (isStopAdvised(samples.slice(exercise.startS))) return { name: 'stop_advised', remainingS };
+    return {
+      name: remainingS > EXERCISE_END_NOTICE_S ? 'exercise' : 'exercise_ending',
+      remainingS,
+    };
   }
-  return { name: phase, remainingS };
+  if (context.protocol === 'sit_to_stand' && !context.exercise) {
+    const remainingS = FULL_EXERCISE.startS - samples.length;
+    const isReady = remainingS <= READY_NOTICE_S && !findRestWarning(samples, context.spo2Target);
+    return { name: isReady ? 'ready' : 'rest', remainingS };
+  }
+  const remainingS = context.plannedDurationS - samples.length;
+  return { name: context.exercise ? 'recovery' : 'recording', remainingS };
 }

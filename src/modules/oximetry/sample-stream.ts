@@ -1,8 +1,4 @@
-import {
-  appendNotification,
-  createSampleBuffer,
-  resampleBuffer,
-} from '@/src/clinical/oximetry/resample';
+import { createResampler } from '@/src/clinical/oximetry/resample';
 import type {
   OximeterConnection,
   OximeterReading,
@@ -11,15 +7,15 @@ import type {
 import { convertReading } from '@/src/modules/oximetry/convert-reading';
 import type { OximetrySample } from '@/src/records/oximetry';
 
-/** Also limits how often a fast device renders the screen. */
 const POLL_INTERVAL_MS = 250;
 const LIVE_READING_TIMEOUT_MS = 3000;
 
 type SampleListener = {
-  /** One sample for each elapsed second; several after a timer that fired late. */
-  onSamples: (samples: OximetrySample[]) => void;
-  /** Called on each poll. reading is null after LIVE_READING_TIMEOUT_MS without data. */
-  onLiveReading: (reading: OximeterReading | null) => void;
+  /**
+   * Called once per second, whatever the device's rate. samples has several elements after a late
+   * timer. liveReading is null after LIVE_READING_TIMEOUT_MS without data.
+   */
+  onSamples: (samples: OximetrySample[], liveReading: OximeterReading | null) => void;
   onDisconnect: () => void;
 };
 
@@ -28,27 +24,27 @@ export function startSampleStream(
   connection: OximeterConnection,
   listener: SampleListener,
 ): Unsubscribe {
-  let buffer = createSampleBuffer(performance.now());
+  let resampler = createResampler(performance.now());
   let latest: { reading: OximeterReading; receivedAtMs: number } | null = null;
 
-  function pollBuffer(): void {
+  function pollResampler(): void {
     const nowMs = performance.now();
-    const resampled = resampleBuffer(buffer, nowMs);
-    buffer = resampled.buffer;
-    listener.onLiveReading(
+    const samples = resampler.takeSamples(nowMs);
+    if (samples.length === 0) return;
+    listener.onSamples(
+      samples,
       latest && nowMs - latest.receivedAtMs < LIVE_READING_TIMEOUT_MS ? latest.reading : null,
     );
-    if (resampled.samples.length > 0) listener.onSamples(resampled.samples);
   }
 
-  const timer = setInterval(pollBuffer, POLL_INTERVAL_MS);
+  const timer = setInterval(pollResampler, POLL_INTERVAL_MS);
   const stopDeviceStream = connection.startOximetryStream({
     onReading(reading) {
       const receivedAtMs = performance.now();
       // The first reading aligns the seconds with the device's notifications.
-      if (latest === null) buffer = createSampleBuffer(receivedAtMs);
+      if (latest === null) resampler = createResampler(receivedAtMs);
       latest = { reading, receivedAtMs };
-      buffer = appendNotification(buffer, { sample: convertReading(reading), receivedAtMs });
+      resampler.pushSample({ sample: convertReading(reading), receivedAtMs });
     },
     onDisconnect() {
       clearInterval(timer);

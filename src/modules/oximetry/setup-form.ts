@@ -6,9 +6,9 @@ import {
   OXIMETRY_MAX_DURATION_S,
   OXIMETRY_MIN_DURATION_S,
   type OximetryContext,
-  oximetryContextSchema,
+  OXIMETRY_PROTOCOLS,
 } from '@/src/records/oximetry';
-import type { Spo2Target } from '@/src/records/patient';
+import { SPO2_TARGETS, type Spo2Target } from '@/src/records/patient';
 import { buildDecimalSchema, buildIntegerSchema } from '@/src/shared/format/field-schemas';
 
 const DEFAULT_DURATION_S = 60;
@@ -16,7 +16,10 @@ const MIN_OXYGEN_FLOW_LPM = 0.1;
 
 export const DURATION_RANGE_S = { min: OXIMETRY_MIN_DURATION_S, max: OXIMETRY_MAX_DURATION_S };
 
-const choicesSchema = oximetryContextSchema.pick({ protocol: true, spo2Target: true });
+const choicesSchema = z.object({
+  protocol: z.enum(OXIMETRY_PROTOCOLS),
+  spo2Target: z.enum(SPO2_TARGETS),
+});
 
 /** The text of a hidden field is replaced before validation, so it never blocks the form. */
 export const setupFormSchema = choicesSchema
@@ -45,18 +48,22 @@ export const setupFormSchema = choicesSchema
   )
   .transform((fields): OximetryContext => ({
     ...fields,
+    exercise: null,
     repetitionCount: null,
     partialReason: null,
   }));
 
 export type SetupFormValues = z.input<typeof setupFormSchema>;
 
-export function getDefaultSetupValues(spo2Target: Spo2Target): SetupFormValues {
+export function getDefaultSetupValues(
+  spo2Target: Spo2Target,
+  oxygenFlowLpm: number | null,
+): SetupFormValues {
   return {
     protocol: 'spot_check',
     plannedDurationS: String(DEFAULT_DURATION_S),
-    isOnOxygen: false,
-    oxygenFlowLpm: '',
+    isOnOxygen: oxygenFlowLpm !== null,
+    oxygenFlowLpm: String(oxygenFlowLpm ?? ''),
     spo2Target,
   };
 }

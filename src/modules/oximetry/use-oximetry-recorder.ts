@@ -20,7 +20,7 @@ export function useOximetryRecorder(plan: RecordingPlan): RecorderHandle {
   const state = useSyncExternalStore(recorder.state.subscribe, recorder.state.getState);
 
   // A countdown must not start underneath the pairing screen, but a running one continues.
-  const shouldStream = state.status === 'recording' || (state.status === 'waiting' && isFocused);
+  const shouldStream = isFocused || state.status === 'recording' || state.status === 'confirming';
   useEffect(() => {
     if (!connection || !shouldStream) return undefined;
     return recorder.attachOximeter(connection);

@@ -1,9 +1,8 @@
 import { line } from 'd3-shape';
 
-import { getReading, SPO2_MIN_VALID_PERCENT } from '@/src/clinical/oximetry/classify-sample';
-import { SIT_TO_STAND_PHASES } from '@/src/clinical/oximetry/sit-to-stand';
+import { getReading } from '@/src/clinical/oximetry/classify-sample';
 import { SPO2_TARGET_RANGES } from '@/src/clinical/oximetry/spo2-target';
-import type { OximetryContext, OximetrySample } from '@/src/records/oximetry';
+import { FULL_EXERCISE, type OximetryContext, type OximetrySample } from '@/src/records/oximetry';
 import { type Axis, buildAxis, getTickCount, roundRange } from '@/src/shared/charts/axis';
 import type { Primitive } from '@/src/shared/charts/chart';
 import {
@@ -21,6 +20,7 @@ import {
   createText,
 } from '@/src/shared/charts/shapes';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { chartColors, colors } from '@/src/shared/theme/tokens';
 
 const THRESHOLD_SPO2_PERCENT = 90;
@@ -35,7 +35,7 @@ type OximetryChartOptions = {
   height: number;
   /** One sample a second. */
   samples: readonly OximetrySample[];
-  context: Pick<OximetryContext, 'protocol' | 'plannedDurationS' | 'spo2Target'>;
+  context: OximetryContext;
 };
 
 /** Null marks an excluded second. */
@@ -74,9 +74,11 @@ function drawExerciseBand(
   { bounds, xScale }: Plot,
   { context }: OximetryChartOptions,
 ): Primitive[] {
-  if (context.protocol !== 'sit_to_stand') return [];
-  const left = applyScale(xScale, SIT_TO_STAND_PHASES.exercise.startS);
-  const right = applyScale(xScale, SIT_TO_STAND_PHASES.exercise.endS);
+  const isExercisePlanned = context.protocol === 'sit_to_stand' && !context.partialReason;
+  const exercise = context.exercise ?? (isExercisePlanned ? FULL_EXERCISE : null);
+  if (!exercise) return [];
+  const left = applyScale(xScale, exercise.startS);
+  const right = applyScale(xScale, exercise.endS);
   return [
     createRect({ ...bounds, left, right }, { fill: colors.accent, fillOpacity: 0.1 }),
     createText(
@@ -97,17 +99,12 @@ function drawTrace(values: TraceValues, { xScale, yScale }: Plot, color: string)
   return { kind: 'path', d: generatePath(values) ?? '', ...createStroke(color, 2.2) };
 }
 
-function formatSpo2(spo2Percent: number): string {
-  return spo2Percent < SPO2_MIN_VALID_PERCENT
-    ? t('summary.belowRange')
-    : `${Math.round(spo2Percent)}%`;
-}
-
 /** The axis extends to the lowest reading, so a value below 70% stays visible. */
 export function buildSpo2Chart(options: OximetryChartOptions): PlotChart {
   const values = options.samples.map((sample) => getReading(sample)?.spo2Percent ?? null);
   const range = findTraceRange(values);
-  const { minPercent, maxPercent } = SPO2_TARGET_RANGES[options.context.spo2Target];
+  const { spo2Target } = options.context;
+  const { minPercent, maxPercent } = SPO2_TARGET_RANGES[spo2Target];
   const axisMin = Math.min(MIN_SPO2_RANGE_PERCENT.min, range ? Math.ceil(range.min - 1) : Infinity);
   const plot = fitPlot(
     t('axis.spo2', { minPercent, maxPercent }),
@@ -133,7 +130,10 @@ export function buildSpo2Chart(options: OximetryChartOptions): PlotChart {
       drawTrace(values, plot, colors.primary),
     ],
     summary: range
-      ? t('summary.spo2', { min: formatSpo2(range.min), max: formatSpo2(range.max) })
+      ? t('summary.spo2', {
+          min: formatSpo2(range.min, spo2Target),
+          max: formatSpo2(range.max, spo2Target),
+        })
       : t('summary.spo2Empty'),
   });
 }

@@ -1,15 +1,23 @@
 import type { BleManager, State } from 'react-native-ble-plx';
 
+import { createNativeQueue } from '@/test/fakes/device/fake-native-queue';
 import type { FakePeripheral } from '@/test/fakes/device/fake-peripherals';
 
 type Listener = (error: { errorCode: number } | null, value: object | null) => void;
 type Monitor = { deviceId: string; uuid: string; listener: Listener; isRemoved: boolean };
 
-const ERROR_CODES = { cancelled: 2, timedOut: 3, disconnected: 201, notFound: 404 };
+const ERROR_CODES = {
+  cancelled: 2,
+  timedOut: 3,
+  disconnected: 201,
+  notifyFailed: 403,
+  notFound: 404,
+};
 
 /**
  * The part of react-native-ble-plx 3.5.1 that the app calls, with the behaviour read from its
- * source: a removed monitor keeps receiving values, and a second scan leaks the first listener.
+ * source: a removed monitor keeps receiving values, a second scan leaks the first listener, and an
+ * attempt on an absent device blocks Android's queue. A device is absent unless peripherals has it.
  */
 export function createFakeBleManager(peripherals: FakePeripheral[]) {
   const connectedIds = new Set<string>();
@@ -17,6 +25,10 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
   const disconnectListeners = new Set<{ deviceId: string; listener: () => void }>();
   const stateListeners = new Set<(state: `${State}`) => void>();
   const scanListeners: Listener[] = [];
+  const enqueue = createNativeQueue();
+  const attemptCancellers = new Map<string, () => void>();
+  let scanFilter: string[] | null = null;
+  let cancelQueuedScan: (() => void) | undefined;
   let state: `${State}` = 'PoweredOn';
 
   function getConnectedPeripheral(deviceId: string): FakePeripheral {
@@ -43,26 +55,58 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
     disconnectListeners.forEach((entry) => entry.deviceId === deviceId && entry.listener());
   }
 
+  function completeSubscription(
+    peripheral: FakePeripheral,
+    serviceUuid: string,
+    { uuid, listener }: Monitor,
+  ): void {
+    const { id, services, pairingRefusal, firstNotifications = [] } = peripheral;
+    if (services[serviceUuid]?.[uuid] === undefined)
+      listener({ errorCode: ERROR_CODES.notFound }, null);
+    else if (pairingRefusal === 'disconnect') dropConnection(id);
+    else if (pairingRefusal) listener({ errorCode: ERROR_CODES.notifyFailed }, null);
+    else firstNotifications.forEach((bytes) => sendNotification(id, uuid, bytes));
+  }
+
   const manager = {
     onStateChange(listener: (state: `${State}`) => void, emitCurrentState: boolean) {
       stateListeners.add(listener);
       if (emitCurrentState) void Promise.resolve(state).then(listener);
       return { remove: () => stateListeners.delete(listener) };
     },
-    async startDeviceScan(_uuids: string[], _options: object, listener: Listener) {
-      scanListeners.push(listener);
+    async startDeviceScan(uuids: string[] | null, _options: object, listener: Listener) {
+      cancelQueuedScan = enqueue((release) => {
+        scanFilter = uuids;
+        scanListeners.push(listener);
+        release();
+      });
     },
     async stopDeviceScan() {
+      cancelQueuedScan?.();
       scanListeners.pop();
     },
-    async connectToDevice(deviceId: string) {
-      if (!peripherals.some(({ id }) => id === deviceId)) throw { errorCode: ERROR_CODES.timedOut };
-      if (connectedIds.has(deviceId)) dropConnection(deviceId);
-      connectedIds.add(deviceId);
-      return getConnectedPeripheral(deviceId);
+    async connectToDevice(deviceId: string, { timeout }: { timeout: number }) {
+      if (await Promise.resolve(connectedIds.has(deviceId))) dropConnection(deviceId);
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      let removeFromQueue: (() => void) | undefined;
+      await new Promise<void>((resolve, reject) => {
+        timer = setTimeout(() => reject({ errorCode: ERROR_CODES.timedOut }), timeout);
+        attemptCancellers.set(deviceId, () => reject({ errorCode: ERROR_CODES.cancelled }));
+        removeFromQueue = enqueue(() => {
+          if (!peripherals.some(({ id }) => id === deviceId)) return;
+          connectedIds.add(deviceId);
+          resolve();
+        });
+      }).finally(() => {
+        clearTimeout(timer);
+        attemptCancellers.delete(deviceId);
+        removeFromQueue?.();
+      });
     },
     async cancelDeviceConnection(deviceId: string) {
-      dropConnection(getConnectedPeripheral(deviceId).id);
+      const cancelAttempt = attemptCancellers.get(deviceId);
+      if (cancelAttempt && !connectedIds.has(deviceId)) cancelAttempt();
+      else dropConnection(getConnectedPeripheral(deviceId).id);
     },
     onDeviceDisconnected(deviceId: string, listener: () => void) {
       const entry = { deviceId, listener };
@@ -74,16 +118,18 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
       return { id: getConnectedPeripheral(deviceId).id, serviceUUIDs: null };
     },
     async servicesForDevice(deviceId: string) {
-      return [{ uuid: getConnectedPeripheral(deviceId).serviceUuid }];
+      return Object.keys(getConnectedPeripheral(deviceId).services).map((uuid) => ({ uuid }));
     },
-    async characteristicsForDevice(deviceId: string) {
-      return Object.keys(getConnectedPeripheral(deviceId).values).map((uuid) => ({ uuid }));
+    async characteristicsForDevice(deviceId: string, serviceUuid: string) {
+      return Object.keys(getConnectedPeripheral(deviceId).services[serviceUuid]).map((uuid) => ({
+        uuid,
+      }));
     },
     async readRSSIForDevice(deviceId: string) {
       return { rssi: getConnectedPeripheral(deviceId).rssi };
     },
-    async readCharacteristicForDevice(deviceId: string, _serviceUuid: string, uuid: string) {
-      const bytes = getConnectedPeripheral(deviceId).values[uuid];
+    async readCharacteristicForDevice(deviceId: string, serviceUuid: string, uuid: string) {
+      const bytes = getConnectedPeripheral(deviceId).services[serviceUuid]?.[uuid];
       if (!bytes) throw { errorCode: ERROR_CODES.notFound };
       return { value: Buffer.from(bytes).toString('base64') };
     },
@@ -99,12 +145,14 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
     },
     monitorCharacteristicForDevice(
       deviceId: string,
-      _serviceUuid: string,
+      serviceUuid: string,
       uuid: string,
       listener: Listener,
     ) {
       const monitor = { deviceId, uuid, listener, isRemoved: false };
       monitors.push(monitor);
+      const peripheral = getConnectedPeripheral(deviceId);
+      void Promise.resolve().then(() => completeSubscription(peripheral, serviceUuid, monitor));
       return {
         remove() {
           monitor.isRemoved = true;
@@ -130,8 +178,9 @@ export function createFakeBleManager(peripherals: FakePeripheral[]) {
       stateListeners.forEach((listener) => listener(state));
     },
     sendAdvertisements() {
-      for (const { id, name, rssi, serviceUuid } of peripherals) {
-        const result = { id, localName: name, rssi, serviceUUIDs: [serviceUuid] };
+      for (const { id, name, rssi, advertisedUuids } of peripherals) {
+        if (scanFilter && !scanFilter.some((uuid) => advertisedUuids?.includes(uuid))) continue;
+        const result = { id, localName: name, rssi, serviceUUIDs: advertisedUuids };
         scanListeners.forEach((listener) => listener(null, result));
       }
     },

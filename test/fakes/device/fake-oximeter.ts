@@ -7,6 +7,7 @@ export const FAKE_OXIMETER = {
   id: 'simulated-oximeter',
   kind: 'oximeter',
   name: 'Simulated oximeter',
+  driverId: 'plx',
   rssiDbm: -72,
 } as const;
 
@@ -17,11 +18,13 @@ export function createFakeOximeter(
   settings: SettingsState,
   connection: FakeConnection,
 ): OximeterConnection {
-  const { rssiDbm, ...identity } = FAKE_OXIMETER;
+  const { id, kind, name, rssiDbm } = FAKE_OXIMETER;
 
   return {
     device: {
-      ...identity,
+      id,
+      kind,
+      name,
       serial: 'SIM-O-0001',
       firmware: '1.0.0',
       lastCalibration: null,

@@ -1,10 +1,16 @@
+/** Characteristic values by UUID. Null marks a characteristic that cannot be read. */
+type Characteristics = Record<string, number[] | null>;
+
 export type FakePeripheral = {
   id: string;
   name: string;
   rssi: number;
-  serviceUuid: string;
-  /** Characteristic values by UUID. Null marks a characteristic that cannot be read. */
-  values: Record<string, number[] | null>;
+  advertisedUuids: string[] | null;
+  services: Record<string, Characteristics>;
+  /** Sent as soon as a subscription succeeds. */
+  firstNotifications?: number[][];
+  /** How the system reports a cancelled pairing dialog to a subscription. */
+  pairingRefusal?: 'monitor_error' | 'disconnect';
   /** Returns the indication that answers the write, if any. */
   handleWrite?: (bytes: number[]) => number[] | null;
 };
@@ -14,6 +20,9 @@ export const UUIDS = {
   flow: 'a2af0002-82b2-4034-8c48-a0867e5e55c3',
   configuration: 'a2af0004-82b2-4034-8c48-a0867e5e55c3',
   controlPoint: 'a2af0005-82b2-4034-8c48-a0867e5e55c3',
+  plxService: '00001822-0000-1000-8000-00805f9b34fb',
+  batteryService: '0000180f-0000-1000-8000-00805f9b34fb',
+  informationService: '0000180a-0000-1000-8000-00805f9b34fb',
   spotCheck: '00002a5e-0000-1000-8000-00805f9b34fb',
   continuousMeasurement: '00002a5f-0000-1000-8000-00805f9b34fb',
   battery: '00002a19-0000-1000-8000-00805f9b34fb',
@@ -44,20 +53,27 @@ export function encodeFlowPacket({
   return [...packet];
 }
 
-export function buildSpirometerPeripheral(values: FakePeripheral['values'] = {}) {
+export function buildSpirometerPeripheral(
+  values: Characteristics = {},
+  otherServices: FakePeripheral['services'] = {},
+) {
+  const serviceUuid = 'a2af0001-82b2-4034-8c48-a0867e5e55c3';
   const commands: number[][] = [];
   /** Null leaves a command unanswered. */
-  const resultsByOpcode: Record<number, number | null> = { 1: 1, 2: 1, 3: 1 };
+  const resultsByOpcode: Record<number, number | null> = { 1: 1, 2: 1, 3: 1, 4: 1 };
   return {
     id: 'spirometer-1',
     name: 'Flow 100',
     rssi: -58,
-    serviceUuid: 'a2af0001-82b2-4034-8c48-a0867e5e55c3',
-    values: {
-      [UUIDS.flow]: null,
-      [UUIDS.controlPoint]: null,
-      [UUIDS.configuration]: parseHex('01 64 01 ea07 03 09 6d01'),
-      ...values,
+    advertisedUuids: [serviceUuid],
+    services: {
+      [serviceUuid]: {
+        [UUIDS.flow]: null,
+        [UUIDS.controlPoint]: null,
+        [UUIDS.configuration]: parseHex('01 64 01 ea07 03 09 6d01'),
+        ...values,
+      },
+      ...otherServices,
     },
     commands,
     resultsByOpcode,
@@ -70,13 +86,14 @@ export function buildSpirometerPeripheral(values: FakePeripheral['values'] = {})
 }
 
 export function buildOximeterPeripheral(
-  values: FakePeripheral['values'] = { [UUIDS.continuousMeasurement]: null },
+  values: Characteristics = { [UUIDS.continuousMeasurement]: null },
 ): FakePeripheral {
   return {
     id: 'oximeter-1',
     name: 'Pulse 200',
     rssi: -71,
-    serviceUuid: '00001822-0000-1000-8000-00805f9b34fb',
-    values,
+    advertisedUuids: [UUIDS.plxService],
+    services: { [UUIDS.plxService]: values },
+    firstNotifications: [parseHex('00 6100 4800')],
   };
 }

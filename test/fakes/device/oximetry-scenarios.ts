@@ -6,6 +6,10 @@ export type OximetryScenario =
   | 'normal'
   | 'hypoxaemia'
   | 'exertional_desaturation'
+  | 'severe_desaturation'
+  | 'brief_dip'
+  | 'bradycardia'
+  | 'wrong_mode'
   | 'below_range'
   | 'poor_perfusion'
   | 'finger_removed'
@@ -23,6 +27,7 @@ const FINGER_OUT_READING: OximeterReading = {
 
 /** A recording starts after 5 s of signal, so the exercise runs from second 35 to second 95. */
 const getExertionalSpo2Percent = scaleLinear([42, 100, 108, 170], [96, 87, 87, 96]).clamp(true);
+const getSevereExertionalSpo2Percent = scaleLinear([38, 68, 80, 150], [96, 77, 77, 95]).clamp(true);
 const getExertionalHeartRateBpm = scaleLinear([35, 95, 190], [76, 122, 80]).clamp(true);
 
 /** The signal is good at first, so that a recording starts by itself and then shows gaps. */
@@ -61,6 +66,20 @@ export function getScenarioReading(scenario: OximetryScenario, elapsedS: number)
         getExertionalHeartRateBpm(elapsedS),
         elapsedS,
       );
+    case 'severe_desaturation':
+      return createReading(
+        getSevereExertionalSpo2Percent(elapsedS),
+        getExertionalHeartRateBpm(elapsedS),
+        elapsedS,
+      );
+    case 'brief_dip':
+      return elapsedS >= 14 && elapsedS < 22
+        ? { ...normalReading, spo2Percent: 72 }
+        : normalReading;
+    case 'bradycardia':
+      return { ...normalReading, heartRateBpm: 30 };
+    case 'wrong_mode':
+      return { ...FINGER_OUT_READING, signalState: 'wrong_mode' };
     case 'poor_perfusion':
       if (!isDuringDropout(elapsedS)) return normalReading;
       return {

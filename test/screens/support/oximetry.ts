@@ -40,7 +40,10 @@ export async function renderRecording(
 ) {
   const services = createFakeServices();
   services.deviceLink.updateSettings(settings);
-  const params = { ...SETUP_ROUTE.params, context: buildOximetryContext({ protocol }) };
+  const params = {
+    ...SETUP_ROUTE.params,
+    context: buildOximetryContext({ protocol, exercise: null }),
+  };
   const app = await renderApp({
     services,
     store: await createPairedStore(),

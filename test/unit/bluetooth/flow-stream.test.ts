@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import { connectDevice } from '@/src/lib/bluetooth/connect-device';
+import type { Manoeuvre } from '@/src/lib/bluetooth/device-link';
+import { connectPeripheral } from '@/test/fakes/device/connect-peripheral';
 import { createFakeBleManager } from '@/test/fakes/device/fake-ble-manager';
 import {
   buildSpirometerPeripheral,
@@ -12,18 +13,19 @@ import { recordFlow } from '@/test/fakes/device/stream-recorders';
 const START = 1;
 const STOP = 2;
 const ZERO = 3;
+const START_UNCORRECTED = 4;
 
 async function connectSpirometer() {
   const peripheral = buildSpirometerPeripheral();
   const bluetooth = createFakeBleManager([peripheral]);
-  const connection = await connectDevice(bluetooth.manager, 'spirometer', peripheral.id, jest.fn());
+  const connection = await connectPeripheral(bluetooth, 'spirometer', peripheral);
   return {
     peripheral,
     dropConnection: () => bluetooth.dropConnection(peripheral.id),
     sendPacket: (bytes: Iterable<number>) =>
       bluetooth.sendNotification(peripheral.id, UUIDS.flow, bytes),
-    async startTrial() {
-      const trial = recordFlow(connection);
+    async startTrial(manoeuvre?: Manoeuvre) {
+      const trial = recordFlow(connection, manoeuvre);
       await jest.advanceTimersByTimeAsync(0);
       return trial;
     },
@@ -41,6 +43,24 @@ describe('commands', () => {
     await startTrial();
 
     expect(peripheral.commands).toEqual([[ZERO], [START, 1], [STOP], [ZERO], [START, 2]]);
+  });
+
+  it('starts a syringe stream without the BTPS correction', async () => {
+    const { peripheral, startTrial } = await connectSpirometer();
+
+    await startTrial('syringe');
+
+    expect(peripheral.commands).toEqual([[ZERO], [START_UNCORRECTED, 1]]);
+  });
+
+  it('starts a trial after the syringe command was answered as unsupported', async () => {
+    const { peripheral, startTrial } = await connectSpirometer();
+    peripheral.resultsByOpcode[START_UNCORRECTED] = 2;
+
+    const check = await startTrial('syringe');
+    const trial = await startTrial();
+
+    expect([check.failures, trial.failures]).toEqual([['unsupported_command'], []]);
   });
 
   it('never starts a trial that was stopped while the sensor was zeroing', async () => {

@@ -1,4 +1,4 @@
-import { parseOximeterReading, parseSfloat } from '@/src/lib/bluetooth/oximeter-profile';
+import { parsePlxReading, parseSfloat } from '@/src/lib/bluetooth/oximeters/plx-decoder';
 import {
   parseConfiguration,
   parseControlResponse,
@@ -26,7 +26,7 @@ describe('parseSfloat', () => {
   });
 });
 
-describe('parseOximeterReading', () => {
+describe('parsePlxReading', () => {
   it.each([
     ['no optional field', '00 6100 4800', null],
     ['only the pulse amplitude', '10 6100 4800 2af0', 4.2],
@@ -34,7 +34,7 @@ describe('parseOximeterReading', () => {
     ['every optional field', '1f 6100 4800 5000 5100 5200 5300 2000 000000 2af0', 4.2],
     ['trailing bytes', '00 6100 4800 ffff', null],
   ])('reads a packet with %s', (_, hex, perfusionIndexPercent) => {
-    expect(parseOximeterReading(createPacketView(hex))).toEqual({
+    expect(parsePlxReading(createPacketView(hex))).toEqual({
       spo2Percent: 97,
       heartRateBpm: 72,
       perfusionIndexPercent,
@@ -54,7 +54,7 @@ describe('parseOximeterReading', () => {
     ['an early estimate', '4000 000000', 'device_flag'],
     ['demonstration data', '0004 000000', 'device_flag'],
   ])('classifies %s (%s) as %s', (_, statusHex, expected) => {
-    const reading = parseOximeterReading(createPacketView(`0c 6100 4800 ${statusHex}`));
+    const reading = parsePlxReading(createPacketView(`0c 6100 4800 ${statusHex}`));
 
     expect(reading?.signalState).toBe(expected);
   });
@@ -62,7 +62,7 @@ describe('parseOximeterReading', () => {
   it.each(['', '00 6100 48', '08 6100 4800 2000', '11 6100 4800 5000 5100'])(
     'rejects the truncated packet "%s"',
     (hex) => {
-      expect(parseOximeterReading(createPacketView(hex))).toBeNull();
+      expect(parsePlxReading(createPacketView(hex))).toBeNull();
     },
   );
 });

@@ -1,4 +1,5 @@
 import { createDeviceController } from '@/src/modules/devices/device-controller';
+import { rememberedDevicesPreference } from '@/src/modules/devices/remembered-devices';
 import { createFakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 import { FAKE_SPIROMETER } from '@/test/fakes/device/fake-spirometer';
 import { createMemoryStore, setStoreReadOnly } from '@/test/fakes/memory-store';
@@ -34,12 +35,12 @@ it('keeps the remembered device when its replacement fails to connect', async ()
   await controller.connect(FAKE_SPIROMETER);
   link.updateSettings({ connectionFailure: 'pairing_failed' });
 
-  await controller.connect({ id: 'other-spirometer', name: null });
+  await controller.connect({ ...FAKE_SPIROMETER, id: 'other-spirometer' });
 
   expect(controller.getState().target?.id).toBe(FAKE_SPIROMETER.id);
 });
 
-it('connects once for a double tap', async () => {
+it('reuses a pending attempt on the same device', async () => {
   const { link, controller } = await createFixture();
   const connectSpy = jest.spyOn(link, 'connect');
 
@@ -67,4 +68,15 @@ it('stays connected and reports the failure when the device cannot be remembered
   await controller.connect(FAKE_SPIROMETER);
 
   expect(controller.getState()).toMatchObject({ status: 'connected', hasWriteFailed: true });
+});
+
+it('assigns a driver to each device that release 1.0.0 paired', () => {
+  const device = { id: 'AA:BB', name: null };
+
+  expect(
+    rememberedDevicesPreference.schema.parse({ spirometer: device, oximeter: device }),
+  ).toMatchObject({
+    spirometer: { driverId: 'spirolume' },
+    oximeter: { driverId: 'plx' },
+  });
 });

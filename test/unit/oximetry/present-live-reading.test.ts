@@ -17,6 +17,7 @@ it.each<[Partial<OximeterReading>, string]>([
   [{ signalState: 'finger_out' }, 'Put the finger fully into'],
   [{ signalState: 'poor_perfusion' }, 'Warm the hand'],
   [{ signalState: 'device_flag' }, 'Keep the hand still'],
+  [{ signalState: 'wrong_mode' }, 'set Mode to Continuous'],
   [{ spo2Percent: 101 }, 'out of range'],
   [{ spo2Percent: null }, 'Searching for a pulse'],
 ])('replaces the values of %j with "%s"', (changes, expectedText) => {
@@ -30,7 +31,7 @@ it.each<[Partial<OximeterReading>, string]>([
 it.each([
   [null, 'success'],
   [2, 'warning'],
-])('with an oxygen flow of %s gives an SpO2 of 100 the tone %s', (oxygenFlowLpm, expectedTone) => {
+])('presents an SpO2 of 100 at oxygen flow %s with tone %s', (oxygenFlowLpm, expectedTone) => {
   const { tone } = presentReading({ spo2Percent: 100 }, buildOximetryContext({ oxygenFlowLpm }));
 
   expect(tone).toBe(expectedTone);

@@ -1,9 +1,9 @@
-import { connectDevice } from '@/src/lib/bluetooth/connect-device';
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { OximetryRecorder } from '@/src/modules/oximetry/oximetry-recorder';
 import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import { buildOximetryContext } from '@/test/builders/oximetry-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
+import { connectPeripheral } from '@/test/fakes/device/connect-peripheral';
 import { createFakeBleManager } from '@/test/fakes/device/fake-ble-manager';
 import { buildOximeterPeripheral, UUIDS } from '@/test/fakes/device/fake-peripherals';
 
@@ -18,7 +18,7 @@ export async function createRecorderFixture(store: LocalStore) {
     location: 'office',
     context: buildOximetryContext({ plannedDurationS: 30 }),
   });
-  const connection = await connectDevice(bluetooth.manager, 'oximeter', peripheral.id, jest.fn());
+  const connection = await connectPeripheral(bluetooth, 'oximeter', peripheral);
 
   function sendPacket(bytes: Iterable<number>, delayMs: number) {
     bluetooth.sendNotification(peripheral.id, UUIDS.continuousMeasurement, bytes);

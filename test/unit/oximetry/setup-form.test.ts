@@ -5,7 +5,7 @@ import {
 } from '@/src/modules/oximetry/setup-form';
 
 function parseForm(changes: Partial<SetupFormValues>) {
-  return setupFormSchema.safeParse({ ...getDefaultSetupValues('94-98'), ...changes });
+  return setupFormSchema.safeParse({ ...getDefaultSetupValues('94-98', null), ...changes });
 }
 
 it.each(['29', '301', ''])('refuses the duration "%s" and names the range', (plannedDurationS) => {
@@ -22,7 +22,7 @@ it.each([
   expect(parseForm({ plannedDurationS }).data?.plannedDurationS).toBe(expectedS);
 });
 
-it('plans 210 s for sit-to-stand, whatever the hidden duration holds', () => {
+it('plans 210 s for sit-to-stand, regardless of the hidden duration field', () => {
   const { data } = parseForm({ protocol: 'sit_to_stand', plannedDurationS: 'abc' });
 
   expect(data?.plannedDurationS).toBe(210);

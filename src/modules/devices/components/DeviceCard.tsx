@@ -32,7 +32,7 @@ const STATUS_TONES: Record<DeviceStatus, Tone> = {
 export function DeviceCard({ kind, scan }: { kind: DeviceKind; scan: DeviceScan }): ReactElement {
   const { t } = useTranslation('devices');
   const { connect } = useDevices().controllers[kind];
-  const { status, target, device, levels, failure, hasWriteFailed, reconnect } = useDevice(kind);
+  const { status, target, device, levels, failure, hasWriteFailed } = useDevice(kind);
   const nearbyDevices = scan.devices.filter(
     (candidate) => candidate.kind === kind && candidate.id !== target?.id,
   );
@@ -67,8 +67,11 @@ export function DeviceCard({ kind, scan }: { kind: DeviceKind; scan: DeviceScan 
           variant="secondary"
           label={status === 'connecting' ? t('status.connecting') : t('reconnect')}
           isBusy={status === 'connecting'}
-          onPress={reconnect}
+          onPress={() => connect(target)}
         />
+      )}
+      {status === 'connecting' && !failure && (
+        <Typography variant="secondary">{t(`connectingHint.${kind}`)}</Typography>
       )}
       {target && <ForgetDeviceButton kind={kind} />}
 

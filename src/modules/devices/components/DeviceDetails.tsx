@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { DeviceLevels } from '@/src/lib/bluetooth/device-link';
 import { getCalibrationWarning } from '@/src/modules/devices/calibration';
 import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationBanner';
-import { getSignalStrength } from '@/src/modules/devices/signal-strength';
+import { getSignalStrength, hasLowBattery } from '@/src/modules/devices/device-levels';
 import type { Device } from '@/src/records/device';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
@@ -13,7 +13,6 @@ import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 import { ValueTile } from '@/src/shared/ui/ValueTile';
 
-const LOW_BATTERY_PERCENT = 20;
 const TILE_MIN_WIDTH = 120;
 
 type DeviceDetailsProps = { device: Device; levels: DeviceLevels };
@@ -23,7 +22,9 @@ export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElem
   const { serial, firmware, lastCalibration } = device;
   const { batteryPercent, rssiDbm } = levels;
   const signalStrength = getSignalStrength(rssiDbm);
-  const isBatteryLow = batteryPercent !== null && batteryPercent <= LOW_BATTERY_PERCENT;
+  const isBatteryLow = hasLowBattery(levels);
+  const batteryStateText = t(isBatteryLow ? 'details.replaceBattery' : 'details.batteryOk');
+  const batteryText = levels.isBatteryLow === undefined ? t('details.unknown') : batteryStateText;
   const identityText = [
     serial && t('details.serial', { serial }),
     firmware && t('details.firmware', { firmware }),
@@ -42,9 +43,7 @@ export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElem
         <ValueTile
           label={isBatteryLow ? t('details.lowBattery') : t('details.battery')}
           value={
-            batteryPercent === null
-              ? t('details.unknown')
-              : t('details.percent', { value: batteryPercent })
+            batteryPercent === null ? batteryText : t('details.percent', { value: batteryPercent })
           }
           tone={isBatteryLow ? 'warning' : 'primary'}
         />

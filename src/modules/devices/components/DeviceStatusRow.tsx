@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationBanner';
+import { LowBatteryBanner } from '@/src/modules/devices/components/LowBatteryBanner';
 import type { DeviceStatus } from '@/src/modules/devices/device-controller';
 import { useAdapterState, useDevice } from '@/src/modules/devices/use-device';
 import type { DeviceKind } from '@/src/records/device';
@@ -25,10 +26,16 @@ export function DeviceStatusRow({ kind }: { kind: DeviceKind }): ReactElement {
   const { t } = useTranslation('devices');
   const navigation = useNavigation<RootNavigation>();
   const adapterState = useAdapterState();
-  const { status, device, levels } = useDevice(kind);
+  const { status, device, levels, failure } = useDevice(kind);
 
   function getStatusText(): string {
     if (adapterState && adapterState !== 'ready') return t(`access.${adapterState}.title`);
+    if (failure && failure !== 'unreachable') {
+      return t('row.failure', {
+        kind: t(`kinds.${kind}`),
+        reason: t(`connectionFailure.${failure}.title`),
+      });
+    }
     const statusText = t(`row.${status}`, { kind: t(`kinds.${kind}`) });
     if (levels.batteryPercent === null) return statusText;
     return t('row.withBattery', { status: statusText, batteryPercent: levels.batteryPercent });
@@ -56,6 +63,7 @@ export function DeviceStatusRow({ kind }: { kind: DeviceKind }): ReactElement {
           </Typography>
         )}
       </ActionPressable>
+      <LowBatteryBanner kind={kind} />
       {device && <CalibrationBanner device={device} />}
     </Stack>
   );

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DiscoveredDevice } from '@/src/lib/bluetooth/device-link';
-import { getSignalStrength } from '@/src/modules/devices/signal-strength';
+import { getSignalStrength } from '@/src/modules/devices/device-levels';
 import { Button } from '@/src/shared/ui/Button';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { Stack } from '@/src/shared/ui/Stack';

@@ -18,12 +18,14 @@ type LiveReadingCardProps = {
   reading: OximeterReading | null;
   context: OximetryContext;
   elapsedS: number;
+  isExercising: boolean;
 };
 
 export function LiveReadingCard({
   reading,
   context,
   elapsedS,
+  isExercising,
 }: LiveReadingCardProps): ReactElement {
   const { t } = useTranslation('oximetry');
   const { isShort } = useWindowSizeClass();
@@ -51,7 +53,9 @@ export function LiveReadingCard({
             </Typography>
           </Stack>
           <Typography variant="caption">
-            {t('live.target', { target: formatSpo2Target(context.spo2Target) })}
+            {isExercising
+              ? t('live.stopLimit')
+              : t('live.target', { target: formatSpo2Target(context.spo2Target) })}
           </Typography>
         </ProgressRing>
         <Stack>

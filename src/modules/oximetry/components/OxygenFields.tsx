@@ -10,8 +10,6 @@ import { Card } from '@/src/shared/ui/Card';
 import { FormChoiceField } from '@/src/shared/ui/form/FormChoiceField';
 import { FormTextField } from '@/src/shared/ui/form/FormTextField';
 
-const TARGET_OPTIONS = SPO2_TARGETS.map((value) => ({ value, label: formatSpo2Target(value) }));
-
 type OxygenFieldsProps = { control: Control<SetupFormValues, unknown, OximetryContext> };
 
 export function OxygenFields({ control }: OxygenFieldsProps): ReactElement {
@@ -43,7 +41,7 @@ export function OxygenFields({ control }: OxygenFieldsProps): ReactElement {
         name="spo2Target"
         label={t('row.target')}
         hint={t('setup.targetHint')}
-        options={TARGET_OPTIONS}
+        options={SPO2_TARGETS.map((value) => ({ value, label: formatSpo2Target(value) }))}
       />
     </Card>
   );

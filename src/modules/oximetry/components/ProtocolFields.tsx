@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DURATION_RANGE_S, type SetupFormValues } from '@/src/modules/oximetry/setup-form';
 import type { OximetryContext } from '@/src/records/oximetry';
+import { SayLine } from '@/src/shared/feedback/SayLine';
 import { formatDuration } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
@@ -13,10 +14,7 @@ import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
 import { TextField } from '@/src/shared/ui/TextField';
 import { Typography } from '@/src/shared/ui/Typography';
 
-const DURATION_OPTIONS = [30, 60, 120, 300].map((durationS) => ({
-  value: String(durationS),
-  label: formatDuration(durationS),
-}));
+const PRESET_DURATIONS_S = [30, 60, 120, 300];
 
 type FieldsProps = { control: Control<SetupFormValues, unknown, OximetryContext> };
 
@@ -35,7 +33,10 @@ function DurationCard({ control }: FieldsProps): ReactElement {
       />
       <SegmentedControl
         label={t('setup.durationPresets')}
-        options={DURATION_OPTIONS}
+        options={PRESET_DURATIONS_S.map((durationS) => ({
+          value: String(durationS),
+          label: formatDuration(durationS),
+        }))}
         value={durationProps.value}
         onChange={durationProps.onChangeText}
       />
@@ -50,6 +51,7 @@ function SitToStandCard(): ReactElement {
     <Card gap="small">
       <Typography variant="bodyStrong">{t('setup.sitToStandTitle')}</Typography>
       <Typography variant="secondary">{t('setup.sitToStandInstructions')}</Typography>
+      <SayLine phrase="sitToStand.briefing" />
       <Banner tone="warning" message={t('setup.sitToStandCaution')} />
     </Card>
   );

@@ -2,11 +2,11 @@ import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSitToStandPhase, includesExercise } from '@/src/clinical/oximetry/sit-to-stand';
+import { includesExercise } from '@/src/clinical/oximetry/sit-to-stand';
 import { RepetitionsDialog } from '@/src/modules/oximetry/components/RepetitionsDialog';
-import { openResult } from '@/src/modules/oximetry/open-result';
+import { getActiveExercise } from '@/src/modules/oximetry/recording-progress';
+import type { StepName } from '@/src/modules/oximetry/recording-step';
 import type { RecorderHandle } from '@/src/modules/oximetry/use-oximetry-recorder';
-import type { OximetryContext } from '@/src/records/oximetry';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
@@ -15,6 +15,12 @@ import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+
+/** Removes the setup and live screens first, so that Back from the result leaves the test. */
+function openResult(navigation: RootNavigation, sessionId: string): void {
+  navigation.popToTop();
+  navigation.navigate('OximetryResult', { sessionId });
+}
 
 /** Closing the screen asks the same question as the button. */
 function StopButton({ onStop }: { onStop: () => void }): ReactElement {
@@ -56,11 +62,11 @@ function RetryButton({ onRetry }: { onRetry: () => void }): ReactElement {
   );
 }
 
-type RecordingActionsProps = { recording: RecorderHandle; context: OximetryContext };
+type RecordingActionsProps = { recording: RecorderHandle; stepName: StepName };
 
 /** The footer of the live screen. It opens the result once nothing is left to save or to ask. */
-export function RecordingActions({ recording, context }: RecordingActionsProps): ReactElement {
-  const { recorder, status, samples, hasWriteFailed, isConnected } = recording;
+export function RecordingActions({ recording, stepName }: RecordingActionsProps): ReactElement {
+  const { recorder, status, context, samples, liveReading, writeFailure, isConnected } = recording;
   const { sessionId } = recorder;
   const { t } = useTranslation('oximetry');
   const navigation = useNavigation<RootNavigation>();
@@ -69,10 +75,8 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
   const [isDialogVisible, setIsDialogVisible] = useState(false);
 
   const isEmpty = samples.length === 0;
-  const isSaved = status === 'ended' && !hasWriteFailed;
+  const isSaved = status === 'ended' && !writeFailure;
   const hasExercise = includesExercise(context, samples.length);
-  const isRecovering =
-    status === 'recording' && hasExercise && getSitToStandPhase(samples.length) === 'recovery';
   const isCountDue = isSaved && hasExercise && repetitionCount === null;
   const shouldLeave = isSaved && isFocused && !isCountDue && !isDialogVisible;
 
@@ -90,12 +94,29 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
     />
   );
 
+  function renderPhaseButton(): ReactElement | null {
+    if (status === 'confirming') {
+      return <Button label={t('live.startExercise')} onPress={() => recorder.confirmExercise()} />;
+    }
+    if (getActiveExercise(recording)) {
+      return (
+        <Button
+          label={t('live.endExercise')}
+          variant={stepName === 'stop_advised' ? 'danger' : 'primary'}
+          onPress={() => recorder.endExercise()}
+        />
+      );
+    }
+    return stepName === 'recovery' ? repetitionsButton : null;
+  }
+  const phaseButton = renderPhaseButton();
+
   return (
     <>
       {status === 'waiting' && (
         <Button
           label={t('live.startNow')}
-          isDisabled={!isConnected}
+          isDisabled={!isConnected || liveReading?.signalState === 'wrong_mode'}
           onPress={() => recorder.startCountdown()}
         />
       )}
@@ -107,17 +128,15 @@ export function RecordingActions({ recording, context }: RecordingActionsProps):
           onPress={() => openResult(navigation, sessionId)}
         />
       )}
-      {status === 'recording' && (
+      {(status === 'recording' || status === 'confirming') && (
         <Row>
           <Stack flex={1}>
             <StopButton onStop={() => recorder.stopRecording('stopped')} />
           </Stack>
-          {isRecovering && <Stack flex={2}>{repetitionsButton}</Stack>}
+          {phaseButton && <Stack flex={2}>{phaseButton}</Stack>}
         </Row>
       )}
-      {status === 'ended' && hasWriteFailed && (
-        <RetryButton onRetry={() => recorder.retryWrite()} />
-      )}
+      {status === 'ended' && writeFailure && <RetryButton onRetry={() => recorder.retryWrite()} />}
       {isDialogVisible && (
         <RepetitionsDialog
           sessionId={sessionId}

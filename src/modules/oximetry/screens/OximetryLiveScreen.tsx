@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
+import { EndReasonCard } from '@/src/modules/oximetry/components/EndReasonCard';
 import { LiveReadingCard } from '@/src/modules/oximetry/components/LiveReadingCard';
 import { RecordingActions } from '@/src/modules/oximetry/components/RecordingActions';
 import { StepCard } from '@/src/modules/oximetry/components/StepCard';
 import { TraceCard } from '@/src/modules/oximetry/components/TraceCard';
 import type { RecordingPlan } from '@/src/modules/oximetry/oximetry-recorder';
+import { getActiveExercise } from '@/src/modules/oximetry/recording-progress';
 import { getRecordingStep } from '@/src/modules/oximetry/recording-step';
 import { useOximetryRecorder } from '@/src/modules/oximetry/use-oximetry-recorder';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
@@ -25,8 +27,8 @@ function LiveRecording({ patient, plan }: { patient: Patient; plan: RecordingPla
   const recording = useOximetryRecorder(plan);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const { status, samples, liveReading, hasWriteFailed, isConnected } = recording;
-  const { context } = plan;
+  const { status, context, samples, liveReading, writeFailure, isConnected } = recording;
+  const step = getRecordingStep(recording);
   const isSitToStand = context.protocol === 'sit_to_stand';
   const hasEnded = status === 'ended';
 
@@ -37,19 +39,28 @@ function LiveRecording({ patient, plan }: { patient: Patient; plan: RecordingPla
       title={getTestTitle({ type: 'oximetry', oximetryContext: context })}
       subtitle={formatIdentityLine(patient)}
       action={isSitToStand && <MuteButton />}
-      footer={<RecordingActions recording={recording} context={context} />}
+      footer={<RecordingActions recording={recording} stepName={step.name} />}
     >
       {status === 'waiting' && !isConnected && <DeviceStatusRow kind="oximeter" />}
-      <StepCard step={getRecordingStep(status, samples.length, context)} isSpoken={isSitToStand} />
-      {hasWriteFailed && (
+      <StepCard step={step} progress={recording} />
+      {writeFailure && (
         <Banner
           tone="danger"
-          message={t(hasEnded ? 'common:writeFailure.storage' : 'live.writeFailed')}
+          message={t(hasEnded ? `common:writeFailure.${writeFailure}` : 'live.writeFailed')}
         />
       )}
-      {!hasEnded && (
-        <LiveReadingCard reading={liveReading} context={context} elapsedS={samples.length} />
+      {(isConnected || !hasEnded) && (
+        <LiveReadingCard
+          reading={liveReading}
+          context={context}
+          elapsedS={samples.length}
+          isExercising={getActiveExercise(recording) !== null}
+        />
       )}
+      <EndReasonCard
+        exercise={context.exercise}
+        onChange={(endReason) => recording.recorder.setExerciseEndReason(endReason)}
+      />
       <TraceCard samples={samples} context={context} hasHeartRate={hasEnded} />
     </ScreenLayout>
   );

@@ -3,13 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { getOximetryContext, getOximetrySamples } from '@/src/clinical/oximetry/evaluate-oximetry';
 import { includesExercise } from '@/src/clinical/oximetry/sit-to-stand';
+import { EndReasonCard } from '@/src/modules/oximetry/components/EndReasonCard';
 import { RepetitionsDialog } from '@/src/modules/oximetry/components/RepetitionsDialog';
 import { TraceCard } from '@/src/modules/oximetry/components/TraceCard';
+import { saveContextChanges } from '@/src/modules/oximetry/recordings-repository';
 import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
+import type { ExerciseEndReason } from '@/src/records/oximetry';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
+import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Button } from '@/src/shared/ui/Button';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
@@ -17,13 +21,21 @@ import { NoticeList } from '@/src/shared/ui/results/NoticeList';
 import { TileRow } from '@/src/shared/ui/results/TileRow';
 import { Typography } from '@/src/shared/ui/Typography';
 
-function RepetitionsButton({ session }: { session: Session }): ReactElement {
+/** What the clinician observed, which can be entered after the recording too. */
+function ExerciseControls({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation('oximetry');
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const { repetitionCount } = getOximetryContext(session);
+  const { commitWrite, writeError } = useLocalWrite();
+  const { repetitionCount, exercise } = getOximetryContext(session);
+
+  function saveEndReason(endReason: ExerciseEndReason): void {
+    const changes = { exercise: exercise && { ...exercise, endReason } };
+    commitWrite((writer) => saveContextChanges(writer, session.id, changes));
+  }
 
   return (
     <>
+      <EndReasonCard exercise={exercise} error={writeError} onChange={saveEndReason} />
       <Button
         label={t(repetitionCount === null ? 'repetitions.enter' : 'repetitions.change')}
         variant="secondary"
@@ -54,7 +66,7 @@ function OximetrySections({ details }: { details: SessionDetails }): ReactElemen
       <TraceCard samples={samples} context={context} hasHeartRate />
       <KeyValueCard rows={model.summaryRows} />
       <KeyValueCard title={t('section.sitToStand')} rows={model.sitToStandRows} />
-      {includesExercise(context, samples.length) && <RepetitionsButton session={details.session} />}
+      {includesExercise(context, samples.length) && <ExerciseControls session={details.session} />}
       <KeyValueCard title={t('section.recording')} rows={model.recordingRows} />
       <Typography variant="caption">{model.footnote}</Typography>
     </>

@@ -7,19 +7,23 @@ import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRo
 import { useDevice } from '@/src/modules/devices/use-device';
 import { OxygenFields } from '@/src/modules/oximetry/components/OxygenFields';
 import { ProtocolFields } from '@/src/modules/oximetry/components/ProtocolFields';
+import { findVisitOxygenFlowLpm } from '@/src/modules/oximetry/recordings-repository';
 import { getDefaultSetupValues, setupFormSchema } from '@/src/modules/oximetry/setup-form';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import type { OximetryContext } from '@/src/records/oximetry';
 import type { Patient } from '@/src/records/patient';
+import { PatientLanguageField } from '@/src/shared/feedback/PatientLanguageField';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
-import { useRecord } from '@/src/shared/store/use-local-query';
+import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
+import { Card } from '@/src/shared/ui/Card';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
+import { useNow } from '@/src/shared/ui/use-now';
 
 type ScreenProps = RootScreenProps<'OximetrySetup'>;
 
@@ -31,9 +35,10 @@ function SetupForm({
   const { t } = useTranslation('oximetry');
   const { status } = useDevice('oximeter');
   const { commitWrite, writeError } = useLocalWrite();
+  const oxygenFlowLpm = useLocalQuery(findVisitOxygenFlowLpm, patient.id, useNow());
   const { control, handleSubmit, formState, getValues, reset } = useForm({
     resolver: zodResolver(setupFormSchema),
-    defaultValues: getDefaultSetupValues(patient.spo2Target),
+    defaultValues: getDefaultSetupValues(patient.spo2Target, oxygenFlowLpm),
   });
   const guard = useDiscardGuard(formState.isDirty);
 
@@ -71,6 +76,9 @@ function SetupForm({
       <DeviceStatusRow kind="oximeter" />
       <ProtocolFields control={control} />
       <OxygenFields control={control} />
+      <Card>
+        <PatientLanguageField />
+      </Card>
       <DiscardGuard guard={guard} />
     </ScreenLayout>
   );

@@ -1,22 +1,37 @@
 import { SPO2_MIN_VALID_PERCENT } from '@/src/clinical/oximetry/classify-sample';
+import {
+  LOW_HEART_RATE_MAX_BPM,
+  NORMAL_HEART_RATE_MAX_BPM,
+} from '@/src/clinical/oximetry/resting-heart-rate';
 import { DESATURATION_FALL_POINTS } from '@/src/clinical/oximetry/sit-to-stand';
 import { SPO2_TARGET_RANGES } from '@/src/clinical/oximetry/spo2-target';
 import type { OximetryContext } from '@/src/records/oximetry';
 import type { Spo2Target } from '@/src/records/patient';
-import { formatDecimal, MISSING_VALUE } from '@/src/shared/format/numbers';
+import { MISSING_VALUE } from '@/src/shared/format/numbers';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatNearLimits } from '@/src/shared/presentation/format-near-limits';
 
 const translate = getTranslator('oximetry');
 
-const TIME_BELOW_LIMITS_PERCENT = [88, 90];
+/** The limits that a result or the live screen reports on, other than the target. */
+const REPORTED_LIMITS_PERCENT = [80, 85, 88, 90];
 
-/** "95%"; "93.6%" next to a limit that the result reports on; "< 70%" below the valid range. */
+/**
+ * "95%"; "93.6%" next to a limit; "< 70%" below the valid range. A median such as 95.5% keeps its
+ * decimal, so that baseline minus nadir equals the fall.
+ */
 export function formatSpo2(spo2Percent: number | null, spo2Target: Spo2Target): string {
   if (spo2Percent === null) return MISSING_VALUE;
   if (spo2Percent < SPO2_MIN_VALID_PERCENT) return translate('belowRange');
   const { minPercent, maxPercent } = SPO2_TARGET_RANGES[spo2Target];
-  return `${formatNearLimits(spo2Percent, 0, { lower: [minPercent, ...TIME_BELOW_LIMITS_PERCENT], upper: [maxPercent] })}%`;
+  const limits = { lower: [minPercent, ...REPORTED_LIMITS_PERCENT], upper: [maxPercent] };
+  return `${formatNearLimits(spo2Percent, spo2Percent % 1 === 0.5 ? 1 : 0, limits)}%`;
+}
+
+export function formatHeartRate(heartRateBpm: number | null): string {
+  if (heartRateBpm === null) return MISSING_VALUE;
+  const limits = { upper: [LOW_HEART_RATE_MAX_BPM, NORMAL_HEART_RATE_MAX_BPM] };
+  return translate('heartRate', { value: formatNearLimits(heartRateBpm, 0, limits) });
 }
 
 export function formatSpo2Target(spo2Target: Spo2Target): string {
@@ -29,16 +44,14 @@ export function formatOxygenSupply({
   return oxygenFlowLpm === null ? translate('roomAir') : translate('oxygen', { oxygenFlowLpm });
 }
 
-export function formatFallPoints(fallPoints: number): string {
-  const points = formatNearLimits(fallPoints, 1, { lower: [DESATURATION_FALL_POINTS] });
-  return translate('points', { count: Number(points) });
+/** "7" or "6.5". */
+export function formatFallValue(fallPoints: number): string {
+  const decimalCount = Number.isInteger(fallPoints) ? 0 : 1;
+  return formatNearLimits(fallPoints, decimalCount, { lower: [DESATURATION_FALL_POINTS] });
 }
 
-/** Keeps the decimal of a median such as 95.5%, so that baseline minus nadir equals the fall. */
-export function formatSitToStandSpo2(spo2Percent: number | null): string {
-  if (spo2Percent === null) return MISSING_VALUE;
-  if (spo2Percent < SPO2_MIN_VALID_PERCENT) return translate('belowRange');
-  return `${formatDecimal(spo2Percent, Number.isInteger(spo2Percent) ? 0 : 1)}%`;
+export function formatFallPoints(fallPoints: number): string {
+  return translate('points', { count: Number(formatFallValue(fallPoints)) });
 }
 
 /** "20 s", "2 min" or "1 min 56 s". */

@@ -1,7 +1,4 @@
-import {
-  SPO2_MIN_VALID_PERCENT,
-  type ExclusionReason,
-} from '@/src/clinical/oximetry/classify-sample';
+import type { ExclusionReason } from '@/src/clinical/oximetry/classify-sample';
 import type { OximetryEvaluation } from '@/src/clinical/oximetry/evaluate-oximetry';
 import type { SitToStandFigures } from '@/src/clinical/oximetry/sit-to-stand';
 import type { Statistics } from '@/src/clinical/oximetry/summarize-oximetry';
@@ -11,9 +8,8 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import {
   formatDuration,
-  formatFallPoints,
+  formatHeartRate,
   formatOxygenSupply,
-  formatSitToStandSpo2,
   formatSpo2Target,
 } from '@/src/shared/presentation/oximetry/oximetry-format';
 
@@ -55,21 +51,6 @@ export function buildSummaryRows(
   return rows;
 }
 
-/** A reading below 70% has no trusted value, so a fall to it is given as a lower bound. */
-function formatFall({
-  baselineSpo2Percent,
-  nadirSpo2Percent,
-  fallPoints,
-}: SitToStandFigures): string {
-  if (fallPoints === null || nadirSpo2Percent === null || baselineSpo2Percent === null)
-    return MISSING_VALUE;
-  if (nadirSpo2Percent >= SPO2_MIN_VALID_PERCENT) return formatFallPoints(fallPoints);
-  const validFallPoints = baselineSpo2Percent - SPO2_MIN_VALID_PERCENT;
-  return validFallPoints > 0
-    ? translate('moreThan', { fall: formatFallPoints(validFallPoints) })
-    : MISSING_VALUE;
-}
-
 function formatRecoveryTime({ recoveryTimeS, fallPoints }: SitToStandFigures): string {
   if (recoveryTimeS !== null) return formatDuration(recoveryTimeS);
   return fallPoints === null ? MISSING_VALUE : translate('notRecovered');
@@ -77,28 +58,17 @@ function formatRecoveryTime({ recoveryTimeS, fallPoints }: SitToStandFigures): s
 
 export function buildSitToStandRows(
   figures: SitToStandFigures | null,
-  { repetitionCount }: OximetryContext,
+  { repetitionCount, exercise }: OximetryContext,
 ): KeyValueModel[] {
-  const repetitionsRow = {
-    label: translate('row.repetitions'),
-    value: formatDecimal(repetitionCount, 0),
-  };
-  // The clinician counts the repetitions, so they are reported whatever the signal quality.
-  if (figures === null) return repetitionCount === null ? [] : [repetitionsRow];
-
-  const { peakHeartRateBpm } = figures;
-  const peakHeartRate =
-    peakHeartRateBpm === null
-      ? MISSING_VALUE
-      : translate('heartRate', { value: formatDecimal(peakHeartRateBpm, 0) });
+  if (figures === null || exercise === null) return [];
+  const { endReason } = exercise;
   return [
-    { label: translate('row.baseline'), value: formatSitToStandSpo2(figures.baselineSpo2Percent) },
-    { label: translate('row.nadir'), value: formatSitToStandSpo2(figures.nadirSpo2Percent) },
-    { label: translate('row.fall'), value: formatFall(figures) },
-    { label: translate('row.peakHeartRate'), value: peakHeartRate },
-    repetitionsRow,
+    { label: translate('row.exerciseTime'), value: formatDuration(figures.exerciseDurationS) },
+    endReason && { label: translate('row.endReason'), value: translate(`endReason.${endReason}`) },
+    { label: translate('row.repetitions'), value: formatDecimal(repetitionCount, 0) },
+    { label: translate('row.peakHeartRate'), value: formatHeartRate(figures.peakHeartRateBpm) },
     { label: translate('row.recoveryTime'), value: formatRecoveryTime(figures) },
-  ];
+  ].filter((row) => row !== null);
 }
 
 export function buildRecordingRows(

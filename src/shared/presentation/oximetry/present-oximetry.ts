@@ -4,9 +4,7 @@ import {
   getOximetrySamples,
   type OximetryEvaluation,
 } from '@/src/clinical/oximetry/evaluate-oximetry';
-import { getTargetFlag } from '@/src/clinical/oximetry/spo2-target';
-import type { Statistics } from '@/src/clinical/oximetry/summarize-oximetry';
-import type { OximetryContext } from '@/src/records/oximetry';
+import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type {
@@ -15,6 +13,7 @@ import type {
   NoticeModel,
   TileModel,
 } from '@/src/shared/presentation/display-models';
+import { hasLowSpo2Finding } from '@/src/shared/presentation/oximetry/oximetry-conclusion';
 import { formatDuration, formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
 import { buildOximetryHeadline } from '@/src/shared/presentation/oximetry/oximetry-headline';
 import {
@@ -22,16 +21,15 @@ import {
   buildSitToStandRows,
   buildSummaryRows,
 } from '@/src/shared/presentation/oximetry/oximetry-rows';
+import { buildOximetryTiles } from '@/src/shared/presentation/oximetry/oximetry-tiles';
 import { buildProvenanceNotices } from '@/src/shared/presentation/session/provenance-notices';
 
 const translate = getTranslator('oximetry');
 
-const TILE_STATISTICS = ['min', 'mean', 'max'] as const;
-
 /** A list is empty when its section does not apply. */
 export type OximetryModel = {
   headline: HeadlineModel;
-  /** Minimum, mean and maximum SpO2. */
+  /** Minimum, mean and maximum SpO2; for sit-to-stand, the baseline, nadir and fall. */
   tiles: TileModel[];
   summaryRows: KeyValueModel[];
   sitToStandRows: KeyValueModel[];
@@ -42,28 +40,14 @@ export type OximetryModel = {
   footnote: string;
 };
 
-function buildTile(
-  statistic: keyof Statistics,
-  evaluation: OximetryEvaluation,
-  context: OximetryContext,
-): TileModel {
-  const label = translate(`statistic.${statistic}`);
-  const spo2Percent = evaluation.spo2Percent?.[statistic] ?? null;
-  const hasBelowRange = evaluation.belowRangeDurationS > 0;
-  if (hasBelowRange && (statistic === 'min' || spo2Percent === null)) {
-    return { label, value: translate('belowRange'), tone: 'danger' };
-  }
-  const isOffTarget = spo2Percent !== null && getTargetFlag(spo2Percent, context) !== null;
-  const isFlagged = isOffTarget || (hasBelowRange && statistic === 'mean');
-  return {
-    label,
-    value: formatSpo2(spo2Percent, context.spo2Target),
-    tone: isFlagged ? 'warning' : 'primary',
-  };
-}
-
-function buildNotices(evaluation: OximetryEvaluation, context: OximetryContext): NoticeModel[] {
+function buildNotices(session: Session, evaluation: OximetryEvaluation): NoticeModel[] {
+  const context = getOximetryContext(session);
   const notices: NoticeModel[] = [];
+  // Algorithm version 1 had no rule for low readings.
+  if (evaluation.lowReading && !hasLowSpo2Finding(session)) {
+    const lowest = formatSpo2(evaluation.lowReading.lowestSpo2Percent, context.spo2Target);
+    notices.push({ text: translate('notice.omittedLowReading', { lowest }), tone: 'danger' });
+  }
   if (evaluation.belowRangeDurationS > 0) {
     notices.push({ text: translate('notice.belowRange'), tone: 'danger' });
   }
@@ -83,17 +67,15 @@ function buildNotices(evaluation: OximetryEvaluation, context: OximetryContext):
 
 export function presentOximetry({ session, trials }: SessionDetails): OximetryModel {
   const context = getOximetryContext(session);
-  const evaluation = evaluateOximetry(getOximetrySamples(trials), context);
-  const hasSummary = evaluation.signalQuality.level !== 'insufficient';
+  const { ageYears } = session.demographics;
+  const evaluation = evaluateOximetry(getOximetrySamples(trials), context, ageYears);
   return {
-    headline: buildOximetryHeadline(evaluation, context),
-    tiles: hasSummary
-      ? TILE_STATISTICS.map((statistic) => buildTile(statistic, evaluation, context))
-      : [],
+    headline: buildOximetryHeadline(session, evaluation),
+    tiles: buildOximetryTiles(evaluation, context),
     summaryRows: buildSummaryRows(evaluation, context),
     sitToStandRows: buildSitToStandRows(evaluation.sitToStand, context),
     recordingRows: buildRecordingRows(evaluation, context),
-    notices: [...buildNotices(evaluation, context), ...buildProvenanceNotices(session)],
+    notices: [...buildNotices(session, evaluation), ...buildProvenanceNotices(session)],
     footnote: translate('footnote'),
   };
 }

@@ -1,37 +1,42 @@
 import { evaluateOximetry } from '@/src/clinical/oximetry/evaluate-oximetry';
-import { analyzeSitToStand, getSitToStandPhase } from '@/src/clinical/oximetry/sit-to-stand';
 import {
   buildOximetryContext,
-  buildSitToStandSamples,
+  buildOximetrySamples,
   buildSpo2Trace,
   type Spo2Segment,
 } from '@/test/builders/oximetry-builder';
 
+const AGE_YEARS = 58;
+
 function evaluateSpotCheck(...segments: Spo2Segment[]) {
-  return evaluateOximetry(buildSpo2Trace(...segments), buildOximetryContext());
+  return evaluateOximetry(buildSpo2Trace(...segments), buildOximetryContext(), AGE_YEARS);
 }
 
 describe('evaluateOximetry', () => {
   it.each([
     [93, '94-98', null, 'below_target'],
     [94, '94-98', null, 'target_met'],
-    [99, '94-98', null, 'target_met'],
+    [99, '94-98', null, 'above_target_on_air'],
     [98, '94-98', 2, 'target_met'],
     [99, '94-98', 2, 'above_target'],
-    [87, '88-92', null, 'below_target'],
+    [84, '88-92', null, 'low_reading'],
+    [85, '88-92', null, 'below_target'],
+    [97, '88-92', null, 'above_target_on_air'],
     [88, '88-92', null, 'target_met'],
     [92, '88-92', 2, 'target_met'],
     [93, '88-92', 2, 'above_target'],
   ] as const)(
-    'finds SpO2 %d, target %s and oxygen flow %s to be %s',
+    'evaluates SpO2 %d, target %s and oxygen flow %s as %s',
     (spo2Percent, spo2Target, oxygenFlowLpm, expected) => {
       const context = buildOximetryContext({ spo2Target, oxygenFlowLpm });
 
-      expect(evaluateOximetry(buildSpo2Trace([60, spo2Percent]), context).finding).toBe(expected);
+      expect(evaluateOximetry(buildSpo2Trace([60, spo2Percent]), context, AGE_YEARS).finding).toBe(
+        expected,
+      );
     },
   );
 
-  it('reads a steady 66% as severe hypoxaemia with a good signal', () => {
+  it('evaluates a steady 66% as severe hypoxaemia with a good signal', () => {
     expect(evaluateSpotCheck([60, 66])).toMatchObject({
       finding: 'severe_hypoxaemia',
       signalQuality: { level: 'good' },
@@ -43,15 +48,15 @@ describe('evaluateOximetry', () => {
     expect(evaluateSpotCheck([60, 66]).heartRateBpm?.mean).toBe(72);
   });
 
-  it('does not let a normal mean hide readings below 70%', () => {
+  it('reports readings below 70% when the mean is normal', () => {
     expect(evaluateSpotCheck([55, 96], [5, 66]).finding).toBe('below_range_readings');
   });
 
-  it('does not let an insufficient signal hide readings below 70%', () => {
+  it('reports readings below 70% when signal quality is insufficient', () => {
     expect(evaluateSpotCheck([10, 66], [50, null]).finding).toBe('below_range_readings');
   });
 
-  it('gives no summary with an insufficient signal', () => {
+  it('returns a null summary when signal quality is insufficient', () => {
     expect(evaluateSpotCheck([14, 96])).toMatchObject({
       finding: 'insufficient_signal',
       spo2Percent: null,
@@ -60,69 +65,81 @@ describe('evaluateOximetry', () => {
   });
 });
 
-describe('sit-to-stand', () => {
-  it.each([
-    [29, 'rest'],
-    [30, 'exercise'],
-    [89, 'exercise'],
-    [90, 'recovery'],
-  ])('assigns second %d to %s', (elapsedS, expected) => {
-    expect(getSitToStandPhase(elapsedS)).toBe(expected);
-  });
-
-  it('takes the resting median as the baseline', () => {
-    expect(
-      analyzeSitToStand(buildSpo2Trace([5, 80], [10, 95], [15, 96], [180, 90])).baselineSpo2Percent,
-    ).toBe(95.5);
-  });
-
-  it('finds a nadir during recovery, and ignores a lower reading at rest', () => {
-    const samples = buildSpo2Trace([1, 80], [99, 96], [10, 88], [100, 96]);
-
-    expect(analyzeSitToStand(samples)).toMatchObject({ nadirSpo2Percent: 88, fallPoints: 8 });
-  });
-
-  it('reports the peak heart rate', () => {
-    expect(analyzeSitToStand(buildSitToStandSamples()).peakHeartRateBpm).toBe(123);
-  });
-
-  it.each([
+describe('a low reading', () => {
+  it.each<[string, string, Spo2Segment[]]>([
     [
-      'a return to 1 point below baseline',
-      buildSpo2Trace([60, 96], [40, 90], [15, 94], [95, 95]),
-      25,
+      '5 s at 89.9%',
+      'low_reading',
+      [
+        [55, 97],
+        [5, 89.9],
+      ],
     ],
-    ['a dip that starts after exercise', buildSpo2Trace([100, 96], [20, 90], [90, 96]), 30],
-    ['a dip that ends during exercise', buildSpo2Trace([40, 96], [20, 90], [150, 96]), 0],
-    ['a late fall of only 1 point', buildSpo2Trace([200, 96], [10, 95]), 0],
-    ['no return', buildSpo2Trace([60, 96], [150, 94]), null],
-  ])('times the recovery of %s', (_, samples, expectedS) => {
-    expect(analyzeSitToStand(samples).recoveryTimeS).toBe(expectedS);
+    [
+      '5 s at 90%',
+      'target_met',
+      [
+        [55, 97],
+        [5, 90],
+      ],
+    ],
+    [
+      '4 s at 80%',
+      'target_met',
+      [
+        [56, 97],
+        [4, 80],
+      ],
+    ],
+    [
+      'two runs of 3 s around a gap',
+      'target_met',
+      [
+        [53, 97],
+        [3, 85],
+        [1, null],
+        [3, 85],
+      ],
+    ],
+    ['a recording of only 5 s at 75%', 'low_reading', [[5, 75]]],
+  ])('evaluates %s as %s', (_, expected, segments) => {
+    expect(evaluateSpotCheck(...segments).finding).toBe(expected);
   });
 
+  it('ignores low values that the oximeter flagged', () => {
+    const samples = buildOximetrySamples(60, { spo2Percent: 75, signalStatus: 'poor_perfusion' });
+
+    expect(evaluateOximetry(samples, buildOximetryContext(), AGE_YEARS).lowReading).toBeNull();
+  });
+
+  it('reports the lowest value and total duration of all runs', () => {
+    expect(evaluateSpotCheck([6, 88], [40, 97], [7, 81]).lowReading).toEqual({
+      lowestSpo2Percent: 81,
+      durationS: 13,
+    });
+  });
+});
+
+describe('the resting heart rate', () => {
   it.each([
-    ['4 points for 3 s', 'desaturation', buildSpo2Trace([60, 96], [3, 92], [147, 96])],
-    ['4 points for 2 s', 'no_desaturation', buildSpo2Trace([60, 96], [2, 92], [148, 96])],
-    ['3.9 points for 10 s', 'no_desaturation', buildSpo2Trace([60, 96], [10, 92.1], [140, 96])],
-    [
-      'a fall split by a gap',
-      'no_desaturation',
-      buildSpo2Trace([60, 96], [2, 92], [1, null], [2, 92], [145, 96]),
-    ],
-    ['a fall below 70%', 'desaturation', buildSpo2Trace([60, 96], [3, 66], [147, 96])],
-    ['a steady 85%', 'below_target', buildSpo2Trace([210, 85])],
-    [
-      'no signal during exercise',
-      'exertion_inconclusive',
-      buildSpo2Trace([30, 96], [60, null], [120, 96]),
-    ],
-    ['no signal at rest', 'exertion_inconclusive', buildSpo2Trace([30, null], [180, 96])],
-    ['a stop before half of recovery', 'exertion_inconclusive', buildSpo2Trace([149, 96])],
-    ['a stop at half of recovery', 'no_desaturation', buildSpo2Trace([150, 96])],
-    ['a stop after a sustained fall', 'desaturation', buildSpo2Trace([40, 96], [10, 88])],
-  ])('finds %s to be %s', (_, expected, samples) => {
-    expect(
-      evaluateOximetry(samples, buildOximetryContext({ protocol: 'sit_to_stand' })).finding,
-    ).toBe(expected);
+    [40, 16, 'low_heart_rate'],
+    [41, 16, 'target_met'],
+    [130, 16, 'target_met'],
+    [131, 16, 'high_heart_rate'],
+    [131, 15.9, 'target_met'],
+  ])('evaluates %d bpm at age %d as %s', (heartRateBpm, ageYears, expected) => {
+    const samples = buildOximetrySamples(60, { heartRateBpm });
+
+    expect(evaluateOximetry(samples, buildOximetryContext(), ageYears).finding).toBe(expected);
+  });
+
+  it('excludes the exercise and recovery phases', () => {
+    const samples = [
+      ...buildOximetrySamples(30),
+      ...buildOximetrySamples(180, { heartRateBpm: 150 }),
+    ];
+    const context = buildOximetryContext({ protocol: 'sit_to_stand' });
+
+    expect(evaluateOximetry(samples, context, AGE_YEARS).heartRateFlag).toBeNull();
   });
 });

@@ -1,22 +1,16 @@
 import fc from 'fast-check';
 
-import {
-  appendNotification,
-  createSampleBuffer,
-  resampleBuffer,
-} from '@/src/clinical/oximetry/resample';
+import { createResampler } from '@/src/clinical/oximetry/resample';
 import { buildOximetrySamples } from '@/test/builders/oximetry-builder';
 
 type Notification = [receivedAtMs: number, spo2Percent: number];
 
 function resampleSpo2(notifications: Notification[], durationS: number) {
-  const buffer = notifications
-    .map(([receivedAtMs, spo2Percent]) => ({
-      receivedAtMs,
-      sample: buildOximetrySamples(1, { spo2Percent })[0],
-    }))
-    .reduce(appendNotification, createSampleBuffer(0));
-  return resampleBuffer(buffer, durationS * 1000).samples.map(({ spo2Percent }) => spo2Percent);
+  const resampler = createResampler(0);
+  for (const [receivedAtMs, spo2Percent] of notifications) {
+    resampler.pushSample({ receivedAtMs, sample: buildOximetrySamples(1, { spo2Percent })[0] });
+  }
+  return resampler.takeSamples(durationS * 1000).map(({ spo2Percent }) => spo2Percent);
 }
 
 /** A null value is a lost notification. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { connectDevice } from '@/src/lib/bluetooth/connect-device';
 import type { DeviceKind } from '@/src/records/device';
+import { connectPeripheral } from '@/test/fakes/device/connect-peripheral';
 import { createFakeBleManager } from '@/test/fakes/device/fake-ble-manager';
 import {
   buildOximeterPeripheral,
@@ -11,6 +11,7 @@ import {
   UUIDS,
 } from '@/test/fakes/device/fake-peripherals';
 import { recordOximetry } from '@/test/fakes/device/stream-recorders';
+import { createSystemError } from '@/test/fakes/system-error';
 
 const READING_PACKET = parseHex('00 6100 4800');
 
@@ -20,7 +21,7 @@ function createFixture<Kind extends DeviceKind>(kind: Kind, peripheral: FakePeri
   return {
     bluetooth,
     onConnectionLost,
-    connect: () => connectDevice(bluetooth.manager, kind, peripheral.id, onConnectionLost),
+    connect: () => connectPeripheral(bluetooth, kind, peripheral, onConnectionLost),
     sendReading: (bytes: Iterable<number>) =>
       bluetooth.sendNotification(peripheral.id, UUIDS.continuousMeasurement, bytes),
   };
@@ -31,10 +32,15 @@ afterEach(() => jest.useRealTimers());
 
 describe('device information', () => {
   it('reads the identity and calibration, without trailing NUL bytes', async () => {
-    const peripheral = buildSpirometerPeripheral({
-      [UUIDS.serial]: [...Buffer.from('SN-42\0\0\0')],
-      [UUIDS.firmware]: [...Buffer.from('1.4.0')],
-    });
+    const peripheral = buildSpirometerPeripheral(
+      {},
+      {
+        [UUIDS.informationService]: {
+          [UUIDS.serial]: [...Buffer.from('SN-42\0\0\0')],
+          [UUIDS.firmware]: [...Buffer.from('1.4.0')],
+        },
+      },
+    );
 
     const { device } = await createFixture('spirometer', peripheral).connect();
 
@@ -56,7 +62,10 @@ describe('device information', () => {
   });
 
   it('shortens a serial to the 64 characters that a session can store', async () => {
-    const peripheral = buildSpirometerPeripheral({ [UUIDS.serial]: Array(200).fill(0x41) });
+    const peripheral = buildSpirometerPeripheral(
+      {},
+      { [UUIDS.informationService]: { [UUIDS.serial]: Array(200).fill(0x41) } },
+    );
 
     const { device } = await createFixture('spirometer', peripheral).connect();
 
@@ -70,7 +79,10 @@ describe('device information', () => {
     [[], null],
     [null, null],
   ])('reads the battery value %j as %j', async (bytes, batteryPercent) => {
-    const peripheral = buildSpirometerPeripheral({ [UUIDS.battery]: bytes });
+    const peripheral = buildSpirometerPeripheral(
+      {},
+      { [UUIDS.batteryService]: { [UUIDS.battery]: bytes } },
+    );
     const connection = await createFixture('spirometer', peripheral).connect();
 
     expect(await connection.readLevels()).toEqual({ batteryPercent, rssiDbm: -58 });
@@ -82,45 +94,58 @@ describe('a failed connection', () => {
 
   it.each([
     ['spot_check_only', 'oximeter', buildOximeterPeripheral({ [UUIDS.spotCheck]: null })],
-    ['unsupported_profile', 'spirometer', buildOximeterPeripheral()],
+    ['unsupported_profile', 'spirometer', { ...buildSpirometerPeripheral(), services: {} }],
+    [
+      'pairing_failed',
+      'oximeter',
+      { ...buildOximeterPeripheral(), pairingRefusal: 'monitor_error' },
+    ],
+    ['pairing_failed', 'oximeter', { ...buildOximeterPeripheral(), pairingRefusal: 'disconnect' }],
     ['not_btps', 'spirometer', buildSpirometerPeripheral(ambientConfiguration)],
     ['pairing_failed', 'spirometer', buildSpirometerPeripheral({ [UUIDS.configuration]: null })],
-  ] as const)('rejects with %s and leaves nothing open', async (failure, kind, peripheral) => {
+  ] as const)('rejects with %s and leaves nothing open', async (code, kind, peripheral) => {
     const { bluetooth, connect } = createFixture(kind, peripheral);
 
-    await expect(connect()).rejects.toMatchObject({ failure });
+    await expect(connect()).rejects.toMatchObject({ code });
 
     expect(bluetooth.connectedIds.size).toBe(0);
     expect(bluetooth.countSubscriptions()).toBe(0);
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it('reports an absent device as unreachable', async () => {
-    const { manager } = createFakeBleManager([]);
-
-    const attempt = connectDevice(manager, 'spirometer', 'absent', jest.fn());
-
-    await expect(attempt).rejects.toMatchObject({ failure: 'unreachable' });
-  });
-
-  it('times out when the device stops answering during setup', async () => {
-    const { bluetooth, connect } = createFixture('spirometer', buildSpirometerPeripheral());
-    bluetooth.manager.readCharacteristicForDevice = () => new Promise(() => undefined);
+  it('rejects an oximeter that sends no reading', async () => {
+    const { connect } = createFixture('oximeter', {
+      ...buildOximeterPeripheral(),
+      firstNotifications: [],
+    });
 
     const result = connect().catch((error: unknown) => error);
     await jest.advanceTimersByTimeAsync(40_000);
 
-    expect(await result).toMatchObject({ failure: 'unreachable' });
+    expect(await result).toMatchObject({ code: 'no_readings' });
   });
 
-  it('does not mistake a disconnect during setup for missing optional fields', async () => {
-    const { bluetooth, connect } = createFixture('oximeter', buildOximeterPeripheral());
+  it('times out when the device stops answering during setup', async () => {
+    const { bluetooth, connect } = createFixture('spirometer', buildSpirometerPeripheral());
+    bluetooth.manager.discoverAllServicesAndCharacteristicsForDevice = () =>
+      new Promise(() => undefined);
+
+    const result = connect().catch((error: unknown) => error);
+    await jest.advanceTimersByTimeAsync(40_000);
+
+    expect(await result).toMatchObject({ code: 'unreachable' });
+  });
+
+  it('rejects after a disconnect during the read of an optional field', async () => {
+    const peripheral = buildOximeterPeripheral();
+    peripheral.services[UUIDS.informationService] = { [UUIDS.serial]: [0x41] };
+    const { bluetooth, connect } = createFixture('oximeter', peripheral);
     bluetooth.manager.readCharacteristicForDevice = async (deviceId) => {
       bluetooth.dropConnection(deviceId);
-      throw new Error(`Device ${deviceId} was disconnected`);
+      throw createSystemError();
     };
 
-    await expect(connect()).rejects.toMatchObject({ failure: 'unreachable' });
+    await expect(connect()).rejects.toMatchObject({ code: 'unreachable' });
   });
 });
 

@@ -1,9 +1,5 @@
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 
-export const OXIMETER_SERVICE_UUID = '00001822-0000-1000-8000-00805f9b34fb';
-export const SPOT_CHECK_UUID = '00002a5e-0000-1000-8000-00805f9b34fb';
-export const CONTINUOUS_MEASUREMENT_UUID = '00002a5f-0000-1000-8000-00805f9b34fb';
-
 /** +INFINITY, NaN, NRes, a reserved value and -INFINITY. */
 const SFLOAT_SPECIAL_RANGE = { min: 0x07fe, max: 0x0802 };
 
@@ -93,7 +89,7 @@ function getSignalState(measurement: ContinuousMeasurement): OximeterReading['si
 }
 
 /** Returns null for a truncated packet. */
-export function parseOximeterReading(packet: DataView): OximeterReading | null {
+export function parsePlxReading(packet: DataView): OximeterReading | null {
   const measurement = parseContinuousMeasurement(packet);
   if (!measurement) return null;
 
