@@ -1,11 +1,7 @@
 import { gradeSession, type SessionGrades } from '@/src/clinical/forced/grade-session';
 import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
 import { interpretSpirometry } from '@/src/clinical/interpretation/interpret-spirometry';
-import {
-  evaluateOximetry,
-  getOximetryContext,
-  getOximetrySamples,
-} from '@/src/clinical/oximetry/evaluate-oximetry';
+import { evaluateOximetryTrials } from '@/src/clinical/oximetry/evaluate-oximetry-trials';
 import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
 import { selectEquationSet } from '@/src/clinical/reference/select-equation-set';
 import { buildResults } from '@/src/clinical/session/build-results';
@@ -24,7 +20,7 @@ import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 type Evaluation = Pick<Session, 'equationSet' | 'interpretation'> & {
   results: Result[];
   grades?: SessionGrades;
-  hasSpo2BelowRange?: boolean;
+  summary?: Partial<SessionSummaryValues>;
 };
 
 const NO_GRADES = { grade: null, fev1Grade: null, fvcGrade: null };
@@ -65,19 +61,6 @@ function evaluatePeakFlowTrials(session: Session, trials: Trial[]): Evaluation {
   return { results: buildResults(session, values, equationSet), equationSet, interpretation: null };
 }
 
-function evaluateOximetryTrials(session: Session, trials: Trial[]): Evaluation {
-  const oximetry = evaluateOximetry(getOximetrySamples(trials), getOximetryContext(session));
-  const hasSpo2BelowRange = oximetry.belowRangeDurationS > 0;
-  const values = {
-    // The smallest valid reading is not the minimum when another was below 70%.
-    SPO2_MIN: hasSpo2BelowRange ? null : oximetry.spo2Percent?.min,
-    SPO2_MEAN: oximetry.spo2Percent?.mean,
-    HR_MEAN: oximetry.heartRateBpm?.mean,
-  };
-  const results = buildResults(session, values, null);
-  return { results, equationSet: null, interpretation: oximetry.finding, hasSpo2BelowRange };
-}
-
 const EVALUATORS: Record<SessionType, (session: Session, trials: Trial[]) => Evaluation> = {
   forced: evaluateForcedTrials,
   bd_pre: evaluateForcedTrials,
@@ -87,7 +70,7 @@ const EVALUATORS: Record<SessionType, (session: Session, trials: Trial[]) => Eva
   oximetry: evaluateOximetryTrials,
 };
 
-function buildSummary({ results, hasSpo2BelowRange = false }: Evaluation): SessionSummaryValues {
+function buildSummary({ results, summary }: Evaluation): SessionSummaryValues {
   const fev1 = findResult(results, 'FEV1');
   return {
     ...EMPTY_SUMMARY,
@@ -99,7 +82,7 @@ function buildSummary({ results, hasSpo2BelowRange = false }: Evaluation): Sessi
     vcL: findResult(results, 'VC')?.value ?? null,
     spo2MinPercent: findResult(results, 'SPO2_MIN')?.value ?? null,
     spo2MeanPercent: findResult(results, 'SPO2_MEAN')?.value ?? null,
-    hasSpo2BelowRange,
+    ...summary,
   };
 }
 

@@ -93,7 +93,7 @@ describe('oximetry charts', () => {
   });
 
   it('summarises a reading of 66% as below 70%', () => {
-    expect(buildSpo2Chart(severeOptions).summary).toContain('Lowest below 70%');
+    expect(buildSpo2Chart(severeOptions).summary).toContain('Lowest < 70%');
   });
 
   it('shades the target range', () => {

@@ -29,7 +29,7 @@ describe('the list entry of a session', () => {
     ],
     [
       'Oximetry',
-      { 'Min SpO2': '< 70%' },
+      { 'Severe hypoxaemia': '< 70%', 'Below 90% for': '1 min' },
       buildOximetryDetails({ samples: buildSpo2Trace([60, 66]) }),
     ],
   ])('shows %s with %j', (expectedTitle, expectedValues, { session }) => {

@@ -1,6 +1,5 @@
 import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import type { BdTest } from '@/src/records/bd-test';
-import type { OximetryContext } from '@/src/records/oximetry';
 import { GRADES, type Session } from '@/src/records/session';
 import { formatRelativeDate } from '@/src/shared/format/dates';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
@@ -8,30 +7,14 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 import { getBdOutcome } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { KeyValueModel, ListEntryModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel, getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
-import { formatSpo2 } from '@/src/shared/presentation/oximetry/oximetry-format';
+import { buildOximetryListValues } from '@/src/shared/presentation/oximetry/oximetry-conclusion';
 
 const translate = getTranslator('results');
 const translateComparison = getTranslator('comparison');
-const translateOximetry = getTranslator('oximetry');
-
-function buildOximetryValues(
-  { summary }: Session,
-  { spo2Target }: OximetryContext,
-): KeyValueModel[] {
-  const { spo2MeanPercent, spo2MinPercent, hasSpo2BelowRange } = summary;
-  const minimum = hasSpo2BelowRange
-    ? translateOximetry('belowRange')
-    : formatSpo2(spo2MinPercent, spo2Target);
-  if (spo2MeanPercent === null) return [{ label: getParamLabel('SPO2_MIN'), value: minimum }];
-  return [
-    { label: getParamLabel('SPO2_MEAN'), value: formatSpo2(spo2MeanPercent, spo2Target) },
-    { label: getParamLabel('SPO2_MIN'), value: minimum },
-  ];
-}
 
 function buildValues(session: Session, units: Units): KeyValueModel[] {
   const { type, summary, oximetryContext } = session;
-  if (oximetryContext) return buildOximetryValues(session, oximetryContext);
+  if (oximetryContext) return buildOximetryListValues(session);
   if (type === 'slow')
     return [{ label: getParamLabel('VC'), value: formatQuantity(summary.vcL, units.volume) }];
   if (type === 'peak')
