@@ -24,6 +24,13 @@ const FAILURE_LABELS: Record<SimulatorSettings['connectionFailure'], string> = {
   spot_check_only: 'Spot-check oximeter',
 };
 
+const SYRINGE_LABELS: Record<SimulatorSettings['syringeScenario'], string> = {
+  accurate: 'Correct sensor',
+  reads_high: 'Sensor reads 5% high',
+  first_stroke_fast: 'First stroke too fast',
+  unsupported: 'Command unsupported',
+};
+
 export function BluetoothControls({ deviceLink }: { deviceLink: FakeDeviceLink }): ReactElement {
   const settings = useSimulatorSettings(deviceLink);
   const { updateSettings } = deviceLink;
@@ -41,6 +48,12 @@ export function BluetoothControls({ deviceLink }: { deviceLink: FakeDeviceLink }
         optionLabels={FAILURE_LABELS}
         value={settings.connectionFailure}
         onChange={(connectionFailure) => updateSettings({ connectionFailure })}
+      />
+      <SelectControl
+        label="Syringe check"
+        optionLabels={SYRINGE_LABELS}
+        value={settings.syringeScenario}
+        onChange={(syringeScenario) => updateSettings({ syringeScenario })}
       />
       <SwitchRow
         label="Devices in range"

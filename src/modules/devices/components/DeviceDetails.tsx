@@ -2,11 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DeviceLevels } from '@/src/lib/bluetooth/device-link';
-import { getCalibrationWarning } from '@/src/modules/devices/calibration';
-import { CalibrationBanner } from '@/src/modules/devices/components/CalibrationBanner';
+import { CalibrationDetails } from '@/src/modules/calibration/components/CalibrationDetails';
 import { getSignalStrength, hasLowBattery } from '@/src/modules/devices/device-levels';
 import type { Device } from '@/src/records/device';
-import { formatCalendarDate } from '@/src/shared/format/dates';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { Columns } from '@/src/shared/ui/Columns';
 import { Stack } from '@/src/shared/ui/Stack';
@@ -19,7 +17,7 @@ type DeviceDetailsProps = { device: Device; levels: DeviceLevels };
 
 export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElement {
   const { t } = useTranslation('devices');
-  const { serial, firmware, lastCalibration } = device;
+  const { serial, firmware } = device;
   const { batteryPercent, rssiDbm } = levels;
   const signalStrength = getSignalStrength(rssiDbm);
   const isBatteryLow = hasLowBattery(levels);
@@ -48,11 +46,7 @@ export function DeviceDetails({ device, levels }: DeviceDetailsProps): ReactElem
           tone={isBatteryLow ? 'warning' : 'primary'}
         />
       </Columns>
-      {lastCalibration && !getCalibrationWarning(device, new Date()) ? (
-        <ValueTile label={t('details.calibration')} value={formatCalendarDate(lastCalibration)} />
-      ) : (
-        <CalibrationBanner device={device} />
-      )}
+      {device.kind === 'spirometer' && <CalibrationDetails device={device} />}
       {identityText ? <Typography variant="secondary">{identityText}</Typography> : null}
     </Stack>
   );
