@@ -5,6 +5,8 @@ import { TabNavigator } from '@/app/TabNavigator';
 import { DeleteAccountScreen } from '@/src/modules/account-deletion/screens/DeleteAccountScreen';
 import { BronchodilatorTestScreen } from '@/src/modules/bronchodilator/screens/BronchodilatorTestScreen';
 import { GiveBronchodilatorScreen } from '@/src/modules/bronchodilator/screens/GiveBronchodilatorScreen';
+import { CalibrationCheckScreen } from '@/src/modules/calibration/screens/CalibrationCheckScreen';
+import { CalibrationLogScreen } from '@/src/modules/calibration/screens/CalibrationLogScreen';
 import { ChatThreadScreen } from '@/src/modules/chat/screens/ChatThreadScreen';
 import { DevicePairingScreen } from '@/src/modules/devices/screens/DevicePairingScreen';
 import { OximetryLiveScreen } from '@/src/modules/oximetry/screens/OximetryLiveScreen';
@@ -37,6 +39,8 @@ export function RootNavigator(): ReactElement {
       <RootStack.Screen name="ReminderForm" component={ReminderFormScreen} />
 
       <RootStack.Screen name="DevicePairing" component={DevicePairingScreen} />
+      <RootStack.Screen name="CalibrationCheck" component={CalibrationCheckScreen} />
+      <RootStack.Screen name="CalibrationLog" component={CalibrationLogScreen} />
       <RootStack.Screen name="PreTestCheck" component={PreTestCheckScreen} />
       <RootStack.Screen name="SpirometryTest" component={SpirometryTestScreen} />
       <RootStack.Screen name="GiveBronchodilator" component={GiveBronchodilatorScreen} />
