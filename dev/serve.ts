@@ -18,6 +18,7 @@ const { result } = concurrently(
     { name: 'mail', command: 'tsx dev/mail/main.ts' },
     { name: 'pdf', command: 'tsx dev/pdf/main.ts' },
     { name: 'companion', command: 'tsx dev/companion/main.ts' },
+    { name: 'scheduler', command: 'tsx dev/scheduler/main.ts' },
     { name: 'panel', command: `vite dev/panel --host ${LOOPBACK_HOST} --port ${PORTS.panel}` },
   ],
   { killOthersOn: ['failure', 'success'] },

@@ -6,6 +6,7 @@ import { parseArgs } from 'node:util';
 
 import { DEV_PROJECT_ID, LOOPBACK_HOST } from '@/dev/addresses';
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
+import { CERTIFICATE_PATH, ensureCertificateFile } from '@/dev/mail/certificate';
 import firebaseConfig from '@/firebase.json';
 
 const LOCAL_CONFIG_PATH = 'firebase.local.json';
@@ -36,37 +37,42 @@ writeEnvFile('functions/.env.local', FUNCTION_PARAMETERS);
 writeEnvFile('functions/.secret.local', FUNCTION_SECRETS);
 execSync('npm run build --silent --workspace functions', { stdio: 'inherit' });
 
-const firebaseProcess = spawn(
-  'firebase',
-  [
-    'emulators:exec',
-    '--only=auth,firestore,functions',
-    `--project=${DEV_PROJECT_ID}`,
-    `--config=${LOCAL_CONFIG_PATH}`,
-    '--log-verbosity=QUIET',
-    positionals.join(' '),
-  ],
-  {
-    stdio: 'inherit',
-    env: {
-      ...process.env,
-      EXPO_PUBLIC_DEV_HOST: values.host,
-      EXPO_PUBLIC_REAL_DEVICES: String(values['real-devices']),
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // The Firestore emulator's optimising compiler costs more CPU time than it saves here.
-      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
-      METADATA_SERVER_DETECTION: 'none',
+function startEmulators(): void {
+  const firebaseProcess = spawn(
+    'firebase',
+    [
+      'emulators:exec',
+      '--only=auth,firestore,functions',
+      `--project=${DEV_PROJECT_ID}`,
+      `--config=${LOCAL_CONFIG_PATH}`,
+      '--log-verbosity=QUIET',
+      positionals.join(' '),
+    ],
+    {
+      stdio: 'inherit',
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_DEV_HOST: values.host,
+        EXPO_PUBLIC_REAL_DEVICES: String(values['real-devices']),
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        // The Firestore emulator's optimising compiler costs more CPU time than it saves here.
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        METADATA_SERVER_DETECTION: 'none',
+        NODE_EXTRA_CA_CERTS: CERTIFICATE_PATH,
+      },
     },
-  },
-);
-
-// Ctrl-C reaches the whole process group. Ignoring it here waits for the emulators to stop.
-process.on('SIGINT', () => {});
-firebaseProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
-firebaseProcess.on('error', (error) => {
-  console.error(
-    `Cannot start the Firebase CLI (${error.message}). See the README's prerequisites.`,
   );
-  process.exit(1);
-});
+
+  // Ctrl-C reaches the whole process group. Ignoring it here waits for the emulators to stop.
+  process.on('SIGINT', () => {});
+  firebaseProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
+  firebaseProcess.on('error', (error) => {
+    console.error(
+      `Cannot start the Firebase CLI (${error.message}). See the README's prerequisites.`,
+    );
+    process.exit(1);
+  });
+}
+
+void ensureCertificateFile().then(startEmulators);

@@ -1,14 +1,19 @@
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import type { Socket } from 'node:net';
 
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 import { LOOPBACK_HOST, PORTS } from '@/dev/addresses';
+import { CERTIFICATE_PATH } from '@/dev/mail/certificate';
 
 /** The catcher refuses every recipient at this domain, as a server refuses an unknown mailbox. */
 export const REFUSED_DOMAIN = 'refused.example';
+/** For a recipient at this domain, the catcher stores the message and disconnects without a reply. */
+export const DISCONNECTING_DOMAIN = 'disconnect.example';
 
-export type CaughtMessage = { recipients: string[]; mail: ParsedMail };
+export type CaughtMessage = { recipients: string[]; mail: ParsedMail; isEncrypted: boolean };
 
 export type MailCatcher = {
   messages: CaughtMessage[];
@@ -21,31 +26,39 @@ function createSmtpError(responseCode: number, message: string): Error {
   return Object.assign(new Error(message), { responseCode });
 }
 
-/** Starts an SMTP server that keeps each message in memory and forwards none. */
-export async function startMailCatcher(): Promise<MailCatcher> {
+/** Starts an SMTP server with STARTTLS that keeps each message in memory and forwards none. */
+export async function startMailCatcher(overrides: SMTPServerOptions = {}): Promise<MailCatcher> {
   const messages: CaughtMessage[] = [];
   const failingSenders = new Set<string>();
+  const socketsByPort = new Map<number | undefined, Socket>();
+  const pem = readFileSync(CERTIFICATE_PATH);
 
   const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    cert: pem,
+    key: pem,
     disableReverseLookup: true,
     onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
     onRcptTo({ address }, _session, callback) {
       const isRefused = address.endsWith(`@${REFUSED_DOMAIN}`);
       callback(isRefused ? createSmtpError(550, 'Unknown mailbox') : null);
     },
-    onData(stream, { envelope }, callback) {
+    onData(stream, { envelope, secure, remotePort }, callback) {
       simpleParser(stream).then((mail) => {
         if (failingSenders.has(mail.replyTo?.text ?? '')) {
           return callback(createSmtpError(451, 'The mail catcher is set to fail'));
         }
-        messages.push({ recipients: envelope.rcptTo.map(({ address }) => address), mail });
-        callback();
+        const recipients = envelope.rcptTo.map(({ address }) => address);
+        messages.push({ recipients, mail, isEncrypted: secure });
+        if (!recipients[0].endsWith(`@${DISCONNECTING_DOMAIN}`)) return callback();
+        socketsByPort.get(remotePort)?.destroy();
       }, callback);
     },
+    ...overrides,
   });
-  await once(server.listen(PORTS.smtp, LOOPBACK_HOST), 'listening');
-  server.on('error', (error) => console.error(`SMTP connection failed: ${error.message}`));
+  const listener = server.listen(PORTS.smtp, LOOPBACK_HOST);
+  listener.on('connection', (socket) => socketsByPort.set(socket.remotePort, socket));
+  await once(listener, 'listening');
+  server.on('error', (error) => console.info(`SMTP connection failed: ${error.message}`));
 
   return { messages, failingSenders, close: () => new Promise((resolve) => server.close(resolve)) };
 }

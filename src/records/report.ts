@@ -44,6 +44,17 @@ export type Report = z.infer<typeof reportSchema>;
 export type ReportChunk = z.infer<typeof reportChunkSchema>;
 export type ReportFailureReason = z.infer<typeof failureReasonSchema>;
 
+/** Whether a Retry of the same PDF can succeed. */
+export const IS_FAILURE_RETRYABLE: Record<ReportFailureReason, boolean> = {
+  mail_unavailable: true,
+  recipient_refused: true,
+  unverified_sender: true,
+  daily_limit: true,
+  interrupted: true,
+  invalid_pdf: false,
+  outdated: false,
+};
+
 /** The name of the exported file and of the attachment. It identifies no patient. */
 export function getReportFileName(sessionId: string): string {
   return `Spirolume-report-${sessionId.slice(-12)}.pdf`;

@@ -11,6 +11,7 @@ export function buildReportSnapshot(overrides: Partial<ReportSnapshot> = {}): Re
     clinician: buildClinician({ clinicName: 'Riverside Chest Clinic' }),
     units: DEFAULT_UNITS,
     comparison: null,
+    changes: [],
     ...overrides,
     details: overrides.details ?? overrides.comparison?.pre ?? buildForcedDetails(),
   };

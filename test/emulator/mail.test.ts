@@ -1,13 +1,18 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
-import { REFUSED_DOMAIN, startMailCatcher, type MailCatcher } from '@/dev/mail/mail-catcher';
+import {
+  DISCONNECTING_DOMAIN,
+  REFUSED_DOMAIN,
+  startMailCatcher,
+  type MailCatcher,
+} from '@/dev/mail/mail-catcher';
+import { runScheduledFunction } from '@/dev/scheduler/run-scheduled-function';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
 import { insertSupportRequest } from '@/src/modules/support/support-repository';
 import { closeConnections } from '@/test/emulator/support/accounts';
 import { createReportSender, RECIPIENT } from '@/test/emulator/support/report-sender';
-import { readServerDocument } from '@/test/emulator/support/server-data';
+import { createServerPatient, readServerDocument } from '@/test/emulator/support/server-data';
 import { waitUntil } from '@/test/emulator/support/wait-until';
 
 let catcher: MailCatcher;
@@ -30,11 +35,10 @@ async function setSendCount(collection: string, sendCount: number, date = new Da
 }
 
 function runSchedule() {
-  return sendQueuedMail.run({ scheduleTime: new Date().toISOString() });
+  return runScheduledFunction(sendQueuedMail);
 }
 
 beforeAll(async () => {
-  Object.assign(process.env, FUNCTION_PARAMETERS, FUNCTION_SECRETS);
   catcher = await startMailCatcher();
 });
 
@@ -99,8 +103,8 @@ describe('sendReport', () => {
     });
   });
 
-  it('refuses a report id that is a path', async () => {
-    await expect(sender.sendReport('report/chunks/0')).rejects.toMatchObject({
+  it.each(['report/chunks/0', '__x__'])('refuses the report id "%s"', async (reportId) => {
+    await expect(sender.sendReport(reportId)).rejects.toMatchObject({
       code: 'functions/invalid-argument',
     });
   });
@@ -113,6 +117,7 @@ describe('sendReport', () => {
 
   it.each([
     ['recipient_refused', { sentTo: `gp@${REFUSED_DOMAIN}` }],
+    ['interrupted', { sentTo: `gp@${DISCONNECTING_DOMAIN}` }],
     ['invalid_pdf', { pdf: Buffer.from('Plain text') }],
   ])('fails with %s', async (failureReason, options) => {
     expect(await emailReport(options)).toMatchObject({ sendState: 'failed', failureReason });
@@ -134,7 +139,77 @@ describe('sendReport', () => {
   });
 });
 
+describe('an outdated PDF', () => {
+  async function expectRefusal(reportId: string, failureReason = 'outdated') {
+    expect(await sender.pullReport(reportId)).toMatchObject({ sendState: 'failed', failureReason });
+    expect(listMessages()).toEqual([]);
+  }
+
+  it('is not sent after another device has moved its session', async () => {
+    const { id: patientId } = await createServerPatient(sender.account.uid);
+    await firestore.doc(`sessions/${sender.session.id}`).update({ patientId });
+
+    const { id } = await emailReport();
+
+    await expectRefusal(id);
+  });
+
+  it("is not sent by a Retry after an edit of the patient's name", async () => {
+    catcher.failingSenders.add(sender.account.email);
+    const { id } = await emailReport();
+    catcher.failingSenders.clear();
+    await firestore.doc(`patients/${sender.session.patientId}`).update({ lastName: 'Kowalska' });
+
+    await sender.retryReport(id);
+
+    await expectRefusal(id);
+  });
+
+  it('is not sent by the schedule after an edit of the comment', async () => {
+    const reportId = await sender.queueReport();
+    await firestore.doc(`sessions/${sender.session.id}`).update({ comment: 'Poor effort' });
+
+    await runSchedule();
+
+    await expectRefusal(reportId);
+  });
+
+  it('is deleted from the server', async () => {
+    const { id } = await emailReport({ sourceHash: '0'.repeat(64) });
+
+    expect((await firestore.collection(`reports/${id}/chunks`).get()).size).toBe(0);
+  });
+
+  it('is assumed for a report that 1.0.0 queued', async () => {
+    const { id } = await emailReport({ sourceHash: null });
+
+    await expectRefusal(id, 'invalid_pdf');
+  });
+});
+
 describe('sendQueuedMail', () => {
+  it('fails a malformed report and sends the next one', async () => {
+    const malformedId = await sender.queueReport();
+    await firestore
+      .doc(`reports/${malformedId}`)
+      .update({ requestedAt: '2026-02-30T09:00:00.000Z' });
+    await sender.queueReport();
+
+    await runSchedule();
+
+    expect((await readServerDocument(`reports/${malformedId}`))?.sendState).toBe('failed');
+    expect(listMessages()).toHaveLength(1);
+  });
+
+  it('removes the report of a deleted user from the queue', async () => {
+    const reportId = await sender.queueReport();
+    await auth.deleteUser(sender.account.uid);
+
+    await runSchedule();
+
+    expect((await readServerDocument(`reports/${reportId}`))?.sendState).toBe('failed');
+  });
+
   it('sends a report whose phone never called sendReport', async () => {
     await sender.queueReport();
 
@@ -165,9 +240,11 @@ describe('sendQueuedMail', () => {
 
 describe('sendSupportRequest', () => {
   /** Resolves with the server's document after the first attempt to mail it. */
-  async function submitRequest(subject = 'Pairing') {
+  async function submitRequest(subject = 'Pairing', errorLog: string | null = null) {
     const fields = { id: randomUUID(), ownerId: sender.account.uid, subject, message: 'No device' };
-    sender.phone.store.runTransaction((writer) => insertSupportRequest(writer, fields));
+    sender.phone.store.runTransaction((writer) =>
+      insertSupportRequest(writer, { ...fields, errorLog }),
+    );
     await sender.phone.upload();
     return waitUntil(async () => {
       const data = await readServerDocument(`supportRequests/${fields.id}`);
@@ -183,6 +260,13 @@ describe('sendSupportRequest', () => {
         mail: { text: expect.stringContaining('No device') },
       },
     ]);
+  });
+
+  it('attaches the error log', async () => {
+    await submitRequest('Pairing', 'sync.pull unavailable');
+
+    const [{ filename, content }] = listMessages()[0].mail.attachments;
+    expect([filename, content.toString()]).toEqual(['error-log.txt', 'sync.pull unavailable']);
   });
 
   it('keeps a subject with a line break in one header', async () => {
@@ -201,6 +285,16 @@ describe('sendSupportRequest', () => {
     await runSchedule();
 
     expect(listMessages()).toHaveLength(1);
+  });
+
+  it('is refused after a week of failed attempts', async () => {
+    catcher.failingSenders.add(sender.account.email);
+    const { id } = await submitRequest();
+    await firestore.doc(`supportRequests/${id}`).update({ failureCount: 7 * 24 * 12 });
+
+    await runSchedule();
+
+    expect((await readServerDocument(`supportRequests/${id}`))?.sendState).toBe('refused');
   });
 
   it('refuses the eleventh request of a day', async () => {

@@ -15,12 +15,15 @@ const LEASE_DURATION_MS = 2 * MAIL_FUNCTION_OPTIONS.timeoutSeconds * 1000;
 
 type Quota = { ownerId: string; collection: string; utcDate: string; dailyLimit: number };
 
-type SendClaim = {
-  data: DocumentData;
-  sender: UserRecord;
-  /** `interrupted`: an earlier holder crashed, before or after its message was accepted. */
-  status: 'granted' | 'interrupted' | 'daily_limit';
-};
+type SendClaim =
+  /** The owner's Auth user has been deleted. */
+  | { status: 'unverified_sender' }
+  | {
+      /** `interrupted`: an earlier holder crashed, before or after its message was accepted. */
+      status: 'granted' | 'interrupted' | 'daily_limit';
+      data: DocumentData;
+      sender: UserRecord;
+    };
 
 /** The count is in a server-only document, so deleting records cannot reset it. */
 async function consumeQuota(transaction: Transaction, quota: Quota): Promise<boolean> {
@@ -34,9 +37,8 @@ async function consumeQuota(transaction: Transaction, quota: Quota): Promise<boo
 }
 
 /**
- * Leases a queued document to the caller, who must then call releaseSend. Returns null if it is
- * not queued, is leased already, or belongs to a deleted account. Retries on the same day count
- * once against dailyLimit.
+ * Leases a queued document to the caller, which must then call releaseSend. Returns null if it is
+ * not queued or is leased already. Retries on the same day count once against dailyLimit.
  */
 export function claimSend(
   reference: DocumentReference,
@@ -46,7 +48,7 @@ export function claimSend(
     const data = (await transaction.get(reference)).data();
     if (data?.sendState !== 'queued' || data.leaseExpiresAtMs > Date.now()) return null;
     const [sender] = (await auth.getUsers([{ uid: data.ownerId }])).users;
-    if (!sender) return null;
+    if (!sender) return { status: 'unverified_sender' };
 
     const utcDate = new Date().toISOString().slice(0, 10);
     const quota = { ownerId: data.ownerId, collection: reference.parent.id, utcDate, dailyLimit };

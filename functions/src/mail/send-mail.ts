@@ -8,8 +8,8 @@ import {
   smtpPort,
   smtpUser,
 } from '@/functions/src/mail/mail-settings';
-import { getTlsOptions } from '@/functions/src/mail/tls-options';
 
+const IMPLICIT_TLS_PORT = 465;
 const PERMANENT_FAILURE_CODE = 500;
 const SMTP_TIMEOUT_MS = 20_000;
 
@@ -21,21 +21,39 @@ type Mail = {
   attachments?: { filename: string; content: Buffer }[];
 };
 
-type MailOutcome = 'sent' | 'recipient_refused' | 'mail_unavailable';
+/** `interrupted`: the server received the whole message but did not reply, so it may deliver it. */
+type MailOutcome = 'sent' | 'interrupted' | 'recipient_refused' | 'mail_unavailable';
 type SmtpError = { code?: string; command?: string; responseCode?: number };
 
-/** Sends one message to one recipient. */
+function classifyFailure(
+  { command, responseCode }: SmtpError,
+  isMessageTransmitted: boolean,
+): MailOutcome {
+  if (command === 'RCPT TO' && responseCode && responseCode >= PERMANENT_FAILURE_CODE) {
+    return 'recipient_refused';
+  }
+  return isMessageTransmitted && !responseCode ? 'interrupted' : 'mail_unavailable';
+}
+
+/** Sends one message to one recipient, over TLS only. */
 export async function sendMail({ to, replyTo, ...content }: Mail): Promise<MailOutcome> {
-  const host = smtpHost.value();
-  const port = smtpPort.value();
   const transport = createTransport({
-    host,
-    port,
-    ...getTlsOptions(host, port),
+    host: smtpHost.value(),
+    port: smtpPort.value(),
+    secure: smtpPort.value() === IMPLICIT_TLS_PORT,
+    // Without requireTLS, nodemailer sends in clear text to a server that offers no STARTTLS.
+    requireTLS: true,
     auth: { user: smtpUser.value(), pass: smtpPassword.value() },
     connectionTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
   });
+  // nodemailer reads the message stream only after the server has accepted the DATA command.
+  let isMessageTransmitted = false;
+  transport.use('stream', ({ message }, callback) => {
+    message.processFunc((stream) => stream.once('end', () => (isMessageTransmitted = true)));
+    callback();
+  });
+
   try {
     // nodemailer splits an address string at commas, but not an address object.
     await transport.sendMail({
@@ -47,9 +65,8 @@ export async function sendMail({ to, replyTo, ...content }: Mail): Promise<MailO
     return 'sent';
   } catch (error) {
     // The message of the error may quote the recipient, so only its codes are logged.
-    const { code, command, responseCode = 0 } = error as SmtpError;
+    const { code, command, responseCode } = error as SmtpError;
     info('SMTP delivery failed', { code, command, responseCode });
-    const isRefused = command === 'RCPT TO' && responseCode >= PERMANENT_FAILURE_CODE;
-    return isRefused ? 'recipient_refused' : 'mail_unavailable';
+    return classifyFailure({ command, responseCode }, isMessageTransmitted);
   }
 }

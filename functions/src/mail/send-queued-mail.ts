@@ -21,6 +21,8 @@ async function deliverQueuedDocuments(
     .where('sendState', '==', 'queued')
     .select()
     .get();
+  // Each attempt updates its document, so documents that fail repeatedly cannot starve the others.
+  docs.sort((left, right) => left.updateTime.toMillis() - right.updateTime.toMillis());
   for (const { ref: reference } of docs) {
     if (Date.now() > deadlineMs) return;
     await deliverDocument(reference).catch((error) =>
@@ -29,7 +31,7 @@ async function deliverQueuedDocuments(
   }
 }
 
-/** Handles whatever a closed app, a crashed function or a mail outage has left queued. */
+/** Sends the documents that remain queued after an app exit, a function crash or a mail outage. */
 export const sendQueuedMail = onSchedule(
   { ...MAIL_FUNCTION_OPTIONS, schedule: 'every 5 minutes' },
   async () => {

@@ -1,13 +1,14 @@
 import type { UserRecord } from 'firebase-admin/auth';
-import type { DocumentReference } from 'firebase-admin/firestore';
-import { z } from 'zod';
+import type { DocumentData, DocumentReference } from 'firebase-admin/firestore';
 
 import { firestore } from '@/functions/src/firebase-admin';
 import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
 import { sendMail } from '@/functions/src/mail/send-mail';
+import { readSourceHash } from '@/functions/src/reports/read-source-hash';
 import { emailSchema } from '@/src/records/fields';
 import {
   getReportFileName,
+  IS_FAILURE_RETRYABLE,
   REPORT_DAILY_LIMIT,
   reportSchema,
   type Report,
@@ -17,8 +18,7 @@ import { getChunksPath } from '@/src/records/server-documents';
 
 const PDF_SIGNATURE = '%PDF-';
 
-/** mailReport checks sentTo itself, so that a bad address fails the report with its own reason. */
-const storedReportSchema = reportSchema.extend({ sentTo: z.string() });
+type SendOutcome = 'sent' | ReportFailureReason;
 
 /** Returns null if a chunk is missing or the content is not a PDF. */
 async function readPdf({ id, chunkCount }: Report): Promise<Buffer | null> {
@@ -36,11 +36,12 @@ function formatBody(senderEmail: string): string {
   ].join('\n\n');
 }
 
-async function mailReport(
-  report: Report,
-  sender: UserRecord,
-): Promise<'sent' | ReportFailureReason> {
-  if (!emailSchema.safeParse(report.sentTo).success) return 'recipient_refused';
+async function mailReport(data: DocumentData, sender: UserRecord): Promise<SendOutcome> {
+  if (!emailSchema.safeParse(data.sentTo).success) return 'recipient_refused';
+  const { data: report } = reportSchema.safeParse(data);
+  // A PDF without sourceHash cannot be checked. Its 1.0.0 app can display invalid_pdf only.
+  if (!report?.sourceHash) return 'invalid_pdf';
+  if (report.sourceHash !== (await readSourceHash(report.sessionId))) return 'outdated';
   if (!sender.email || !sender.emailVerified) return 'unverified_sender';
   const pdf = await readPdf(report);
   if (!pdf) return 'invalid_pdf';
@@ -58,13 +59,15 @@ export async function deliverReport(reference: DocumentReference): Promise<void>
   const claim = await claimSend(reference, REPORT_DAILY_LIMIT);
   if (!claim) return;
   const outcome =
-    claim.status === 'granted'
-      ? await mailReport(storedReportSchema.parse(claim.data), claim.sender)
-      : claim.status;
-  if (outcome !== 'sent') {
-    return releaseSend(reference, { sendState: 'failed', failureReason: outcome });
+    claim.status === 'granted' ? await mailReport(claim.data, claim.sender) : claim.status;
+  await releaseSend(
+    reference,
+    outcome === 'sent'
+      ? { sendState: 'sent', sentAt: new Date().toISOString(), failureReason: null }
+      : { sendState: 'failed', failureReason: outcome },
+  );
+  // The chunks are kept only for a Retry.
+  if (outcome === 'sent' || !IS_FAILURE_RETRYABLE[outcome]) {
+    await firestore.recursiveDelete(firestore.collection(getChunksPath(reference.id)));
   }
-  const sentAt = new Date().toISOString();
-  await releaseSend(reference, { sendState: 'sent', sentAt, failureReason: null });
-  await firestore.recursiveDelete(firestore.collection(getChunksPath(reference.id)));
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { firestore } from '@/functions/src/firebase-admin';
 import { MAIL_FUNCTION_OPTIONS } from '@/functions/src/mail/mail-settings';
+import { parseCall } from '@/functions/src/parse-call';
 import { deliverReport } from '@/functions/src/reports/deliver-report';
 import { idSchema } from '@/src/records/fields';
 import { getDocumentPath } from '@/src/records/server-documents';
@@ -10,13 +11,10 @@ import { getDocumentPath } from '@/src/records/server-documents';
 const requestSchema = z.object({ reportId: idSchema });
 
 /** Mails the caller's report if it is queued. The outcome is written to the report document. */
-export const sendReport = onCall(MAIL_FUNCTION_OPTIONS, async ({ auth, data }) => {
-  if (!auth) throw new HttpsError('unauthenticated', 'The request has no ID token');
-  const request = requestSchema.safeParse(data);
-  if (!request.success) throw new HttpsError('invalid-argument', 'reportId must be a record id');
-
-  const reference = firestore.doc(getDocumentPath('report', request.data.reportId));
-  if ((await reference.get()).get('ownerId') !== auth.uid) {
+export const sendReport = onCall(MAIL_FUNCTION_OPTIONS, async (request) => {
+  const { uid, data } = parseCall(request, requestSchema);
+  const reference = firestore.doc(getDocumentPath('report', data.reportId));
+  if ((await reference.get()).get('ownerId') !== uid) {
     throw new HttpsError(
       'permission-denied',
       `The caller owns no report with reportId "${reference.id}"`,

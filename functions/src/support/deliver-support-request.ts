@@ -5,15 +5,22 @@ import { claimSend, releaseSend } from '@/functions/src/mail/send-claim';
 import { sendMail } from '@/functions/src/mail/send-mail';
 import { SUPPORT_DAILY_LIMIT, supportRequestSchema } from '@/src/records/support-request';
 
+/** One week of runs of sendQueuedMail. */
+const MAX_FAILURE_COUNT = 2016;
+
 /**
- * Mails a queued request, which stays queued if that fails. An interrupted send is repeated,
- * because a duplicate in the support mailbox does less harm than a lost request.
+ * Mails a queued request, which stays queued for up to MAX_FAILURE_COUNT failures. An interrupted
+ * send is repeated, because a duplicate in the support mailbox does less harm than a lost request.
  */
 export async function deliverSupportRequest(reference: DocumentReference): Promise<void> {
   const claim = await claimSend(reference, SUPPORT_DAILY_LIMIT);
   if (!claim) return;
+  if (claim.status === 'unverified_sender' || claim.status === 'daily_limit') {
+    return releaseSend(reference, { sendState: 'refused' });
+  }
   const { data: request } = supportRequestSchema.safeParse(claim.data);
-  if (!request || claim.status === 'daily_limit') {
+  const { failureCount = 0 } = claim.data;
+  if (!request || failureCount >= MAX_FAILURE_COUNT) {
     return releaseSend(reference, { sendState: 'refused' });
   }
 
@@ -29,7 +36,13 @@ export async function deliverSupportRequest(reference: DocumentReference): Promi
       '',
       request.message,
     ].join('\n'),
+    attachments: request.errorLog
+      ? [{ filename: 'error-log.txt', content: Buffer.from(request.errorLog) }]
+      : [],
   });
   const sentFields = { sendState: 'sent', sentAt: new Date().toISOString() };
-  await releaseSend(reference, outcome === 'sent' ? sentFields : {});
+  await releaseSend(
+    reference,
+    outcome === 'sent' ? sentFields : { failureCount: failureCount + 1 },
+  );
 }

@@ -2,6 +2,7 @@ import type { LocalStore } from '@/src/lib/database/local-store';
 import { findRecord, type RecordKey } from '@/src/lib/database/record-rows';
 import { logError } from '@/src/lib/error-log/error-log';
 import type { ReportFiles } from '@/src/lib/report-files/report-files';
+import { MissingReportDataError } from '@/src/modules/reports/report-snapshot';
 
 export type PdfRequest = {
   fileName: string;
@@ -26,7 +27,7 @@ export function createPdfCache(store: LocalStore, files: ReportFiles): PdfCache 
       files.deleteStoredPdfs();
       requestsByFileName.clear();
     } catch (error) {
-      // A file error must not fail the write that led here. The next write or launch tries again.
+      // A file error must not fail the triggering write. The next write or launch retries.
       logError('reports.deletePdfs', error);
     }
   }
@@ -43,7 +44,9 @@ export function createPdfCache(store: LocalStore, files: ReportFiles): PdfCache 
       requestsByFileName.set(fileName, request);
       if (isStopped || hasDeletedSource(request)) {
         deletePdfs();
-        throw new Error(`The source of fileName "${fileName}" was removed during printing`);
+        throw new MissingReportDataError(
+          `The source of fileName "${fileName}" was removed during printing`,
+        );
       }
     },
 

@@ -1,7 +1,6 @@
 import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import { findOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { outbox, reports } from '@/src/lib/database/tables';
@@ -13,13 +12,14 @@ import {
   type Report,
 } from '@/src/records/report';
 
-type NewReport = Pick<Report, 'id' | 'sessionId' | 'sentTo'> & { pdfBase64: string };
+type NewReport = Pick<Report, 'id' | 'sessionId' | 'sourceHash' | 'sentTo'> & { pdfBase64: string };
+type Replacement = Pick<Report, 'sessionId' | 'sentTo'> & { replacedReportId?: string };
 
 export class ReportSizeError extends RangeError {
   readonly code = 'report-too-large';
 }
 
-/** Queues an email. The PDF is stored with it, so a later edit cannot change what is sent. */
+/** Queues an email with its PDF. The server sends it only while sourceHash is current. */
 export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: NewReport): void {
   const chunkCount = Math.ceil(pdfBase64.length / REPORT_CHUNK_MAX_LENGTH);
   if (chunkCount > REPORT_MAX_CHUNK_COUNT) {
@@ -33,7 +33,6 @@ export function insertReport(writer: RecordWriter, { pdfBase64, ...fields }: New
     ownerId,
     pdfPath: getReportFileName(fields.sessionId),
     chunkCount,
-    sourceHash: null,
     requestedAt: new Date().toISOString(),
     sendState: 'queued',
     sentAt: null,
@@ -84,14 +83,17 @@ export function listUploadedQueuedReports(database: Database): Report[] {
     .map((row) => row.record);
 }
 
-/**
- * Call this in the transaction that corrects a session, so that no PDF with the earlier details is
- * uploaded. Each withdrawn email stays listed on this phone as failed.
- */
-export function withdrawQueuedReports(writer: RecordWriter, sessionId: string): void {
+/** Deletes the unsent emails that a new one to sentTo replaces: replacedReportId, and failed ones. */
+export function deleteReplacedReports(
+  writer: RecordWriter,
+  { sessionId, sentTo, replacedReportId }: Replacement,
+): void {
   for (const report of listReports(writer.database, sessionId)) {
-    if (!findOutboxEntry(writer.database, { recordType: 'report', recordId: report.id })) continue;
-    writer.deleteLocalCopy('report', report.id);
-    writer.saveLocalCopy('report', { ...report, sendState: 'failed' });
+    const isRepeat = report.sendState === 'failed' && report.sentTo === sentTo;
+    // An interrupted email is the only record that its recipient may hold a PDF.
+    const isUnsent = report.sendState !== 'sent' && report.failureReason !== 'interrupted';
+    if (isRepeat || (isUnsent && report.id === replacedReportId)) {
+      writer.deleteRecord('report', report.id);
+    }
   }
 }

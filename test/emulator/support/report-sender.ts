@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { httpsCallable } from 'firebase/functions';
 
 import { insertReport, requeueReport } from '@/src/modules/reports/reports-repository';
+import { findSourceHash } from '@/src/modules/reports/source-hash';
 import { createTestAccount } from '@/test/emulator/support/accounts';
 import { createPhone } from '@/test/emulator/support/phone';
 import { createServerPatient, createServerSession } from '@/test/emulator/support/server-data';
@@ -21,11 +22,16 @@ export async function createReportSender({ emailVerified = true } = {}) {
   return {
     account,
     phone,
+    session,
     sendReport,
 
     /** Resolves with the id of the uploaded report. */
-    async queueReport({ sentTo = RECIPIENT, pdf = Buffer.from('%PDF-1.7') } = {}) {
-      const fields = { id: randomUUID(), sessionId: session.id, sentTo };
+    async queueReport({
+      sentTo = RECIPIENT,
+      pdf = Buffer.from('%PDF-1.7'),
+      sourceHash = findSourceHash(phone.store.database, session.id),
+    } = {}) {
+      const fields = { id: randomUUID(), sessionId: session.id, sentTo, sourceHash };
       phone.store.runTransaction((writer) =>
         insertReport(writer, { ...fields, pdfBase64: pdf.toString('base64') }),
       );

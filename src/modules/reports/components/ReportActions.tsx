@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MissingReportDataError } from '@/src/modules/reports/report-snapshot';
@@ -14,44 +14,36 @@ import { Button } from '@/src/shared/ui/Button';
 import { Columns } from '@/src/shared/ui/Columns';
 import { Stack } from '@/src/shared/ui/Stack';
 
-const EXPORT_MUTATION_KEY = ['exportPdf'];
-
 type ReportActionsProps = {
   sessionId: string;
-  /** Runs before the report's data is read, so that a screen can save a pending edit. */
-  onBeforeAction?: () => void;
+  /** Saves a pending edit before the report's data is read. Returning false cancels the action. */
+  onBeforeAction: () => boolean | undefined;
 };
 
 /** The footer of a result screen. Either session of a bronchodilator test gives the combined report. */
 export function ReportActions({ sessionId, onBeforeAction }: ReportActionsProps): ReactElement {
   const { t } = useTranslation('reports');
   const navigation = useNavigation<RootNavigation>();
-  const queryClient = useQueryClient();
   const { reportFiles } = useServices();
   const { database } = useStore();
   const pdfCache = usePdfCache();
+  const [hasUnsavedEdits, setHasUnsavedEdits] = useState(false);
   const { mutate, isPending, error } = useMutation({
-    mutationKey: EXPORT_MUTATION_KEY,
     async mutationFn() {
       const { fileName } = await storeReportPdf(database, pdfCache, sessionId);
       await reportFiles.sharePdf(fileName);
     },
   });
 
-  function exportPdf(): void {
-    // A second tap can arrive before isPending has rendered.
-    if (queryClient.isMutating({ mutationKey: EXPORT_MUTATION_KEY })) return;
-    onBeforeAction?.();
-    mutate();
-  }
-
-  function openEmailForm(): void {
-    onBeforeAction?.();
-    navigation.navigate('EmailReport', { sessionId });
+  function runAfterSave(action: () => void): void {
+    const isSaved = onBeforeAction() !== false;
+    setHasUnsavedEdits(!isSaved);
+    if (isSaved) action();
   }
 
   return (
     <Stack gap="small">
+      {hasUnsavedEdits && <Banner tone="danger" message={t('unsavedComment')} />}
       {error && (
         <Banner
           tone="danger"
@@ -59,8 +51,16 @@ export function ReportActions({ sessionId, onBeforeAction }: ReportActionsProps)
         />
       )}
       <Columns>
-        <Button label={t('exportPdf')} variant="secondary" isBusy={isPending} onPress={exportPdf} />
-        <Button label={t('emailReport')} onPress={openEmailForm} />
+        <Button
+          label={t('exportPdf')}
+          variant="secondary"
+          isBusy={isPending}
+          onPress={() => runAfterSave(mutate)}
+        />
+        <Button
+          label={t('emailReport')}
+          onPress={() => runAfterSave(() => navigation.navigate('EmailReport', { sessionId }))}
+        />
       </Columns>
     </Stack>
   );

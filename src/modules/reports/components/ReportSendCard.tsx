@@ -1,42 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SendStateBadge } from '@/src/modules/reports/components/SendStateBadge';
+import type { ReportSend } from '@/src/modules/reports/report-sends';
 import { requeueReport } from '@/src/modules/reports/reports-repository';
 import { useSyncState } from '@/src/modules/sync/use-sync-state';
-import { REPORT_DAILY_LIMIT, type Report } from '@/src/records/report';
+import {
+  IS_FAILURE_RETRYABLE,
+  REPORT_DAILY_LIMIT,
+  type ReportFailureReason,
+} from '@/src/records/report';
 import { formatDateTime } from '@/src/shared/format/dates';
+import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
-import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
-import { Columns } from '@/src/shared/ui/Columns';
+import { DestructiveButton } from '@/src/shared/ui/DestructiveButton';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-export function ReportSendCard({ report }: { report: Report }): ReactElement {
-  const { id, sentTo: email, sendState, failureReason } = report;
-  const { t } = useTranslation(['reports', 'common']);
+function getFailureKey(send: ReportSend): ReportFailureReason | 'unchecked' | null {
+  if (send.status === 'blocked') return send.isOutdated ? 'outdated' : 'unchecked';
+  return send.report.sendState === 'failed' ? send.report.failureReason : null;
+}
+
+function canRetry({ report, isOutdated }: ReportSend): boolean {
+  const { sendState, failureReason, sourceHash } = report;
+  if (sendState !== 'failed' || failureReason === null) return false;
+  return IS_FAILURE_RETRYABLE[failureReason] && sourceHash !== null && !isOutdated;
+}
+
+export function ReportSendCard({ send }: { send: ReportSend }): ReactElement {
+  const { report, status, isOutdated } = send;
+  const { id, sessionId, sentTo: email } = report;
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation<RootNavigation>();
   const isOnline = useIsOnline();
+  const syncState = useSyncState('report', id);
   const { commitWrite, writeError } = useLocalWrite();
-  const isUploaded = useSyncState('report', id) === 'synced';
-  const corrections = useRecord('session', report.sessionId)?.corrections ?? [];
-  const isOutdated = corrections.some(({ correctedAt }) => correctedAt > report.requestedAt);
-  const isRetryable = sendState === 'failed' && !isOutdated;
-  // The server may already be sending a report that it has, so removing it would not stop it.
-  const isRemovable =
-    sendState === 'failed' || (sendState === 'queued' && !isOnline && !isUploaded);
-
-  function retrySend(): void {
-    commitWrite((writer) => requeueReport(writer, id));
-  }
-
-  function removeSend(): void {
-    commitWrite((writer) => writer.deleteRecord('report', id));
-  }
+  const failureKey = getFailureKey(send);
+  const isRetryable = canRetry(send);
+  const progressKey = syncState === 'error' ? 'sends.unreachable' : 'sends.sending';
+  const mayBeDelivered =
+    status === 'unconfirmed' || (status === 'queued' && syncState === 'synced');
 
   return (
     <Card gap="small">
@@ -44,39 +54,51 @@ export function ReportSendCard({ report }: { report: Report }): ReactElement {
         <Stack gap="none" flex={1}>
           <Typography variant="bodyStrong">{email}</Typography>
           <Typography variant="secondary">
-            {sendState === 'queued'
-              ? t(isOnline ? 'sends.sending' : 'sends.offline')
+            {status === 'queued'
+              ? t(isOnline ? progressKey : 'sends.offline')
               : formatDateTime(report.sentAt ?? report.requestedAt)}
           </Typography>
+          {isOutdated && status !== 'blocked' && (
+            <Typography variant="secondary" color="warning">
+              {t('sends.earlierVersion')}
+            </Typography>
+          )}
         </Stack>
-        <SendStateBadge sendState={sendState} />
+        <SendStateBadge sendState={status} />
       </Row>
-      {isRetryable && failureReason && (
+      {failureKey && (
         <Banner
-          tone="danger"
-          message={t(`sends.failure.${failureReason}`, { dailyLimit: REPORT_DAILY_LIMIT })}
+          tone={mayBeDelivered ? 'warning' : 'danger'}
+          message={t(`sends.failure.${failureKey}`, { dailyLimit: REPORT_DAILY_LIMIT })}
         />
       )}
-      {isOutdated && <Banner tone="warning" message={t('sends.outdated')} />}
       {writeError && <Banner tone="danger" message={writeError} />}
-      {isRemovable && (
-        <Columns>
-          <Button
-            label={t('sends.remove')}
-            aria-label={t('sends.removeLabel', { email })}
-            variant="dangerText"
-            onPress={removeSend}
-          />
-          {isRetryable && (
-            <Button
-              label={t('common:retry')}
-              aria-label={t('sends.retryLabel', { email })}
-              variant="secondary"
-              icon="refresh"
-              onPress={retrySend}
-            />
-          )}
-        </Columns>
+      {isRetryable && (
+        <Button
+          label={t(mayBeDelivered ? 'sends.sendAgain' : 'sends.retry')}
+          aria-label={t(mayBeDelivered ? 'sends.sendAgainLabel' : 'sends.retryLabel', { email })}
+          variant="secondary"
+          icon="refresh"
+          onPress={() => commitWrite((writer) => requeueReport(writer, id))}
+        />
+      )}
+      {failureKey && !isRetryable && (
+        <Button
+          label={t('sends.emailCurrent')}
+          aria-label={t('sends.emailCurrentLabel', { email })}
+          variant="secondary"
+          onPress={() => navigation.navigate('EmailReport', { sessionId, replacedReportId: id })}
+        />
+      )}
+      {status !== 'sent' && (
+        <DestructiveButton
+          label={t('sends.remove')}
+          aria-label={t('sends.removeLabel', { email })}
+          title={t('sends.removeTitle')}
+          message={t(mayBeDelivered ? 'sends.removeUncertain' : 'sends.removeUnsent', { email })}
+          confirmLabel={t('sends.removeConfirm')}
+          operation={(writer) => writer.deleteRecord('report', id)}
+        />
       )}
     </Card>
   );

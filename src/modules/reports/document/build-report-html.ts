@@ -23,23 +23,38 @@ import {
   TOP_MARGIN_PX,
 } from '@/src/modules/reports/document/page-metrics';
 import type { ReportBody } from '@/src/modules/reports/document/report-body';
+import { buildNotice } from '@/src/modules/reports/document/result-blocks';
 import { buildSpirometryBody } from '@/src/modules/reports/document/spirometry-body';
 import { STYLESHEET } from '@/src/modules/reports/document/stylesheet';
-import type { ReportSnapshot } from '@/src/modules/reports/report-snapshot';
+import { getReportedTest, type ReportSnapshot } from '@/src/modules/reports/report-snapshot';
+import type { SessionType } from '@/src/records/session';
 import { html, type Html } from '@/src/shared/format/html';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import { isolateDirection } from '@/src/shared/format/text-direction';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
+import { summarizeHistory } from '@/src/shared/presentation/session/history';
+import { buildOutdatedNotices } from '@/src/shared/presentation/session/outdated-notices';
 
 const PARAGRAPHS_PER_BLOCK = 8;
-const PAGE_NUMBER_WIDTH_PX = 150;
+const PAGE_NUMBER_WIDTH_PX = 250;
 
 const translate = getTranslator('reports');
 
-function buildBody({ details, comparison, units }: ReportSnapshot): ReportBody {
+/** A pre or post session uses its entry only when its bronchodilator test is missing. */
+const SESSION_BODY_BUILDERS: Record<SessionType, (snapshot: ReportSnapshot) => ReportBody> = {
+  forced: buildSpirometryBody,
+  bd_pre: buildSpirometryBody,
+  bd_post: buildSpirometryBody,
+  slow: buildSpirometryBody,
+  peak: buildSpirometryBody,
+  oximetry: ({ details }) => buildOximetryBody(details),
+};
+
+function buildBody(snapshot: ReportSnapshot): ReportBody {
+  const { details, comparison, units } = snapshot;
   if (comparison) return buildBronchodilatorBody(comparison, units);
-  if (details.session.type === 'oximetry') return buildOximetryBody(details);
-  return buildSpirometryBody(details, units);
+  return SESSION_BODY_BUILDERS[details.session.type](snapshot);
 }
 
 /** Returns several blocks for a comment of many lines, so that it can span pages. */
@@ -48,16 +63,20 @@ function buildCommentBlocks(comment: string | null): Block[] {
   const [first, ...others] = comment
     .trim()
     .split(/\s*\n\s*/)
-    .map((paragraph) => buildText(paragraph));
+    .map((paragraph) => buildText(isolateDirection(paragraph)));
   const paragraphs = [buildSection(translate('document.comment'), first), ...others];
   return splitIntoGroups(paragraphs, PARAGRAPHS_PER_BLOCK).map((group) => stackBlocks(group));
 }
 
 function listBlocks(snapshot: ReportSnapshot, body: ReportBody, title: string): Block[] {
+  const test = getReportedTest(snapshot);
+  const history = summarizeHistory(test, snapshot.units);
   const blocks = [
     buildLetterhead(snapshot, title),
     buildPatientBlock(snapshot),
+    ...buildOutdatedNotices(test, snapshot.patient, snapshot.units).map(buildNotice),
     ...body.blocks.filter((block) => block !== null),
+    ...(history === null ? [] : [buildText(history)]),
     ...buildCommentBlocks(body.comment),
   ];
   // The signature joins the last block, so that it is never alone on a page.
@@ -70,6 +89,7 @@ function listBlocks(snapshot: ReportSnapshot, body: ReportBody, title: string): 
 
 function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string): Html[] {
   const identityLine = formatIdentityLine(snapshot.patient);
+  const { algorithmVersion } = snapshot.details.session;
   const footnote = buildText(body.footnote, 'caption');
   const identity = buildText(identityLine, 'caption', CONTENT_WIDTH_PX - PAGE_NUMBER_WIDTH_PX);
   const footerHeightPx = TABLE_ROW_SPACING_PX + footnote.heightPx + identity.heightPx;
@@ -81,7 +101,7 @@ function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string):
 
   return pages.map((pageBlocks, pageIndex) => {
     const pageLabel = [
-      translate('document.appVersion', { version: APP_VERSION }),
+      translate('document.appVersion', { version: APP_VERSION, algorithmVersion }),
       translate('document.page', { pageNumber: pageIndex + 1, pageCount: pages.length }),
     ].join(SEPARATOR);
     return html`<section class="page">

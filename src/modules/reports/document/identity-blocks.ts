@@ -18,6 +18,7 @@ import type { ReportSnapshot } from '@/src/modules/reports/report-snapshot';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { html } from '@/src/shared/format/html';
 import { formatFullName } from '@/src/shared/format/patient-text';
+import { isolateDirection } from '@/src/shared/format/text-direction';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { buildSessionRows } from '@/src/shared/presentation/session/session-rows';
@@ -67,7 +68,10 @@ export function buildSignatureBlock({ clinician }: ReportSnapshot): Block {
     translateAuth(`professions.${clinician.profession}`),
     translate('document.licence', { licenceNo: clinician.licenceNo }),
   ];
-  const field = { label: translate('document.clinician'), value: credentials.join(SEPARATOR) };
+  const field = {
+    label: translate('document.clinician'),
+    value: credentials.map(isolateDirection).join(SEPARATOR),
+  };
   return buildColumns(buildFields([field], 1, COLUMN_WIDTH_PX), {
     content: html`<div class="signature caption">
       <p>${translate('document.signature')}</p>

@@ -1,3 +1,4 @@
+import { buildChangeBlock } from '@/src/modules/reports/document/change-block';
 import {
   buildChartBlock,
   buildZScoreSection,
@@ -19,6 +20,7 @@ import {
   buildNotice,
 } from '@/src/modules/reports/document/result-blocks';
 import { buildTable } from '@/src/modules/reports/document/table-block';
+import type { ReportSnapshot } from '@/src/modules/reports/report-snapshot';
 import { findResult } from '@/src/records/result';
 import type { SessionDetails } from '@/src/records/session-details';
 import { buildFlowVolumeChart } from '@/src/shared/charts/flow-volume-chart';
@@ -70,7 +72,7 @@ function buildSpirogram(details: SessionDetails, units: Units): Block | null {
 }
 
 /** For a forced, slow or peak flow session. */
-export function buildSpirometryBody(details: SessionDetails, units: Units): ReportBody {
+export function buildSpirometryBody({ details, changes, units }: ReportSnapshot): ReportBody {
   const model = presentSpirometry(details, units);
   const preTest = buildSection(
     translate('document.preTest'),
@@ -89,6 +91,7 @@ export function buildSpirometryBody(details: SessionDetails, units: Units): Repo
       buildHeadline(model.headline),
       ...model.notices.map(buildNotice),
       details.results.length > 0 ? results : null,
+      buildChangeBlock(changes, units),
       buildForcedCurves(details, model.furtherParameterRows, units),
       buildSpirogram(details, units),
       buildSection(translate('document.trials'), buildTable(model.trialTable)),

@@ -5,7 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useAccount } from '@/src/modules/auth/account-context';
+import { RecentRecipients } from '@/src/modules/reports/components/RecentRecipients';
 import { VerificationBanner } from '@/src/modules/reports/components/VerificationBanner';
+import { wasMoved } from '@/src/modules/reports/recent-recipients';
 import { MissingReportDataError } from '@/src/modules/reports/report-snapshot';
 import { ReportSizeError } from '@/src/modules/reports/reports-repository';
 import { useIsSenderUnverified } from '@/src/modules/reports/use-is-sender-unverified';
@@ -32,8 +34,6 @@ import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
-const formSchema = z.object({ sentTo: buildEmailSchema() });
-
 function getFailureKey(error: Error): 'email.tooLarge' | 'notDownloaded' | 'email.failed' {
   if (error instanceof ReportSizeError) return 'email.tooLarge';
   return error instanceof MissingReportDataError ? 'notDownloaded' : 'email.failed';
@@ -57,16 +57,20 @@ export function EmailReportScreen({
   navigation,
   route,
 }: RootScreenProps<'EmailReport'>): ReactElement {
+  const { sessionId, replacedReportId } = route.params;
   const { t } = useTranslation('reports');
   const account = useAccount();
   const isOnline = useIsOnline();
   const isUnverified = useIsSenderUnverified();
-  const session = useRecord('session', route.params.sessionId);
+  const session = useRecord('session', sessionId);
   const patient = useRecord('patient', session?.patientId);
-  const { mutate, isPending, error } = useQueueReport(route.params.sessionId);
+  const replacedReport = useRecord('report', replacedReportId);
+  const isMoved = Boolean(replacedReport && session && wasMoved(session));
+  const { mutate, isPending, error } = useQueueReport(sessionId, replacedReportId);
   const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { sentTo: '' },
+    resolver: zodResolver(z.object({ sentTo: buildEmailSchema() })),
+    // After a move, the earlier recipient may belong to the former patient.
+    defaultValues: { sentTo: replacedReport && !isMoved ? replacedReport.sentTo : '' },
   });
   // Leaving does not stop a report that is being prepared, so there is nothing to discard then.
   const guard = useDiscardGuard(formState.isDirty && !isPending && patient !== null);
@@ -74,6 +78,10 @@ export function EmailReportScreen({
   function closeScreen(): void {
     guard.allowLeave();
     navigation.goBack();
+  }
+
+  function selectRecipient(email: string): void {
+    setValue('sentTo', email, { shouldValidate: true });
   }
 
   if (!session || !patient) {
@@ -104,6 +112,9 @@ export function EmailReportScreen({
       <VerificationBanner />
       {!isOnline && <Banner tone="neutral" icon="cloud-off" message={t('email.offline')} />}
       {error && <Banner tone="danger" message={t(getFailureKey(error))} />}
+      {isMoved && (
+        <Banner tone="warning" message={t('email.moved', { email: replacedReport?.sentTo })} />
+      )}
       <Card>
         <FormTextField
           control={control}
@@ -116,10 +127,11 @@ export function EmailReportScreen({
           <Button
             label={t('email.usePatientAddress')}
             variant="secondary"
-            onPress={() => setValue('sentTo', patientEmail, { shouldValidate: true })}
+            onPress={() => selectRecipient(patientEmail)}
           />
         )}
       </Card>
+      <RecentRecipients onSelect={selectRecipient} />
       <AttachmentCard session={session} />
       <Typography variant="secondary">{t('email.privacy', { email: account.email })}</Typography>
       <DiscardGuard guard={guard} />
