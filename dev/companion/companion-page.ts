@@ -5,6 +5,7 @@ import type {
 } from '@/dev/companion/companion-state';
 import { PAGE_STYLE } from '@/dev/companion/page-style';
 import { formatRepeatDays } from '@/src/modules/reminders/reminder-days';
+import { getLinkCode } from '@/src/records/companion';
 import type { Patient } from '@/src/records/patient';
 import { formatDateTime } from '@/src/shared/format/dates';
 import { html, type Html } from '@/src/shared/format/html';
@@ -39,10 +40,10 @@ function renderList(title: string, lines: string[]): Html {
 
 function renderDeliveries(state: CompanionState, patient: Patient): Html[] {
   const reminders = [...state.reminders.values()].filter(
-    ({ patientId }) => patientId === patient.id,
+    ({ patientId }) => patientId === getLinkCode(patient),
   );
   const messages = [...state.messages.values()]
-    .filter(({ patientId }) => patientId === patient.id)
+    .filter(({ patientId }) => patientId === getLinkCode(patient))
     .sort((left, right) => left.sentAt.localeCompare(right.sentAt));
   return [
     renderList('Delivered reminders', reminders.map(formatReminder)),
@@ -53,6 +54,7 @@ function renderDeliveries(state: CompanionState, patient: Patient): Html[] {
 function renderForm(action: string, patient: Patient | undefined, controls: Html): Html {
   return html`<form method="post" action="${action}">
     <input type="hidden" name="patientId" value="${patient?.id}" />
+    <input type="hidden" name="linkCode" value="${patient && getLinkCode(patient)}" />
     ${controls}
   </form>`;
 }
@@ -73,7 +75,10 @@ function renderPatientPicker(patients: Patient[], selectedPatient: Patient): Htm
         </select></label
       >
     </form>
-    <p>${selectedPatient.companionLinked ? 'Linked' : 'Not linked'} · code ${selectedPatient.id}</p>
+    <p>
+      ${selectedPatient.companionLinked ? 'Linked' : 'Not linked'} · code
+      ${getLinkCode(selectedPatient)}
+    </p>
   </section>`;
 }
 

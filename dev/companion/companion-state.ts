@@ -6,7 +6,7 @@ export type DeliveredReminder = Omit<
   'updatedAt' | 'deliveryState' | 'deliveryUpdatedAt'
 > & { revision: number };
 
-export type DeliveredMessage = Omit<Message, 'sender' | 'writtenAt'>;
+export type DeliveredMessage = Pick<Message, 'id' | 'ownerId' | 'patientId' | 'text' | 'sentAt'>;
 
 export type CompanionState = {
   /** While true, every delivery is answered with status 503. */

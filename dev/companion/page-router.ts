@@ -18,7 +18,7 @@ import { generatePatientFlow, type Lungs } from '@/test/fakes/device/simulated-p
 
 const HOME_TRIAL_COUNT = 3;
 
-type EventForm = { type: CompanionEvent['type']; patientId: string; text: string; lungs: Lungs };
+type EventForm = { type: CompanionEvent['type']; linkCode: string; text: string; lungs: Lungs };
 
 /** Ordering by sortKey excludes tombstones. */
 async function listPatients(): Promise<Patient[]> {
@@ -26,13 +26,13 @@ async function listPatients(): Promise<Patient[]> {
   return docs.flatMap((snapshot) => patientSchema.safeParse(snapshot.data()).data ?? []);
 }
 
-function buildFormEvent({ type, patientId, text, lungs }: EventForm): CompanionEvent {
-  if (type === 'link') return buildLinkEvent(patientId);
-  if (type === 'message') return buildMessageEvent(patientId, text);
+function buildFormEvent({ type, linkCode, text, lungs }: EventForm): CompanionEvent {
+  if (type === 'link') return buildLinkEvent(linkCode);
+  if (type === 'message') return buildMessageEvent(linkCode, text);
   const recordings = Array.from({ length: HOME_TRIAL_COUNT }, () =>
     generatePatientFlow({ lungs, manoeuvre: 'forced', seed: randomInt(2 ** 31) }),
   );
-  return buildHomeTestEvent(patientId, recordings);
+  return buildHomeTestEvent(linkCode, recordings);
 }
 
 /** Serves the page on which a developer acts as a patient. */

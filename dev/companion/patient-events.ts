@@ -4,6 +4,7 @@ import { DEV_PROJECT_ID, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 import { FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
 import type { CompanionEvent, HomeTestEvent } from '@/functions/src/companion/companion-event';
 import { FUNCTIONS_REGION } from '@/src/records/server-region';
+import { FLOW_SAMPLE_RATE_HZ } from '@/src/records/trial-fields';
 
 const EVENT_URL = `http://${LOOPBACK_HOST}:${PORTS.functions}/${DEV_PROJECT_ID}/${FUNCTIONS_REGION}/receiveCompanionEvent`;
 
@@ -27,6 +28,7 @@ export function buildHomeTestEvent(patientId: string, recordings: number[][]): H
     patientId,
     startedAt: new Date().toISOString(),
     deviceSerial: 'HOME-0001',
+    sampleRateHz: FLOW_SAMPLE_RATE_HZ,
     trials: recordings.map((flowSamples) => ({ flowSamples })),
   };
 }

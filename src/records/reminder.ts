@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { deliveryStateSchema, type DeliveryState } from '@/src/records/companion';
 import { createTextSchema, idSchema, instantSchema, ownedRecordSchema } from '@/src/records/fields';
 
 export const REMINDER_KINDS = ['test', 'medication', 'custom'] as const;
@@ -18,7 +19,7 @@ export const reminderSchema = ownedRecordSchema.extend({
   active: z.boolean(),
   updatedAt: instantSchema,
   /** Written only by the server: the outcome of delivering the revision deliveryUpdatedAt. */
-  deliveryState: z.enum(['delivered', 'failed']).nullable(),
+  deliveryState: deliveryStateSchema.nullable(),
   /** Written only by the server. Delivery is pending while this differs from updatedAt. */
   deliveryUpdatedAt: instantSchema.nullable(),
 });
@@ -26,7 +27,7 @@ export const reminderSchema = ownedRecordSchema.extend({
 export type Reminder = z.infer<typeof reminderSchema>;
 
 /** The outcome of delivering the reminder's current revision. */
-export function getDeliveryStatus(reminder: Reminder): 'pending' | 'delivered' | 'failed' {
+export function getDeliveryStatus(reminder: Reminder): DeliveryState | 'pending' {
   if (reminder.deliveryUpdatedAt !== reminder.updatedAt) return 'pending';
   return reminder.deliveryState ?? 'pending';
 }

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { startCompanionService, type CompanionService } from '@/dev/companion/companion-service';
-import { runScheduledRetry } from '@/dev/companion/run-scheduled-retry';
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
+import { runScheduledFunction } from '@/dev/scheduler/run-scheduled-function';
 import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
-import { pushMessage, pushReminder } from '@/functions/src/companion/delivery-triggers';
+import {
+  pushMessage,
+  pushReminder,
+  retryCompanionDeliveries,
+} from '@/functions/src/companion/delivery-triggers';
 import { firestore } from '@/functions/src/firebase-admin';
 import type { Reminder } from '@/src/records/reminder';
 import { createTombstone } from '@/src/records/server-documents';
@@ -14,6 +20,7 @@ import { readServerDocument, writeServerDocument } from '@/test/emulator/support
 import { waitUntil } from '@/test/emulator/support/wait-until';
 
 const LATER_INSTANT = '2026-06-02T09:00:00.000Z';
+const FEBRUARY_30 = '2026-02-30T09:00:00.000Z';
 
 let service: CompanionService;
 
@@ -28,6 +35,17 @@ async function isQueuedForRetry(path: string) {
   return (await firestore.doc(`companionRetries/${encodeURIComponent(path)}`).get()).exists;
 }
 
+/** The entry is the first in the queue. */
+async function queueForRetry(path: string, fields = {}) {
+  const entry = { reference: firestore.doc(path), attemptedAt: Timestamp.fromMillis(0), ...fields };
+  await firestore.doc(`companionRetries/${encodeURIComponent(path)}`).set(entry);
+}
+
+async function expectAbandoned(path: string) {
+  expect((await readServerDocument(path))?.deliveryState).toBe('abandoned');
+  expect(await isQueuedForRetry(path)).toBe(false);
+}
+
 async function createReminder(overrides: Partial<Reminder> = {}) {
   const reminder = buildReminder({ ownerId: randomUUID(), patientId: randomUUID(), ...overrides });
   await writeServerDocument(`reminders/${reminder.id}`, reminder);
@@ -38,6 +56,10 @@ async function createReminder(overrides: Partial<Reminder> = {}) {
 async function editReminder(reminder: Reminder, changes: Partial<Reminder>) {
   await firestore.doc(`reminders/${reminder.id}`).update(changes);
   await waitForOutcome({ ...reminder, ...changes });
+}
+
+function runScheduledRetry() {
+  return runScheduledFunction(retryCompanionDeliveries);
 }
 
 async function restoreServiceAndRetry() {
@@ -173,6 +195,43 @@ describe('while the companion service fails', () => {
     await restoreServiceAndRetry();
 
     expect(service.state.messages.get(message.id)?.text).toBe('Please repeat the test');
+  });
+
+  it('retries a reminder that is queued behind a malformed one', async () => {
+    const { id: malformedId } = await createReminder({ updatedAt: FEBRUARY_30 });
+    await queueForRetry(`reminders/${malformedId}`);
+    const { id } = await createReminder();
+
+    await restoreServiceAndRetry();
+
+    expect(service.state.reminders.has(id)).toBe(true);
+  });
+
+  it('drops the retry of a malformed reminder', async () => {
+    const { id } = await createReminder({ updatedAt: FEBRUARY_30 });
+    await queueForRetry(`reminders/${id}`);
+
+    await runScheduledRetry();
+
+    expect(await isQueuedForRetry(`reminders/${id}`)).toBe(false);
+  });
+
+  it('abandons a reminder whose content the service refuses', async () => {
+    const { id } = await createReminder();
+    jest.spyOn(global, 'fetch').mockResolvedValue(new Response(null, { status: 422 }));
+
+    await runScheduledRetry();
+
+    await expectAbandoned(`reminders/${id}`);
+  });
+
+  it('abandons a reminder whose retry period has expired', async () => {
+    const { id } = await createReminder();
+    await queueForRetry(`reminders/${id}`, { expiresAtMs: Date.now() - 1 });
+
+    await runScheduledRetry();
+
+    await expectAbandoned(`reminders/${id}`);
   });
 
   it('drops the retry of a reminder that was removed with its patient', async () => {

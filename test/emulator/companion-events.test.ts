@@ -10,6 +10,7 @@ import { firestore } from '@/functions/src/firebase-admin';
 import { createTombstone } from '@/src/records/server-documents';
 import { sessionSchema } from '@/src/records/session';
 import { trialSchema } from '@/src/records/trial';
+import { buildClinician } from '@/test/builders/clinician-builder';
 import {
   createServerPatient,
   readServerDocument,
@@ -80,6 +81,16 @@ describe('accepted events', () => {
     expect(trialSchema.array().parse(trials)).toHaveLength(2);
     expect(fvcResult?.value).toBeCloseTo(3.5, 2);
   });
+
+  it("grades a home test with the account's reference set", async () => {
+    const { id, ownerId } = await createLinkedPatient();
+    const clinician = buildClinician({ id: ownerId, refSet: 'GLI_GLOBAL' });
+    await writeServerDocument(`clinicians/${ownerId}`, clinician);
+
+    await postEvent(buildHomeTestEvent(id, [RECORDING]));
+
+    expect(await listSessions(id)).toMatchObject([{ equationSet: 'gli_global_2022' }]);
+  });
 });
 
 describe('repeated events', () => {
@@ -142,6 +153,14 @@ describe('refused events', () => {
     expect(response).toMatchObject({ httpStatus: 404, error: 'unknown_patient' });
   });
 
+  it('refuses a malformed patient with a status that is not retried', async () => {
+    const { id } = await createServerPatient(randomUUID(), { dob: '2026-13-45' });
+
+    const response = await postEvent(buildLinkEvent(id));
+
+    expect(response).toMatchObject({ httpStatus: 422, error: 'invalid_patient' });
+  });
+
   it('refuses a deleted patient', async () => {
     const patient = await createLinkedPatient();
     await writeServerDocument(`patients/${patient.id}`, createTombstone(patient));
@@ -174,7 +193,8 @@ describe('refused events', () => {
     ['an oversized message', buildMessageEvent('p1', 'a'.repeat(2001)), 'body.text'],
     ['a time without a zone', buildMessageEvent('p1', 'Hi', '2026-06-01T09:00:00'), 'writtenAt'],
     ['nine trials', buildHomeTestEvent('p1', new Array(9).fill([0])), 'body.trials'],
-    ['flow in L/min', buildHomeTestEvent('p1', [[0, 420]]), 'body.trials.0.flowSamples.1'],
+    ['50 Hz', { ...buildHomeTestEvent('p1', [[0]]), sampleRateHz: 50 }, 'body.sampleRateHz'],
+    ['flow in L/min', buildHomeTestEvent('p1', [[0, 420]]), 'body.trials.0.flowSamples'],
   ])('refuses %s and names the field', async (_, event, expectedField) => {
     const response = await postEvent(event);
 

@@ -4,35 +4,42 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { CompanionEvent } from '@/functions/src/companion/companion-event';
 import { EventRefusal } from '@/functions/src/companion/event-refusal';
-import { gradeHomeTest } from '@/functions/src/companion/grade-home-test';
+import { linkCodes } from '@/functions/src/companion/link-codes';
+import { writeHomeTest } from '@/functions/src/companion/write-home-test';
 import { firestore } from '@/functions/src/firebase-admin';
-import { addServerTimestamp, writeSessionDetails } from '@/functions/src/server-writes';
+import { addServerTimestamp } from '@/functions/src/server-writes';
+import { getLinkCode } from '@/src/records/companion';
 import type { Message } from '@/src/records/message';
 import { patientSchema, type Patient } from '@/src/records/patient';
 import { getDocumentPath, getMessagesPath, isTombstone } from '@/src/records/server-documents';
 
-/** One document for each applied event. It outlives the event's record, but not the patient. */
+/** One document for each applied event. It is deleted with the patient, not with the event's record. */
 export const EVENT_RECEIPTS_COLLECTION = 'companionEvents';
 
-/** Returns null for a missing or deleted patient, and for one whose account is being deleted. */
+/** Returns null for a revoked linkCode, a missing or deleted patient, and a deleted account. */
 async function findActivePatient(
   transaction: Transaction,
-  patientId: string,
+  linkCode: string,
 ): Promise<Patient | null> {
+  const patientId = (await transaction.get(linkCodes.doc(linkCode))).get('patientId') ?? linkCode;
   const snapshot = await transaction.get(firestore.doc(getDocumentPath('patient', patientId)));
   if (!snapshot.exists || isTombstone(snapshot.data())) return null;
-  const patient = patientSchema.parse(snapshot.data());
+  const { data: patient } = patientSchema.safeParse(snapshot.data());
+  // Status 500 would make the service repeat the event indefinitely.
+  if (!patient) {
+    throw new EventRefusal('invalid_patient', `The record of patientId "${linkCode}" is malformed`);
+  }
   const deletionRequest = await transaction.get(
     firestore.doc(getDocumentPath('deletionRequest', patient.ownerId)),
   );
-  return deletionRequest.exists ? null : patient;
+  return getLinkCode(patient) === linkCode && !deletionRequest.exists ? patient : null;
 }
 
-function writeEventRecords(
+async function writeEventRecords(
   transaction: Transaction,
   event: CompanionEvent,
   patient: Patient,
-): void {
+): Promise<void> {
   switch (event.type) {
     case 'link': {
       const reference = firestore.doc(getDocumentPath('patient', patient.id));
@@ -56,7 +63,7 @@ function writeEventRecords(
       return;
     }
     case 'home_test':
-      writeSessionDetails(transaction, gradeHomeTest(event, patient, new Date()));
+      await writeHomeTest(transaction, event, patient);
   }
 }
 
@@ -68,15 +75,18 @@ export function applyEvent(event: CompanionEvent): Promise<'accepted' | 'duplica
   return firestore.runTransaction(async (transaction) => {
     const patient = await findActivePatient(transaction, patientId);
     if (!patient) {
-      throw new EventRefusal('unknown_patient', `patientId "${patientId}" is unknown or deleted`);
+      throw new EventRefusal(
+        'unknown_patient',
+        `patientId "${patientId}" is unknown, revoked or deleted`,
+      );
     }
     if (event.type !== 'link' && !patient.companionLinked) {
       throw new EventRefusal('patient_not_linked', `patientId "${patientId}" has no link event`);
     }
     if ((await transaction.get(receipt)).exists) return 'duplicate';
 
-    writeEventRecords(transaction, event, patient);
-    transaction.create(receipt, { ownerId: patient.ownerId, patientId });
+    await writeEventRecords(transaction, event, patient);
+    transaction.create(receipt, { ownerId: patient.ownerId, patientId: patient.id });
     return 'accepted';
   });
 }

@@ -12,7 +12,16 @@ export type CompanionRequest = {
   body?: object;
 };
 
-/** Rejects unless the companion service answers with a 2xx status within the timeout. */
+export class CompanionStatusError extends Error {
+  constructor(
+    requestLine: string,
+    readonly httpStatus: number,
+  ) {
+    super(`${requestLine} returned status ${httpStatus}`);
+  }
+}
+
+/** Rejects unless the companion service responds with a 2xx status within the timeout. */
 export async function sendCompanionRequest(request: CompanionRequest): Promise<void> {
   const { method, ownerId, path, revision = 0, body } = request;
   const resourcePath = `/clinicians/${ownerId}${path}`;
@@ -24,10 +33,10 @@ export async function sendCompanionRequest(request: CompanionRequest): Promise<v
       'Idempotency-Key': `${method}:${resourcePath}:${revision}`,
     },
     body: JSON.stringify(body),
-    // A redirect would send patient data to an address that nobody configured.
+    // A redirect would send patient data to a URL other than COMPANION_URL.
     redirect: 'error',
     signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
   });
   await response.body?.cancel();
-  if (!response.ok) throw new Error(`${method} ${resourcePath} returned status ${response.status}`);
+  if (!response.ok) throw new CompanionStatusError(`${method} ${resourcePath}`, response.status);
 }

@@ -9,9 +9,6 @@ import {
   MAX_TRIAL_COUNT,
 } from '@/src/records/trial-fields';
 
-/** Firestore throws on a document id of this form. */
-const RESERVED_ID_PATTERN = /^__.*__$/;
-
 /** Any RFC 3339 time, converted to the stored format. */
 const timestampSchema = z.iso
   .datetime({ offset: true })
@@ -20,7 +17,8 @@ const timestampSchema = z.iso
 
 const eventFieldsSchema = z.object({
   eventId: idSchema,
-  patientId: idSchema.refine((id) => !RESERVED_ID_PATTERN.test(id)),
+  /** The patient's link code. */
+  patientId: idSchema,
 });
 
 const homeTestEventSchema = eventFieldsSchema.extend({

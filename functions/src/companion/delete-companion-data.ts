@@ -1,5 +1,6 @@
 import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
 import { sendCompanionRequest } from '@/functions/src/companion/companion-client';
+import { linkCodes } from '@/functions/src/companion/link-codes';
 import { firestore } from '@/functions/src/firebase-admin';
 import { COLLECTIONS, getMessagesPath, SUBCOLLECTIONS } from '@/src/records/server-documents';
 
@@ -19,13 +20,23 @@ async function hasCompanionData({ ownerId, patientId }: DeletionScope): Promise<
   return snapshots.some((snapshot) => !snapshot.empty);
 }
 
+async function deleteLinkCodes(ownerId: string, patientId: string): Promise<void> {
+  const { docs } = await linkCodes.where('patientId', '==', patientId).get();
+  for (const { id, ref } of docs) {
+    await sendCompanionRequest({ method: 'DELETE', ownerId, path: `/patients/${id}` });
+    await ref.delete();
+  }
+}
+
 /**
  * Cancels the reminders in scope at the companion service, and erases its messages and links.
- * Call it before deleting the documents, which show whether the service holds anything. Rejects
- * if the service does not confirm.
+ * Call it before deleting the documents that hasCompanionData reads. Rejects if the service does
+ * not confirm.
  */
 export async function deleteCompanionData(scope: DeletionScope): Promise<void> {
+  const { ownerId, patientId } = scope;
+  if (patientId) await deleteLinkCodes(ownerId, patientId);
   if (!(await hasCompanionData(scope))) return;
-  const path = scope.patientId ? `/patients/${scope.patientId}` : '';
-  await sendCompanionRequest({ method: 'DELETE', ownerId: scope.ownerId, path });
+  const path = patientId ? `/patients/${patientId}` : '';
+  await sendCompanionRequest({ method: 'DELETE', ownerId, path });
 }

@@ -2,7 +2,7 @@ import { and, count, countDistinct, eq, type Column, type SQL } from 'drizzle-or
 
 import type { Database } from '@/src/lib/database/database-driver';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { messages } from '@/src/lib/database/tables';
+import { messages, patients } from '@/src/lib/database/tables';
 
 const isUnread = and(eq(messages.sender, 'patient'), eq(messages.isRead, false));
 
@@ -23,15 +23,17 @@ export function countUnreadConversations(database: Database): number {
   const [{ conversationCount }] = database
     .select({ conversationCount: countDistinct(messages.patientId) })
     .from(messages)
+    .innerJoin(patients, eq(patients.id, messages.patientId))
     .where(isUnread)
     .all();
   return conversationCount;
 }
 
 export function markConversationRead(writer: RecordWriter, patientId: string): void {
-  writer.database
-    .update(messages)
-    .set({ isRead: true })
+  const unreadRows = writer.database
+    .select({ record: messages.record })
+    .from(messages)
     .where(buildUnreadCondition(patientId))
-    .run();
+    .all();
+  for (const { record } of unreadRows) writer.saveRecord('message', { ...record, isRead: true });
 }

@@ -10,10 +10,6 @@ import {
 import { useStore } from '@/src/shared/store/store-context';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 
-function useUnreadMessageCount(patientId: string): number {
-  return useLocalQuery(countUnreadMessages, patientId);
-}
-
 export function useUnreadConversationCount(): number {
   return useLocalQuery(countUnreadConversations);
 }
@@ -30,7 +26,7 @@ function useIsAppVisible(): boolean {
 /** Marks the patient's messages as read while the screen is focused and the app is visible. */
 export function useMarkConversationRead(patientId: string): void {
   const store = useStore();
-  const unreadCount = useUnreadMessageCount(patientId);
+  const unreadCount = useLocalQuery(countUnreadMessages, patientId);
   const isFocused = useIsFocused();
   const isAppVisible = useIsAppVisible();
 

@@ -7,37 +7,36 @@ import { getTranslator } from '@/src/shared/i18n/i18n';
 
 const t = getTranslator('reminders');
 
-export const reminderFormSchema = z.object({
-  kind: z.enum(REMINDER_KINDS),
-  timeLocal: buildTimeSchema(),
-  days: z
-    .array(z.int())
-    .min(1, t('form.daysRequired'))
-    .transform((days) => [...days].sort((left, right) => left - right)),
-  message: buildTextSchema({
-    maxLength: REMINDER_MESSAGE_MAX_LENGTH,
-    requiredMessage: t('form.messageRequired'),
-  }),
-  active: z.boolean(),
-});
+export type ReminderFormValues = Pick<
+  Reminder,
+  'kind' | 'timeLocal' | 'days' | 'message' | 'active'
+>;
 
-export type ReminderFormValues = z.output<typeof reminderFormSchema>;
+export function buildReminderFormSchema(): z.ZodType<ReminderFormValues, ReminderFormValues> {
+  return z.object({
+    kind: z.enum(REMINDER_KINDS),
+    timeLocal: buildTimeSchema(),
+    days: z
+      .array(z.int())
+      .min(1, t('form.daysRequired'))
+      .transform((days) => [...days].sort((left, right) => left - right)),
+    message: buildTextSchema({
+      maxLength: REMINDER_MESSAGE_MAX_LENGTH,
+      requiredMessage: t('form.messageRequired'),
+    }),
+    active: z.boolean(),
+  });
+}
 
-export const DEFAULT_MESSAGES: Record<Reminder['kind'], string> = {
-  test: t('defaultMessages.test'),
-  medication: t('defaultMessages.medication'),
-  custom: '',
-};
-
-const NEW_REMINDER_VALUES: ReminderFormValues = {
-  kind: 'test',
-  timeLocal: '08:00',
-  days: [...WEEK_DAYS],
-  message: DEFAULT_MESSAGES.test,
-  active: true,
-};
+export function getDefaultMessage(kind: Reminder['kind']): string {
+  return kind === 'custom' ? '' : t(`defaultMessages.${kind}`);
+}
 
 export function getInitialValues(reminder: Reminder | null): ReminderFormValues {
-  const { kind, timeLocal, days, message, active } = reminder ?? NEW_REMINDER_VALUES;
+  if (reminder === null) {
+    const message = getDefaultMessage('test');
+    return { kind: 'test', timeLocal: '08:00', days: [...WEEK_DAYS], message, active: true };
+  }
+  const { kind, timeLocal, days, message, active } = reminder;
   return { kind, timeLocal, days: WEEK_DAYS.filter((day) => days.includes(day)), message, active };
 }

@@ -1,4 +1,5 @@
 import { startCompanionService, type CompanionService } from '@/dev/companion/companion-service';
+import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
 import type { StoredRecords } from '@/src/lib/database/record-types';
 import { waitUntil } from '@/test/emulator/support/wait-until';
 
@@ -11,6 +12,7 @@ export function setUpCompanionService() {
   }
 
   beforeAll(async () => {
+    Object.assign(process.env, FUNCTION_PARAMETERS, FUNCTION_SECRETS);
     service = await startCompanionService();
   });
   afterEach(() => setFailing(false));
@@ -18,6 +20,7 @@ export function setUpCompanionService() {
 
   return {
     setFailing,
+    getState: () => service.state,
     hasReminder: (reminderId: string) => service.state.reminders.has(reminderId),
     waitForDelivery: ({ reminder, message }: StoredRecords) =>
       waitUntil(

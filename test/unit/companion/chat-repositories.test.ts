@@ -114,13 +114,12 @@ describe('unread messages', () => {
     ]);
   });
 
-  it('keeps a message read when the sync stores it again', () => {
-    storeMessages({ id: 'message-1', sender: 'patient' });
-    markRead('patient-1');
+  it.each([true, false])('keeps the local mark %s when a 1.0.0 server copy is stored', (isRead) => {
+    storeMessages({ id: 'message-1', sender: 'patient', isRead });
 
-    storeMessages({ id: 'message-1', sender: 'patient' });
+    storeMessages({ id: 'message-1', sender: 'patient', isRead: null });
 
-    expect(countUnreadMessages(store.database, 'patient-1')).toBe(0);
+    expect(countUnreadMessages(store.database, 'patient-1')).toBe(isRead ? 0 : 1);
   });
 
   it('counts each unread conversation once, and no conversation that was read', () => {

@@ -6,7 +6,7 @@ import { useHasListenerError } from '@/src/modules/sync/use-has-listener-error';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { Banner } from '@/src/shared/ui/Banner';
 
-/** Says why messages are not being exchanged. ConnectionBanner covers sign-in and upload failures. */
+/** Shows the offline state and listener errors. ConnectionBanner covers sign-in and upload failures. */
 export function ChatConnectionBanner(): ReactElement {
   const { t } = useTranslation('chat');
   const isOnline = useIsOnline();

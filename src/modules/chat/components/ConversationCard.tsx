@@ -1,4 +1,4 @@
-import { isToday } from 'date-fns/isToday';
+import { isSameDay } from 'date-fns/isSameDay';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,9 +10,13 @@ import { Badge } from '@/src/shared/ui/Badge';
 import { ListCard } from '@/src/shared/ui/ListCard';
 import { Typography } from '@/src/shared/ui/Typography';
 
-type ConversationCardProps = { conversation: Conversation; onPress: () => void };
+type ConversationCardProps = { conversation: Conversation; now: Date; onPress: () => void };
 
-export function ConversationCard({ conversation, onPress }: ConversationCardProps): ReactElement {
+export function ConversationCard({
+  conversation,
+  now,
+  onPress,
+}: ConversationCardProps): ReactElement {
   const { t } = useTranslation('chat');
   const { patient, unreadCount } = conversation;
   const { sender, text, sentAt } = conversation.lastMessage;
@@ -27,7 +31,7 @@ export function ConversationCard({ conversation, onPress }: ConversationCardProp
       trailing={
         <>
           <Typography variant="caption">
-            {isToday(sentAt) ? formatTime(sentAt) : formatCalendarDate(sentAt)}
+            {isSameDay(sentAt, now) ? formatTime(sentAt) : formatCalendarDate(sentAt)}
           </Typography>
           {unreadCount > 0 && <Badge tone="primary" label={t('unread', { count: unreadCount })} />}
         </>

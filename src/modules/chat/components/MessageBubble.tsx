@@ -3,33 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useSyncState } from '@/src/modules/sync/use-sync-state';
+import { useDeliveryStatus } from '@/src/modules/chat/use-delivery-status';
 import type { Message } from '@/src/records/message';
 import { formatDateTime, formatTime } from '@/src/shared/format/dates';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
-import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { colors, radii, spacing } from '@/src/shared/theme/tokens';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-/** A patient's message that arrived at least this late also shows when it was written. */
+/** A message whose sentAt is at least this long after writtenAt shows both times. */
 const LATE_ARRIVAL_MINUTES = 10;
-
-function useSendStatus(messageId: string): 'sent' | 'offline' | 'failed' | 'pending' {
-  const syncState = useSyncState('message', messageId);
-  const isOnline = useIsOnline();
-  if (syncState === 'synced') return 'sent';
-  if (!isOnline) return 'offline';
-  return syncState === 'error' ? 'failed' : 'pending';
-}
 
 export function MessageBubble({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation('chat');
   const { sender, text, sentAt, writtenAt } = message;
-  const sendStatus = useSendStatus(message.id);
+  const status = useDeliveryStatus(message);
+  const isUndelivered = status === 'failed' || status === 'abandoned';
 
   const details = [formatTime(sentAt)];
-  if (sender === 'clinician') details.push(t(`status.${sendStatus}`));
+  if (status) details.push(t(`status.${status}`));
   if (writtenAt && differenceInMinutes(sentAt, writtenAt) >= LATE_ARRIVAL_MINUTES) {
     details.push(t('writtenAt', { dateTime: formatDateTime(writtenAt) }));
   }
@@ -43,7 +35,7 @@ export function MessageBubble({ message }: { message: Message }): ReactElement {
       style={[styles.bubble, styles[sender]]}
     >
       <Typography selectable>{text}</Typography>
-      <Typography variant="caption" color={sendStatus === 'failed' ? 'danger' : 'textSecondary'}>
+      <Typography variant="caption" color={isUndelivered ? 'danger' : 'textSecondary'}>
         {details.join(SEPARATOR)}
       </Typography>
     </Stack>

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { insertClinicianMessage } from '@/src/modules/chat/messages-repository';
 import { MESSAGE_MAX_LENGTH } from '@/src/records/message';
 import { buildTextSchema } from '@/src/shared/format/field-schemas';
-import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useStore } from '@/src/shared/store/store-context';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { sizes } from '@/src/shared/theme/tokens';
@@ -17,11 +16,6 @@ import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
-const messageTextSchema = buildTextSchema({
-  maxLength: MESSAGE_MAX_LENGTH,
-  requiredMessage: getTranslator('chat')('composer.required'),
-});
-
 type MessageComposerProps = { patientId: string; onSent: () => void };
 
 export function MessageComposer({ patientId, onSent }: MessageComposerProps): ReactElement {
@@ -29,8 +23,6 @@ export function MessageComposer({ patientId, onSent }: MessageComposerProps): Re
   const store = useStore();
   const { commitWrite, writeError } = useLocalWrite();
   const [draft, setDraft] = useState('');
-  // Both presses of a double tap before the next render write the same message.
-  const [messageId, setMessageId] = useState(() => store.createId());
   const [validationError, setValidationError] = useState<string>();
   const guard = useDiscardGuard(draft.trim() !== '');
   const error = validationError ?? writeError;
@@ -42,15 +34,18 @@ export function MessageComposer({ patientId, onSent }: MessageComposerProps): Re
 
   function startNextDraft(): void {
     setDraft('');
-    setMessageId(store.createId());
     onSent();
   }
 
   function sendMessage(): void {
-    const result = messageTextSchema.safeParse(draft);
+    const textSchema = buildTextSchema({
+      maxLength: MESSAGE_MAX_LENGTH,
+      requiredMessage: t('composer.required'),
+    });
+    const result = textSchema.safeParse(draft);
     setValidationError(result.error?.issues[0].message);
     if (!result.success) return;
-    const fields = { id: messageId, patientId, text: result.data };
+    const fields = { id: store.createId(), patientId, text: result.data };
     commitWrite((writer) => insertClinicianMessage(writer, fields), startNextDraft);
   }
 

@@ -13,11 +13,13 @@ import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { KeyboardScrollView } from '@/src/shared/ui/KeyboardScrollView';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useNow } from '@/src/shared/ui/use-now';
 
 type MessageListProps = { patientId: string; ref: Ref<FlatList<Message>> };
 
 export function MessageList({ patientId, ref }: MessageListProps): ReactElement {
   const { t } = useTranslation('chat');
+  const now = useNow();
   const { items: messages, loadNextPage } = usePagedQuery(
     { pageSize: MESSAGE_PAGE_SIZE },
     listLatestMessages,
@@ -31,7 +33,7 @@ export function MessageList({ patientId, ref }: MessageListProps): ReactElement 
       <Stack style={styles.row}>
         {isFirstOfDay && (
           <Typography variant="captionStrong" align="center">
-            {formatRelativeDate(message.sentAt)}
+            {formatRelativeDate(message.sentAt, now)}
           </Typography>
         )}
         <MessageBubble message={message} />

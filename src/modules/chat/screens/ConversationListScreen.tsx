@@ -17,10 +17,12 @@ import { Button } from '@/src/shared/ui/Button';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ListSeparator } from '@/src/shared/ui/ListSeparator';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function ConversationListScreen(): ReactElement {
   const { t } = useTranslation('chat');
   const navigation = useNavigation<RootNavigation>();
+  const now = useNow();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const { items: conversations, loadNextPage } = usePagedQuery(
     { pageSize: CONVERSATION_PAGE_SIZE },
@@ -67,7 +69,11 @@ export function ConversationListScreen(): ReactElement {
           data={conversations}
           keyExtractor={({ patient }) => patient.id}
           renderItem={({ item }) => (
-            <ConversationCard conversation={item} onPress={() => openThread(item.patient)} />
+            <ConversationCard
+              conversation={item}
+              now={now}
+              onPress={() => openThread(item.patient)}
+            />
           )}
           ItemSeparatorComponent={ListSeparator}
           ListFooterComponent={ListSeparator}

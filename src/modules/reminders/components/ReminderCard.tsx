@@ -24,6 +24,7 @@ const DELIVERY_BADGES = {
   pending: { tone: 'neutral', icon: 'schedule' },
   delivered: { tone: 'success', icon: 'check' },
   failed: { tone: 'danger', icon: 'error-outline' },
+  abandoned: { tone: 'danger', icon: 'error-outline' },
 } as const;
 
 type ReminderCardProps = { reminder: Reminder; onPress: () => void };

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DAY_OPTIONS } from '@/src/modules/reminders/reminder-days';
-import { DEFAULT_MESSAGES, type ReminderFormValues } from '@/src/modules/reminders/reminder-form';
+import { listDayOptions } from '@/src/modules/reminders/reminder-days';
+import { getDefaultMessage, type ReminderFormValues } from '@/src/modules/reminders/reminder-form';
 import { REMINDER_KINDS, type Reminder } from '@/src/records/reminder';
 import { Card } from '@/src/shared/ui/Card';
 import { DividedCard } from '@/src/shared/ui/DividedCard';
@@ -22,10 +22,10 @@ export function ReminderFields({ form, timeZone }: ReminderFieldsProps): ReactEl
   const { field: kindField } = useController({ control, name: 'kind' });
   const { field: activeField } = useController({ control, name: 'active' });
 
-  /** The default message follows the kind; a message that the clinician typed stays. */
+  /** Replaces the message only while it equals the previous kind's default. */
   function changeKind(kind: Reminder['kind']): void {
-    if (form.getValues('message') === DEFAULT_MESSAGES[kindField.value]) {
-      form.setValue('message', DEFAULT_MESSAGES[kind]);
+    if (form.getValues('message') === getDefaultMessage(kindField.value)) {
+      form.setValue('message', getDefaultMessage(kind));
       form.clearErrors('message');
     }
     kindField.onChange(kind);
@@ -53,7 +53,7 @@ export function ReminderFields({ form, timeZone }: ReminderFieldsProps): ReactEl
           name="days"
           variant="multiChips"
           label={t('form.days')}
-          options={DAY_OPTIONS}
+          options={listDayOptions()}
         />
         <FormTextField
           control={control}

@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { DeletedPatient } from '@/src/modules/patients/components/DeletedPatient';
 import { ReminderFields } from '@/src/modules/reminders/components/ReminderFields';
 import {
+  buildReminderFormSchema,
   getInitialValues,
-  reminderFormSchema,
   type ReminderFormValues,
 } from '@/src/modules/reminders/reminder-form';
 import { insertReminder, saveReminderChanges } from '@/src/modules/reminders/reminders-repository';
@@ -35,7 +35,7 @@ function ReminderForm({ patient, reminder }: ReminderFormProps): ReactElement {
   const { createId } = useStore();
   const [initialReminder] = useState(reminder);
   const form = useForm({
-    resolver: zodResolver(reminderFormSchema),
+    resolver: zodResolver(buildReminderFormSchema()),
     defaultValues: getInitialValues(initialReminder),
   });
   const { guard, saveAndLeave, writeError } = useSaveAndLeave(form.formState.isDirty);
