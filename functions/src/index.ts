@@ -5,6 +5,8 @@ export {
   retryCompanionDeliveries,
 } from '@/functions/src/companion/delivery-triggers';
 export { receiveCompanionEvent } from '@/functions/src/companion/receive-companion-event';
+export { unlinkCompanion } from '@/functions/src/companion/unlink-companion';
+export { exportSessions } from '@/functions/src/export/export-sessions';
 export { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
 export { updateSearchKeys } from '@/functions/src/patients/update-search-keys';
 export { sendReport } from '@/functions/src/reports/send-report';
