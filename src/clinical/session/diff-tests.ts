@@ -69,6 +69,6 @@ export function diffTests(original: TestDetails, revised: TestDetails): SessionD
     const before = getValues(original.bdTest, details, revised.sessions[sessionIndex]);
     const after = getValues(revised.bdTest, revised.sessions[sessionIndex], details);
     const diff = filterDiff({ before, after }, (field) => !isEqual(before[field], after[field]));
-    return { ...diff, session: details.session };
+    return { ...diff, session: revised.sessions[sessionIndex].session };
   });
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CountdownRing } from '@/src/modules/bronchodilator/components/CountdownRing';
 import { EditDoseDialog } from '@/src/modules/bronchodilator/components/EditDoseDialog';
 import { EndTestButton } from '@/src/modules/bronchodilator/components/EndTestButton';
+import { ExactAlarmBanner } from '@/src/modules/bronchodilator/components/ExactAlarmBanner';
 import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLinks';
 import { StartPostDialog } from '@/src/modules/bronchodilator/components/StartPostDialog';
 import { useIsWaitComplete } from '@/src/modules/bronchodilator/use-countdown';
@@ -61,6 +62,7 @@ export function WaitStep({ bdTest, pre, waitText }: WaitStepProps): ReactElement
           </>
         )}
       </Card>
+      {!isComplete && <ExactAlarmBanner />}
       <ListCard
         title={waitText.dose}
         subtitle={t('dose.edit')}

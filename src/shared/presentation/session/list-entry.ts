@@ -1,8 +1,9 @@
 import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import type { BdTest } from '@/src/records/bd-test';
-import { GRADES, type Session } from '@/src/records/session';
+import type { ResultParam } from '@/src/records/result';
+import { GRADES, type Session, type SessionType } from '@/src/records/session';
 import { formatRelativeDate } from '@/src/shared/format/dates';
-import { formatQuantity, type Units } from '@/src/shared/format/units';
+import { formatQuantity, type DisplayUnit, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { getBdOutcome } from '@/src/shared/presentation/bronchodilator/comparison-format';
 import type { KeyValueModel, ListEntryModel } from '@/src/shared/presentation/display-models';
@@ -12,15 +13,22 @@ import { buildOximetryListValues } from '@/src/shared/presentation/oximetry/oxim
 const translate = getTranslator('results');
 const translateComparison = getTranslator('comparison');
 
-function buildValues(session: Session, units: Units): KeyValueModel[] {
-  const { type, summary, oximetryContext } = session;
-  if (oximetryContext) return buildOximetryListValues(session);
-  if (type === 'slow')
-    return [{ label: getParamLabel('VC'), value: formatQuantity(summary.vcL, units.volume) }];
-  if (type === 'peak')
-    return [{ label: getParamLabel('PEF'), value: formatQuantity(summary.pefLps, units.peakFlow) }];
-  return [{ label: getParamLabel('FEV1'), value: formatQuantity(summary.fev1L, units.volume) }];
+function buildValue(param: ResultParam, value: number | null, unit: DisplayUnit): KeyValueModel {
+  return { label: getParamLabel(param), value: formatQuantity(value, unit) };
 }
+
+function buildForcedValues({ summary }: Session, units: Units): KeyValueModel[] {
+  return [buildValue('FEV1', summary.fev1L, units.volume)];
+}
+
+const VALUE_BUILDERS: Record<SessionType, (session: Session, units: Units) => KeyValueModel[]> = {
+  forced: buildForcedValues,
+  bd_pre: buildForcedValues,
+  bd_post: buildForcedValues,
+  slow: ({ summary }, units) => [buildValue('VC', summary.vcL, units.volume)],
+  peak: ({ summary }, units) => [buildValue('PEF', summary.pefLps, units.peakFlow)],
+  oximetry: buildOximetryListValues,
+};
 
 function formatSubtitle(session: Session, now: Date): string {
   const parts = [
@@ -39,7 +47,7 @@ export function buildSessionListEntry(session: Session, units: Units, now: Date)
     title: getTestTitle(session, 'short'),
     subtitle: formatSubtitle(session, now),
     grade: session.grade,
-    values: buildValues(session, units),
+    values: VALUE_BUILDERS[session.type](session, units),
   };
 }
 

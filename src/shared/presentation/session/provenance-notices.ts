@@ -4,6 +4,7 @@ import type { Session } from '@/src/records/session';
 import { formatTime } from '@/src/shared/format/dates';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatDose } from '@/src/shared/presentation/bronchodilator/comparison-format';
+import { buildCalibrationNotices } from '@/src/shared/presentation/calibration/session-calibration';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
 import { formatDrugClasses } from '@/src/shared/presentation/session/pre-test-rows';
 
@@ -29,5 +30,8 @@ export function buildProvenanceNotices(session: Session): NoticeModel[] {
     const values = { dose: formatDose(priorDose), time: formatTime(priorDose.dosedAt) };
     texts.push(translate('notice.priorDose', values));
   }
-  return texts.map((text) => ({ text, tone: 'warning' }));
+  return [
+    ...buildCalibrationNotices(session),
+    ...texts.map((text): NoticeModel => ({ text, tone: 'warning' })),
+  ];
 }

@@ -1,6 +1,7 @@
 import type { Demographics, Session } from '@/src/records/session';
 import { formatCalendarDate, formatDateTime } from '@/src/shared/format/dates';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { buildCalibrationRows } from '@/src/shared/presentation/calibration/session-calibration';
 import type { KeyValueModel } from '@/src/shared/presentation/display-models';
 import {
   formatDemographics,
@@ -16,11 +17,8 @@ function formatPatientAtTest(demographics: Demographics): string {
   return [formatDemographics(demographics), ...weights].join(SEPARATOR);
 }
 
-function buildSpirometerRows({
-  deviceLastCalibration,
-  equationSet,
-  demographics,
-}: Session): KeyValueModel[] {
+function buildSpirometerRows(session: Session): KeyValueModel[] {
+  const { deviceLastCalibration, equationSet, demographics } = session;
   const calibration = deviceLastCalibration
     ? formatCalendarDate(deviceLastCalibration)
     : translate('notRecorded');
@@ -31,6 +29,7 @@ function buildSpirometerRows({
   if (equationSet === 'gli_2012')
     referenceParts.push(translate(`ethnicity.${demographics.ethnicity}`));
   return [
+    ...buildCalibrationRows(session),
     { label: translate('session.calibration'), value: calibration },
     { label: translate('session.referenceSet'), value: referenceParts.join(SEPARATOR) },
   ];

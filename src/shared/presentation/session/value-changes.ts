@@ -1,3 +1,4 @@
+import { isPattern } from '@/src/clinical/interpretation/patterns';
 import { filterDiff, type SessionDiff } from '@/src/clinical/session/diff-tests';
 import type { CorrectedValues } from '@/src/records/correction';
 import type { Session } from '@/src/records/session';
@@ -6,6 +7,7 @@ import { MISSING_VALUE } from '@/src/shared/format/numbers';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { formatDrugName } from '@/src/shared/presentation/bronchodilator/comparison-format';
+import { formatOximetryConclusion } from '@/src/shared/presentation/oximetry/oximetry-conclusion';
 import { getFlowUnit } from '@/src/shared/presentation/spirometry/parameter-format';
 import { getPatternTitle } from '@/src/shared/presentation/spirometry/spirometry-headline';
 import { describeTrialCode } from '@/src/shared/presentation/spirometry/trial-messages';
@@ -40,7 +42,7 @@ const FORMATTERS: { [Name in Field]: (value: Values[Name], context: Context) => 
   pefLps: (pefLps, { session, units }) => formatQuantity(pefLps, getFlowUnit(session.type, units)),
   fev1Grade: (grade) => grade ?? MISSING_VALUE,
   fvcGrade: (grade) => grade ?? MISSING_VALUE,
-  interpretation: getPatternTitle,
+  interpretation: formatConclusion,
   verdict: (verdict) => translateComparison(`list.${verdict}`),
 };
 
@@ -60,6 +62,11 @@ const OUTCOME_FIELDS: readonly (keyof CorrectedValues)[] = [
 
 function formatVolume(volumeL: number | null, { units }: Context): string {
   return formatQuantity(volumeL, units.volume);
+}
+
+function formatConclusion(interpretation: string | null, { session }: Context): string {
+  if (interpretation === null || isPattern(interpretation)) return getPatternTitle(interpretation);
+  return formatOximetryConclusion({ ...session, interpretation });
 }
 
 function formatValue<Name extends Field>(

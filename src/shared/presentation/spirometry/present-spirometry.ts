@@ -1,4 +1,6 @@
 import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
+import { findResult } from '@/src/records/result';
+import type { SessionType } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
@@ -12,7 +14,10 @@ import type {
 import { buildPreTestRows } from '@/src/shared/presentation/session/pre-test-rows';
 import { buildFurtherParameterRows } from '@/src/shared/presentation/spirometry/further-parameters';
 import { buildParameterTable } from '@/src/shared/presentation/spirometry/parameter-table';
-import { buildSpirometryHeadline } from '@/src/shared/presentation/spirometry/spirometry-headline';
+import {
+  buildForcedHeadline,
+  buildValueHeadline,
+} from '@/src/shared/presentation/spirometry/spirometry-headline';
 import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
 import { buildTrialTable } from '@/src/shared/presentation/spirometry/trial-table';
 import { buildZScoreRows } from '@/src/shared/presentation/spirometry/z-score-rows';
@@ -31,18 +36,43 @@ type SpirometryModel = {
   footnote: string;
 };
 
+type TypeDisplay = {
+  buildHeadline: (details: SessionDetails, units: Units) => HeadlineModel;
+  footnoteKey: 'forced' | 'slow' | 'peak';
+};
+
+const FORCED_DISPLAY: TypeDisplay = { buildHeadline: buildForcedHeadline, footnoteKey: 'forced' };
+
+const TYPE_DISPLAYS: Record<Exclude<SessionType, 'oximetry'>, TypeDisplay> = {
+  forced: FORCED_DISPLAY,
+  bd_pre: FORCED_DISPLAY,
+  bd_post: FORCED_DISPLAY,
+  slow: {
+    buildHeadline: ({ results }, units) =>
+      buildValueHeadline(findResult(results, 'VC'), units.volume),
+    footnoteKey: 'slow',
+  },
+  peak: {
+    buildHeadline: ({ results }, units) =>
+      buildValueHeadline(findResult(results, 'PEF'), units.peakFlow),
+    footnoteKey: 'peak',
+  },
+};
+
 /** For an evaluated session of any type but oximetry. */
 export function presentSpirometry(details: SessionDetails, units: Units): SpirometryModel {
   const { type, preTestCheck } = details.session;
+  if (type === 'oximetry') throw new TypeError('session.type must not be oximetry');
+  const { buildHeadline, footnoteKey } = TYPE_DISPLAYS[type];
   const { bestTrial } = selectSessionValues(details);
   return {
-    headline: buildSpirometryHeadline(details, units),
+    headline: buildHeadline(details, units),
     notices: buildSpirometryNotices(details, units),
     parameterTable: buildParameterTable(details, units),
     zScoreRows: buildZScoreRows(details.results),
     trialTable: buildTrialTable(details, units),
     furtherParameterRows: bestTrial ? buildFurtherParameterRows(bestTrial, units) : [],
     preTestRows: preTestCheck ? buildPreTestRows(preTestCheck) : [],
-    footnote: translate(`footnote.${type === 'slow' || type === 'peak' ? type : 'forced'}`),
+    footnote: translate(`footnote.${footnoteKey}`),
   };
 }

@@ -64,7 +64,7 @@ function describeValue({ z, pctPred }: Result): string[] {
   return [translate(isBelowLln(z) ? 'value.low' : 'value.notLow', { percent })];
 }
 
-function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): HeadlineModel {
+export function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): HeadlineModel {
   if (!result) {
     return {
       title: translate('noResult.title'),
@@ -79,12 +79,4 @@ function buildValueHeadline(result: Result | undefined, unit: DisplayUnit): Head
     badges: [],
     grade: null,
   };
-}
-
-export function buildSpirometryHeadline(details: SessionDetails, units: Units): HeadlineModel {
-  const { session, results } = details;
-  if (session.type === 'slow') return buildValueHeadline(findResult(results, 'VC'), units.volume);
-  if (session.type === 'peak')
-    return buildValueHeadline(findResult(results, 'PEF'), units.peakFlow);
-  return buildForcedHeadline(details);
 }
