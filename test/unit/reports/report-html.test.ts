@@ -66,9 +66,9 @@ describe('a forced report', () => {
   });
 
   it('prints the height at the test, not the current height', () => {
-    const patient = buildPatient({ heightCm: 181, heightConfirmedOn: '2026-12-01' });
+    const patient = buildPatient({ heightCm: 167, heightConfirmedOn: '2026-12-01' });
 
-    expect(buildReportText({ patient })).not.toContain('181 cm');
+    expect(buildReportText({ patient })).not.toContain('167 cm');
   });
 
   it('prints the algorithm version of the session, not that of the app', () => {
