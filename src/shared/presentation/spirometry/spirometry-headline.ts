@@ -5,11 +5,11 @@ import {
   selectPatternScores,
 } from '@/src/clinical/interpretation/interpret-spirometry';
 import { isPattern } from '@/src/clinical/interpretation/patterns';
-import { findResult, type Result } from '@/src/records/result';
+import type { Result } from '@/src/records/result';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { formatDecimal } from '@/src/shared/format/numbers';
-import { formatQuantity, type DisplayUnit, type Units } from '@/src/shared/format/units';
+import { formatQuantity, type DisplayUnit } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { BadgeModel, HeadlineModel } from '@/src/shared/presentation/display-models';
 import { buildGradeBadge, getParamLabel } from '@/src/shared/presentation/labels';
