@@ -11,8 +11,16 @@ import { createTombstone, getDocumentPath, getResultsPath } from '@/src/records/
 import { buildBdPair, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
-import { closeConnections, connectAccount, createTestAccount } from '@/test/emulator/support/accounts';
-import { createServerPatient, readServerDocument, writeServerDocument } from '@/test/emulator/support/server-data';
+import {
+  closeConnections,
+  connectAccount,
+  createTestAccount,
+} from '@/test/emulator/support/accounts';
+import {
+  createServerPatient,
+  readServerDocument,
+  writeServerDocument,
+} from '@/test/emulator/support/server-data';
 
 let account: Account;
 
@@ -34,7 +42,9 @@ describe('insertPatient', () => {
   it('refuses an ID that differs from another only in case and spacing', async () => {
     await createServerPatient(account.ownerId, { patientIdNo: 'AB-12' });
 
-    expect(await insertPatient(account, buildOwnPatient('ab - 12'))).toEqual({ status: 'duplicateId' });
+    expect(await insertPatient(account, buildOwnPatient('ab - 12'))).toEqual({
+      status: 'duplicateId',
+    });
   });
 
   it('accepts a repeated call', async () => {
@@ -50,22 +60,37 @@ describe('savePatientChanges', () => {
     await createServerPatient(account.ownerId, { patientIdNo: 'AB-12' });
     const patient = await createServerPatient(account.ownerId, { patientIdNo: 'AB-13' });
 
-    expect(await savePatientChanges(account, patient, { patientIdNo: 'AB-12' })).toEqual({ status: 'duplicateId' });
+    expect(await savePatientChanges(account, patient, { patientIdNo: 'AB-12' })).toEqual({
+      status: 'duplicateId',
+    });
   });
 
   it('merges with fields and list items that changed on the server', async () => {
     const base = buildPatient({ id: randomUUID(), ownerId: account.ownerId });
-    await createServerPatient(account.ownerId, { ...base, weightKg: 64, companionLinked: true, diagnoses: ['copd'] });
+    await createServerPatient(account.ownerId, {
+      ...base,
+      weightKg: 64,
+      companionLinked: true,
+      diagnoses: ['copd'],
+    });
 
     await savePatientChanges(account, base, { diagnoses: ['bronchiectasis'] });
 
-    expect(await readPatient(base.id)).toMatchObject({ weightKg: 64, companionLinked: true, diagnoses: ['copd', 'bronchiectasis'] });
+    expect(await readPatient(base.id)).toMatchObject({
+      weightKg: 64,
+      companionLinked: true,
+      diagnoses: ['copd', 'bronchiectasis'],
+    });
   });
 
   it('returns a server value that it overwrote', async () => {
     const patient = await createServerPatient(account.ownerId, { weightKg: 64 });
 
-    const outcome = await savePatientChanges(account, { ...patient, weightKg: 71 }, { weightKg: 70 });
+    const outcome = await savePatientChanges(
+      account,
+      { ...patient, weightKg: 71 },
+      { weightKg: 70 },
+    );
 
     expect(outcome).toMatchObject({ overwrittenValues: [{ field: 'weightKg', lostValue: 64 }] });
   });
@@ -93,7 +118,9 @@ describe('savePatientChanges', () => {
     const patient = await createServerPatient(account.ownerId);
     await writeServerDocument(getDocumentPath('patient', patient.id), createTombstone(patient));
 
-    expect(await savePatientChanges(account, patient, { lastName: 'Kowalska' })).toEqual({ status: 'deleted' });
+    expect(await savePatientChanges(account, patient, { lastName: 'Kowalska' })).toEqual({
+      status: 'deleted',
+    });
   });
 });
 
@@ -112,9 +139,17 @@ describe('saveTestCorrection', () => {
     await batch.commit();
     await writeServerDocument(getDocumentPath('bdTest', bdTest.id), bdTest);
 
-    await saveTestCorrection(account, pre.session, diffDetails(patient, MAN_AGED_60, bdTest.startedAt));
+    await saveTestCorrection(
+      account,
+      pre.session,
+      diffDetails(patient, MAN_AGED_60, bdTest.startedAt),
+    );
 
-    const paths = [getDocumentPath('bdTest', bdTest.id), getDocumentPath('session', bdTest.preId), `${getResultsPath(bdTest.postId!)}/FEV1`];
+    const paths = [
+      getDocumentPath('bdTest', bdTest.id),
+      getDocumentPath('session', bdTest.preId),
+      `${getResultsPath(bdTest.postId!)}/FEV1`,
+    ];
     expect(await Promise.all(paths.map(readServerDocument))).toMatchObject([
       { verdict: 'positive' },
       { corrections: [{ before: { heightCm: 194, verdict: 'negative' } }] },

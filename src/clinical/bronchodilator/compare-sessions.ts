@@ -107,7 +107,7 @@ export function compareSessions(
   const changes = compareParameters(pre, post);
   const fet = compareFet(pre, post);
   const wait = post && measureActualWait(bdTest, post);
-  const decision = decideVerdict(changes, pre.session, post && post.session);
+  const decision = decideVerdict(changes, pre, post);
   const evaluableFigures = post ? getEvaluableFigures(changes, pre.session, post.session) : [];
   const isFev1Evaluable = evaluableFigures.some(({ param }) => param === 'FEV1');
   const isAdult = pre.session.demographics.ageYears >= ADULT_AGE_YEARS;

@@ -1,4 +1,6 @@
 import type { Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
+import type { ParameterChange } from '@/src/clinical/trend/compare-tests';
+import { buildChangeBlock } from '@/src/modules/reports/document/change-block';
 import {
   buildChartBlock,
   buildZScoreSection,
@@ -73,7 +75,11 @@ function buildSessionBlocks(details: SessionDetails, units: Units): (Block | nul
   ];
 }
 
-export function buildBronchodilatorBody(comparison: Comparison, units: Units): ReportBody {
+export function buildBronchodilatorBody(
+  comparison: Comparison,
+  units: Units,
+  changes: ParameterChange[] = [],
+): ReportBody {
   const { bdTest, pre, post } = comparison;
   const model = presentComparison(comparison, units);
   const dose = buildSection(
@@ -86,6 +92,7 @@ export function buildBronchodilatorBody(comparison: Comparison, units: Units): R
       buildHeadline(model.headline),
       ...model.notices.map(buildNotice),
       buildSection(translate('document.comparison'), buildTable(model.table)),
+      buildChangeBlock(changes, units),
       buildOverlaidCurves(comparison, units),
       buildColumns(dose, buildZScoreSection(model.zScoreRows)),
       buildFieldSection(translateComparison('section.quality'), model.qualityRows, 2),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OutdatedCopyBanner } from '@/src/modules/reports/components/OutdatedCopyBanner';
 import { ReportActions } from '@/src/modules/reports/components/ReportActions';
 import { ReportSendList } from '@/src/modules/reports/components/ReportSendList';
 import {
@@ -72,6 +73,7 @@ function EndedTestLayout({
     >
       {test && <RecalculationBanner test={test} />}
       <DetailsMismatchBanner session={session} />
+      <OutdatedCopyBanner sessionId={sessionId} />
       {hasActiveReport && <ReportSendList sessionId={sessionId} />}
       {children(details, test)}
       <TestDetailsCard session={session} />

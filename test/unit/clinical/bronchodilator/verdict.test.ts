@@ -66,6 +66,11 @@ describe('the bronchodilator verdict', () => {
       buildExactComparison({}, { fev1L: 2.4 }, { patient: { ...MAN_AGED_60, dob: '1930-01-01' } }),
     ],
     [
+      'the height is 70 cm',
+      'implausible_value',
+      buildExactComparison({}, { fev1L: 2.1 }, { patient: { ...MAN_AGED_60, heightCm: 70 } }),
+    ],
+    [
       'only an FVC of grade U rises',
       'grade_u',
       buildExactComparison({ errorCodes: ['NO_PLATEAU'] }, { fvcL: 4 }),
