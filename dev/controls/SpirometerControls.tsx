@@ -33,11 +33,18 @@ const FAULT_LABELS: Record<SimulatorSettings['nextFault'], string> = {
   SLOW_RISE: 'Slow rise',
   HESITATION: 'Pause at full inflation',
   SUBMAXIMAL_EFFORT: 'Weak effort (after a good blow)',
+  ZERO_FLOW: 'Sensor drifts after the blow',
+  unsteady_baseline: 'Breathes while the sensor zeroes',
   disconnect: 'Disconnect',
   lost_packet: 'Lost packet',
 };
 
 const SPEED_OPTIONS = ([1, 4, 20] as const).map((value) => ({ value, label: `${value}x` }));
+const OFFSET_OPTIONS = [-50, 0, 30, 150].map((offsetMlps) => ({
+  value: offsetMlps / 1000,
+  label: String(offsetMlps),
+}));
+const BATTERY_OPTIONS = [82, 15, 3].map((value) => ({ value, label: `${value}%` }));
 
 type SpirometerControlsProps = { deviceLink: FakeDeviceLink; pickTextFile: PickTextFile };
 
@@ -68,6 +75,22 @@ export function SpirometerControls({
           options={SPEED_OPTIONS}
           value={settings.flowSpeed}
           onChange={(flowSpeed) => updateSettings({ flowSpeed })}
+        />
+      </Field>
+      <Field label="Zero offset (mL/s)">
+        <SegmentedControl
+          label="Zero offset (mL/s)"
+          options={OFFSET_OPTIONS}
+          value={settings.zeroOffsetLps}
+          onChange={(zeroOffsetLps) => updateSettings({ zeroOffsetLps })}
+        />
+      </Field>
+      <Field label="Battery">
+        <SegmentedControl
+          label="Battery"
+          options={BATTERY_OPTIONS}
+          value={settings.batteryPercent}
+          onChange={(batteryPercent) => updateSettings({ batteryPercent })}
         />
       </Field>
       <SwitchRow

@@ -1,5 +1,6 @@
 import { statSync } from 'node:fs';
 
+import { validateCoaching } from '@/scripts/validate/validate-coaching';
 import { validateForced } from '@/scripts/validate/validate-forced';
 import { validateOximeterPackets } from '@/scripts/validate/validate-oximeter-packets';
 import { validateOximetry } from '@/scripts/validate/validate-oximetry';
@@ -11,6 +12,7 @@ type Validator = (directory: string) => ValidationCheck[];
 
 const VALIDATORS: Record<string, Validator> = {
   'Forced spirometry': validateForced,
+  'Live coaching': validateCoaching,
   'Slow spirometry': validateSlow,
   'Reference values': validateReference,
   Oximetry: validateOximetry,

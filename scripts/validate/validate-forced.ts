@@ -14,6 +14,7 @@ import { measureForcedTrial } from '@/src/clinical/forced/measure-forced-trial';
 import { selectReportedValues } from '@/src/clinical/forced/select-reported-values';
 import type { ForcedTrial } from '@/src/records/forced-trial';
 import { ADULT_AGE_YEARS } from '@/test/builders/trial-builder';
+import { prependBaseline } from '@/test/fakes/signals/flow-segments';
 import { replayThroughCoach } from '@/test/fakes/signals/replay-through-coach';
 
 const TOLERANCES = [
@@ -51,8 +52,8 @@ function checkMeasurements(recordings: ForcedRecording[]): ValidationCheck[] {
 
 /** Returns null when the trial does not end by itself. */
 function captureWithCoach(recording: ForcedRecording): ForcedTrial | null {
-  const coach = createForcedCoach();
-  replayThroughCoach(coach, appendZeroFlow(recording).flowSamples);
+  const coach = createForcedCoach({ expectedFvcL: analyzeRecording(recording).fvcL });
+  replayThroughCoach(coach, prependBaseline(appendZeroFlow(recording).flowSamples));
   if (!coach.getState().isFinished) return null;
   return analyzeRecording({ ...recording, flowSamples: [...coach.getFlowSamples()] });
 }

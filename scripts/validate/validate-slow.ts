@@ -7,7 +7,8 @@ import { calculateRange, integrateFlow } from '@/src/clinical/signal/samples';
 import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';
 import { segmentSlowTrial } from '@/src/clinical/slow/segment-slow-trial';
 import { createSlowCoach } from '@/src/clinical/slow/slow-coach';
-import { MIN_VC_TO_VT_RATIO, STABLE_BREATH_COUNT } from '@/src/clinical/slow/tidal-baseline';
+import { DEEP_BREATH_TO_VT_RATIO, STABLE_BREATH_COUNT } from '@/src/clinical/slow/tidal-baseline';
+import { prependBaseline } from '@/test/fakes/signals/flow-segments';
 import { replayThroughCoach } from '@/test/fakes/signals/replay-through-coach';
 
 type SlowRecording = { id: string; flowSamples: number[] };
@@ -16,7 +17,7 @@ const VC_TOLERANCE_L = 0.001;
 
 function checkSegmentation({ id, flowSamples }: SlowRecording): ValidationCheck {
   const tidalBreaths = segmentSlowTrial(flowSamples)?.tidalBreaths ?? [];
-  const minVcL = MIN_VC_TO_VT_RATIO * Math.max(...tidalBreaths.map(({ vtL }) => vtL));
+  const minVcL = DEEP_BREATH_TO_VT_RATIO * Math.max(...tidalBreaths.map(({ vtL }) => vtL));
   const manoeuvreCount = findBreathPhases(flowSamples).filter(
     (phase) => phase.direction === 'expiration' && getPhaseVolumeL(phase) >= minVcL,
   ).length;
@@ -31,8 +32,23 @@ function checkSegmentation({ id, flowSamples }: SlowRecording): ValidationCheck 
 /** Returns no samples when the trial does not end by itself. */
 function captureWithCoach(flowSamples: number[]): readonly number[] {
   const coach = createSlowCoach();
-  replayThroughCoach(coach, flowSamples);
+  replayThroughCoach(coach, prependBaseline(flowSamples));
   return coach.getState().isFinished ? coach.getFlowSamples() : [];
+}
+
+/** The coach must wait through sighs for the VC of the whole recording, in either order. */
+function checkHumanRecording({ id, flowSamples }: SlowRecording): ValidationCheck {
+  const trial = analyzeSlowTrial(captureWithCoach(flowSamples));
+  const expected = Math.max(...findBreathPhases(flowSamples).map(getPhaseVolumeL));
+  const { failures } = checkTolerance(id, [{ id, actual: trial?.vcL, expected }], VC_TOLERANCE_L);
+  const [vc, ic, vt] = [trial?.vcL, trial?.icL, trial?.vtL].map(
+    (volumeL) => volumeL?.toFixed(2) ?? 'none',
+  );
+  return {
+    label: `${id} through the coach`,
+    summary: `VC ${vc}, IC ${ic}, VT ${vt}`,
+    failures: trial?.hasPassedRestingLevel ? failures : ['expected an acceptable trial'],
+  };
 }
 
 export function validateSlow(directory: string): ValidationCheck[] {
@@ -43,8 +59,12 @@ export function validateSlow(directory: string): ValidationCheck[] {
     actual: analyzeSlowTrial(captureWithCoach(flowSamples))?.vcL,
     expected: calculateRange(integrateFlow(flowSamples)),
   }));
+  const humanRecordings = readJsonLines<SlowRecording & { kind: string }>(
+    path.join(directory, 'human_recordings.jsonl'),
+  ).filter(({ kind }) => kind === 'slow');
   return [
     ...recordings.map(checkSegmentation),
     checkTolerance('VC through the live coach', vcCases, VC_TOLERANCE_L),
+    ...humanRecordings.map(checkHumanRecording),
   ];
 }

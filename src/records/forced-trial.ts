@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { flowTrialFieldsSchema } from '@/src/records/trial-fields';
 
 export const ERROR_CODES = [
+  'ZERO_FLOW',
   'BEV',
   'NO_PLATEAU',
   'EARLY_TERMINATION',

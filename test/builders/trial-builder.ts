@@ -73,7 +73,7 @@ export function buildMeasuredTrial(
 }
 
 export function buildSlowTrial(overrides: Partial<SlowTrial> = {}): SlowTrial {
-  const volumes = { vcL: 4, icL: 2.8, vtL: 0.5 };
+  const volumes = { vcL: 4, icL: 2.8, vtL: 0.5, hasPassedRestingLevel: true };
   return { ...buildRecordFields(overrides.index), kind: 'slow', ...volumes, ...overrides };
 }
 

@@ -2,33 +2,27 @@ import '@/src/shared/i18n/i18n';
 
 import { QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, renderHook, screen } from '@testing-library/react-native';
-import * as Haptics from 'expo-haptics';
+import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 import type { PropsWithChildren } from 'react';
 import { Platform } from 'react-native';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
-import { playHaptic } from '@/src/shared/feedback/haptics';
 import { MuteButton } from '@/src/shared/feedback/MuteButton';
+import type { PhraseKey } from '@/src/shared/feedback/patient-language';
 import { useBackgroundListener } from '@/src/shared/feedback/use-background-listener';
 import { useSpokenPrompt } from '@/src/shared/feedback/use-spoken-prompt';
 import { createQueryClient } from '@/src/shared/store/query-client';
 import { StoreContext } from '@/src/shared/store/store-context';
 import { createMemoryStore } from '@/test/fakes/memory-store';
-import { changeAppState } from '@/test/screens/support/actions';
-
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(async () => {}),
-}));
+import { advanceTime, changeAppState } from '@/test/screens/support/actions';
 
 describe('useSpokenPrompt', () => {
   let store: LocalStore;
   /** Both platforms append to their queue on speak, and clear it on stop. */
   let utteranceQueue: string[];
 
-  function renderPrompt(initialProps: string | null) {
+  async function renderPrompt(initialProps: PhraseKey = 'prompt.blastOut') {
     const queryClient = createQueryClient();
     const Providers = ({ children }: PropsWithChildren) => (
       <QueryClientProvider client={queryClient}>
@@ -38,14 +32,21 @@ describe('useSpokenPrompt', () => {
         </StoreContext>
       </QueryClientProvider>
     );
-    return renderHook(useSpokenPrompt, { initialProps, wrapper: Providers });
+    const hook = renderHook(useSpokenPrompt, { initialProps, wrapper: Providers });
+    await advanceTime(0);
+    return hook;
   }
 
   function pressMute() {
     fireEvent.press(screen.getByRole('button', { name: 'Mute spoken prompts' }));
   }
 
+  function setPhoneLanguage(languageCode: string) {
+    jest.mocked(getLocales).mockReturnValue([{ languageCode }]);
+  }
+
   beforeEach(async () => {
+    setPhoneLanguage('en');
     store = await createMemoryStore();
     utteranceQueue = [];
     jest
@@ -57,63 +58,83 @@ describe('useSpokenPrompt', () => {
     });
   });
 
-  it('asks for English in the form that the platform parses', () => {
-    renderPrompt('Rest');
+  it('passes the language in the form that the platform parses', async () => {
+    await renderPrompt();
 
     expect(Speech.speak).toHaveBeenCalledWith(
-      'Rest',
+      'Blast out!',
       expect.objectContaining({ language: Platform.select({ ios: 'en-GB', android: 'en' }) }),
     );
   });
 
-  it('interrupts the previous prompt', () => {
-    renderPrompt('Rest').rerender('Stand up');
+  it.each([
+    ['pl', ['Mocny wydech!']],
+    ['sv', ['Blast out!']],
+  ])('on a phone with language %s speaks %j', async (languageCode, expected) => {
+    setPhoneLanguage(languageCode);
 
-    expect(utteranceQueue).toEqual(['Stand up']);
+    await renderPrompt();
+
+    expect(utteranceQueue).toEqual(expected);
   });
 
-  it('does not repeat an unchanged prompt', () => {
-    renderPrompt('Rest').rerender('Rest');
+  it('speaks nothing without a voice for the language', async () => {
+    setPhoneLanguage('de');
+
+    await renderPrompt();
+
+    expect(Speech.speak).not.toHaveBeenCalled();
+  });
+
+  it('speaks only the current prompt once the speech engine has started', async () => {
+    let resolveVoices;
+    jest
+      .mocked(Speech.getAvailableVoicesAsync)
+      .mockReturnValueOnce(new Promise((resolve) => (resolveVoices = resolve)));
+    (await renderPrompt('prompt.holdStill')).rerender('prompt.breathe');
+
+    resolveVoices([{ language: 'en-US' }]);
+    await advanceTime(0);
+
+    expect(jest.mocked(Speech.speak).mock.calls.map(([text]) => text)).toEqual([
+      'Breathe normally',
+    ]);
+  });
+
+  it('interrupts the previous prompt', async () => {
+    (await renderPrompt()).rerender('prompt.keepGoing');
+
+    expect(utteranceQueue).toEqual(['Keep going']);
+  });
+
+  it('does not repeat an unchanged prompt', async () => {
+    (await renderPrompt()).rerender('prompt.blastOut');
 
     expect(Speech.speak).toHaveBeenCalledTimes(1);
   });
 
-  it('stops on unmount', () => {
-    renderPrompt('Rest').unmount();
+  it('stops on unmount', async () => {
+    (await renderPrompt()).unmount();
 
     expect(utteranceQueue).toEqual([]);
   });
 
-  it('stops when it is muted', () => {
-    renderPrompt('Rest');
+  it('stops when it is muted', async () => {
+    await renderPrompt();
 
     pressMute();
 
     expect(utteranceQueue).toEqual([]);
   });
 
-  it('stays muted on the next screen', () => {
-    const { unmount } = renderPrompt(null);
+  it('stays muted after a remount', async () => {
+    const { unmount } = await renderPrompt();
     pressMute();
     unmount();
 
-    renderPrompt('Rest');
+    await renderPrompt();
 
-    expect(Speech.speak).not.toHaveBeenCalled();
-  });
-});
-
-describe('playHaptic', () => {
-  it('plays a heavy impact for a prompt', () => {
-    playHaptic('prompt');
-
-    expect(Haptics.impactAsync).toHaveBeenLastCalledWith('heavy');
-  });
-
-  it.each(['success', 'warning', 'error'] as const)('plays the %s notification', (effect) => {
-    playHaptic(effect);
-
-    expect(Haptics.notificationAsync).toHaveBeenLastCalledWith(effect);
+    expect(utteranceQueue).toEqual([]);
   });
 });
 

@@ -7,10 +7,12 @@ import { buildBdTest } from '@/test/builders/bd-test-builder';
 import { buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
-import { generateHalfBreath } from '@/test/fakes/signals/flow-segments';
+import { generateHalfBreath, generateTidalBreaths } from '@/test/fakes/signals/flow-segments';
 import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
 import { advanceTime, changeAppState, pressButton } from '@/test/screens/support/actions';
 import {
+  buildSessionAtAge,
+  startVisibleTrial,
   recordTrial,
   renderSpirometryTest,
   waitForTrialEnd,
@@ -23,16 +25,11 @@ jest.mock('expo-haptics', () => ({
 
 setUpTests();
 
-/** The blast comes at 2.2 s, and air flows for several seconds after it. */
+/** The blast comes 3.2 s into the stream, and air flows for several seconds after it. */
 const OBSTRUCTED_BLOW = generateForcedFlow({ fvcL: 3, fev1L: 1.7 });
 
 function listSpokenPrompts() {
   return jest.mocked(Speech.speak).mock.calls.map(([text]) => text);
-}
-
-/** A render gives a new props object to each element that it creates. */
-function listElementProps() {
-  return screen.UNSAFE_root.findAll(() => true).map(({ props }: { props: object }) => props);
 }
 
 beforeEach(() => jest.mocked(Speech.speak).mockClear());
@@ -59,35 +56,52 @@ describe('a live trial', () => {
     await pressButton('Start trial 1');
 
     await pressButton('Mute spoken prompts');
-    await advanceTime(3000);
+    await advanceTime(4000);
 
     expect(screen.getByText('Keep going')).toBeVisible();
     expect(listSpokenPrompts()).not.toContain('Keep going');
   });
 
-  it('renders nothing while packets arrive under one prompt', async () => {
-    await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
-    await pressButton('Start trial 1');
-    await advanceTime(3000);
-    const earlierProps = new Set(listElementProps());
+  it.each([
+    ['curves', 40],
+    ['dandelion', 6],
+  ])('commits no render for the packets under one prompt with the %s', async (_, ageYears) => {
+    const onRender = jest.fn();
+    await renderSpirometryTest({
+      session: buildSessionAtAge(ageYears),
+      simulator: { flowQueue: [OBSTRUCTED_BLOW] },
+      onRender,
+    });
+    await startVisibleTrial();
+    await advanceTime(4000);
+    expect(onRender).toHaveBeenCalled();
+    onRender.mockClear();
 
     await advanceTime(2000);
+
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  it('updates the time of the blow', async () => {
+    await renderSpirometryTest({ simulator: { flowQueue: [OBSTRUCTED_BLOW] } });
+    await startVisibleTrial();
+
+    await advanceTime(6040);
 
     expect(screen.getByLabelText('Time')).toHaveAnimatedProps({
       text: '2.8 s',
       defaultValue: '2.8 s',
     });
-    expect(listElementProps().filter((props: object) => !earlierProps.has(props)).length).toBe(0);
   });
 
   it('extends the axes for a blow far above the predicted values', async () => {
     await renderSpirometryTest({
       simulator: { flowQueue: [generateForcedFlow({ fvcL: 6, fev1L: 5, pefLps: 14 })] },
     });
-    await pressButton('Start trial 1');
+    await startVisibleTrial();
     expect(screen.UNSAFE_queryAllByProps({ content: '15' })).toHaveLength(0);
 
-    await advanceTime(3000);
+    await advanceTime(4000);
 
     expect(screen.UNSAFE_queryAllByProps({ content: '15' })).not.toHaveLength(0);
   });
@@ -105,7 +119,7 @@ describe('a live trial', () => {
       },
     });
 
-    await pressButton('Start trial 1');
+    await startVisibleTrial();
 
     expect(screen.getByLabelText(/^Flow-volume.*Best pre:.*FVC 3\.12 L/)).toBeVisible();
   });
@@ -134,7 +148,7 @@ describe('a live trial', () => {
     });
   });
 
-  it('measures a blow too weak to be recognised when it is ended manually', async () => {
+  it('measures an unrecognised blow after "Measure it anyway"', async () => {
     const { getTrials } = await renderSpirometryTest({
       simulator: { flowQueue: [generateHalfBreath(0.4, 2)] },
     });
@@ -142,13 +156,31 @@ describe('a live trial', () => {
     await advanceTime(20_000);
 
     await pressButton('End trial now');
+    await pressButton('Measure it anyway');
 
     expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(0.4, 2) }]);
   });
 });
 
 describe('a trial that does not count', () => {
-  it('disconnect during a trial: that trial is discarded, and reconnecting continues the session', async () => {
+  it.each(['forced', 'slow', 'peak'] as const)(
+    'is not stored when a %s trial is ended during tidal breathing',
+    async (type) => {
+      const { getTrials } = await renderSpirometryTest({
+        session: { type },
+        simulator: { flowQueue: [generateTidalBreaths(5, 0.5)] },
+      });
+      await pressButton('Start trial 1');
+      await advanceTime(9000);
+
+      await pressButton('End trial now');
+
+      expect(screen.getByText(/No blow was detected/)).toBeVisible();
+      expect(getTrials()).toEqual([]);
+    },
+  );
+
+  it('is discarded on a disconnect, and its index is reused after reconnecting', async () => {
     const { getTrials } = await renderSpirometryTest({
       trials: [buildForcedTrial()],
       simulator: { nextFault: 'disconnect' },
@@ -177,7 +209,7 @@ describe('a trial that does not count', () => {
     expect(getTrials()).toEqual([]);
   });
 
-  it('is discarded alone when the app goes to the background', async () => {
+  it('is discarded without the stored trials when the app goes to the background', async () => {
     const { getTrials } = await renderSpirometryTest({
       trials: [buildForcedTrial()],
       simulator: { flowQueue: [OBSTRUCTED_BLOW] },

@@ -40,7 +40,7 @@ describe('forced trial review', () => {
     expect(screen.getByText('FVC · unusable')).toBeVisible();
   });
 
-  it('says what to tell a patient who stopped early, on the volume-time curve', async () => {
+  it('shows the advice and the volume-time chart for EARLY_TERMINATION', async () => {
     await renderSpirometryTest({
       trials: [buildForcedTrial({ accepted: null, errorCodes: ['EARLY_TERMINATION'] })],
     });
@@ -49,18 +49,28 @@ describe('forced trial review', () => {
     expect(screen.getByRole('radio', { name: 'Volume-time' })).toBeChecked();
   });
 
-  it('shows the grade that accepting would give, and what is still needed', async () => {
-    await renderSpirometryTest({ trials: [buildForcedTrial(), UNDECIDED_TRIAL] });
+  it('leads with the count of acceptable blows, followed by the grade', async () => {
+    await renderSpirometryTest({ trials: [UNDECIDED_TRIAL] });
 
-    expect(screen.getByText('Grade B if accepted')).toBeVisible();
-    expect(screen.getByText('One more acceptable blow is needed.')).toBeVisible();
+    const [first, second] = screen.getAllByText(/acceptable blows|^Grade/);
+
+    expect(first).toHaveTextContent('1 of 3 acceptable blows if accepted');
+    expect(second).toHaveTextContent('Grade E so far');
+  });
+
+  it('requests no further blow for an unrepeatable FVC at 8 trials', async () => {
+    await renderSpirometryTest({
+      trials: [...buildEqualTrials({}, 7), buildForcedTrial({ fvcL: 4.2 })],
+    });
+
+    expect(screen.getByText(/FVC is not repeatable/)).not.toHaveTextContent(/needs/);
   });
 
   it('asks for another blow at grade A when FVCs up to 1.0 L differ by over 0.100 L', async () => {
     const trials = [1, 0.88, 0.87].map((fvcL) => buildForcedTrial({ fvcL, fev1L: 0.7 }));
     await renderSpirometryTest({ trials });
 
-    expect(screen.getByText('Grade A')).toBeVisible();
+    expect(screen.getByText('Grade A so far')).toBeVisible();
     expect(screen.getByText(/FVC is not repeatable.* at least 0\.90 L/)).toBeVisible();
     expect(screen.queryByText('Finish test')).toBeNull();
   });
@@ -90,6 +100,7 @@ describe('forced trial review', () => {
 describe('the clinician’s decisions', () => {
   it.each([
     ['Accept and blow again', { accepted: true, isRepeated: false }, true],
+    ['Accept', { accepted: true, isRepeated: false }, false],
     ['Repeat', { accepted: false, isRepeated: true }, true],
     ['Reject', { accepted: false, isRepeated: false }, false],
   ])('"%s" stores %j, and starts a trial: %s', async (buttonName, expected, startsTrial) => {
@@ -107,7 +118,7 @@ describe('the clinician’s decisions', () => {
     await pressButton('Trial 2: Accepted');
     await pressButton('Reject');
 
-    expect(screen.getByText('Grade B')).toBeVisible();
+    expect(screen.getByText('Grade B so far')).toBeVisible();
   });
 
   it('restores FEV1 when a cough is dismissed, and keeps the finding', async () => {
@@ -146,7 +157,7 @@ describe('the clinician’s decisions', () => {
     const { getTrials } = await renderSpirometryTest({
       trials: buildEqualTrials({ errorCodes: ['NO_PLATEAU'] }),
     });
-    expect(screen.getByText('Grade U')).toBeVisible();
+    expect(screen.getByText('Grade U so far')).toBeVisible();
 
     await pressControl('checkbox', 'Patient cannot hold a plateau');
 
@@ -178,7 +189,7 @@ describe('slow spirometry', () => {
     expect(getSession().summary.vcL).toBeCloseTo(3.3, 2);
   });
 
-  it('says that a trial without stable tidal breathing gives VC only', async () => {
+  it('labels a trial without stable tidal breathing as VC only', async () => {
     const flowQueue = [generateSlowFlow({ vcL: 3.2, tidalBreathCount: 1 })];
     await renderSpirometryTest({ session: { type: 'slow' }, simulator: { flowQueue } });
 
@@ -209,7 +220,16 @@ describe('peak flow', () => {
     expect(screen.getByText(/differ by 60 L\/min, more than 40 L\/min/)).toBeVisible();
   });
 
-  it('offers a fourth blow only in place of an excluded one', async () => {
+  it('offers a fourth blow when the three are flagged', async () => {
+    await renderSpirometryTest({
+      session,
+      trials: [6, 7, 7].map((pefLps) => buildPeakFlowTrial({ pefLps })),
+    });
+
+    expect(screen.getByText('Start trial 4')).toBeVisible();
+  });
+
+  it('offers a fourth blow once one of three equal blows is rejected', async () => {
     await renderSpirometryTest({ session, trials: [1, 2, 3].map(() => buildPeakFlowTrial()) });
     expect(screen.queryByText('Start trial 4')).toBeNull();
 

@@ -7,7 +7,7 @@ import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
 import { generateForcedFlow } from '@/test/fakes/signals/forced-flow';
-import { pressButton, pressControl, pressTab } from '@/test/screens/support/actions';
+import { advanceTime, pressButton, pressControl, pressTab } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import {
   createPairedStore,
@@ -68,7 +68,7 @@ describe('keeping a session', () => {
     expect(getSession().status).toBe('in_progress');
   });
 
-  it('leaves nothing behind of a session without trials', async () => {
+  it('deletes a session without trials, and queues no upload', async () => {
     const { store } = await renderSpirometryTest();
 
     await pressButton('Close');
@@ -76,6 +76,50 @@ describe('keeping a session', () => {
 
     expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
     expect(store.database.select().from(outbox).all()).toEqual([]);
+  });
+});
+
+describe('the 2-hour limit', () => {
+  const TWO_HOURS_MS = 2 * 60 * 60 * 1000;
+
+  it.each([
+    [TWO_HOURS_MS - 5000, true, 'in_progress'],
+    [TWO_HOURS_MS + 1, false, 'completed'],
+  ])(
+    '%d ms after the last trial starts a stream: %s, with status %s',
+    async (delayMs, isStreaming, status) => {
+      const { deviceLink, getSession } = await renderSpirometryTest({
+        trials: [buildForcedTrial()],
+      });
+      jest.setSystemTime(Date.now() + delayMs);
+
+      await pressButton('Start trial 2');
+
+      expect(deviceLink.isStreaming('spirometer')).toBe(isStreaming);
+      expect(getSession().status).toBe(status);
+    },
+  );
+
+  it('completes an expired session with its trials at launch', async () => {
+    const { store, unmount, getSession } = await renderSpirometryTest({
+      trials: buildEqualTrials({}, 2),
+    });
+    unmount();
+    jest.setSystemTime(Date.now() + TWO_HOURS_MS + 1);
+
+    await renderApp({ store });
+
+    expect(getSession()).toMatchObject({ status: 'completed', grade: 'B' });
+  });
+
+  it('deletes an expired session without trials while its screen is open', async () => {
+    const { store } = await renderSpirometryTest();
+    jest.setSystemTime(Date.now() + TWO_HOURS_MS);
+
+    await advanceTime(60_000);
+
+    expect(findRecord(store.database, 'session', 'session-1')).toBeNull();
+    expect(screen.getByText(/closes by itself 2 hours/)).toBeVisible();
   });
 });
 

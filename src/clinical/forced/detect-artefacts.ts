@@ -1,10 +1,17 @@
-import { PLATEAU_LIMIT_ML } from '@/src/clinical/signal/plateau';
-import { SAMPLE_INTERVAL_S } from '@/src/clinical/signal/samples';
+import {
+  CONSTANT_FLOW_SAMPLE_COUNT,
+  findConstantFlowMlps,
+} from '@/src/clinical/signal/constant-flow';
+import {
+  type FlowSignal,
+  getSmoothedFlowLps,
+  SAMPLE_INTERVAL_S,
+} from '@/src/clinical/signal/samples';
 import { toMillilitres, toSampleCount } from '@/src/clinical/signal/units';
 import type { ForcedMeasurement } from '@/src/records/forced-trial';
 
 // ATS/ERS 2019 names these artefacts but gives no thresholds, so all of these are heuristics.
-// Each detector takes the 30 ms mean flow and returns a sample index, or null.
+// Each detector returns a sample index, or null.
 
 const COUGH_WINDOW_SAMPLE_COUNT = toSampleCount(0.2);
 const COUGH_MIN_REGAIN_LPS = 0.5;
@@ -17,55 +24,85 @@ const ZERO_FLOW_TOLERANCE_LPS = 0.04;
 
 const LEAK_MIN_SAMPLE_COUNT = toSampleCount(1);
 const LEAK_VOLUME_LIMIT_ML = 100;
+const LEAK_MIN_FLOW_MLPS = 25;
 const LEAK_MAX_FLOW_MLPS = 300;
 
-/** In the first second, flow halves within 200 ms and then recovers within 200 ms. */
+const MIN_OFFSET_MLPS = 10;
+const OFFSET_SEARCH_STEP_SAMPLE_COUNT = toSampleCount(1);
+
+/** The largest smoothed flow from firstIndex to lastIndex, both included. */
+function findLargestFlowMlps(
+  flowSamples: readonly number[],
+  firstIndex: number,
+  lastIndex: number,
+): number {
+  let largestLps = -Infinity;
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    largestLps = Math.max(largestLps, getSmoothedFlowLps(flowSamples, index));
+  }
+  return toMillilitres(largestLps);
+}
+
+/**
+ * In the second after time zero, flow halves within 200 ms and then recovers within 200 ms. An
+ * earlier dip is a hesitant start, which BEV judges.
+ */
 export function findCoughIndex(
-  meanFlows: readonly number[],
-  { expirationStartIndex, expirationEndIndex, timeZeroS, pefLps }: ForcedMeasurement,
+  { flowSamples }: FlowSignal,
+  { expirationEndIndex, timeZeroS, pefLps }: ForcedMeasurement,
 ): number | null {
   const minRegainMlps = toMillilitres(Math.max(COUGH_MIN_REGAIN_LPS, 0.1 * pefLps));
-  const lastIndex = Math.min(toSampleCount(timeZeroS + 1), expirationEndIndex);
-  // Noise before the blast also halves and is followed by a rise, so the search starts after it.
-  let firstIndex = expirationStartIndex;
-  while (firstIndex < lastIndex && toMillilitres(meanFlows[firstIndex]) < minRegainMlps) {
-    firstIndex++;
+  const zeroIndex = Math.max(0, toSampleCount(timeZeroS));
+  const lastOffset = Math.min(toSampleCount(timeZeroS + 1), expirationEndIndex) - zeroIndex;
+  const endIndex = Math.min(zeroIndex + lastOffset + COUGH_WINDOW_SAMPLE_COUNT, expirationEndIndex);
+  const flowsMlps: number[] = [];
+  for (let index = zeroIndex; index <= endIndex; index++) {
+    flowsMlps.push(toMillilitres(getSmoothedFlowLps(flowSamples, index)));
   }
+  // Noise before the blast also halves and is followed by a rise, so the search starts after it.
+  const firstOffset = flowsMlps.findIndex((flowMlps) => flowMlps >= minRegainMlps);
+  if (firstOffset === -1) return null;
 
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    const windowStartIndex = Math.max(firstIndex, index - COUGH_WINDOW_SAMPLE_COUNT);
-    const windowEndIndex = Math.min(expirationEndIndex, index + COUGH_WINDOW_SAMPLE_COUNT);
-    const flowMlps = toMillilitres(meanFlows[index]);
-    const beforeMlps = toMillilitres(Math.max(...meanFlows.slice(windowStartIndex, index)));
-    const afterMlps = toMillilitres(Math.max(...meanFlows.slice(index, windowEndIndex + 1)));
-    if (flowMlps <= beforeMlps / 2 && afterMlps - flowMlps >= minRegainMlps) return index;
+  for (let offset = firstOffset + 1; offset <= lastOffset; offset++) {
+    const flowMlps = flowsMlps[offset];
+    const isFalling = offset < lastOffset && flowsMlps[offset + 1] < flowMlps;
+    if (isFalling) continue;
+    const startOffset = Math.max(firstOffset, offset - COUGH_WINDOW_SAMPLE_COUNT);
+    if (flowMlps > Math.max(...flowsMlps.slice(startOffset, offset)) / 2) continue;
+    const afterMlps = Math.max(...flowsMlps.slice(offset, offset + COUGH_WINDOW_SAMPLE_COUNT + 1));
+    if (afterMlps - flowMlps >= minRegainMlps) return zeroIndex + offset;
   }
   return null;
 }
 
-function isZeroFlow(flowLps: number): boolean {
-  return Math.abs(flowLps) <= ZERO_FLOW_TOLERANCE_LPS;
+function isZeroFlow(flowSamples: readonly number[], firstIndex: number, count: number): boolean {
+  for (let index = firstIndex; index < firstIndex + count; index++) {
+    if (Math.abs(getSmoothedFlowLps(flowSamples, index)) > ZERO_FLOW_TOLERANCE_LPS) return false;
+  }
+  return true;
 }
 
 /** A substantial flow falls to zero within 100 ms and stays there for 0.3 s. */
 export function findGlotticClosureIndex(
-  meanFlows: readonly number[],
+  { flowSamples }: FlowSignal,
   { expirationStartIndex, expirationEndIndex, pefLps }: ForcedMeasurement,
 ): number | null {
   const minFlowMlps = toMillilitres(Math.max(CLOSURE_MIN_FLOW_LPS, 0.1 * pefLps));
+  const minFlowLps = minFlowMlps / 1000;
   // The 30 ms mean shortens a run of zero flow by one sample at each end.
   const holdSampleCount = CLOSURE_HOLD_SAMPLE_COUNT - 2;
-  const lastIndex = Math.min(
-    expirationEndIndex + CLOSURE_FALL_SAMPLE_COUNT,
-    meanFlows.length - holdSampleCount,
-  );
 
-  for (let index = expirationStartIndex + 1; index <= lastIndex; index++) {
-    if (!isZeroFlow(meanFlows[index]) || isZeroFlow(meanFlows[index - 1])) continue;
-    const fallStartIndex = Math.max(expirationStartIndex, index - CLOSURE_FALL_SAMPLE_COUNT);
-    const beforeMlps = toMillilitres(Math.max(...meanFlows.slice(fallStartIndex, index)));
-    if (beforeMlps < minFlowMlps) continue;
-    if (meanFlows.slice(index, index + holdSampleCount).every(isZeroFlow)) return index - 1;
+  for (let fallIndex = expirationStartIndex; fallIndex <= expirationEndIndex; fallIndex++) {
+    if (flowSamples[fallIndex] < minFlowLps || flowSamples[fallIndex + 1] >= minFlowLps) continue;
+    const lastIndex = Math.min(
+      fallIndex + 1 + CLOSURE_FALL_SAMPLE_COUNT,
+      flowSamples.length - holdSampleCount,
+    );
+    for (let index = fallIndex + 1; index <= lastIndex; index++) {
+      if (!isZeroFlow(flowSamples, index, holdSampleCount)) continue;
+      const firstIndex = Math.max(expirationStartIndex, index - CLOSURE_FALL_SAMPLE_COUNT);
+      if (findLargestFlowMlps(flowSamples, firstIndex, index - 1) >= minFlowMlps) return index - 1;
+    }
   }
   return null;
 }
@@ -75,18 +112,37 @@ export function findGlotticClosureIndex(
  * flow than a plateau allows counts, so a breath hold before a gentle inspiration is not a leak.
  */
 export function findLeakIndex(
-  meanFlows: readonly number[],
+  { flowSamples }: FlowSignal,
   { expirationEndIndex }: ForcedMeasurement,
 ): number | null {
   let lostVolumeL = 0;
   let driftSampleCount = 0;
-  for (let index = expirationEndIndex + 1; index < meanFlows.length; index++) {
-    const reverseFlowMlps = toMillilitres(-meanFlows[index]);
+  for (let index = expirationEndIndex + 1; index < flowSamples.length; index++) {
+    const flowLps = getSmoothedFlowLps(flowSamples, index);
+    const reverseFlowMlps = toMillilitres(-flowLps);
     if (reverseFlowMlps >= LEAK_MAX_FLOW_MLPS) return null;
-    lostVolumeL -= meanFlows[index] * SAMPLE_INTERVAL_S;
-    if (reverseFlowMlps >= PLATEAU_LIMIT_ML) driftSampleCount++;
+    lostVolumeL -= flowLps * SAMPLE_INTERVAL_S;
+    if (reverseFlowMlps >= LEAK_MIN_FLOW_MLPS) driftSampleCount++;
     const hasLostVolume = toMillilitres(lostVolumeL) > LEAK_VOLUME_LIMIT_ML;
     if (hasLostVolume && driftSampleCount >= LEAK_MIN_SAMPLE_COUNT) return index;
+  }
+  return null;
+}
+
+/** After the blast, flow stays constant and non-zero. Lungs empty with a decaying flow. */
+export function findZeroOffsetIndex(
+  { volumesL }: FlowSignal,
+  { expirationStartIndex }: ForcedMeasurement,
+): number | null {
+  const firstEndIndex = expirationStartIndex + CONSTANT_FLOW_SAMPLE_COUNT;
+  // The search starts at the last sample, where the coach ends a trial with this fault.
+  for (
+    let index = volumesL.length - 1;
+    index >= firstEndIndex;
+    index -= OFFSET_SEARCH_STEP_SAMPLE_COUNT
+  ) {
+    const flowMlps = findConstantFlowMlps(volumesL, index) ?? 0;
+    if (Math.abs(flowMlps) >= MIN_OFFSET_MLPS) return index - CONSTANT_FLOW_SAMPLE_COUNT;
   }
   return null;
 }

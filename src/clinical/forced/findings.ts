@@ -14,7 +14,13 @@ export type ForcedAssessment = TrialStatuses & Pick<ForcedTrial, 'findings' | 'e
 export const MARKABLE_CODES = ['LEAK', 'OBSTRUCTED_MOUTHPIECE'] as const;
 export type MarkableCode = (typeof MARKABLE_CODES)[number];
 
-const HEURISTIC_CODES: ErrorCode[] = ['EARLY_TERMINATION', 'COUGH', 'GLOTTIC_CLOSURE', 'LEAK'];
+const HEURISTIC_CODES: ErrorCode[] = [
+  'ZERO_FLOW',
+  'EARLY_TERMINATION',
+  'COUGH',
+  'GLOTTIC_CLOSURE',
+  'LEAK',
+];
 
 export function createSignalFinding(code: ErrorCode, timeS: number | null): Finding {
   return { code, timeS, source: 'signal', isDismissed: false };
@@ -27,6 +33,7 @@ export function isInFirstSecond(timeS: number): boolean {
 /** ATS/ERS 2019, Table 7. */
 function getFindingStatuses({ code, timeS }: Finding): TrialStatuses {
   switch (code) {
+    case 'ZERO_FLOW':
     case 'BEV':
       return { fev1Status: 'unusable', fvcStatus: 'unusable' };
     case 'NO_PLATEAU':

@@ -1,41 +1,32 @@
-import { getPromptBeforeBlow } from '@/src/clinical/signal/blast-prompt';
-import { createBlowDetector, type LiveBlow } from '@/src/clinical/signal/blow-detector';
-import type { BlowProgress } from '@/src/clinical/signal/blow-progress';
+import { getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
 import { type Coach, type CoachPrompt, createCoach } from '@/src/clinical/signal/coach';
+import { type BlowCoachOptions, coachUntilBlow } from '@/src/clinical/signal/coach-until-blow';
+import { MAX_OFFSET_LPS } from '@/src/clinical/signal/constant-flow';
+import type { LiveExpiration } from '@/src/clinical/signal/live-expiration';
 import {
-  hasBeenStill,
-  hasLeftMouthpiece,
+  hasZeroFlow,
+  isIdleTimeoutReached,
   type LiveRecording,
 } from '@/src/clinical/signal/live-recording';
-import { COMPLETE_EXPIRATION_MS } from '@/src/clinical/signal/plateau';
-import { toMilliseconds, toSeconds } from '@/src/clinical/signal/units';
 
-/** 15 s also completes a blow. It counts from peak flow, which is later than time zero. */
-function getProgress({ progress, peakIndex, lastIndex }: LiveBlow): BlowProgress {
-  const timeProgress = toMilliseconds(toSeconds(lastIndex - peakIndex)) / COMPLETE_EXPIRATION_MS;
-  const plateauProgress = Math.min(1, Math.max(progress.plateauProgress, timeProgress));
-  return { ...progress, plateauProgress };
+const MIN_INSPIRATION_L = 0.2;
+
+function getPromptAfterBlast(recording: LiveRecording, blow: LiveExpiration): CoachPrompt {
+  if (isIdleTimeoutReached(recording)) return 'done';
+  const laterPhases = recording.phases.slice(blow.phaseIndex + 1);
+  if (laterPhases.length === 0) return blow.plateauProgress === 1 ? 'inhaleAgain' : 'keepGoing';
+  // A zero offset also forms a phase, which must reach the idle timeout to give ZERO_FLOW.
+  const [inspiration, expiration] = laterPhases;
+  const hasInhaled = getPhaseVolumeL(inspiration) > MIN_INSPIRATION_L && hasZeroFlow(recording, 1);
+  const hasExhaledAgain = laterPhases.length > 2 || expiration?.peakFlowLps > MAX_OFFSET_LPS;
+  return hasInhaled || hasExhaledAgain ? 'done' : 'inhaleAgain';
 }
 
-function getPromptFromBlow(
-  recording: LiveRecording,
-  blow: LiveBlow,
-  isComplete: boolean,
-): CoachPrompt {
-  if (hasLeftMouthpiece(recording)) return 'done';
-  const laterPhaseCount = recording.phases.length - 1 - blow.phaseIndex;
-  if (laterPhaseCount === 0) return isComplete ? 'inhaleAgain' : 'keepGoing';
-  if (laterPhaseCount === 1 && !hasBeenStill(recording, 1)) return 'inhaleAgain';
-  return blow.confidence === 'certain' ? 'done' : 'breathe';
-}
-
-/** Ends after the inspiration that follows the blow, or after 4 s without flow. */
-export function createForcedCoach(): Coach {
-  const detectBlow = createBlowDetector();
-  return createCoach('breathe', (recording, previousPrompt) => {
-    const blow = detectBlow(recording);
-    if (!blow) return { prompt: getPromptBeforeBlow(recording, previousPrompt) };
-    const progress = getProgress(blow);
-    return { prompt: getPromptFromBlow(recording, blow, progress.plateauProgress === 1), progress };
+/** Ends after the inspiration that follows the blow, or at the idle timeout. */
+export function createForcedCoach(options: BlowCoachOptions): Coach {
+  return createCoach('breathe', (recording, state) => {
+    if (state.expiration) return { prompt: getPromptAfterBlast(recording, state.expiration) };
+    const changes = coachUntilBlow(recording, state, options);
+    return changes.expiration ? { ...changes, prompt: 'keepGoing' } : changes;
   });
 }

@@ -7,7 +7,7 @@ import type { ForcedTrial } from '@/src/records/forced-trial';
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
 
 /** Guidance has a minimum and never a maximum, which would invite a submaximal effort. */
-export type NextBlowGuidance =
+type NextBlowGuidance =
   | { code: 'MORE_ACCEPTABLE_TRIALS'; trialCount: number }
   | { code: 'FEV1_NOT_REPEATABLE' | 'FVC_NOT_REPEATABLE'; differenceL: number; minimumL: number };
 
@@ -19,19 +19,27 @@ const REPEATABILITY_CODES = [
   { parameter: 'fvc', code: 'FVC_NOT_REPEATABLE' },
 ] as const;
 
+/** The smaller of the numbers of acceptable FEV1 and FVC values. */
+export function countAcceptableTrials(
+  trials: readonly ForcedTrial[],
+  ageYears: number,
+  isPlateauWaived: boolean,
+): number {
+  const effectiveTrials = applyPlateauWaiver(trials, ageYears, isPlateauWaived);
+  return Math.min(
+    filterByStatus(effectiveTrials, 'fev1', 'acceptable').length,
+    filterByStatus(effectiveTrials, 'fvc', 'acceptable').length,
+  );
+}
+
 /** What the accepted trials lack for a repeatable grade A. Empty when nothing is missing. */
 export function getNextBlowGuidance(
   trials: readonly ForcedTrial[],
   ageYears: number,
   isPlateauWaived = false,
 ): NextBlowGuidance[] {
-  const effectiveTrials = applyPlateauWaiver(trials, ageYears, isPlateauWaived);
-  const acceptableCount = Math.min(
-    filterByStatus(effectiveTrials, 'fev1', 'acceptable').length,
-    filterByStatus(effectiveTrials, 'fvc', 'acceptable').length,
-  );
   const guidance: NextBlowGuidance[] = [];
-  const trialCount = GRADE_A_TRIAL_COUNT - acceptableCount;
+  const trialCount = GRADE_A_TRIAL_COUNT - countAcceptableTrials(trials, ageYears, isPlateauWaived);
   if (trialCount > 0) guidance.push({ code: 'MORE_ACCEPTABLE_TRIALS', trialCount });
 
   const repeatability = assessRepeatability(trials, ageYears, isPlateauWaived);

@@ -4,11 +4,13 @@ import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
 export const PEAK_FLOW_BLOW_COUNT = 3;
 export const PEAK_FLOW_VARIATION_LIMIT_LPM = 40;
 
-type PeakFlowSummary = {
+export type PeakFlowSummary = {
   pefLps: number;
   /** Accepted blows still needed for a best of three. */
   missingBlowCount: number;
-  /** The highest minus the lowest of the best three blows. */
+  /** The trial numbers of the best three blows, in ascending order. */
+  comparedIndexes: number[];
+  /** The highest minus the lowest of those blows. */
   rangeLps: number;
   /** rangeLps exceeds 40 L/min. */
   isVariable: boolean;
@@ -35,6 +37,7 @@ export function summarizePeakFlowTrials(trials: readonly PeakFlowTrial[]): PeakF
   return {
     pefLps: bestTrial.pefLps,
     missingBlowCount: PEAK_FLOW_BLOW_COUNT - bestTrials.length,
+    comparedIndexes: bestTrials.map(({ index }) => index).sort((left, right) => left - right),
     rangeLps,
     isVariable: exceedsVariationLimit(rangeLps),
     areBestTwoRepeatable: bestTrials.length >= 2 && !exceedsVariationLimit(deficitsLps[1]),

@@ -1,9 +1,11 @@
 import { assessForcedTrial } from '@/src/clinical/forced/assess-forced-trial';
 import { assessFindings } from '@/src/clinical/forced/findings';
+import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';
 import type { Trial } from '@/src/records/trial';
 
 /** Repeats the automatic assessment, and keeps what the clinician decided, marked or dismissed. */
 export function reassessTrial(trial: Trial, ageYears: number): Trial {
+  if (trial.kind === 'slow') return { ...trial, ...analyzeSlowTrial(trial.flowSamples) };
   if (trial.kind !== 'forced') return trial;
   const dismissedCodes = trial.findings
     .filter(({ isDismissed }) => isDismissed)

@@ -3,7 +3,11 @@ import {
   findBreathPhases,
   getPhaseVolumeL,
 } from '@/src/clinical/signal/breath-phases';
-import { findOnsetIndex, findPeakIndex } from '@/src/clinical/signal/samples';
+import { findPlateauIndex } from '@/src/clinical/signal/plateau';
+import { findOnsetIndex, integrateFlow } from '@/src/clinical/signal/samples';
+
+/** A smaller flow before the blast counts as zero, so that sensor noise does not move the onset. */
+const NOISE_FLOOR_LPS = 0.01;
 
 export type Blow = {
   /** The sample before the first one of the blow; -1 when the recording starts with flow. */
@@ -13,6 +17,27 @@ export type Blow = {
   previousInspiration: BreathPhase | undefined;
   nextInspiration: BreathPhase | undefined;
 };
+
+/**
+ * A pause after more than 0.100 L does not restart a blow, so that BEV judges a hesitant start. The
+ * exception is 1 s without flow after most of the previous inspiration was exhaled: the patient has
+ * then finished a tidal breath and inhaled away from the mouthpiece.
+ */
+export function findBlowOnsetIndex(
+  flowSamples: readonly number[],
+  phases: readonly BreathPhase[],
+  phaseIndex: number,
+): number {
+  const { detectedIndex, end } = phases[phaseIndex];
+  const peakIndex = Math.min(phases[phaseIndex].peakIndex, end.index);
+  const noiseLps = Math.min(NOISE_FLOOR_LPS, flowSamples[peakIndex] / 100);
+  const onsetIndex = findOnsetIndex(flowSamples, Math.min(peakIndex, detectedIndex), noiseLps);
+  const volumesL = integrateFlow(flowSamples.slice(onsetIndex + 1, peakIndex));
+  const pauseIndex = findPlateauIndex(volumesL, detectedIndex - onsetIndex, volumesL.length - 1);
+  const inhaledL = phaseIndex > 0 ? getPhaseVolumeL(phases[phaseIndex - 1]) : 0;
+  const isNewBreath = pauseIndex !== null && volumesL[pauseIndex] >= inhaledL / 2;
+  return isNewBreath ? findOnsetIndex(flowSamples, peakIndex, noiseLps) : onsetIndex;
+}
 
 /**
  * Selects the expiration with the largest product of peak flow and volume. Peak flow alone would
@@ -27,14 +52,12 @@ export function findBlow(flowSamples: readonly number[]): Blow | null {
   for (let phaseIndex = 0; phaseIndex < phases.length; phaseIndex++) {
     const phase = phases[phaseIndex];
     if (phase.direction === 'inspiration') continue;
-    const peakIndex = findPeakIndex(flowSamples, phase.start.index + 1, phase.end.index);
-    const effort = flowSamples[peakIndex] * getPhaseVolumeL(phase);
+    const effort = phase.peakFlowLps * getPhaseVolumeL(phase);
     if (effort <= largestEffort) continue;
     largestEffort = effort;
     blow = {
-      // A pause after detectedIndex, with over 0.100 L exhaled, does not restart the blow.
-      onsetIndex: findOnsetIndex(flowSamples, Math.min(peakIndex, phase.detectedIndex)),
-      peakIndex,
+      onsetIndex: findBlowOnsetIndex(flowSamples, phases, phaseIndex),
+      peakIndex: Math.min(phase.peakIndex, phase.end.index),
       endIndex: phase.end.index,
       previousInspiration: phaseIndex > 0 ? phases[phaseIndex - 1] : undefined,
       nextInspiration: phases.at(phaseIndex + 1),

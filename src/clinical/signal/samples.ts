@@ -8,10 +8,18 @@ export type TrialAnalysis<Trial> = Omit<
   'id' | 'ownerId' | 'sessionId' | 'index' | 'recordedAt' | 'accepted' | 'isRepeated'
 >;
 
+/** volumesL is the integral of flowSamples. */
+export type FlowSignal = { flowSamples: readonly number[]; volumesL: readonly number[] };
+
 /** Element i is the volume in L after flow sample i. */
 export function integrateFlow(flowSamples: readonly number[]): number[] {
+  const volumesL = flowSamples.slice();
   let volumeL = 0;
-  return flowSamples.map((flowLps) => (volumeL += flowLps * SAMPLE_INTERVAL_S));
+  for (let index = 0; index < volumesL.length; index++) {
+    volumeL += volumesL[index] * SAMPLE_INTERVAL_S;
+    volumesL[index] = volumeL;
+  }
+  return volumesL;
 }
 
 /** Rounds volumes to 0.1 mL to keep records small. Adding 0 turns -0, which JSON lacks, into 0. */
@@ -26,32 +34,21 @@ export function createStoredSamples(flowSamples: readonly number[]): {
 }
 
 /** The centred 30 ms mean. The first and last samples stand in for their missing neighbours. */
-export function smoothFlow(flowSamples: readonly number[]): number[] {
-  const lastIndex = flowSamples.length - 1;
-  return flowSamples.map((flowLps, index) => {
-    const previousLps = index > 0 ? flowSamples[index - 1] : flowLps;
-    const nextLps = index < lastIndex ? flowSamples[index + 1] : flowLps;
-    return (previousLps + flowLps + nextLps) / 3;
-  });
+export function getSmoothedFlowLps(flowSamples: readonly number[], index: number): number {
+  const flowLps = flowSamples[index];
+  const previousLps = index > 0 ? flowSamples[index - 1] : flowLps;
+  const nextLps = index < flowSamples.length - 1 ? flowSamples[index + 1] : flowLps;
+  return (previousLps + flowLps + nextLps) / 3;
 }
 
-/** The index of the first largest sample from firstIndex to lastIndex, both included. */
-export function findPeakIndex(
-  samples: readonly number[],
-  firstIndex: number,
-  lastIndex: number,
+/** The last sample up to fromIndex that does not exceed levelLps, or -1 when there is none. */
+export function findOnsetIndex(
+  flowSamples: readonly number[],
+  fromIndex: number,
+  levelLps: number,
 ): number {
-  let peakIndex = firstIndex;
-  for (let index = firstIndex + 1; index <= lastIndex; index++) {
-    if (samples[index] > samples[peakIndex]) peakIndex = index;
-  }
-  return peakIndex;
-}
-
-/** The last non-positive sample up to fromIndex, or -1 when the recording starts with flow. */
-export function findOnsetIndex(flowSamples: readonly number[], fromIndex: number): number {
   let index = fromIndex;
-  while (index >= 0 && flowSamples[index] > 0) index--;
+  while (index >= 0 && flowSamples[index] > levelLps) index--;
   return index;
 }
 
@@ -78,6 +75,13 @@ export function findCrossingPosition(
 
 export function calculateMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** NaN for no values. */
+export function calculateMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((left, right) => left - right);
+  const middleIndex = (values.length - 1) / 2;
+  return (sortedValues[Math.floor(middleIndex)] + sortedValues[Math.ceil(middleIndex)]) / 2;
 }
 
 export function calculateRange(values: readonly number[]): number {

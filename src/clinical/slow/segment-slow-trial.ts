@@ -6,7 +6,7 @@ import {
 import {
   findTidalBaseline,
   findTidalBreaths,
-  MIN_VC_TO_VT_RATIO,
+  DEEP_BREATH_TO_VT_RATIO,
   type TidalBreath,
 } from '@/src/clinical/slow/tidal-baseline';
 
@@ -29,6 +29,6 @@ export function segmentSlowTrial(flowSamples: readonly number[]): SlowSegments |
   const tidalBreaths = findTidalBreaths(phases.slice(0, Math.max(0, vcIndex - 1)));
   const laterBreaths = findTidalBreaths(phases.slice(vcIndex + 2));
   const baseline = findTidalBaseline(tidalBreaths) ?? findTidalBaseline(laterBreaths);
-  if (baseline && vcL < MIN_VC_TO_VT_RATIO * baseline.vtL) return null;
+  if (baseline && vcL < DEEP_BREATH_TO_VT_RATIO * baseline.vtL) return null;
   return { tidalBreaths, vcPhase: phases[vcIndex] };
 }

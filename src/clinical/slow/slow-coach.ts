@@ -1,92 +1,122 @@
-import { type BreathPhase, getPhaseVolumeL } from '@/src/clinical/signal/breath-phases';
-import { type Coach, type CoachPrompt, createCoach } from '@/src/clinical/signal/coach';
-import { type LiveExpiration, trackExpiration } from '@/src/clinical/signal/live-expiration';
+import type { BreathPhase } from '@/src/clinical/signal/breath-phases';
+import { type Coach, type CoachState, createCoach } from '@/src/clinical/signal/coach';
+import { startExpiration } from '@/src/clinical/signal/live-expiration';
 import {
-  hasLeftMouthpiece,
-  isInhaling,
+  hasZeroFlow,
+  isIdleTimeoutReached,
   type LiveRecording,
 } from '@/src/clinical/signal/live-recording';
-import { calculateMean } from '@/src/clinical/signal/samples';
+import { toSeconds } from '@/src/clinical/signal/units';
 import {
+  DEEP_BREATH_TO_VT_RATIO,
+  estimateRestingBreath,
   findTidalBaseline,
   findTidalBreaths,
-  MIN_VC_TO_VT_RATIO,
+  isPastRestingLevel,
   STABLE_BREATH_COUNT,
+  type TidalBreath,
 } from '@/src/clinical/slow/tidal-baseline';
-
-/** A description of the breaths before the latest inspiration. */
-type BreathingPattern = {
-  breathCount: number;
-  vtL: number;
-  /** The baseline is stable, or has had long enough to become so. */
-  isSettled: boolean;
-};
 
 /** After this many breaths without a stable baseline, the manoeuvre proceeds and gives VC only. */
 const MAX_TIDAL_BREATH_COUNT = 10;
-/** Before the first breath, VT is assumed to be that of a large adult. */
-const INITIAL_PATTERN: BreathingPattern = { breathCount: 0, vtL: 0.7, isSettled: false };
-/** Heuristic: a sigh returns to about the level at which it began, and a VC goes beyond it. */
-const MIN_ERV_TO_VT_RATIO = 0.5;
+// Heuristics. A sigh returns to about the resting level without a pause, and a VC goes beyond it.
+// An expiration without a deep inspiration before it must go further, to exceed tidal variation.
+const MIN_ERV_TO_VT_RATIO = { afterInspiration: 0.4, beforeInspiration: 0.8 };
+const FULL_INFLATION_HOLD_S = 0.4;
+const MIN_VC_DURATION_S = 3;
 
-function describeBreathing(phases: readonly BreathPhase[]): BreathingPattern {
-  const breaths = findTidalBreaths(phases.slice(-2 * MAX_TIDAL_BREATH_COUNT - 1));
-  if (breaths.length === 0) return INITIAL_PATTERN;
-  const baseline = findTidalBaseline(breaths);
+/** The latest inspiration, with the expirations on both sides of it. */
+type Breath = {
+  tidalBreaths: TidalBreath[];
+  resting: TidalBreath;
+  isDeep: boolean;
+  /** Whether the expiration before, or after, the inspiration reached the expiratory reserve. */
+  hasEmptiedBefore: boolean;
+  hasEmptiedAfter: boolean;
+};
+
+function describeBreath(phases: readonly BreathPhase[], inspirationIndex: number): Breath {
+  const tidalBreaths = findTidalBreaths(phases.slice(0, inspirationIndex));
+  const resting = estimateRestingBreath(tidalBreaths);
+  const getDepthInVt = (phase?: BreathPhase): number =>
+    phase ? (phase.end.volumeL - resting.endVolumeL) / resting.vtL : 0;
+  const isDeep = -getDepthInVt(phases[inspirationIndex]) >= DEEP_BREATH_TO_VT_RATIO;
+  const { afterInspiration, beforeInspiration } = MIN_ERV_TO_VT_RATIO;
   return {
-    breathCount: breaths.length,
-    vtL: baseline?.vtL ?? calculateMean(breaths.map(({ vtL }) => vtL)),
-    isSettled: baseline !== null || breaths.length >= MAX_TIDAL_BREATH_COUNT,
+    tidalBreaths,
+    resting,
+    isDeep,
+    hasEmptiedBefore: getDepthInVt(phases[inspirationIndex - 1]) >= beforeInspiration,
+    hasEmptiedAfter:
+      getDepthInVt(phases[inspirationIndex + 1]) >= (isDeep ? afterInspiration : beforeInspiration),
   };
 }
 
-function isDeepInspiration(phase: BreathPhase | undefined, { vtL }: BreathingPattern): boolean {
-  return phase?.direction === 'inspiration' && getPhaseVolumeL(phase) >= MIN_VC_TO_VT_RATIO * vtL;
-}
-
-/** Whether the expiration that followed a deep inspiration was the manoeuvre. */
-function isVcExpiration(
-  phases: readonly BreathPhase[],
-  { phaseIndex, progress }: LiveExpiration,
-  { breathCount, vtL }: BreathingPattern,
-): boolean {
-  const ervL = getPhaseVolumeL(phases[phaseIndex]) - getPhaseVolumeL(phases[phaseIndex - 1]);
-  const hasReserve = ervL >= MIN_ERV_TO_VT_RATIO * vtL;
-  const hasPlateau = progress.plateauProgress === 1;
-  // The first breaths are too irregular for either sign alone.
-  if (breathCount < STABLE_BREATH_COUNT) return hasReserve && hasPlateau;
-  return hasReserve || (hasPlateau && ervL > 0);
-}
-
-function getExpirationPrompt(recording: LiveRecording, { progress }: LiveExpiration): CoachPrompt {
-  if (hasLeftMouthpiece(recording)) return 'done';
-  return progress.plateauProgress === 1 ? 'breathe' : 'exhaleSlowly';
-}
-
-function getPreparationPrompt(recording: LiveRecording, pattern: BreathingPattern): CoachPrompt {
-  if (isDeepInspiration(recording.phases.at(-1), pattern)) {
-    return isInhaling(recording) ? 'inhaleFully' : 'exhaleSlowly';
+function coachInspiration(recording: LiveRecording, state: CoachState): Partial<CoachState> {
+  const phaseIndex = recording.phases.length - 1;
+  const { tidalBreaths, isDeep, hasEmptiedBefore } = describeBreath(recording.phases, phaseIndex);
+  const isHeld = isDeep && hasZeroFlow(recording, FULL_INFLATION_HOLD_S);
+  if (state.prompt === 'breatheAgain') return {};
+  if (state.expiration && hasEmptiedBefore) {
+    return { prompt: isHeld ? 'breatheAgain' : 'inhaleAgain', hasManoeuvre: isDeep };
   }
-  return pattern.isSettled ? 'inhaleFully' : 'breathe';
+  if (state.expiration) return restartTrial(phaseIndex);
+  if (isHeld || state.prompt === 'exhaleSlowly') return { prompt: 'exhaleSlowly' };
+  const isSettled =
+    findTidalBaseline(tidalBreaths) !== null || tidalBreaths.length >= MAX_TIDAL_BREATH_COUNT;
+  const hasBreathedSinceRestart = phaseIndex > state.restartPhaseIndex + 1;
+  return isDeep || (isSettled && hasBreathedSinceRestart) ? { prompt: 'inhaleFully' } : {};
 }
 
-/** Ends at the inspiration that follows the slow expiration, or after 4 s without flow. */
-export function createSlowCoach(): Coach {
-  let pattern = INITIAL_PATTERN;
-  let expiration: LiveExpiration | null = null;
+function coachExpiration(recording: LiveRecording, state: CoachState): Partial<CoachState> {
+  const phaseIndex = recording.phases.length - 1;
+  const isAfterVcInspiration = state.expiration && state.expiration.phaseIndex < phaseIndex;
+  if (isAfterVcInspiration) {
+    return state.hasManoeuvre ? { prompt: 'breatheAgain' } : restartTrial(phaseIndex);
+  }
+  const { tidalBreaths, resting, isDeep, hasEmptiedAfter } = describeBreath(
+    recording.phases,
+    phaseIndex - 1,
+  );
+  const { start, end } = recording.phases[phaseIndex];
+  const isSlow = toSeconds(end.index - start.index) >= MIN_VC_DURATION_S;
+  // The first breaths are too irregular for their depth alone to identify a manoeuvre.
+  const isEmptying =
+    hasEmptiedAfter && (isSlow || !isDeep) && tidalBreaths.length >= STABLE_BREATH_COUNT;
+  const isAtRest = Math.abs(recording.volumeL - resting.endVolumeL) < resting.vtL / 2;
+  const hasStopped = isDeep && !isAtRest && hasZeroFlow(recording, 1);
+  if (state.prompt !== 'exhaleSlowly' && !state.expiration && !isEmptying && !hasStopped) return {};
 
-  return createCoach('breathe', (recording) => {
-    const { phases } = recording;
-    if (phases.at(-1)?.direction === 'inspiration') {
-      if (expiration && isVcExpiration(phases, expiration, pattern)) {
-        return { prompt: 'done', progress: expiration.progress };
-      }
-      expiration = null;
-      pattern = describeBreathing(phases);
-    } else if (isDeepInspiration(phases.at(-2), pattern)) {
-      expiration = trackExpiration(recording, expiration);
-    }
-    if (!expiration) return { prompt: getPreparationPrompt(recording, pattern) };
-    return { prompt: getExpirationPrompt(recording, expiration), progress: expiration.progress };
+  const expiration = state.expiration ?? startExpiration(recording);
+  const hasPlateau = expiration.plateauProgress === 1;
+  if (!isDeep) return { expiration, prompt: hasPlateau ? 'inhaleAgain' : 'exhaleSlowly' };
+  const isEmpty = hasPlateau && isPastRestingLevel(recording.maximum.volumeL, resting);
+  return {
+    expiration,
+    prompt: isEmpty ? 'breatheAgain' : 'exhaleSlowly',
+    hasManoeuvre: hasEmptiedAfter || isEmpty || isIdleTimeoutReached(recording),
+  };
+}
+
+function restartTrial(phaseIndex: number): Partial<CoachState> {
+  return { prompt: 'breathe', expiration: null, restartPhaseIndex: phaseIndex };
+}
+
+/**
+ * Accepts both orders: in then out, and out then in. Ends after the expiration that follows the full
+ * inspiration, or at the idle timeout.
+ */
+export function createSlowCoach(): Coach {
+  let isLastExpiration = false;
+
+  return createCoach('breathe', (recording, state) => {
+    const isExhaling = recording.phases.at(-1)?.direction === 'expiration';
+    if (isLastExpiration && !isExhaling) return { prompt: 'done' };
+    const changes = (isExhaling ? coachExpiration : coachInspiration)(recording, state);
+    const hasManoeuvre = changes.hasManoeuvre ?? state.hasManoeuvre;
+    isLastExpiration = hasManoeuvre && isExhaling;
+    return hasManoeuvre && isIdleTimeoutReached(recording)
+      ? { ...changes, prompt: 'done' }
+      : changes;
   });
 }

@@ -1,5 +1,6 @@
 import { calculateMean } from '@/src/clinical/signal/samples';
 import { toMillilitres } from '@/src/clinical/signal/units';
+import { selectAcceptableSlowTrials } from '@/src/clinical/slow/assess-slow-trials';
 import type { SlowTrial } from '@/src/records/slow-trial';
 
 /** Every volume but VC needs a trial with a stable tidal baseline. */
@@ -24,16 +25,14 @@ function subtractVolumes(totalL: number | null, partL: number | null): number | 
   return toMillilitres(totalL) < toMillilitres(partL) ? null : Math.max(0, totalL - partL);
 }
 
-/** The largest VC and the mean IC and VT of the accepted trials; null when there is none. */
+/** The largest VC and the mean IC and VT of the acceptable trials; null when there is none. */
 export function summarizeSlowTrials(trials: readonly SlowTrial[]): SlowSummary | null {
-  const acceptedTrials = trials
-    .filter(({ accepted }) => accepted)
-    .sort((left, right) => right.vcL - left.vcL);
-  if (acceptedTrials.length === 0) return null;
+  const acceptableTrials = selectAcceptableSlowTrials(trials);
+  if (acceptableTrials.length === 0) return null;
 
-  const [bestTrial] = acceptedTrials;
-  const icL = averageVolumes(acceptedTrials.map((trial) => trial.icL));
-  const vtL = averageVolumes(acceptedTrials.map((trial) => trial.vtL));
+  const [bestTrial] = acceptableTrials;
+  const icL = averageVolumes(acceptableTrials.map((trial) => trial.icL));
+  const vtL = averageVolumes(acceptableTrials.map((trial) => trial.vtL));
   return {
     vcL: bestTrial.vcL,
     icL,

@@ -10,14 +10,8 @@ export type FlowTrialAnalysis =
 
 export type TrialDecision = 'accept' | 'reject' | 'repeat';
 
-/** Whether some of the trial's values are missing or not acceptable. */
-export function hasFault(trial: FlowTrial): boolean {
-  if (trial.kind === 'forced') return trial.errorCodes.length > 0;
-  return trial.kind === 'slow' && trial.icL === null;
-}
-
-export function hasUsableValue(trial: FlowTrial): boolean {
-  return (
-    trial.kind !== 'forced' || trial.fev1Status !== 'unusable' || trial.fvcStatus !== 'unusable'
-  );
+export function getDecisionFields(
+  decision: TrialDecision,
+): Pick<FlowTrial, 'accepted' | 'isRepeated'> {
+  return { accepted: decision === 'accept', isRepeated: decision === 'repeat' };
 }

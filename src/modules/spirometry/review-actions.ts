@@ -1,11 +1,8 @@
-import {
-  type FlowTrial,
-  hasUsableValue,
-  type TrialDecision,
-} from '@/src/modules/spirometry/flow-trial';
+import type { FlowTrial, TrialDecision } from '@/src/modules/spirometry/flow-trial';
 import type {
   SessionProgress,
   TestState,
+  TrialQuality,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
 
@@ -26,20 +23,31 @@ export function previewAcceptance(state: TestState, shownTrial: FlowTrial | unde
   return { ...state, trials: [...earlierTrials, { ...shownTrial, accepted: true }] };
 }
 
+export function canAddTrial({ session, trials }: TestState): boolean {
+  return session.status === 'in_progress' && trials.length < MAX_TRIAL_COUNT;
+}
+
 export function shouldFinishTest(progress: SessionProgress, trialCount: number): boolean {
   return (
     progress.isComplete || progress.safetyWarning !== undefined || trialCount >= progress.trialLimit
   );
 }
 
-/** The actions for an undecided trial, the advised one first. progress counts trial as accepted. */
-export function listReviewActions(trial: FlowTrial, progress: SessionProgress): ReviewAction[] {
-  const repeatActions: ReviewAction[] = trial.index < MAX_TRIAL_COUNT ? ['repeat'] : [];
-  const shouldFinish = shouldFinishTest(progress, trial.index);
-  if (!hasUsableValue(trial)) {
+/** The actions for an undecided trial, the advised one first. progress counts it as accepted. */
+export function listReviewActions(
+  trialIndex: number,
+  quality: TrialQuality,
+  progress: SessionProgress,
+): ReviewAction[] {
+  const repeatActions: ReviewAction[] = trialIndex < MAX_TRIAL_COUNT ? ['repeat'] : [];
+  const shouldFinish = shouldFinishTest(progress, trialIndex);
+  if (quality === 'unusable') {
     return shouldFinish ? ['reject', 'accept', ...repeatActions] : ['repeat', 'accept', 'reject'];
   }
-  return shouldFinish
-    ? ['acceptAndFinish', 'accept', ...repeatActions, 'reject']
-    : ['acceptAndContinue', 'repeat', 'reject'];
+  return [
+    shouldFinish ? 'acceptAndFinish' : 'acceptAndContinue',
+    'accept',
+    ...repeatActions,
+    'reject',
+  ];
 }

@@ -1,12 +1,16 @@
-import { count, eq } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { ForcedAssessment } from '@/src/clinical/forced/findings';
 import type { Database } from '@/src/lib/database/database-driver';
 import { getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import { trials } from '@/src/lib/database/tables';
+import { sessions, trials } from '@/src/lib/database/tables';
 import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
-import type { FlowTrial, TrialDecision } from '@/src/modules/spirometry/flow-trial';
+import {
+  type FlowTrial,
+  getDecisionFields,
+  type TrialDecision,
+} from '@/src/modules/spirometry/flow-trial';
 import { type Device, DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
 import type { Session } from '@/src/records/session';
 
@@ -22,6 +26,38 @@ export function countTrials(database: Database, sessionId: string): number {
     .where(eq(trials.sessionId, sessionId))
     .all();
   return trialCount;
+}
+
+export function findLastTrialTime(database: Database, sessionId: string): string | null {
+  const row = database
+    .select({ recordedAt: sql<string>`json_extract(${trials.record}, '$.recordedAt')` })
+    .from(trials)
+    .where(eq(trials.sessionId, sessionId))
+    .orderBy(desc(trials.index))
+    .limit(1)
+    .get();
+  return row?.recordedAt ?? null;
+}
+
+/** Leaves out home tests, in which nobody checked the effort. */
+export function findLastFvcL(database: Database, patientId: string): number | null {
+  const fvcL = sql<number>`json_extract(${sessions.record}, '$.summary.fvcL')`;
+  const isSupervised = sql`json_extract(${sessions.record}, '$.isSupervised')`;
+  const row = database
+    .select({ fvcL })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.patientId, patientId),
+        eq(sessions.status, 'completed'),
+        isSupervised,
+        isNotNull(fvcL),
+      ),
+    )
+    .orderBy(desc(sessions.startedAt))
+    .limit(1)
+    .get();
+  return row?.fvcL ?? null;
 }
 
 /** After a change of spirometer, a session has every serial and the oldest calibration check. */
@@ -51,10 +87,7 @@ export function saveTrialDecision(
   trialId: string,
   decision: TrialDecision,
 ): void {
-  writer.updateRecord('trial', trialId, {
-    accepted: decision === 'accept',
-    isRepeated: decision === 'repeat',
-  });
+  writer.updateRecord('trial', trialId, getDecisionFields(decision));
 }
 
 export function saveTrialAssessment(

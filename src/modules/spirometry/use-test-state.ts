@@ -3,12 +3,13 @@ import { useMemo } from 'react';
 import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import type { Database } from '@/src/lib/database/database-driver';
 import { findSessionBdTest } from '@/src/modules/sessions/session-pairs';
-import { findSessionDetails, listTrials } from '@/src/modules/sessions/sessions-repository';
+import { findSessionDetails } from '@/src/modules/sessions/sessions-repository';
 import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
 import type { TestState } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import { findLastFvcL } from '@/src/modules/spirometry/trials-repository';
 import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { Session } from '@/src/records/session';
-import { filterTrialsByKind } from '@/src/records/trial';
+import { filterTrialsByKind, type Trial } from '@/src/records/trial';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useUnits } from '@/src/shared/store/use-units';
 
@@ -19,12 +20,22 @@ function findBaselineTrial(database: Database, session: Session): ForcedTrial | 
   return pre && selectSessionValues(pre).bestTrial;
 }
 
-export function useTestState(session: Session, trialKind: FlowTrial['kind']): TestState {
+export function useTestState(
+  session: Session,
+  trials: Trial[],
+  trialKind: FlowTrial['kind'],
+): TestState {
   const units = useUnits();
-  const trials = useLocalQuery(listTrials, session.id);
   const baselineTrial = useLocalQuery(findBaselineTrial, session);
+  const lastFvcL = useLocalQuery(findLastFvcL, session.patientId);
   return useMemo(
-    () => ({ session, trials: filterTrialsByKind(trials, trialKind), baselineTrial, units }),
-    [session, trials, trialKind, baselineTrial, units],
+    () => ({
+      session,
+      trials: filterTrialsByKind(trials, trialKind),
+      baselineTrial,
+      lastFvcL,
+      units,
+    }),
+    [session, trials, trialKind, baselineTrial, lastFvcL, units],
   );
 }

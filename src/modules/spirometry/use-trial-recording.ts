@@ -1,59 +1,79 @@
 import { useState } from 'react';
 
 import { useDevice } from '@/src/modules/devices/use-device';
-import { type FlowTrial, hasFault } from '@/src/modules/spirometry/flow-trial';
+import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
 import { createTrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import type {
   ActiveRecording,
   DiscardReason,
   TrialOutcome,
 } from '@/src/modules/spirometry/live/use-flow-stream';
+import { estimateExpectedValues } from '@/src/modules/spirometry/manoeuvres/expected-values';
 import type {
   ManoeuvreDefinition,
   TestState,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import { closeExpiredSessions, isSessionExpired } from '@/src/modules/spirometry/session-expiry';
 import { insertTrial } from '@/src/modules/spirometry/trials-repository';
 import type { Device } from '@/src/records/device';
 import { playHaptic } from '@/src/shared/feedback/haptics';
 import { useStore } from '@/src/shared/store/store-context';
 
+/** A measured recording that is not in the database. */
+export type Measurement = { trial: FlowTrial; device: Device; isPractice: boolean };
+
 type RecordingStatus =
   | { name: 'idle' }
   | { name: 'recording'; recording: ActiveRecording }
-  | { name: 'discarded'; reason: DiscardReason }
-  | { name: 'unsaved'; trial: FlowTrial; device: Device };
+  /** measurement is of a recording in which the coach recognised no manoeuvre. */
+  | { name: 'discarded'; reason: DiscardReason; measurement: Measurement | null }
+  | { name: 'practice' | 'unsaved'; measurement: Measurement };
 
 export type TrialRecording = {
   status: RecordingStatus;
   isConnected: boolean;
-  /** Does nothing while no spirometer is connected. */
+  /** Neither does anything while no spirometer is connected. */
   startTrial: () => void;
+  startPractice: () => void;
   endTrial: (outcome: TrialOutcome) => void;
-  retrySave: () => void;
+  /** Stores measurement, or shows it for review when it is a practice blow. */
+  submitMeasurement: (measurement: Measurement) => void;
+  discardPractice: () => void;
 };
 
 /** Takes a trial from its start to the database. A trial whose write fails stays in status. */
 export function useTrialRecording(
   definition: ManoeuvreDefinition,
-  { session, trials }: TestState,
+  state: TestState,
 ): TrialRecording {
+  const { session, trials } = state;
   const store = useStore();
   const { connection } = useDevice('spirometer');
   const [status, setStatus] = useState<RecordingStatus>({ name: 'idle' });
 
-  function startTrial(): void {
-    if (!connection) return;
-    const recorder = createTrialRecorder(definition.createCoach());
+  function startRecording(isPractice: boolean): void {
+    const now = new Date();
+    if (isSessionExpired(store.database, session, now)) return closeExpiredSessions(store, now);
+    if (!connection) return setStatus({ name: 'idle' });
+    const coach = definition.createCoach({
+      expectedFvcL: estimateExpectedValues(state).expectedVolumeL,
+    });
+    const recorder = createTrialRecorder(coach);
     setStatus({
       name: 'recording',
-      recording: { manoeuvre: definition.kind, connection, recorder },
+      recording: { manoeuvre: definition.kind, connection, recorder, isPractice },
     });
   }
 
-  function buildTrial(flowSamples: readonly number[]): FlowTrial | null {
+  function measureRecording({
+    recorder,
+    connection: { device },
+    isPractice,
+  }: ActiveRecording): Measurement | null {
+    const { flowSamples } = recorder.getState();
     const analysis = definition.analyzeTrial(flowSamples, session.demographics.ageYears);
     if (!analysis) return null;
-    return {
+    const trial = {
       ...analysis,
       id: store.createId(),
       ownerId: session.ownerId,
@@ -63,23 +83,28 @@ export function useTrialRecording(
       accepted: null,
       isRepeated: false,
     };
+    return { trial, device, isPractice };
   }
 
-  function saveTrial(trial: FlowTrial, device: Device): void {
+  function submitMeasurement(measurement: Measurement): void {
+    const { trial, device, isPractice } = measurement;
+    if (isPractice) return setStatus({ name: 'practice', measurement });
     const { failure } = store.tryTransaction((writer) => insertTrial(writer, trial, device));
-    setStatus(failure ? { name: 'unsaved', trial, device } : { name: 'idle' });
+    setStatus(failure ? { name: 'unsaved', measurement } : { name: 'idle' });
   }
 
-  function discardTrial(reason: DiscardReason): void {
+  function discardTrial(reason: DiscardReason, measurement: Measurement | null = null): void {
     playHaptic('error');
-    setStatus({ name: 'discarded', reason });
+    setStatus({ name: 'discarded', reason, measurement });
   }
 
-  function finishTrial({ recorder, connection: { device } }: ActiveRecording): void {
-    const trial = buildTrial(recorder.getState().flowSamples);
-    if (!trial) return discardTrial('no_blow');
-    playHaptic(hasFault(trial) ? 'warning' : 'success');
-    saveTrial(trial, device);
+  function finishTrial(recording: ActiveRecording): void {
+    const measurement = measureRecording(recording);
+    const { hasManoeuvre } = recording.recorder.getState();
+    if (!measurement || !hasManoeuvre) return discardTrial('no_blow', measurement);
+    const quality = definition.assessQuality(measurement.trial, trials);
+    playHaptic(quality === 'acceptable' ? 'success' : 'warning');
+    submitMeasurement(measurement);
   }
 
   function endTrial(outcome: TrialOutcome): void {
@@ -89,9 +114,13 @@ export function useTrialRecording(
     else discardTrial(outcome);
   }
 
-  function retrySave(): void {
-    if (status.name === 'unsaved') saveTrial(status.trial, status.device);
-  }
-
-  return { status, isConnected: connection !== null, startTrial, endTrial, retrySave };
+  return {
+    status,
+    isConnected: connection !== null,
+    startTrial: () => startRecording(false),
+    startPractice: () => startRecording(true),
+    endTrial,
+    submitMeasurement,
+    discardPractice: () => setStatus({ name: 'idle' }),
+  };
 }

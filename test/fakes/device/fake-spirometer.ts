@@ -9,6 +9,7 @@ import type { FakeConnection } from '@/test/fakes/device/fake-connection';
 import { generatePatientFlow } from '@/test/fakes/device/simulated-patient';
 import { generateSyringeFlow } from '@/test/fakes/device/simulated-syringe';
 import type { SettingsState } from '@/test/fakes/device/simulator-settings';
+import { generateTidalBreaths, prependBaseline } from '@/test/fakes/signals/flow-segments';
 
 export const FAKE_SPIROMETER = {
   id: 'simulated-spirometer',
@@ -37,15 +38,19 @@ function takePlayback(
   seed: number,
 ): Playback {
   const { flowQueue, lungs, nextFault, syringeScenario } = settings.getState();
+  if (nextFault === 'unsteady_baseline') {
+    settings.updateState({ nextFault: 'none' });
+    return { flowSamplesLps: generateTidalBreaths(1, 0.5) };
+  }
   const isLinkFault = nextFault === 'disconnect' || nextFault === 'lost_packet';
   const fault = isLinkFault || nextFault === 'none' ? undefined : nextFault;
   settings.updateState({ flowQueue: flowQueue.slice(1), nextFault: 'none' });
+  const generateFlow = (): number[] =>
+    manoeuvre === 'syringe'
+      ? generateSyringeFlow(syringeScenario)
+      : generatePatientFlow({ lungs, manoeuvre, seed, fault });
   return {
-    flowSamplesLps:
-      flowQueue.at(0) ??
-      (manoeuvre === 'syringe'
-        ? generateSyringeFlow(syringeScenario)
-        : generatePatientFlow({ lungs, manoeuvre, seed, fault })),
+    flowSamplesLps: prependBaseline(flowQueue.at(0) ?? generateFlow()),
     isUnsupported: manoeuvre === 'syringe' && syringeScenario === 'unsupported',
     linkFault: isLinkFault ? nextFault : undefined,
   };
@@ -71,8 +76,12 @@ function startPlayback(
       stopPlayback();
       listener.onFailure('unsupported_command');
     } else if (!linkFault || sampleIndex < faultIndex) {
+      const { zeroOffsetLps } = settings.getState();
       listener.onSamples(
-        Array.from({ length: PACKET_SAMPLE_COUNT }, () => flowSamplesLps[sampleIndex++] ?? 0),
+        Array.from(
+          { length: PACKET_SAMPLE_COUNT },
+          () => (flowSamplesLps[sampleIndex++] ?? 0) + zeroOffsetLps,
+        ),
       );
     } else if (linkFault === 'disconnect') {
       connection.dropConnection();

@@ -45,9 +45,17 @@ export function generatePatientFlow({
 
   switch (manoeuvre) {
     case 'forced':
-      return generateForcedFlow({ fvcL, fev1L, pefLps, fault, tidalBreathCount: 1, ...noise });
+      return generateForcedFlow({
+        fvcL,
+        fev1L,
+        pefLps,
+        fault,
+        tidalBreathCount: 2,
+        isIrregular: true,
+        ...noise,
+      });
     case 'slow':
-      return generateSlowFlow({ vcL: fvcL, ...noise });
+      return generateSlowFlow({ vcL: fvcL, isIrregular: true, ...noise });
     case 'peak':
       return generatePeakFlow({ pefLps, ...noise });
   }

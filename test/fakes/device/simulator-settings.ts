@@ -12,12 +12,14 @@ export type SimulatorSettings = {
   connectionFailure: ConnectionFailure | 'none';
   isCalibrationOverdue: boolean;
   batteryPercent: number;
+  /** Added to every flow sample, a queued recording included. */
+  zeroOffsetLps: number;
   syringeScenario: SyringeScenario;
   lungs: Lungs;
   /** Returns to 'none' once a trial has used it. */
-  nextFault: ForcedFault | 'disconnect' | 'lost_packet' | 'none';
+  nextFault: ForcedFault | 'disconnect' | 'lost_packet' | 'unsteady_baseline' | 'none';
   flowSpeed: 1 | 4 | 20;
-  /** Each flow stream plays the first recording in place of the simulated patient. */
+  /** Each flow stream plays the first recording, after its baseline, in place of the simulated patient. */
   flowQueue: number[][];
   oximetryScenario: OximetryScenario;
   oximetryRateHz: number;
@@ -32,6 +34,7 @@ export const DEFAULT_SETTINGS: SimulatorSettings = {
   connectionFailure: 'none',
   isCalibrationOverdue: false,
   batteryPercent: 82,
+  zeroOffsetLps: 0.03,
   syringeScenario: 'accurate',
   lungs: 'normal',
   nextFault: 'none',

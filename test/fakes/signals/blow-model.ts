@@ -19,6 +19,8 @@ export type BlowModel = {
 };
 
 const LEAD_FLOW_FRACTION_OF_PEF = 0.08;
+/** Even the slowest lungs empty with a decaying flow. */
+const MAX_TIME_CONSTANT_S = 12;
 const MIN_CONVEXITY = 0.02;
 const MAX_CONVEXITY = 2.2;
 const BISECTION_STEP_COUNT = 16;
@@ -44,7 +46,10 @@ export function generateBlow(model: BlowModel): number[] {
   while (remainingL > 0) {
     const fraction = remainingL / descentVolumeL;
     const shape = convexity * fraction ** 0.8 + (1 - convexity) * fraction ** (1 + 1 / convexity);
-    const flowLps = Math.min(Math.max(pefLps * shape, minFlowLps), maxFlowLps);
+    const flowLps = Math.min(
+      Math.max(pefLps * shape, minFlowLps + remainingL / MAX_TIME_CONSTANT_S),
+      maxFlowLps,
+    );
     flowSamples.push(Math.min(flowLps, remainingL * FLOW_SAMPLE_RATE_HZ));
     remainingL -= flowLps / FLOW_SAMPLE_RATE_HZ;
   }

@@ -11,6 +11,7 @@ import {
   type NoiseOptions,
   sumVolumeL,
 } from '@/test/fakes/signals/flow-segments';
+import { generateIrregularBreathing } from '@/test/fakes/signals/irregular-breathing';
 
 export type ForcedFault = ErrorCode | WarningCode;
 
@@ -27,6 +28,8 @@ export type ForcedFlowOptions = NoiseOptions & {
   bevL?: number;
   /** Breaths before the full inspiration. Defaults to 0. */
   tidalBreathCount?: number;
+  /** Irregular tidal breaths, and a flow that wobbles around zero at full inflation. */
+  isIrregular?: boolean;
 };
 
 const COUGH_START_INDEX = 50;
@@ -96,6 +99,7 @@ function generateExpiration(model: BlowModel, fault: ForcedFault | undefined): n
 
 /** The plateau and the last inspiration. */
 function generateEnding(exhaledL: number, fault: ForcedFault | undefined): number[] {
+  if (fault === 'ZERO_FLOW') return generateConstantFlow(0.06, 8);
   const plateau = generatePause(fault === 'NO_PLATEAU' ? 0 : 1.2);
   const leak = fault === 'LEAK' ? generateConstantFlow(-0.12, 1.8) : [];
   const excessL = fault === 'INCOMPLETE_INSPIRATION' ? Math.max(0.2, 0.12 * exhaledL) : 0;
@@ -105,13 +109,18 @@ function generateEnding(exhaledL: number, fault: ForcedFault | undefined): numbe
 
 /** 100 Hz flow in L/s: tidal breaths, a full inspiration, the blow, a plateau, an inspiration. */
 export function generateForcedFlow(options: ForcedFlowOptions): number[] {
-  const { fvcL, fault, tidalBreathCount = 0 } = options;
+  const { fvcL, fault, tidalBreathCount = 0, isIrregular = false, seed = 1 } = options;
   const expiration = generateExpiration(createBlowModel(options), fault);
+  const vtL = 0.1 + 0.11 * fvcL;
+  const wobbleLps = isIrregular ? 0.04 * fvcL : 0;
   const flowSamples = [
     ...generatePause(0.3),
-    ...generateTidalBreaths(tidalBreathCount, 0.1 + 0.11 * fvcL),
+    ...(isIrregular
+      ? generateIrregularBreathing(tidalBreathCount, vtL, seed)
+      : generateTidalBreaths(tidalBreathCount, vtL)),
     ...generateHalfBreath(-0.7 * fvcL, 1.4),
-    ...generatePause(fault === 'HESITATION' ? 2.6 : 0.5),
+    ...generateSegment(0.5, (fraction) => wobbleLps * Math.sin(4 * Math.PI * fraction)),
+    ...generatePause(fault === 'HESITATION' ? 2.1 : 0),
     ...expiration,
     ...generateEnding(sumVolumeL(expiration), fault),
   ];

@@ -1,6 +1,6 @@
 import type { Coach, CoachPrompt, CoachState } from '@/src/clinical/signal/coach';
 
-const PACKET_SAMPLE_COUNT = 8;
+export const PACKET_SAMPLE_COUNT = 8;
 
 /** Feeds flowSamples in packets until the coach finishes, and returns the state after each. */
 export function replayThroughCoach(coach: Coach, flowSamples: readonly number[]): CoachState[] {

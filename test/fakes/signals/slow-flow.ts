@@ -7,6 +7,7 @@ import {
   type NoiseOptions,
   sumVolumeL,
 } from '@/test/fakes/signals/flow-segments';
+import { generateIrregularBreathing } from '@/test/fakes/signals/irregular-breathing';
 
 export type SlowFlowOptions = NoiseOptions & {
   vcL: number;
@@ -15,6 +16,7 @@ export type SlowFlowOptions = NoiseOptions & {
   vtL?: number;
   /** Defaults to 4. Fewer than 3 give no baseline, so the trial has VC only. */
   tidalBreathCount?: number;
+  isIrregular?: boolean;
 };
 
 /** 100 Hz flow in L/s: tidal breaths, a full inspiration, a slow expiration, a relaxed breath in. */
@@ -24,7 +26,9 @@ export function generateSlowFlow(options: SlowFlowOptions): number[] {
   const scale = vcL / sumVolumeL(expirationShape);
   const flowSamples = [
     ...generatePause(0.3),
-    ...generateTidalBreaths(tidalBreathCount, vtL),
+    ...(options.isIrregular
+      ? generateIrregularBreathing(tidalBreathCount, vtL, options.seed ?? 1)
+      : generateTidalBreaths(tidalBreathCount, vtL)),
     ...generateHalfBreath(-icL, 2.5),
     ...generatePause(0.5),
     ...expirationShape.map((value) => value * scale),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
@@ -24,6 +24,7 @@ type TestOptions = {
   trials?: Trial[];
   simulator?: Partial<SimulatorSettings>;
   seed?: (writer: RecordWriter) => void;
+  onRender?: () => void;
 };
 
 /** A store with one patient and both simulated devices remembered. */
@@ -43,12 +44,20 @@ export async function renderSpirometryTest({
   trials = [],
   simulator = {},
   seed,
+  onRender,
 }: TestOptions = {}) {
-  const session = buildSession({ status: 'in_progress', deviceSerial: null, ...overrides });
+  const now = new Date().toISOString();
+  const session = buildSession({
+    status: 'in_progress',
+    deviceSerial: null,
+    startedAt: now,
+    ...overrides,
+  });
   const sessionId = session.id;
   const app = await renderApp({
     store: await createPairedStore(),
     route: { name: 'SpirometryTest', params: { sessionId } },
+    onRender,
     seed(writer) {
       seed?.(writer);
       writer.saveRecord('session', session);
@@ -56,6 +65,7 @@ export async function renderSpirometryTest({
         writer.saveRecord('trial', {
           ...trial,
           sessionId,
+          recordedAt: now,
           id: `trial-${offset + 1}`,
           index: offset + 1,
         }),
@@ -70,6 +80,19 @@ export async function renderSpirometryTest({
     getTrials: () => listTrials(app.store.database, sessionId),
     getSession: () => getRecord(app.store.database, 'session', sessionId),
   };
+}
+
+export function buildSessionAtAge(ageYears: number): Partial<Session> {
+  return { demographics: { ...buildSession().demographics, ageYears } };
+}
+
+/** Starts a trial and reports a layout, without which neither the curves nor the dandelion mount. */
+export async function startVisibleTrial() {
+  await pressButton(/^Start trial/);
+  const nativeEvent = { layout: { x: 0, y: 0, width: 330, height: 260 } };
+  await act(async () => {
+    screen.getAllByTestId('live-display').forEach(({ props }) => props.onLayout({ nativeEvent }));
+  });
 }
 
 export async function waitForTrialEnd(stepMs = STEP_MS) {

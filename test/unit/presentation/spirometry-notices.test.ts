@@ -1,3 +1,4 @@
+import type { ForcedTrial } from '@/src/records/forced-trial';
 import type { SessionDetails } from '@/src/records/session-details';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
 import { buildSpirometryNotices } from '@/src/shared/presentation/spirometry/spirometry-notices';
@@ -31,7 +32,7 @@ describe('notices of a forced session', () => {
 
   it.each<[string, ForcedOptions]>([
     [
-      'ages 18–70 only, so GLI-2012 was used',
+      'to the 70th birthday, so GLI-2012 was used',
       { patient: buildPatient({ dob: '1950-01-01' }), session: { refSet: 'ERS' } },
     ],
     [
@@ -69,9 +70,37 @@ describe('notices of a forced session', () => {
   });
 });
 
+describe('notices of an excluded forced trial', () => {
+  it.each<[Partial<ForcedTrial>, string[]]>([
+    [{ fvcL: 3.65 }, []],
+    [{ fvcL: 3.93, errorCodes: ['LEAK'] }, []],
+    [
+      { fvcL: 3.93, errorCodes: ['COUGH'] },
+      [
+        'Trial 2 is excluded but has an acceptable FVC of 3.93 L, so the reported FVC may be too low.',
+      ],
+    ],
+  ])('for %j beside a reported FVC of 3.50 L are %j', (overrides, expected) => {
+    const trials = [
+      buildForcedTrial(),
+      buildForcedTrial({ index: 2, accepted: false, ...overrides }),
+    ];
+
+    expect(getNoticeTexts(buildForcedDetails({ trials }))).toEqual(expected);
+  });
+});
+
 describe('notices of a slow session', () => {
+  it('flags two VCs that differ by more than 0.150 L', () => {
+    const trials = [4, 3.7].map((vcL) => buildSlowTrial({ vcL }));
+
+    expect(getNoticeTexts(buildSlowDetails({ trials }))).toEqual([
+      expect.stringContaining('VC is not repeatable'),
+    ]);
+  });
+
   it('explains a result with VC only', () => {
-    const trials = [buildSlowTrial({ icL: null, vtL: null })];
+    const trials = [4, 4].map((vcL) => buildSlowTrial({ vcL, icL: null, vtL: null }));
 
     expect(getNoticeTexts(buildSlowDetails({ trials }))).toEqual([
       expect.stringContaining('only VC is reported'),
@@ -90,16 +119,25 @@ describe('notices of a slow session', () => {
 describe('notices of a peak flow session', () => {
   it.each([
     [[400, 380, 360], []],
-    [[400, 350, 340], ['The highest and lowest blows differ by 60 L/min, more than 40 L/min.']],
+    [
+      [400, 350, 340],
+      ['The highest blows, trials 1, 2 and 3, differ by 60 L/min, more than 40 L/min.'],
+    ],
     [
       [400, 390, 359.7],
       [
-        'The highest and lowest blows differ by 40.3 L/min, more than 40 L/min. The best two agree.',
+        'The highest blows, trials 1, 2 and 3, differ by 40.3 L/min, more than 40 L/min. The best two agree.',
       ],
+    ],
+    [
+      [400, 250, 350, 340],
+      ['The highest blows, trials 1, 3 and 4, differ by 60 L/min, more than 40 L/min.'],
     ],
     [[400], ['Only 1 blow was accepted; the result should be the best of 3.']],
   ])('judges blows of %j L/min', (flowsLpm, expected) => {
-    const trials = flowsLpm.map((flowLpm) => buildPeakFlowTrial({ pefLps: flowLpm / 60 }));
+    const trials = flowsLpm.map((flowLpm, offset) =>
+      buildPeakFlowTrial({ index: offset + 1, pefLps: flowLpm / 60 }),
+    );
 
     expect(getNoticeTexts(buildPeakFlowDetails({ trials }))).toEqual(expected);
   });

@@ -1,6 +1,6 @@
 import { createLiveCurve } from '@/src/modules/spirometry/live/live-curve';
 import { createTrialRecorder, hasBlowTimedOut } from '@/src/modules/spirometry/live/trial-recorder';
-import { selectManoeuvre } from '@/src/modules/spirometry/manoeuvres/select-manoeuvre';
+import { MANOEUVRES } from '@/src/modules/spirometry/manoeuvres/manoeuvres';
 import type { SessionType } from '@/src/records/session';
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
 import { buildSession } from '@/test/builders/session-builder';
@@ -14,18 +14,20 @@ const PACKET_SAMPLE_COUNT = 8;
 
 /** Streams flowSamples, rebuilding the chart on request as the screen does. */
 function drawLiveCurve(type: SessionType, plotIndex: number, flowSamples: number[]) {
-  const definition = selectManoeuvre(type);
+  const definition = MANOEUVRES[type]!;
   const state = {
     session: buildSession({ type }),
     trials: [],
     baselineTrial: null,
+    lastFvcL: null,
     units: DEFAULT_UNITS,
   };
   const plot = definition.createLivePlots(state)[plotIndex];
-  const recorder = createTrialRecorder(definition.createCoach());
+  const recorder = createTrialRecorder(definition.createCoach({ expectedFvcL: 4 }));
   let chart = plot.buildChart(CHART_SIZE, plot.initialExtent);
   let updateCurve = createLiveCurve(chart, plot);
 
+  recorder.pushSamples(generatePause(1));
   for (let index = 0; index < flowSamples.length; index += PACKET_SAMPLE_COUNT) {
     recorder.pushSamples(flowSamples.slice(index, index + PACKET_SAMPLE_COUNT));
     const { requiredExtent } = updateCurve(recorder.getState());
@@ -97,7 +99,7 @@ describe('hasBlowTimedOut', () => {
     [69, false],
     [70, true],
   ])('after %d s without a blow is %s', (durationS, expected) => {
-    const recorder = createTrialRecorder(selectManoeuvre('forced').createCoach());
+    const recorder = createTrialRecorder(MANOEUVRES.forced!.createCoach({ expectedFvcL: 4 }));
 
     recorder.pushSamples(generatePause(durationS));
 

@@ -1,51 +1,81 @@
-import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { listTrials } from '@/src/modules/sessions/sessions-repository';
 import { BetweenTrialsView } from '@/src/modules/spirometry/components/BetweenTrialsView';
 import { LeaveTestDialog } from '@/src/modules/spirometry/components/LeaveTestDialog';
 import { LiveTrialView } from '@/src/modules/spirometry/components/LiveTrialView';
-import { selectManoeuvre } from '@/src/modules/spirometry/manoeuvres/select-manoeuvre';
+import { PracticeReviewView } from '@/src/modules/spirometry/components/PracticeReviewView';
+import type {
+  LiveDisplay,
+  TestViewProps,
+} from '@/src/modules/spirometry/components/test-view-props';
+import type { ManoeuvreDefinition } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import { useTestState } from '@/src/modules/spirometry/use-test-state';
 import { useTrialRecording } from '@/src/modules/spirometry/use-trial-recording';
 import type { Session } from '@/src/records/session';
-import type { RootNavigation } from '@/src/shared/navigation/routes';
+import { usePatientVoice } from '@/src/shared/feedback/use-patient-voice';
+import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
-type ActiveTestProps = { session: Session; identityLine: string };
+const INCENTIVE_AGE_LIMIT_YEARS = 12;
 
-export function ActiveTest({ session, identityLine }: ActiveTestProps): ReactElement {
+type ActiveTestProps = {
+  definition: ManoeuvreDefinition;
+  session: Session;
+  identityLine: string;
+  onFinished: () => void;
+};
+
+export function ActiveTest({
+  definition,
+  session,
+  identityLine,
+  onFinished,
+}: ActiveTestProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  const navigation = useNavigation<RootNavigation>();
+  // A resumed test opens on a trial review, which has no language field to start the speech engine.
+  usePatientVoice();
   const guard = useDiscardGuard(true);
-  const definition = selectManoeuvre(session.type);
-  const state = useTestState(session, definition.kind);
+  const state = useTestState(session, useLocalQuery(listTrials, session.id), definition.kind);
   const trialRecording = useTrialRecording(definition, state);
-  const { status, endTrial } = trialRecording;
-  const viewProps = { definition, state, identityLine };
+  const isChild = session.demographics.ageYears < INCENTIVE_AGE_LIMIT_YEARS;
+  const [display, setDisplay] = useState<LiveDisplay>(
+    definition.hasIncentive && isChild ? 'dandelion' : 'curves',
+  );
+  const { status } = trialRecording;
+  const viewProps: TestViewProps = {
+    definition,
+    state,
+    identityLine,
+    trialRecording,
+    display,
+    onDisplayChange: setDisplay,
+  };
 
-  function openNextScreen(): void {
+  function handleFinished(): void {
     guard.allowLeave();
-    if (session.bdPairId) navigation.replace('BronchodilatorTest', { bdTestId: session.bdPairId });
-    else navigation.replace('SpirometryResult', { sessionId: session.id });
+    onFinished();
+  }
+
+  function renderView(): ReactElement {
+    if (status.name === 'recording')
+      return <LiveTrialView {...viewProps} recording={status.recording} />;
+    if (status.name === 'practice')
+      return <PracticeReviewView {...viewProps} measurement={status.measurement} />;
+    return <BetweenTrialsView {...viewProps} onFinished={handleFinished} />;
   }
 
   return (
     <>
-      {status.name === 'recording' ? (
-        <LiveTrialView {...viewProps} recording={status.recording} onEnd={endTrial} />
-      ) : (
-        <BetweenTrialsView
-          {...viewProps}
-          trialRecording={trialRecording}
-          onFinished={openNextScreen}
+      {renderView()}
+      {guard.isConfirming && (
+        <LeaveTestDialog
+          guard={guard}
+          state={state}
+          hasUnsavedTrial={status.name === 'recording' || status.name === 'unsaved'}
         />
       )}
-      <LeaveTestDialog
-        guard={guard}
-        state={state}
-        hasUnsavedTrial={status.name === 'recording' || status.name === 'unsaved'}
-      />
     </>
   );
 }

@@ -1,60 +1,50 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
 import { DiscardBanner } from '@/src/modules/spirometry/components/DiscardBanner';
 import { EndTestDialog } from '@/src/modules/spirometry/components/EndTestDialog';
 import { FindingControls } from '@/src/modules/spirometry/components/FindingControls';
 import { ProgressCard } from '@/src/modules/spirometry/components/ProgressCard';
 import { ReadyButtons } from '@/src/modules/spirometry/components/ReadyButtons';
 import { ReviewButtons } from '@/src/modules/spirometry/components/ReviewButtons';
+import type { TestViewProps } from '@/src/modules/spirometry/components/test-view-props';
 import { TrialPreparation } from '@/src/modules/spirometry/components/TrialPreparation';
 import { TrialReview } from '@/src/modules/spirometry/components/TrialReview';
 import { TrialStepper } from '@/src/modules/spirometry/components/TrialStepper';
-import type {
-  ManoeuvreDefinition,
-  TestState,
-} from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import {
   previewAcceptance,
   REVIEW_ACTIONS,
   type ReviewAction,
 } from '@/src/modules/spirometry/review-actions';
 import { useSessionEdits } from '@/src/modules/spirometry/use-session-edits';
-import type { TrialRecording } from '@/src/modules/spirometry/use-trial-recording';
 import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
 import { formatDecision } from '@/src/shared/presentation/spirometry/trial-messages';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 
-type BetweenTrialsViewProps = {
-  definition: ManoeuvreDefinition;
-  state: TestState;
-  identityLine: string;
-  trialRecording: TrialRecording;
-  onFinished: () => void;
-};
+type BetweenTrialsViewProps = TestViewProps & { onFinished: () => void };
 
 /** Reviews an undecided or reopened trial. Without one, it prepares the next trial. */
 export function BetweenTrialsView({
-  definition,
-  state,
-  identityLine,
-  trialRecording,
   onFinished,
+  ...viewProps
 }: BetweenTrialsViewProps): ReactElement {
+  const { definition, state, identityLine, trialRecording } = viewProps;
   const { t } = useTranslation('spirometry');
   const { session, trials } = state;
-  const { status, startTrial, retrySave } = trialRecording;
+  const { status, startTrial, submitMeasurement } = trialRecording;
   const edits = useSessionEdits(session, onFinished);
   const [reopenedTrialId, setReopenedTrialId] = useState<string | null>(null);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   const isUnsaved = status.name === 'unsaved';
   const shownTrial = isUnsaved
-    ? status.trial
+    ? status.measurement.trial
     : (trials.find(({ id }) => id === reopenedTrialId) ??
       trials.find(({ accepted }) => accepted === null));
+  const discardedMeasurement = status.name === 'discarded' ? status.measurement : null;
   const shownState = useMemo(() => previewAcceptance(state, shownTrial), [state, shownTrial]);
   const progress = definition.assessProgress(shownState);
   const { trialLimit, safetyWarning } = progress;
@@ -85,7 +75,10 @@ export function BetweenTrialsView({
         <Banner
           tone="danger"
           message={t('review.notSaved')}
-          action={{ label: t('review.retry'), onPress: retrySave }}
+          action={{
+            label: t('review.retry'),
+            onPress: () => submitMeasurement(status.measurement),
+          }}
         />
       );
     }
@@ -102,6 +95,7 @@ export function BetweenTrialsView({
     return (
       <ReviewButtons
         trial={shownTrial}
+        quality={definition.assessQuality(shownTrial, trials)}
         progress={progress}
         onAction={(action) => applyAction(shownTrial.id, action)}
         onClose={() => setReopenedTrialId(null)}
@@ -138,31 +132,42 @@ export function BetweenTrialsView({
         {safetyWarning ? (
           <Banner tone="danger" title={t('progress.stopTitle')} message={safetyWarning} />
         ) : null}
+        {!shownTrial && status.name === 'discarded' && (
+          <DiscardBanner
+            reason={status.reason}
+            onMeasureAnyway={
+              discardedMeasurement ? () => submitMeasurement(discardedMeasurement) : undefined
+            }
+          />
+        )}
+        {shownState.trials.length > 0 && (
+          <ProgressCard
+            state={shownState}
+            progress={progress}
+            isPreview={shownTrial?.accepted === null}
+            onWaiverChange={edits.setPlateauWaived}
+          />
+        )}
         {shownTrial && (
           <TrialReview definition={definition} state={shownState} trial={shownTrial} />
         )}
-        {!shownTrial && status.name === 'discarded' && <DiscardBanner reason={status.reason} />}
-        {shownState.trials.length > 0 && (
-          <>
-            <ProgressCard
-              state={shownState}
-              progress={progress}
-              isPreview={shownTrial?.accepted === null}
-              onWaiverChange={edits.setPlateauWaived}
-            />
-            <TrialStepper
-              trials={trials}
-              trialLimit={trialLimit}
-              currentIndex={shownTrial?.index ?? trials.length + 1}
-              onSelect={isUnsaved ? undefined : setReopenedTrialId}
-            />
-          </>
+        {trials.length > 0 && (
+          <TrialStepper
+            definition={definition}
+            trials={trials}
+            trialLimit={trialLimit}
+            currentIndex={shownTrial?.index ?? trials.length + 1}
+            onSelect={isUnsaved ? undefined : setReopenedTrialId}
+          />
         )}
         {shownTrial?.kind === 'forced' && !isUnsaved && (
           <FindingControls trial={shownTrial} onChange={edits.reassessTrial} />
         )}
         {!shownTrial && trials.length < trialLimit && (
-          <TrialPreparation instruction={definition.instruction} />
+          <>
+            <DeviceStatusRow kind="spirometer" />
+            <TrialPreparation {...viewProps} />
+          </>
         )}
       </ScreenLayout>
       {isConfirmingEnd && (

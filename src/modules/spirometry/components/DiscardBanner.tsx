@@ -5,16 +5,31 @@ import type { DiscardReason } from '@/src/modules/spirometry/live/use-flow-strea
 import { Banner } from '@/src/shared/ui/Banner';
 import { Typography } from '@/src/shared/ui/Typography';
 
-export function DiscardBanner({ reason }: { reason: DiscardReason }): ReactElement {
+type DiscardBannerProps = { reason: DiscardReason; onMeasureAnyway?: () => void };
+
+export function DiscardBanner({ reason, onMeasureAnyway }: DiscardBannerProps): ReactElement {
   const { t } = useTranslation(['spirometry', 'devices']);
-  const message =
-    reason === 'interrupted' || reason === 'no_blow'
-      ? t(`discarded.${reason}`)
-      : t(`devices:flowFailure.${reason}`);
+
+  function getMessage(): string {
+    switch (reason) {
+      case 'interrupted':
+      case 'no_blow':
+      case 'baseline_unsteady':
+      case 'baseline_offset':
+        return t(`discarded.${reason}`);
+      default:
+        return t(`devices:flowFailure.${reason}`);
+    }
+  }
 
   return (
-    <Banner tone="danger" title={t('discarded.title')} message={message}>
-      <Typography>{t('discarded.notCounted')}</Typography>
+    <Banner
+      tone="danger"
+      title={t('discarded.title')}
+      message={getMessage()}
+      action={onMeasureAnyway && { label: t('discarded.measureAnyway'), onPress: onMeasureAnyway }}
+    >
+      <Typography>{t(onMeasureAnyway ? 'discarded.weakBlow' : 'discarded.notCounted')}</Typography>
     </Banner>
   );
 }

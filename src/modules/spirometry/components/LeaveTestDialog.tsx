@@ -30,7 +30,7 @@ export function LeaveTestDialog({
 
   return (
     <ConfirmDialog
-      isVisible={guard.isConfirming}
+      isVisible
       isDestructive={hasUnsavedTrial}
       title={t('leave.title')}
       message={t('leave.stored', { count: state.trials.length })}

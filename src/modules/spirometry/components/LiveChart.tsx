@@ -18,7 +18,7 @@ import type { Plot } from '@/src/shared/charts/plot';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EndMarker = Animated.createAnimatedComponent(Circle);
 
-const MIN_HEIGHT_PER_WEIGHT = 32;
+const MIN_HEIGHT_PER_WEIGHT = 26;
 const END_MARKER_RADIUS = 5;
 
 type CommonProps = { recorder: TrialRecorder; paint: Paint };
@@ -64,7 +64,7 @@ function LiveCurve({
 /** Fills its share of the parent's height. It renders again only when the curve outgrows an axis. */
 export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlot }): ReactElement {
   const minHeight = plot.heightWeight * MIN_HEIGHT_PER_WEIGHT;
-  const [height, setHeight] = useState(minHeight);
+  const [height, setHeight] = useState(0);
   const [extent, setExtent] = useState(plot.initialExtent);
   const buildChart = useCallback(
     (width: number) => plot.buildChart({ width, height }, extent),
@@ -74,14 +74,18 @@ export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlo
   return (
     <View
       style={{ flexGrow: plot.heightWeight, flexBasis: minHeight }}
+      testID="live-display"
       onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
     >
       <View style={[StyleSheet.absoluteFill, styles.chart]}>
-        <ChartView buildChart={buildChart}>
-          {(chart) => (
-            <LiveCurve {...curveProps} chart={chart} projection={plot} onOverflow={setExtent} />
-          )}
-        </ChartView>
+        {/* The chart is built once, in the task after layout, at its final height. */}
+        {height > 0 && (
+          <ChartView buildChart={buildChart}>
+            {(chart) => (
+              <LiveCurve {...curveProps} chart={chart} projection={plot} onOverflow={setExtent} />
+            )}
+          </ChartView>
+        )}
       </View>
     </View>
   );

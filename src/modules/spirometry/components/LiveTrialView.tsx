@@ -5,57 +5,75 @@ import { StyleSheet } from 'react-native';
 import { LiveChart } from '@/src/modules/spirometry/components/LiveChart';
 import { LiveValueTile } from '@/src/modules/spirometry/components/LiveValueTile';
 import { PromptCard } from '@/src/modules/spirometry/components/PromptCard';
-import { TrialStepper } from '@/src/modules/spirometry/components/TrialStepper';
-import {
-  type ActiveRecording,
-  type TrialOutcome,
-  useFlowStream,
-} from '@/src/modules/spirometry/live/use-flow-stream';
-import type {
-  ManoeuvreDefinition,
-  TestState,
-} from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import type { TestViewProps } from '@/src/modules/spirometry/components/test-view-props';
+import { DandelionScene } from '@/src/modules/spirometry/incentive/DandelionScene';
+import { type ActiveRecording, useFlowStream } from '@/src/modules/spirometry/live/use-flow-stream';
+import { estimateExpectedValues } from '@/src/modules/spirometry/manoeuvres/expected-values';
 import { SERIES_PAINTS } from '@/src/shared/charts/forced-series';
 import { MuteButton } from '@/src/shared/feedback/MuteButton';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Columns } from '@/src/shared/ui/Columns';
+import { IconButton } from '@/src/shared/ui/IconButton';
+import { Row } from '@/src/shared/ui/Row';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
-import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
 
-type LiveTrialViewProps = {
-  definition: ManoeuvreDefinition;
-  state: TestState;
-  identityLine: string;
-  recording: ActiveRecording;
-  onEnd: (outcome: TrialOutcome) => void;
-};
+type LiveTrialViewProps = TestViewProps & { recording: ActiveRecording };
 
-/** The spirometer streams for as long as this view is mounted. */
-export function LiveTrialView({
+function LiveCurves({
   definition,
   state,
-  identityLine,
-  recording,
-  onEnd,
+  recording: { recorder },
 }: LiveTrialViewProps): ReactElement {
-  const { t } = useTranslation('spirometry');
-  const { isShort } = useWindowSizeClass();
-  const endTrial = useFlowStream(recording, onEnd);
   const [plots] = useState(() => definition.createLivePlots(state));
-  const { recorder } = recording;
-  const { trials, baselineTrial, units } = state;
+  const paint = state.baselineTrial ? SERIES_PAINTS.post : SERIES_PAINTS.current;
+
+  return (
+    <>
+      <Card variant="leading" padding="compact" gap="tiny" style={styles.charts}>
+        {plots.map((plot, plotIndex) => (
+          <LiveChart key={plotIndex} plot={plot} recorder={recorder} paint={paint} />
+        ))}
+      </Card>
+      <Columns>
+        {definition.readouts.map((readout) => (
+          <LiveValueTile key={readout} recorder={recorder} readout={readout} units={state.units} />
+        ))}
+      </Columns>
+    </>
+  );
+}
+
+/** The spirometer streams for as long as this view is mounted. */
+export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
+  const { definition, state, identityLine, trialRecording, recording, display, onDisplayChange } =
+    props;
+  const { t } = useTranslation('spirometry');
+  const endTrial = useFlowStream(recording, trialRecording.endTrial);
+  const [expectedValues] = useState(() => estimateExpectedValues(state));
+  const { recorder, isPractice } = recording;
   const { trialLimit } = definition.assessProgress(state);
-  const index = trials.length + 1;
-  const paint = baselineTrial ? SERIES_PAINTS.post : SERIES_PAINTS.current;
+  const index = state.trials.length + 1;
+  const isDandelion = display === 'dandelion';
 
   return (
     <ScreenLayout
       header="close"
       gutter="narrow"
-      title={t('trialTitle', { index, trialLimit })}
+      title={isPractice ? t('practice.title') : t('trialTitle', { index, trialLimit })}
       subtitle={identityLine}
-      action={<MuteButton />}
+      action={
+        <Row gap="none">
+          {definition.hasIncentive && (
+            <IconButton
+              icon={isDandelion ? 'show-chart' : 'local-florist'}
+              label={t(isDandelion ? 'live.showCurves' : 'live.showDandelion')}
+              onPress={() => onDisplayChange(isDandelion ? 'curves' : 'dandelion')}
+            />
+          )}
+          <MuteButton />
+        </Row>
+      }
       footerVariant="plain"
       footer={
         <Columns>
@@ -65,17 +83,11 @@ export function LiveTrialView({
       }
     >
       <PromptCard recorder={recorder} hasPlateauMeter={definition.hasPlateauMeter} />
-      <Card variant="leading" padding="compact" gap="tiny" style={styles.charts}>
-        {plots.map((plot, plotIndex) => (
-          <LiveChart key={plotIndex} plot={plot} recorder={recorder} paint={paint} />
-        ))}
-      </Card>
-      <Columns>
-        {definition.readouts.map((readout) => (
-          <LiveValueTile key={readout.label} recorder={recorder} readout={readout} units={units} />
-        ))}
-      </Columns>
-      {!isShort && <TrialStepper trials={trials} trialLimit={trialLimit} currentIndex={index} />}
+      {isDandelion ? (
+        <DandelionScene recorder={recorder} expectedValues={expectedValues} />
+      ) : (
+        <LiveCurves {...props} />
+      )}
     </ScreenLayout>
   );
 }

@@ -1,8 +1,9 @@
 import { type ReactElement, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
-import type { LiveReadout } from '@/src/modules/spirometry/live/live-readouts';
+import { type LiveReadout, READOUT_FORMATTERS } from '@/src/modules/spirometry/live/live-readouts';
 import type { LiveFrame, TrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import { useFrameValue } from '@/src/modules/spirometry/live/use-frame-value';
 import type { Units } from '@/src/shared/format/units';
@@ -15,8 +16,9 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 type LiveValueTileProps = { recorder: TrialRecorder; readout: LiveReadout; units: Units };
 
 export function LiveValueTile({ recorder, readout, units }: LiveValueTileProps): ReactElement {
+  const { t } = useTranslation('spirometry');
   const formatValue = useCallback(
-    (frame: LiveFrame) => readout.formatValue(frame, units),
+    (frame: LiveFrame) => READOUT_FORMATTERS[readout](frame, units),
     [readout, units],
   );
   const text = useFrameValue(recorder, formatValue);
@@ -24,11 +26,11 @@ export function LiveValueTile({ recorder, readout, units }: LiveValueTileProps):
 
   return (
     <ValueTile
-      label={readout.label}
+      label={t(`live.${readout}`)}
       value={
         <AnimatedTextInput
           readOnly
-          aria-label={readout.label}
+          aria-label={t(`live.${readout}`)}
           underlineColorAndroid={colors.transparent}
           animatedProps={animatedProps}
           style={styles.value}

@@ -6,21 +6,24 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { CoachPrompt } from '@/src/clinical/signal/coach';
 import type { LiveFrame, TrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import { useFrameValue } from '@/src/modules/spirometry/live/use-frame-value';
+import { usePatientPhrase } from '@/src/shared/feedback/patient-language';
 import { useSpokenPrompt } from '@/src/shared/feedback/use-spoken-prompt';
-import { colors, radii } from '@/src/shared/theme/tokens';
+import { colors, radii, textStyles } from '@/src/shared/theme/tokens';
 import { Card } from '@/src/shared/ui/Card';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 
+/** A longer prompt needs smaller text to fit on one line of a window 360 wide. */
+const MAX_LARGE_PROMPT_LENGTH = 18;
+
 type PromptCardProps = { recorder: TrialRecorder; hasPlateauMeter: boolean };
 
-/** The spirometer sends no samples until it has zeroed its sensor. */
-function selectPrompt({ flowSamples, prompt }: LiveFrame): CoachPrompt | 'zeroing' {
-  return flowSamples.length === 0 ? 'zeroing' : prompt;
+function selectPrompt({ prompt, restartPhaseIndex }: LiveFrame): CoachPrompt | 'restart' {
+  return prompt === 'breathe' && restartPhaseIndex > 0 ? 'restart' : prompt;
 }
 
-function selectPlateauProgress({ plateauProgress }: LiveFrame): number {
-  return plateauProgress;
+function selectPlateauProgress({ expiration }: LiveFrame): number {
+  return expiration?.plateauProgress ?? 0;
 }
 
 function PlateauMeter({ recorder }: { recorder: TrialRecorder }): ReactElement {
@@ -37,23 +40,44 @@ function PlateauMeter({ recorder }: { recorder: TrialRecorder }): ReactElement {
 export function PromptCard({ recorder, hasPlateauMeter }: PromptCardProps): ReactElement {
   const { t } = useTranslation('spirometry');
   const prompt = useSyncExternalStore(recorder.subscribe, () => selectPrompt(recorder.getState()));
-  useSpokenPrompt(prompt === 'zeroing' ? 'prompt.holdStill' : `prompt.${prompt}`);
+  const baselineFault = useSyncExternalStore(
+    recorder.subscribe,
+    () => recorder.getState().baselineFault,
+  );
+  const { text, englishText } = usePatientPhrase(`prompt.${prompt}`);
+  useSpokenPrompt(`prompt.${prompt}`);
+  const isZeroingAgain = prompt === 'holdStill' && baselineFault !== null;
 
   return (
     <Card variant="tinted" padding="compact">
-      <Typography
-        role="heading"
-        variant="largeValue"
-        color="primary"
-        align="center"
-        numberOfLines={1}
-        adjustsFontSizeToFit
-      >
-        {t(`prompt.${prompt}`)}
-      </Typography>
+      <View>
+        <View style={styles.prompt}>
+          <Typography
+            role="heading"
+            variant={text.length > MAX_LARGE_PROMPT_LENGTH ? 'value' : 'largeValue'}
+            color="primary"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {text}
+          </Typography>
+        </View>
+        {englishText ? (
+          <Typography variant="label" align="center">
+            {englishText}
+          </Typography>
+        ) : null}
+      </View>
       {hasPlateauMeter && <PlateauMeter recorder={recorder} />}
       <Row justify={hasPlateauMeter ? 'space-between' : 'center'}>
-        <Typography variant="caption">{t(`promptHint.${prompt}`)}</Typography>
+        {isZeroingAgain ? (
+          <Typography variant="captionStrong" color="warning">
+            {t(`zeroRetry.${baselineFault}`)}
+          </Typography>
+        ) : (
+          <Typography variant="caption">{t(`promptHint.${prompt}`)}</Typography>
+        )}
         {hasPlateauMeter && <Typography variant="caption">{t('live.plateau')}</Typography>}
       </Row>
     </Card>
@@ -61,6 +85,7 @@ export function PromptCard({ recorder, hasPlateauMeter }: PromptCardProps): Reac
 }
 
 const styles = StyleSheet.create({
+  prompt: { minHeight: textStyles.largeValue.lineHeight, justifyContent: 'center' },
   track: { height: 10, borderRadius: radii.pill, overflow: 'hidden', backgroundColor: colors.card },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent },
 });

@@ -37,6 +37,13 @@ export function ReadyButtons({
       {trialCount < progress.trialLimit && (
         <Button variant={shouldFinish ? 'secondary' : 'primary'} {...startAction} />
       )}
+      {trialCount === 0 && trialRecording.isConnected && (
+        <Button
+          variant="secondary"
+          label={t('practice.start')}
+          onPress={trialRecording.startPractice}
+        />
+      )}
     </>
   );
 }

@@ -2,13 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
-import type { SessionProgress } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import type {
+  SessionProgress,
+  TrialQuality,
+} from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import { listReviewActions, type ReviewAction } from '@/src/modules/spirometry/review-actions';
 import { Button } from '@/src/shared/ui/Button';
 import { Columns } from '@/src/shared/ui/Columns';
 
 type ReviewButtonsProps = {
   trial: FlowTrial;
+  quality: TrialQuality;
   progress: SessionProgress;
   onAction: (action: ReviewAction) => void;
   /** Closes a reopened trial without changing its decision. */
@@ -17,6 +21,7 @@ type ReviewButtonsProps = {
 
 export function ReviewButtons({
   trial,
+  quality,
   progress,
   onAction,
   onClose,
@@ -42,7 +47,7 @@ export function ReviewButtons({
       </Columns>
     );
   }
-  const [advisedAction, ...otherActions] = listReviewActions(trial, progress);
+  const [advisedAction, ...otherActions] = listReviewActions(trial.index, quality, progress);
   return (
     <>
       {renderButton(advisedAction, 'primary')}

@@ -1,35 +1,61 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
+import {
+  LIVE_DISPLAYS,
+  type TestViewProps,
+} from '@/src/modules/spirometry/components/test-view-props';
+import { PatientLanguageField } from '@/src/shared/feedback/PatientLanguageField';
+import { SayLine } from '@/src/shared/feedback/SayLine';
 import { Card } from '@/src/shared/ui/Card';
-import type { IconName } from '@/src/shared/ui/Icon';
+import { Field } from '@/src/shared/ui/Field';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
 import { Row } from '@/src/shared/ui/Row';
+import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
+import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-export function TrialPreparation({ instruction }: { instruction: string }): ReactElement {
+export function TrialPreparation({
+  definition,
+  display,
+  onDisplayChange,
+}: TestViewProps): ReactElement {
   const { t } = useTranslation('spirometry');
-  const steps: { icon: IconName; text: string }[] = [
-    { icon: 'airline-seat-recline-normal', text: t('ready.posture') },
-    { icon: 'pan-tool', text: t('ready.zeroing') },
-    { icon: 'air', text: instruction },
-  ];
 
   return (
     <>
-      <Card variant="leading" gap="medium">
+      <Card variant="leading" gap="compact">
         <Typography role="heading" variant="section">
           {t('ready.title')}
         </Typography>
-        {steps.map(({ icon, text }) => (
-          <Row key={icon} gap="compact">
-            <IconSquare icon={icon} />
-            <Typography>{text}</Typography>
-          </Row>
-        ))}
+        <Row gap="compact">
+          <IconSquare icon="airline-seat-recline-normal" />
+          <Typography>{t('ready.posture')}</Typography>
+        </Row>
+        <Row gap="compact">
+          <IconSquare icon="pan-tool" />
+          <Typography>{t('ready.zeroing')}</Typography>
+        </Row>
+        <Row gap="compact" align="flex-start">
+          <IconSquare icon="air" />
+          <Stack flex={1}>
+            <SayLine
+              phrase={`instruction.${display === 'dandelion' ? display : definition.kind}`}
+            />
+          </Stack>
+        </Row>
       </Card>
-      <DeviceStatusRow kind="spirometer" />
+      <PatientLanguageField />
+      {definition.hasIncentive && (
+        <Field label={t('ready.display')}>
+          <SegmentedControl
+            label={t('ready.display')}
+            options={LIVE_DISPLAYS.map((value) => ({ value, label: t(`display.${value}`) }))}
+            value={display}
+            onChange={onDisplayChange}
+          />
+        </Field>
+      )}
     </>
   );
 }

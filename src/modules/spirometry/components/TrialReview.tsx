@@ -5,10 +5,12 @@ import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
 import type {
   ManoeuvreDefinition,
   ReviewChart,
-  ReviewMessage,
+  FaultMessage,
   TestState,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
+import { canAddTrial } from '@/src/modules/spirometry/review-actions';
 import { ChartView } from '@/src/shared/charts/ChartView';
+import { usePatientPhrase } from '@/src/shared/feedback/patient-language';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Card } from '@/src/shared/ui/Card';
@@ -16,17 +18,36 @@ import { TableCard } from '@/src/shared/ui/results/TableCard';
 import { TileRow } from '@/src/shared/ui/results/TileRow';
 import { Row } from '@/src/shared/ui/Row';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
-import { useWindowSizeClass } from '@/src/shared/ui/use-window-size-class';
+import { Typography } from '@/src/shared/ui/Typography';
 
 type TrialReviewProps = { definition: ManoeuvreDefinition; state: TestState; trial: FlowTrial };
 
-function MessageBanner({ badges, ...bannerProps }: ReviewMessage): ReactElement {
+function FaultBanner({
+  message,
+  hasAdvice,
+}: {
+  message: FaultMessage;
+  hasAdvice: boolean;
+}): ReactElement {
+  const { t } = useTranslation('spirometry');
+  const { tone, title, advice, explanation, badges } = message;
+  const { text, englishText } = usePatientPhrase(advice);
+
   return (
-    <Banner {...bannerProps}>
+    <Banner
+      tone={tone}
+      title={title}
+      message={hasAdvice ? t('language.say', { text }) : explanation}
+    >
+      {hasAdvice && englishText ? (
+        <Typography variant="caption" color="text">
+          {englishText}
+        </Typography>
+      ) : null}
       {badges && (
         <Row isWrapping>
           {badges.map((label) => (
-            <Badge key={label} isOnTint tone={bannerProps.tone} label={label} />
+            <Badge key={label} isOnTint tone={tone} label={label} />
           ))}
         </Row>
       )}
@@ -41,6 +62,7 @@ function ChartCard({ charts }: { charts: ReviewChart[] }): ReactElement {
 
   return (
     <Card padding="compact">
+      <ChartView buildChart={charts[chartIndex].buildChart} />
       {charts.length > 1 && (
         <SegmentedControl
           label={t('review.chart')}
@@ -49,13 +71,11 @@ function ChartCard({ charts }: { charts: ReviewChart[] }): ReactElement {
           onChange={setChartIndex}
         />
       )}
-      <ChartView buildChart={charts[chartIndex].buildChart} />
     </Card>
   );
 }
 
 export function TrialReview({ definition, state, trial }: TrialReviewProps): ReactElement {
-  const { isShort } = useWindowSizeClass();
   const { messages, charts, tiles, table } = useMemo(
     () => definition.reviewTrial(trial, state),
     [definition, trial, state],
@@ -63,13 +83,15 @@ export function TrialReview({ definition, state, trial }: TrialReviewProps): Rea
 
   return (
     <>
-      {messages.map((message) => (
-        <MessageBanner key={message.title} {...message} />
-      ))}
-      {/* Below the chart, the values would be outside a short window. */}
-      {isShort && <TileRow tiles={tiles} />}
+      {messages.map((message) =>
+        'advice' in message ? (
+          <FaultBanner key={message.title} message={message} hasAdvice={canAddTrial(state)} />
+        ) : (
+          <Banner key={message.title} tone={message.tone} message={message.title} />
+        ),
+      )}
+      <TileRow tiles={tiles} />
       {charts.length > 0 && <ChartCard charts={charts} />}
-      {!isShort && <TileRow tiles={tiles} />}
       {table && <TableCard table={table} />}
     </>
   );

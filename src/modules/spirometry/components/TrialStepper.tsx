@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type FlowTrial, hasFault } from '@/src/modules/spirometry/flow-trial';
+import type { FlowTrial } from '@/src/modules/spirometry/flow-trial';
+import type { ManoeuvreDefinition } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import { formatDecision } from '@/src/shared/presentation/spirometry/trial-messages';
 import {
   colors,
@@ -22,30 +23,37 @@ import { Typography } from '@/src/shared/ui/Typography';
 const MAX_BUTTONS_PER_ROW = 4;
 
 type TrialStepperProps = {
+  definition: ManoeuvreDefinition;
   trials: readonly FlowTrial[];
   trialLimit: number;
   currentIndex: number;
   onSelect?: (trialId: string) => void;
 };
 
+type DecisionMarker = { icon: IconName; tone: Tone };
+
 type StepProps = Pick<TrialStepperProps, 'onSelect'> & {
   index: number;
   trial: FlowTrial | undefined;
+  marker: DecisionMarker | null;
   isCurrent: boolean;
   style: ViewStyle;
 };
 
-function getDecisionMarker(trial: FlowTrial | undefined): { icon: IconName; tone: Tone } | null {
+function getDecisionMarker(
+  definition: ManoeuvreDefinition,
+  trials: readonly FlowTrial[],
+  trial: FlowTrial | undefined,
+): DecisionMarker | null {
   if (!trial || trial.accepted === null) return null;
   if (!trial.accepted) return { icon: 'close', tone: 'neutral' };
-  return hasFault(trial)
+  return definition.assessQuality(trial, trials) !== 'acceptable'
     ? { icon: 'priority-high', tone: 'warning' }
     : { icon: 'check', tone: 'success' };
 }
 
-function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactElement {
+function Step({ index, trial, marker, isCurrent, style, onSelect }: StepProps): ReactElement {
   const { t } = useTranslation('spirometry');
-  const marker = getDecisionMarker(trial);
   const tint = marker && {
     backgroundColor: tones[marker.tone].background,
     borderColor: colors.transparent,
@@ -72,7 +80,6 @@ function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactEle
     <ActionPressable
       role="button"
       aria-label={t('review.trialButton', { index, state })}
-
       onPress={() => onSelect(trial.id)}
       style={({ pressed }) => [styles.step, style, styles.button, pressed && styles.pressed]}
     >
@@ -82,6 +89,7 @@ function Step({ index, trial, isCurrent, style, onSelect }: StepProps): ReactEle
 }
 
 export function TrialStepper({
+  definition,
   trials,
   trialLimit,
   currentIndex,
@@ -96,6 +104,7 @@ export function TrialStepper({
           key={index}
           index={index}
           trial={trials.at(index - 1)}
+          marker={getDecisionMarker(definition, trials, trials.at(index - 1))}
           isCurrent={index === currentIndex}
           style={isWrapping ? styles.wrappedStep : styles.inlineStep}
           onSelect={onSelect}

@@ -23,8 +23,8 @@ export type LivePlot = Projection & {
 type PlotOptions = { units: Units; expectedVolumeL: number };
 type ForcedPlotOptions = PlotOptions & { series: ForcedSeries[] };
 
-function getExhaledVolumeL({ volumeSamples, expiration }: LiveFrame, index: number): number {
-  return Math.max(0, volumeSamples[index] - volumeSamples[expiration.firstIndex]);
+function getExhaledVolumeL({ volumeSamples, plottedRange }: LiveFrame, index: number): number {
+  return Math.max(0, volumeSamples[index] - volumeSamples[plottedRange.firstIndex]);
 }
 
 export function createFlowVolumePlot({
@@ -34,7 +34,7 @@ export function createFlowVolumePlot({
   expectedFlowLps,
 }: ForcedPlotOptions & { expectedFlowLps: number }): LivePlot {
   return {
-    heightWeight: 5,
+    heightWeight: 6,
     initialExtent: {
       x: { min: 0, max: HEADROOM_FACTOR * expectedVolumeL },
       y: { min: 0, max: HEADROOM_FACTOR * expectedFlowLps },
@@ -48,7 +48,7 @@ export function createFlowVolumePlot({
         minVolumeRangeL: x,
         minFlowRangeLps: y,
       }),
-    getIndexRange: ({ expiration }) => expiration,
+    getIndexRange: ({ plottedRange }) => plottedRange,
     getX: getExhaledVolumeL,
     getY: ({ flowSamples }, index) => Math.max(0, flowSamples[index]),
   };
@@ -66,8 +66,8 @@ export function createVolumeTimePlot({
     },
     buildChart: (size, { x, y }) =>
       buildVolumeTimeChart({ ...size, ...chartOptions, minTimeRangeS: x, minVolumeRangeL: y }),
-    getIndexRange: ({ expiration }) => expiration,
-    getX: ({ expiration }, index) => toSeconds(index - expiration.firstIndex),
+    getIndexRange: ({ plottedRange }) => plottedRange,
+    getX: ({ plottedRange }, index) => toSeconds(index - plottedRange.firstIndex),
     getY: getExhaledVolumeL,
   };
 }

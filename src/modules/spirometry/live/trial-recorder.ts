@@ -1,6 +1,6 @@
 import type { Coach, CoachState } from '@/src/clinical/signal/coach';
-import { SAMPLE_INTERVAL_S } from '@/src/clinical/signal/samples';
 import { toSampleCount } from '@/src/clinical/signal/units';
+import type { BaselineFault } from '@/src/clinical/signal/zero-baseline';
 import { createObservableState, type ObservableState } from '@/src/lib/observable-state';
 import { MAX_FLOW_SAMPLE_COUNT } from '@/src/records/trial-fields';
 
@@ -16,53 +16,50 @@ export type IndexRange = { firstIndex: number; lastIndex: number };
 export type LiveFrame = CoachState & {
   flowSamples: readonly number[];
   volumeSamples: readonly number[];
-  /** The blow or, until the coach recognises one, the latest breath out. */
-  expiration: IndexRange;
+  /** The blow or, until the coach recognises one, the latest run of expiratory flow. */
+  plottedRange: IndexRange;
+  /** Why the sensor was zeroed a second time. */
+  baselineFault: BaselineFault | null;
 };
 
 export type TrialRecorder = ObservableState<LiveFrame> & {
   pushSamples: (packetSamples: readonly number[]) => void;
+  reportZeroRetry: (baselineFault: BaselineFault) => void;
 };
 
-export function hasBlowTimedOut({ blowStartIndex, flowSamples }: LiveFrame): boolean {
-  return (blowStartIndex ?? flowSamples.length) >= BLOW_TIMEOUT_SAMPLE_COUNT;
+export function hasBlowTimedOut({ expiration, flowSamples }: LiveFrame): boolean {
+  return expiration === null && flowSamples.length >= BLOW_TIMEOUT_SAMPLE_COUNT;
 }
 
 export function createTrialRecorder(coach: Coach): TrialRecorder {
   const flowSamples = coach.getFlowSamples();
-  const volumeSamples: number[] = [];
-  let volumeL = 0;
+  const volumeSamples = coach.getVolumeSamples();
   let onsetIndex = 0;
-  let latestExpiration: IndexRange = { firstIndex: 0, lastIndex: -1 };
+  let expiratoryRun: IndexRange = { firstIndex: 0, lastIndex: -1 };
   const { getState, subscribe, updateState } = createObservableState<LiveFrame>({
     ...coach.getState(),
     flowSamples,
     volumeSamples,
-    expiration: latestExpiration,
+    plottedRange: expiratoryRun,
+    baselineFault: null,
   });
 
-  function integrateNewSamples(): void {
-    for (let index = volumeSamples.length; index < flowSamples.length; index++) {
-      volumeL += flowSamples[index] * SAMPLE_INTERVAL_S;
-      volumeSamples.push(volumeL);
+  function pushSamples(packetSamples: readonly number[]): void {
+    const firstNewIndex = flowSamples.length;
+    const coachState = coach.pushSamples(packetSamples);
+    for (let index = firstNewIndex; index < flowSamples.length; index++) {
       if (flowSamples[index] <= 0) onsetIndex = index;
-      if (volumeL - volumeSamples[onsetIndex] > MIN_VISIBLE_EXPIRATION_L) {
-        latestExpiration = { firstIndex: onsetIndex, lastIndex: index };
+      if (volumeSamples[index] - volumeSamples[onsetIndex] > MIN_VISIBLE_EXPIRATION_L) {
+        expiratoryRun = { firstIndex: onsetIndex, lastIndex: index };
       }
     }
+    updateState({ ...coachState, plottedRange: coachState.expiration ?? expiratoryRun });
   }
 
-  function getExpiration({ blowStartIndex, elapsedS }: CoachState): IndexRange {
-    if (blowStartIndex === null) return latestExpiration;
-    const lastIndex = Math.min(blowStartIndex + toSampleCount(elapsedS), flowSamples.length - 1);
-    return { firstIndex: blowStartIndex, lastIndex };
-  }
-
-  function pushSamples(packetSamples: readonly number[]): void {
-    const coachState = coach.pushSamples(packetSamples);
-    integrateNewSamples();
-    updateState({ ...coachState, expiration: getExpiration(coachState) });
-  }
-
-  return { getState, subscribe, pushSamples };
+  return {
+    getState,
+    subscribe,
+    pushSamples,
+    reportZeroRetry: (baselineFault) => updateState({ baselineFault }),
+  };
 }

@@ -17,10 +17,11 @@ import type { ForcedSeries } from '@/src/shared/charts/forced-series';
 import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
-const REVIEW_CHART_HEIGHT = 190;
-const FULL_LOOP_HEIGHT = 300;
+/** At 2 L/s per litre, an adult's curve is about as high as it is wide. */
+const REVIEW_CHART_HEIGHT = 280;
+const FULL_LOOP_HEIGHT = 400;
 /** The end of a blow is a few pixels of the flow-volume curve and most of the volume-time curve. */
-const END_OF_BLOW_CODES: ErrorCode[] = ['NO_PLATEAU', 'EARLY_TERMINATION', 'LEAK'];
+const END_OF_BLOW_CODES: ErrorCode[] = ['NO_PLATEAU', 'EARLY_TERMINATION', 'LEAK', 'ZERO_FLOW'];
 
 const t = getTranslator('spirometry');
 
@@ -39,7 +40,7 @@ function buildBackgroundSeries(
 export function createForcedLivePlots(state: TestState<ForcedTrial>): LivePlot[] {
   const { session, units } = state;
   const options = {
-    ...estimateExpectedValues(session),
+    ...estimateExpectedValues(state),
     units,
     series: buildBackgroundSeries(state),
   };

@@ -1,15 +1,14 @@
 import { analyzeForcedTrial } from '@/src/clinical/forced/analyze-forced-trial';
+import { hasUsableValue } from '@/src/clinical/forced/findings';
 import { createForcedCoach } from '@/src/clinical/forced/forced-coach';
-import { gradeSession } from '@/src/clinical/forced/grade-session';
+import { GRADE_A_TRIAL_COUNT, gradeSession } from '@/src/clinical/forced/grade-session';
 import { applyPlateauWaiver, canWaivePlateau } from '@/src/clinical/forced/plateau-waiver';
 import {
   getNextBlowGuidance,
   getStopAdvice,
-  type NextBlowGuidance,
+  countAcceptableTrials,
 } from '@/src/clinical/forced/session-guidance';
 import { getTrialWarnings } from '@/src/clinical/forced/trial-warnings';
-import { hasUsableValue } from '@/src/modules/spirometry/flow-trial';
-import { EXPIRATION_READOUTS } from '@/src/modules/spirometry/live/live-readouts';
 import {
   createForcedLivePlots,
   createForcedReviewCharts,
@@ -19,11 +18,12 @@ import type {
   ReviewMessage,
   SessionProgress,
   TestState,
+  TrialQuality,
   TrialReviewModel,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import type { ErrorCode, ForcedTrial, WarningCode } from '@/src/records/forced-trial';
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
-import { formatQuantity, type Units } from '@/src/shared/format/units';
+import { formatQuantity } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import {
   buildStatusTiles,
@@ -38,21 +38,18 @@ function buildCodeMessage(
   tone: Tone,
   badges?: string[],
 ): ReviewMessage {
-  const { title, coaching } = describeTrialCode(code);
-  return { tone, title, message: t('review.coaching', { coaching }), badges };
+  return { ...describeTrialCode(code), tone, advice: `advice.${code}`, badges };
+}
+
+function assessQuality(trial: ForcedTrial): TrialQuality {
+  if (trial.fev1Status === 'acceptable' && trial.fvcStatus === 'acceptable') return 'acceptable';
+  return hasUsableValue(trial) ? 'faulty' : 'unusable';
 }
 
 function buildStatusMessages(trial: ForcedTrial): ReviewMessage[] {
-  if (trial.fev1Status === 'acceptable' && trial.fvcStatus === 'acceptable') {
-    return [
-      {
-        tone: 'success',
-        title: t('review.acceptableTitle'),
-        message: t('review.acceptableMessage'),
-      },
-    ];
-  }
-  const tone = hasUsableValue(trial) ? 'warning' : 'danger';
+  const quality = assessQuality(trial);
+  if (quality === 'acceptable') return [{ tone: 'success', title: t('review.acceptable') }];
+  const tone = quality === 'faulty' ? 'warning' : 'danger';
   return trial.errorCodes.map((code, index) =>
     buildCodeMessage(code, tone, index === 0 ? [t('review.unacceptable'), code] : [code]),
   );
@@ -74,32 +71,34 @@ function reviewTrial(trial: ForcedTrial, state: TestState<ForcedTrial>): TrialRe
   };
 }
 
-function formatGuidance(guidance: NextBlowGuidance, { volume: unit }: Units): string {
-  if (guidance.code === 'MORE_ACCEPTABLE_TRIALS') {
-    return t('progress.MORE_ACCEPTABLE_TRIALS', { count: guidance.trialCount });
-  }
-  return t(`progress.${guidance.code}`, {
-    difference: formatQuantity(guidance.differenceL, unit),
-    minimum: formatQuantity(guidance.minimumL, unit),
-  });
-}
-
 function assessProgress({ session, trials, units }: TestState<ForcedTrial>): SessionProgress {
   const { isPlateauWaived } = session;
   const { ageYears } = session.demographics;
   const { grade, fev1Grade, fvcGrade } = gradeSession(trials, ageYears, isPlateauWaived);
   const guidance = getNextBlowGuidance(trials, ageYears, isPlateauWaived);
   const hasFev1Fallen = getStopAdvice(trials, ageYears, isPlateauWaived) === 'FEV1_FALL';
-  const isComplete = guidance.length === 0;
+  const count = countAcceptableTrials(trials, ageYears, isPlateauWaived);
+  const gaps = guidance.filter((entry) => entry.code !== 'MORE_ACCEPTABLE_TRIALS');
 
-  const sentences = guidance.map((entry) => formatGuidance(entry, units));
-  if (isComplete) sentences.push(t('progress.qualityMet'));
+  const findings: string[] = gaps.map(({ code, differenceL }) =>
+    t(`progress.${code}.finding`, { difference: formatQuantity(differenceL, units.volume) }),
+  );
   if (fev1Grade !== fvcGrade)
-    sentences.unshift(t('progress.parameterGrades', { fev1Grade, fvcGrade }));
+    findings.unshift(t('progress.parameterGrades', { fev1Grade, fvcGrade }));
   return {
-    title: t('progress.grade', { grade }),
-    sentences,
-    isComplete,
+    title: t(
+      count > GRADE_A_TRIAL_COUNT ? 'progress.countOverRequired' : 'progress.countOfRequired',
+      {
+        acceptableCount: count,
+        requiredCount: GRADE_A_TRIAL_COUNT,
+      },
+    ),
+    fraction: count / GRADE_A_TRIAL_COUNT,
+    findings,
+    requests: gaps.map(({ code, minimumL }) =>
+      t(`progress.${code}.request`, { minimum: formatQuantity(minimumL, units.volume) }),
+    ),
+    isComplete: guidance.length === 0,
     trialLimit: MAX_TRIAL_COUNT,
     grade,
     safetyWarning: hasFev1Fallen ? t('progress.fev1Fall') : undefined,
@@ -109,12 +108,13 @@ function assessProgress({ session, trials, units }: TestState<ForcedTrial>): Ses
 
 export const FORCED_MANOEUVRE: ManoeuvreDefinition<ForcedTrial> = {
   kind: 'forced',
-  instruction: t('ready.forced'),
   hasPlateauMeter: true,
-  readouts: EXPIRATION_READOUTS,
+  hasIncentive: true,
+  readouts: ['exhaled', 'time'],
   createCoach: createForcedCoach,
   analyzeTrial: analyzeForcedTrial,
   createLivePlots: createForcedLivePlots,
+  assessQuality,
   reviewTrial,
   assessProgress,
 };

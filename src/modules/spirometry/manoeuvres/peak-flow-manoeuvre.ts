@@ -2,11 +2,9 @@ import { analyzePeakFlowTrial } from '@/src/clinical/peak-flow/analyze-peak-flow
 import { createPeakFlowCoach } from '@/src/clinical/peak-flow/peak-flow-coach';
 import {
   PEAK_FLOW_BLOW_COUNT,
-  PEAK_FLOW_VARIATION_LIMIT_LPM,
   summarizePeakFlowTrials,
 } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
 import { createFlowVolumePlot } from '@/src/modules/spirometry/live/live-plots';
-import type { LiveFrame } from '@/src/modules/spirometry/live/trial-recorder';
 import { estimateExpectedValues } from '@/src/modules/spirometry/manoeuvres/expected-values';
 import type {
   ManoeuvreDefinition,
@@ -16,19 +14,12 @@ import type {
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
-import { findRange } from '@/src/shared/charts/scale';
-import { formatQuantity, type Units } from '@/src/shared/format/units';
+import { formatQuantity } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
+import { describePeakFlowSpread } from '@/src/shared/presentation/spirometry/spirometry-notices';
 import { buildTrialTable } from '@/src/shared/presentation/spirometry/trial-table';
 
-const VARIATION_LIMIT_LPS = PEAK_FLOW_VARIATION_LIMIT_LPM / 60;
-
 const t = getTranslator('peakFlow');
-
-function formatLivePeakFlow({ flowSamples, expiration }: LiveFrame, units: Units): string {
-  const { max } = findRange(flowSamples.slice(expiration.firstIndex, expiration.lastIndex + 1));
-  return formatQuantity(max, units.peakFlow);
-}
 
 function reviewTrial(
   trial: PeakFlowTrial,
@@ -36,7 +27,7 @@ function reviewTrial(
 ): TrialReviewModel {
   const tableTrials = trials.map((entry) => (entry.id === trial.id ? trial : entry));
   return {
-    messages: [{ tone: 'success', title: t('recorded.title'), message: t('recorded.message') }],
+    messages: [{ tone: 'success', title: t('recorded') }],
     charts: [],
     tiles: [
       {
@@ -51,40 +42,46 @@ function reviewTrial(
 
 function assessProgress({ trials, units }: TestState<PeakFlowTrial>): SessionProgress {
   const summary = summarizePeakFlowTrials(trials);
-  const missingCount = summary?.missingBlowCount ?? PEAK_FLOW_BLOW_COUNT;
-  const sentences: string[] = [t('missingBlows', { count: missingCount })];
-  if (summary?.isVariable) {
-    const difference = formatQuantity(summary.rangeLps, units.peakFlow);
-    sentences.push(
-      t('variable', { difference, limit: formatQuantity(VARIATION_LIMIT_LPS, units.peakFlow) }),
-    );
-  }
+  const count = trials.filter(({ accepted }) => accepted).length;
+  const isFlagged = count >= PEAK_FLOW_BLOW_COUNT && summary?.isVariable === true;
   const excludedCount = trials.filter(({ accepted }) => accepted === false).length;
-  const requiredCount = Math.max(trials.length, PEAK_FLOW_BLOW_COUNT + excludedCount);
+  const requiredCount = Math.max(
+    trials.length + (isFlagged ? 1 : 0),
+    PEAK_FLOW_BLOW_COUNT + excludedCount,
+  );
   return {
-    title: summary
-      ? t('best', { value: formatQuantity(summary.pefLps, units.peakFlow) })
-      : t('noValue'),
-    sentences,
-    isComplete: missingCount === 0,
+    title: t(count > PEAK_FLOW_BLOW_COUNT ? 'countOverRequired' : 'countOfRequired', {
+      acceptableCount: count,
+      requiredCount: PEAK_FLOW_BLOW_COUNT,
+    }),
+    fraction: count / PEAK_FLOW_BLOW_COUNT,
+    findings: summary
+      ? [
+          t('best', { value: formatQuantity(summary.pefLps, units.peakFlow) }),
+          ...describePeakFlowSpread(summary, units),
+        ]
+      : [],
+    requests: isFlagged ? [t('anotherBlow')] : [],
+    isComplete: count >= PEAK_FLOW_BLOW_COUNT && !isFlagged,
     trialLimit: Math.min(MAX_TRIAL_COUNT, requiredCount),
   };
 }
 
 export const PEAK_FLOW_MANOEUVRE: ManoeuvreDefinition<PeakFlowTrial> = {
   kind: 'peak',
-  instruction: t('instruction'),
   hasPlateauMeter: false,
-  readouts: [{ label: t('peakFlow'), formatValue: formatLivePeakFlow }],
+  hasIncentive: false,
+  readouts: ['peakFlow'],
   createCoach: createPeakFlowCoach,
   analyzeTrial: analyzePeakFlowTrial,
-  createLivePlots: ({ session, units }) => [
+  createLivePlots: (state) => [
     createFlowVolumePlot({
-      ...estimateExpectedValues(session),
+      ...estimateExpectedValues(state),
       series: [],
-      units: { ...units, flow: units.peakFlow },
+      units: { ...state.units, flow: state.units.peakFlow },
     }),
   ],
+  assessQuality: () => 'acceptable',
   reviewTrial,
   assessProgress,
 };

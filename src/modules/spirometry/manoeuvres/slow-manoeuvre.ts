@@ -1,47 +1,84 @@
 import { analyzeSlowTrial } from '@/src/clinical/slow/analyze-slow-trial';
+import {
+  assessVcRepeatability,
+  findSlowFault,
+  REQUIRED_SLOW_TRIAL_COUNT,
+  selectAcceptableSlowTrials,
+  type SlowFault,
+} from '@/src/clinical/slow/assess-slow-trials';
 import { createSlowCoach } from '@/src/clinical/slow/slow-coach';
-import { summarizeSlowTrials } from '@/src/clinical/slow/summarize-slow-trials';
-import { hasFault } from '@/src/modules/spirometry/flow-trial';
 import { createSpirogramPlot } from '@/src/modules/spirometry/live/live-plots';
-import { EXPIRATION_READOUTS } from '@/src/modules/spirometry/live/live-readouts';
 import { estimateExpectedValues } from '@/src/modules/spirometry/manoeuvres/expected-values';
 import type {
   ManoeuvreDefinition,
   ReviewMessage,
   SessionProgress,
   TestState,
+  TrialQuality,
   TrialReviewModel,
 } from '@/src/modules/spirometry/manoeuvres/manoeuvre-definition';
 import type { ResultParam } from '@/src/records/result';
 import type { SlowTrial } from '@/src/records/slow-trial';
 import { MAX_TRIAL_COUNT } from '@/src/records/trial-fields';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
+import type { PhraseKey } from '@/src/shared/feedback/patient-language';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { TileModel } from '@/src/shared/presentation/display-models';
 import { getParamLabel } from '@/src/shared/presentation/labels';
+import { describeRepeatability } from '@/src/shared/presentation/spirometry/spirometry-notices';
 
-/** ATS/ERS 2019 asks for at least three VC manoeuvres. */
-const REQUIRED_TRIAL_COUNT = 3;
 const REVIEW_CHART_HEIGHT = 220;
+const FAULT_ADVICE: Record<SlowFault, PhraseKey> = {
+  incompleteExpiration: 'advice.EARLY_TERMINATION',
+  smallVc: 'advice.smallVc',
+};
 
 const t = getTranslator('slow');
 
-function buildVolumeTile(param: ResultParam, volumeL: number | null, units: Units): TileModel {
+function assessQuality(trial: SlowTrial, trials: readonly SlowTrial[]): TrialQuality {
+  if (findSlowFault(trial, trials)) return 'unusable';
+  return trial.icL === null ? 'faulty' : 'acceptable';
+}
+
+function buildMessage(trial: SlowTrial, fault: SlowFault | null): ReviewMessage {
+  if (fault) {
+    const advice = FAULT_ADVICE[fault];
+    return {
+      tone: 'danger',
+      title: t(`${fault}.title`),
+      explanation: t(`${fault}.explanation`),
+      advice,
+      badges: [t('unacceptable')],
+    };
+  }
+  if (trial.icL !== null) return { tone: 'success', title: t('complete') };
   return {
-    label: getParamLabel(param),
-    value: formatQuantity(volumeL, units.volume),
-    tone: 'primary',
+    tone: 'warning',
+    title: t('noBaseline.title'),
+    explanation: t('noBaseline.explanation'),
+    advice: 'advice.unstableBreathing',
   };
 }
 
-function reviewTrial(trial: SlowTrial, { units }: TestState<SlowTrial>): TrialReviewModel {
-  const { volumeSamples, vcL, icL, vtL } = trial;
-  const message: ReviewMessage = hasFault(trial)
-    ? { tone: 'warning', title: t('noBaseline.title'), message: t('noBaseline.message') }
-    : { tone: 'success', title: t('complete.title'), message: t('complete.message') };
+function buildTiles({ vcL, icL, vtL }: SlowTrial, hasFault: boolean, units: Units): TileModel[] {
+  const volumes: [ResultParam, number | null][] = [
+    ['VC', vcL],
+    ['IC', icL],
+    ['VT', vtL],
+  ];
+  return volumes.map(([param, volumeL]) => ({
+    label: getParamLabel(param),
+    value: formatQuantity(volumeL, units.volume),
+    tone: hasFault ? 'neutral' : 'primary',
+  }));
+}
+
+function reviewTrial(trial: SlowTrial, { trials, units }: TestState<SlowTrial>): TrialReviewModel {
+  const { volumeSamples } = trial;
+  const fault = findSlowFault(trial, trials);
   return {
-    messages: [message],
+    messages: [buildMessage(trial, fault)],
     charts: [
       {
         label: t('chart'),
@@ -49,38 +86,40 @@ function reviewTrial(trial: SlowTrial, { units }: TestState<SlowTrial>): TrialRe
           buildSpirogramChart({ width, height: REVIEW_CHART_HEIGHT, units, volumeSamples }),
       },
     ],
-    tiles: [
-      buildVolumeTile('VC', vcL, units),
-      buildVolumeTile('IC', icL, units),
-      buildVolumeTile('VT', vtL, units),
-    ],
+    tiles: buildTiles(trial, fault !== null, units),
   };
 }
 
 function assessProgress({ trials, units }: TestState<SlowTrial>): SessionProgress {
-  const summary = summarizeSlowTrials(trials);
-  const acceptedCount = trials.filter(({ accepted }) => accepted).length;
-  const missingCount = Math.max(0, REQUIRED_TRIAL_COUNT - acceptedCount);
+  const acceptableTrials = selectAcceptableSlowTrials(trials);
+  const count = acceptableTrials.length;
+  const repeatabilityTexts = describeRepeatability('VC', assessVcRepeatability(trials), units);
+  const isRepeatable = repeatabilityTexts.length === 0;
+  const value = formatQuantity(acceptableTrials.at(0)?.vcL ?? null, units.volume);
   return {
-    title: summary
-      ? t('largestVc', { value: formatQuantity(summary.vcL, units.volume) })
-      : t('noValue'),
-    sentences: [t('missingTrials', { count: missingCount })],
-    isComplete: missingCount === 0,
+    title: t(count > REQUIRED_SLOW_TRIAL_COUNT ? 'countOverRequired' : 'countOfRequired', {
+      acceptableCount: count,
+      requiredCount: REQUIRED_SLOW_TRIAL_COUNT,
+    }),
+    fraction: count / REQUIRED_SLOW_TRIAL_COUNT,
+    findings: count > 0 ? [t('largestVc', { value }), ...repeatabilityTexts] : [],
+    requests: isRepeatable ? [] : [t('anotherTrial')],
+    isComplete: count >= REQUIRED_SLOW_TRIAL_COUNT && isRepeatable,
     trialLimit: MAX_TRIAL_COUNT,
   };
 }
 
 export const SLOW_MANOEUVRE: ManoeuvreDefinition<SlowTrial> = {
   kind: 'slow',
-  instruction: t('instruction'),
   hasPlateauMeter: true,
-  readouts: EXPIRATION_READOUTS,
+  hasIncentive: false,
+  readouts: ['exhaled', 'time'],
   createCoach: createSlowCoach,
   analyzeTrial: analyzeSlowTrial,
-  createLivePlots: ({ session, units }) => [
-    createSpirogramPlot({ ...estimateExpectedValues(session), units }),
+  createLivePlots: (state) => [
+    createSpirogramPlot({ ...estimateExpectedValues(state), units: state.units }),
   ],
+  assessQuality,
   reviewTrial,
   assessProgress,
 };

@@ -10,11 +10,10 @@ import type { NoticeModel } from '@/src/shared/presentation/display-models';
 
 const translate = getTranslator('notices');
 
-function describeFallback({ type, refSet, demographics }: Session): string | null {
+function describeFallback({ equationSet, refSet, demographics }: Session): string | null {
+  const { fallbackReason, equationSet: selectedSet } = selectEquationSet(refSet, demographics);
   // Slow and peak flow sessions use one equation set whatever refSet is.
-  if (type === 'slow' || type === 'peak') return null;
-  const { fallbackReason } = selectEquationSet(refSet, demographics);
-  if (fallbackReason === null) return null;
+  if (fallbackReason === null || equationSet !== selectedSet) return null;
   const range =
     fallbackReason === 'age' ? ECSC_AGE_RANGE_YEARS : ECSC_HEIGHT_RANGES_CM[demographics.sex];
   return translate(`fallback.${fallbackReason}`, range);

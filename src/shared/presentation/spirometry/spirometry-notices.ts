@@ -1,13 +1,19 @@
 import { assessRepeatability } from '@/src/clinical/forced/assess-repeatability';
+import { findLargerExcludedValues } from '@/src/clinical/forced/excluded-values';
 import { canWaivePlateau } from '@/src/clinical/forced/plateau-waiver';
 import {
   PEAK_FLOW_BLOW_COUNT,
   PEAK_FLOW_VARIATION_LIMIT_LPM,
+  type PeakFlowSummary,
   summarizePeakFlowTrials,
 } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
+import {
+  assessVcRepeatability,
+  selectAcceptableSlowTrials,
+} from '@/src/clinical/slow/assess-slow-trials';
 import type { ForcedTrial } from '@/src/records/forced-trial';
-import { findResult } from '@/src/records/result';
-import type { Session } from '@/src/records/session';
+import { findResult, type ResultParam } from '@/src/records/result';
+import type { SessionType } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import { filterTrialsByKind } from '@/src/records/trial';
 import { formatQuantity, type Units } from '@/src/shared/format/units';
@@ -23,25 +29,30 @@ const translate = getTranslator('notices');
 
 const PEAK_FLOW_RANGE_LIMIT_LPS = PEAK_FLOW_VARIATION_LIMIT_LPM / 60;
 
-function describeRepeatability(trials: ForcedTrial[], session: Session, units: Units): string[] {
-  const { fev1, fvc } = assessRepeatability(
-    trials,
-    session.demographics.ageYears,
-    session.isPlateauWaived,
-  );
-  const parameters = [
-    { param: getParamLabel('FEV1'), repeatability: fev1 },
-    { param: getParamLabel('FVC'), repeatability: fvc },
-  ];
-  return parameters.flatMap(({ param, repeatability }) => {
-    if (!repeatability || repeatability.isRepeatable) return [];
-    const { differenceL, limitL } = repeatability;
-    return translate('notRepeatable', {
-      param,
+export function describeRepeatability(
+  param: ResultParam,
+  repeatability: { differenceL: number; limitL: number; isRepeatable: boolean } | null,
+  units: Units,
+): string[] {
+  if (!repeatability || repeatability.isRepeatable) return [];
+  const { differenceL, limitL } = repeatability;
+  return [
+    translate('notRepeatable', {
+      param: getParamLabel(param),
       difference: formatQuantityNearLimits(differenceL, units.volume, { upper: [limitL] }),
       limit: formatQuantityNearLimits(limitL, units.volume, { upper: [limitL] }),
-    });
-  });
+    }),
+  ];
+}
+
+function describeExcludedValues(details: SessionDetails, units: Units): string[] {
+  return findLargerExcludedValues(details).map(({ param, trialIndex, valueL }) =>
+    translate('largerExcluded', {
+      param: getParamLabel(param),
+      index: trialIndex,
+      value: formatQuantity(valueL, units.volume),
+    }),
+  );
 }
 
 function describeDismissals(trials: ForcedTrial[]): string[] {
@@ -56,11 +67,15 @@ function describeDismissals(trials: ForcedTrial[]): string[] {
   return [translate('dismissed', { findings: dismissals.join('; ') })];
 }
 
-function describeForcedQuality({ session, trials }: SessionDetails, units: Units): string[] {
+function describeForcedQuality(details: SessionDetails, units: Units): string[] {
+  const { session, trials } = details;
   const { isPlateauWaived, demographics } = session;
   const forcedTrials = filterTrialsByKind(trials, 'forced');
+  const { fev1, fvc } = assessRepeatability(forcedTrials, demographics.ageYears, isPlateauWaived);
   const texts = [
-    ...describeRepeatability(forcedTrials, session, units),
+    ...describeExcludedValues(details, units),
+    ...describeRepeatability('FEV1', fev1, units),
+    ...describeRepeatability('FVC', fvc, units),
     ...describeDismissals(forcedTrials),
   ];
   if (isPlateauWaived && canWaivePlateau(forcedTrials, demographics.ageYears)) {
@@ -69,24 +84,37 @@ function describeForcedQuality({ session, trials }: SessionDetails, units: Units
   return texts;
 }
 
-function describeSlowQuality({ results }: SessionDetails): string[] {
-  const isVcOnly = findResult(results, 'VC') && !findResult(results, 'IC');
-  return isVcOnly ? [translate('noTidalBaseline')] : [];
+function describeSlowQuality({ results, trials }: SessionDetails, units: Units): string[] {
+  const slowTrials = filterTrialsByKind(trials, 'slow');
+  const texts = describeRepeatability('VC', assessVcRepeatability(slowTrials), units);
+  const count = selectAcceptableSlowTrials(slowTrials).length;
+  if (count < 2 && slowTrials.some(({ accepted }) => accepted))
+    texts.push(translate('slowCount', { count }));
+  if (findResult(results, 'VC') && !findResult(results, 'IC'))
+    texts.push(translate('noTidalBaseline'));
+  return texts;
 }
 
-function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }: Units): string[] {
+export function describePeakFlowSpread(
+  summary: PeakFlowSummary,
+  { peakFlow: unit }: Units,
+): string[] {
+  const { isVariable, areBestTwoRepeatable, comparedIndexes, rangeLps } = summary;
+  if (!isVariable) return [];
+  return [
+    translate(areBestTwoRepeatable ? 'peakFlowBestTwoAgree' : 'peakFlowSpread', {
+      firstIndexes: comparedIndexes.slice(0, -1).join(', '),
+      lastIndex: comparedIndexes.at(-1),
+      difference: formatQuantityNearLimits(rangeLps, unit, { upper: [PEAK_FLOW_RANGE_LIMIT_LPS] }),
+      limit: formatQuantity(PEAK_FLOW_RANGE_LIMIT_LPS, unit),
+    }),
+  ];
+}
+
+function describePeakFlowQuality({ trials }: SessionDetails, units: Units): string[] {
   const summary = summarizePeakFlowTrials(filterTrialsByKind(trials, 'peak'));
   if (!summary) return [];
-  const texts: string[] = [];
-  if (summary.isVariable) {
-    const key = summary.areBestTwoRepeatable ? 'peakFlowBestTwoAgree' : 'peakFlowSpread';
-    const difference = formatQuantityNearLimits(summary.rangeLps, unit, {
-      upper: [PEAK_FLOW_RANGE_LIMIT_LPS],
-    });
-    texts.push(
-      translate(key, { difference, limit: formatQuantity(PEAK_FLOW_RANGE_LIMIT_LPS, unit) }),
-    );
-  }
+  const texts = describePeakFlowSpread(summary, units);
   if (summary.missingBlowCount > 0) {
     const count = PEAK_FLOW_BLOW_COUNT - summary.missingBlowCount;
     texts.push(translate('peakFlowCount', { count }));
@@ -94,15 +122,22 @@ function describePeakFlowQuality({ trials }: SessionDetails, { peakFlow: unit }:
   return texts;
 }
 
-function describeQuality(details: SessionDetails, units: Units): string[] {
-  if (details.session.type === 'slow') return describeSlowQuality(details);
-  if (details.session.type === 'peak') return describePeakFlowQuality(details, units);
-  return describeForcedQuality(details, units);
-}
+const QUALITY_DESCRIBERS: Record<SessionType, (details: SessionDetails, units: Units) => string[]> =
+  {
+    forced: describeForcedQuality,
+    bd_pre: describeForcedQuality,
+    bd_post: describeForcedQuality,
+    slow: describeSlowQuality,
+    peak: describePeakFlowQuality,
+    oximetry: () => [],
+  };
 
 export function buildSpirometryNotices(details: SessionDetails, units: Units): NoticeModel[] {
   return [
-    ...describeQuality(details, units).map((text): NoticeModel => ({ text, tone: 'warning' })),
+    ...QUALITY_DESCRIBERS[details.session.type](details, units).map((text): NoticeModel => ({
+      text,
+      tone: 'warning',
+    })),
     ...buildProvenanceNotices(details.session),
     ...buildReferenceNotices(details),
   ];

@@ -22,22 +22,19 @@ const STATUS_TONES: Record<ValueStatus, Tone> = {
 type TrialMessage = {
   title: string;
   explanation: string;
-  /** What to tell the patient before the next blow. */
-  coaching: string;
 };
 
 export function describeTrialCode(code: ErrorCode | WarningCode): TrialMessage {
   return {
     title: translate(`code.${code}.title`),
     explanation: translate(`code.${code}.explanation`),
-    coaching: translate(`code.${code}.coaching`),
   };
 }
 
-/** "Cough in the first second (COUGH, dismissed by the clinician)" */
+/** "Cough in the first second (dismissed by the clinician)" */
 export function formatFinding({ code, source, isDismissed }: Finding): string {
   const title = translate(`code.${code}.title`);
-  return translate(`finding.${isDismissed ? 'dismissed' : source}`, { title, code });
+  return translate(`finding.${isDismissed ? 'dismissed' : source}`, { title });
 }
 
 function buildStatusTile(param: 'FEV1' | 'FVC', value: string, status: ValueStatus): TileModel {

@@ -2,9 +2,11 @@ import { applyPlateauWaiver } from '@/src/clinical/forced/plateau-waiver';
 import { selectSessionValues } from '@/src/clinical/forced/select-reported-values';
 import { getTrialWarnings } from '@/src/clinical/forced/trial-warnings';
 import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
+import { findSlowFault } from '@/src/clinical/slow/assess-slow-trials';
 import type { ForcedTrial, ValueStatus } from '@/src/records/forced-trial';
 import type { PeakFlowTrial } from '@/src/records/peak-flow-trial';
 import type { ResultParam } from '@/src/records/result';
+import type { SessionType } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { SlowTrial } from '@/src/records/slow-trial';
 import { filterTrialsByKind } from '@/src/records/trial';
@@ -39,7 +41,11 @@ function buildRow(
   return { label: translate('table.trial', { index: trial.index }), unit: null, cells, note };
 }
 
-function buildGradedCell(volumeL: number, status: ValueStatus, units: Units): TableCellModel {
+function buildGradedCell(
+  volumeL: number | null,
+  status: ValueStatus,
+  units: Units,
+): TableCellModel {
   const text = formatInUnit(volumeL, units.volume);
   return status === 'acceptable' ? { text } : { text, emphasis: 'warning' };
 }
@@ -75,11 +81,17 @@ function buildForcedTable(details: SessionDetails, units: Units): TableModel {
   return { columns, rows, footnote: null };
 }
 
-function buildSlowTable({ trials }: SessionDetails, { volume: unit }: Units): TableModel {
-  const rows = filterTrialsByKind(trials, 'slow').map((trial) => {
+function buildSlowTable({ trials }: SessionDetails, units: Units): TableModel {
+  const unit = units.volume;
+  const slowTrials = filterTrialsByKind(trials, 'slow');
+  const rows = slowTrials.map((trial) => {
     const volumesL = [trial.vcL, trial.icL, trial.vtL];
-    const cells = volumesL.map((volumeL) => ({ text: formatInUnit(volumeL, unit) }));
-    return buildRow(trial, cells, trial.icL === null ? [translate('table.noBaseline')] : []);
+    const fault = findSlowFault(trial, slowTrials);
+    const cells = volumesL.map((volumeL) =>
+      buildGradedCell(volumeL, fault ? 'unusable' : 'acceptable', units),
+    );
+    const remark = fault ?? (trial.icL === null ? 'noBaseline' : null);
+    return buildRow(trial, cells, remark ? [translate(`table.${remark}`)] : []);
   });
   const columns = [formatColumn('VC', unit), formatColumn('IC', unit), formatColumn('VT', unit)];
   return { columns, rows, footnote: null };
@@ -97,9 +109,16 @@ function buildPeakFlowTable({ trials }: SessionDetails, { peakFlow: unit }: Unit
   return { columns: [formatColumn('PEF', unit)], rows, footnote: null };
 }
 
+const TABLE_BUILDERS: Record<SessionType, (details: SessionDetails, units: Units) => TableModel> = {
+  forced: buildForcedTable,
+  bd_pre: buildForcedTable,
+  bd_post: buildForcedTable,
+  slow: buildSlowTable,
+  peak: buildPeakFlowTable,
+  oximetry: () => ({ columns: [], rows: [], footnote: null }),
+};
+
 /** One row per stored trial of a forced, slow or peak flow session, excluded trials included. */
 export function buildTrialTable(details: SessionDetails, units: Units): TableModel {
-  if (details.session.type === 'slow') return buildSlowTable(details, units);
-  if (details.session.type === 'peak') return buildPeakFlowTable(details, units);
-  return buildForcedTable(details, units);
+  return TABLE_BUILDERS[details.session.type](details, units);
 }

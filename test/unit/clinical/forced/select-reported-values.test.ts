@@ -58,7 +58,7 @@ describe('selectReportedValues', () => {
   });
 
   it('reports nothing at grade F', () => {
-    const values = selectReportedValues(
+    const { isFvcWaived, ...values } = selectReportedValues(
       [buildForcedTrial({ errorCodes: ['BEV'] })],
       ADULT_AGE_YEARS,
     );

@@ -2,7 +2,11 @@ import { analyzePeakFlowTrial } from '@/src/clinical/peak-flow/analyze-peak-flow
 import { createPeakFlowCoach } from '@/src/clinical/peak-flow/peak-flow-coach';
 import { summarizePeakFlowTrials } from '@/src/clinical/peak-flow/summarize-peak-flow-trials';
 import { buildPeakFlowTrial } from '@/test/builders/trial-builder';
-import { generatePause, generateTidalBreaths } from '@/test/fakes/signals/flow-segments';
+import {
+  generatePause,
+  generateTidalBreaths,
+  prependBaseline,
+} from '@/test/fakes/signals/flow-segments';
 import { generatePeakFlow } from '@/test/fakes/signals/peak-flow';
 import { listPrompts, replayThroughCoach } from '@/test/fakes/signals/replay-through-coach';
 
@@ -44,19 +48,23 @@ describe('summarizePeakFlowTrials', () => {
 
 describe('createPeakFlowCoach', () => {
   it('finishes after the blow without a last inspiration', () => {
-    const states = replayThroughCoach(createPeakFlowCoach(), generatePeakFlow({ pefLps: 8 }));
+    const states = replayThroughCoach(
+      createPeakFlowCoach({ expectedFvcL: 4 }),
+      prependBaseline(generatePeakFlow({ pefLps: 8 })),
+    );
 
-    expect(listPrompts(states)).toEqual(['inhaleFully', 'blastOut', 'done']);
+    expect(listPrompts(states)).toEqual(['holdStill', 'inhaleFully', 'blastOut', 'done']);
   });
 
   it('captures a weak blow after tidal breaths', () => {
-    const coach = createPeakFlowCoach();
+    const coach = createPeakFlowCoach({ expectedFvcL: 2 });
 
     replayThroughCoach(coach, [
-      ...generateTidalBreaths(3, 0.25),
+      ...prependBaseline(generateTidalBreaths(3, 0.2)),
       ...generatePeakFlow({ pefLps: 1 }),
     ]);
 
+    expect(coach.getState().isFinished).toBe(true);
     expect(analyzePeakFlowTrial(coach.getFlowSamples())?.pefLps).toBe(1);
   });
 });

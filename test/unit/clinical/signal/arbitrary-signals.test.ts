@@ -36,8 +36,12 @@ const signalArbitrary = fc
   .array(segmentArbitrary, { maxLength: 12 })
   .map((segments) => segments.flat());
 
-function isStateValid({ exhaledVolumeL, elapsedS, plateauProgress }: CoachState): boolean {
-  return exhaledVolumeL >= 0 && elapsedS >= 0 && plateauProgress >= 0 && plateauProgress <= 1;
+function isStateValid({ expiration }: CoachState): boolean {
+  if (!expiration) return true;
+  const { exhaledVolumeL, firstIndex, lastIndex, plateauProgress } = expiration;
+  return (
+    exhaledVolumeL >= 0 && lastIndex >= firstIndex && plateauProgress >= 0 && plateauProgress <= 1
+  );
 }
 
 describe('any signal that a device can send', () => {
@@ -75,7 +79,7 @@ describe('any signal that a device can send', () => {
   ])('keeps every state of the %s coach in range', (_, createCoach) => {
     fc.assert(
       fc.property(signalArbitrary, (flowSamples) => {
-        const states = replayThroughCoach(createCoach(), flowSamples);
+        const states = replayThroughCoach(createCoach({ expectedFvcL: 4 }), flowSamples);
 
         expect(states.filter((state) => !isStateValid(state))).toEqual([]);
       }),

@@ -4,8 +4,12 @@ import { PEAK_FLOW_MANOEUVRE } from '@/src/modules/spirometry/manoeuvres/peak-fl
 import { SLOW_MANOEUVRE } from '@/src/modules/spirometry/manoeuvres/slow-manoeuvre';
 import type { SessionType } from '@/src/records/session';
 
-export function selectManoeuvre(sessionType: SessionType): ManoeuvreDefinition {
-  if (sessionType === 'slow') return SLOW_MANOEUVRE;
-  if (sessionType === 'peak') return PEAK_FLOW_MANOEUVRE;
-  return FORCED_MANOEUVRE;
-}
+/** Null for a test that does not use the spirometer. */
+export const MANOEUVRES: Record<SessionType, ManoeuvreDefinition | null> = {
+  forced: FORCED_MANOEUVRE,
+  bd_pre: FORCED_MANOEUVRE,
+  bd_post: FORCED_MANOEUVRE,
+  slow: SLOW_MANOEUVRE,
+  peak: PEAK_FLOW_MANOEUVRE,
+  oximetry: null,
+};
