@@ -21,6 +21,7 @@ import { CorrectEarlierSessionsScreen } from '@/src/modules/results/screens/Corr
 import { SpirometryResultScreen } from '@/src/modules/results/screens/SpirometryResultScreen';
 import { InstructionsScreen } from '@/src/modules/settings/screens/InstructionsScreen';
 import { SpirometryTestScreen } from '@/src/modules/spirometry/screens/SpirometryTestScreen';
+import { TrialReviewScreen } from '@/src/modules/spirometry/screens/TrialReviewScreen';
 import { SupportScreen } from '@/src/modules/support/screens/SupportScreen';
 import { SymptomFormScreen } from '@/src/modules/symptoms/screens/SymptomFormScreen';
 import { SyncProblemsScreen } from '@/src/modules/sync-problems/screens/SyncProblemsScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactElement {
       <RootStack.Screen name="OximetrySetup" component={OximetrySetupScreen} />
       <RootStack.Screen name="OximetryLive" component={OximetryLiveScreen} />
 
+      <RootStack.Screen name="TrialReview" component={TrialReviewScreen} />
       <RootStack.Screen name="SpirometryResult" component={SpirometryResultScreen} />
       <RootStack.Screen name="OximetryResult" component={OximetryResultScreen} />
       <RootStack.Screen name="CorrectDetails" component={CorrectDetailsScreen} />

@@ -6,6 +6,7 @@ import { DevicesProvider } from '@/src/modules/devices/DevicesProvider';
 import { useRecordingRecovery } from '@/src/modules/oximetry/use-recording-recovery';
 import { ReportsProvider } from '@/src/modules/reports/ReportsProvider';
 import { OpenTestUpdater } from '@/src/modules/results/OpenTestUpdater';
+import { SessionExpiryScheduler } from '@/src/modules/spirometry/SessionExpiryScheduler';
 import { SyncProvider } from '@/src/modules/sync/SyncProvider';
 import { useServices } from '@/src/shared/services/services';
 
@@ -18,6 +19,7 @@ export function SignedInApp(): ReactElement {
       <DevicesProvider link={deviceLink}>
         <ReportsProvider files={reportFiles}>
           <BdTestScheduler />
+          <SessionExpiryScheduler />
           <OpenTestUpdater />
           <RootNavigator />
         </ReportsProvider>

@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
+import { Profiler } from 'react';
 
 import { ServiceProviders } from '@/app/ServiceProviders';
 import { SignedInApp } from '@/app/SignedInApp';
@@ -22,6 +23,8 @@ type RenderOptions = {
   services?: FakeServices;
   /** The store of an earlier, unmounted render, to simulate a restart. */
   store?: LocalStore;
+  /** Called for each commit of the app. */
+  onRender?: () => void;
 };
 
 /** Renders the signed-in app with its production providers and navigators. */
@@ -30,6 +33,7 @@ export async function renderApp({
   route,
   services = createFakeServices(),
   store: earlierStore,
+  onRender = () => {},
 }: RenderOptions = {}) {
   const clinician = buildClinician();
   const store = earlierStore ?? (await createMemoryStore());
@@ -50,7 +54,9 @@ export async function renderApp({
             ref={navigation}
             initialState={route && { routes: [{ name: 'Tabs' }, route] }}
           >
-            <SignedInApp />
+            <Profiler id="app" onRender={onRender}>
+              <SignedInApp />
+            </Profiler>
           </NavigationContainer>
         </StoreContext>
       </AccountContext>

@@ -172,7 +172,7 @@ describe('trials', () => {
 
     expect(trialTable.rows.map(({ note }) => note)).toEqual([
       'Accepted · Best trial · Acceptable',
-      'Rejected · Unacceptable: FEV1 acceptable, FVC usable only · No plateau (NO_PLATEAU)',
+      'Rejected · Unacceptable: FEV1 acceptable, FVC usable only · No plateau',
       'Repeated · Acceptable · Slow rise to peak flow',
     ]);
   });
