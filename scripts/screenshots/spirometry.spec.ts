@@ -3,10 +3,12 @@ import { captureScreen } from '@/scripts/screenshots/capture';
 import { test } from '@/scripts/screenshots/fixtures';
 import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
-import { pairSpirometer, selectLungs, startTest } from '@/test/e2e/support/spirometry';
-
-/** From the start of a trial to about 2 s into the simulated blow. */
-const MID_BLOW_DELAY_MS = 7_000;
+import {
+  pairSpirometer,
+  runClockUntilPrompt,
+  selectLungs,
+  startTest,
+} from '@/test/e2e/support/spirometry';
 
 test.beforeEach(async ({ page }) => {
   await signUp(page);
@@ -31,8 +33,8 @@ test('a forced test', async ({ page }) => {
   await selectOption(page, 'Next blow', 'No plateau');
   await pauseClock(page);
   await pressButton(page, 'Accept and blow again');
-  await waitForText(page, 'Hold still');
-  await page.clock.runFor(MID_BLOW_DELAY_MS);
+  await runClockUntilPrompt(page, 'Keep going');
+  await page.clock.runFor(2000);
   await captureScreen(page, 'live-manoeuvre');
 
   await waitForText(page, 'Keep squeezing the air out');
@@ -53,6 +55,44 @@ test('an interrupted test', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Leave');
   await captureScreen(page, 'test-setup-unfinished');
+});
+
+test('a sensor that cannot be zeroed, a low battery and no blow', async ({ page }) => {
+  await selectRadio(page, '3%');
+  await selectRadio(page, '150');
+  await selectRadio(page, '1x');
+  await startTest(page, 'Forced');
+  await pauseClock(page);
+  await pressButton(page, 'Start trial 1');
+  await page.clock.runFor(1200);
+  await captureScreen(page, 'live-zeroing-again');
+  await waitForText(page, 'could not be zeroed');
+  await captureScreen(page, 'trial-not-zeroed');
+
+  await selectRadio(page, '30');
+  await pauseClock(page);
+  await pressButton(page, 'Start trial 1');
+  await runClockUntilPrompt(page, 'Inhale fully');
+  await pressButton(page, 'End trial now');
+  await captureScreen(page, 'trial-no-blow');
+});
+
+test('a review of a finished test', async ({ page }) => {
+  await startTest(page, 'Forced');
+  await selectOption(page, 'Next blow', 'Cough');
+  for (const name of ['Start trial 1', 'Repeat', 'Accept and blow again', 'Accept']) {
+    await pressButton(page, name);
+  }
+  await captureScreen(page, 'trial-rest');
+  await pressButton(page, 'End test');
+  await pressButton(page, 'Finish anyway');
+  await pressButton(page, /^Review trials/);
+  await captureScreen(page, 'review-trials');
+  await page.getByRole('checkbox', { name: /^Dismiss/ }).click();
+  await selectRadio(page, 'Accepted');
+  await captureScreen(page, 'review-trials-changed');
+  await pressButton(page, 'Save changes');
+  await captureScreen(page, 'review-trials-reason');
 });
 
 test('a test at the trial limit', async ({ page }) => {

@@ -6,6 +6,7 @@ import { validateOximeterPackets } from '@/scripts/validate/validate-oximeter-pa
 import { validateOximetry } from '@/scripts/validate/validate-oximetry';
 import { validateReference } from '@/scripts/validate/validate-reference';
 import { validateSlow } from '@/scripts/validate/validate-slow';
+import { validateSyringe } from '@/scripts/validate/validate-syringe';
 import type { ValidationCheck } from '@/scripts/validate/validation-check';
 
 type Validator = (directory: string) => ValidationCheck[];
@@ -14,6 +15,7 @@ const VALIDATORS: Record<string, Validator> = {
   'Forced spirometry': validateForced,
   'Live coaching': validateCoaching,
   'Slow spirometry': validateSlow,
+  'Syringe strokes': validateSyringe,
   'Reference values': validateReference,
   Oximetry: validateOximetry,
   'Oximeter packets': validateOximeterPackets,

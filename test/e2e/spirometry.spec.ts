@@ -1,17 +1,24 @@
-import { expect, test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
 import { pressButton, signUp } from '@/test/e2e/support/account';
 import { addPatient } from '@/test/e2e/support/patients';
-import { pairSpirometer, recordThreeTrials, startTest } from '@/test/e2e/support/spirometry';
+import {
+  CHILD_PATIENT,
+  pairSpirometer,
+  recordThreeTrials,
+  selectLungs,
+  startTest,
+} from '@/test/e2e/support/spirometry';
 
-test.beforeEach(async ({ page }) => {
+async function openTestTab(page: Page, patient = {}) {
   await signUp(page);
-  await addPatient(page);
+  await addPatient(page, patient);
   await pressButton(page, 'New test');
   await pairSpirometer(page);
-});
+}
 
 test('a new clinician goes from sign-up to a grade A result', async ({ page }) => {
+  await openTestTab(page);
   await startTest(page, 'Forced');
 
   await recordThreeTrials(page);
@@ -21,6 +28,7 @@ test('a new clinician goes from sign-up to a grade A result', async ({ page }) =
 });
 
 test('slow spirometry reports the simulated VC of about 4.5 L', async ({ page }) => {
+  await openTestTab(page);
   await startTest(page, 'Slow');
 
   await recordThreeTrials(page);
@@ -29,6 +37,7 @@ test('slow spirometry reports the simulated VC of about 4.5 L', async ({ page })
 });
 
 test('peak flow reports the simulated PEF of about 500 L/min', async ({ page }) => {
+  await openTestTab(page);
   await startTest(page, 'Peak flow');
 
   await recordThreeTrials(page);
@@ -36,4 +45,40 @@ test('peak flow reports the simulated PEF of about 500 L/min', async ({ page }) 
   await expect(
     page.getByRole('group', { name: /^PEF \(L\/min\), Best (49|5[012])\d/ }),
   ).toBeVisible();
+});
+
+test('a child reaches grade A after practice blows', async ({ page }) => {
+  await openTestTab(page, CHILD_PATIENT);
+  await selectLungs(page, 'Child of about 8');
+  await page.getByRole('combobox', { name: 'Next blow' }).selectOption({ label: 'Cough' });
+  await startTest(page, 'Forced');
+
+  for (const name of [
+    'Practise first',
+    'Practise again',
+    'Keep as trial 1',
+    'Start trial 2',
+    'Accept and blow again',
+    'Accept and finish',
+  ]) {
+    await pressButton(page, name);
+  }
+
+  await expect(page.getByRole('img', { name: 'Grade A' })).toBeVisible();
+});
+
+test('the widest prompt fits a window of 360 x 640', async ({ page }) => {
+  await openTestTab(page);
+  await startTest(page, 'Forced');
+  await page.getByRole('combobox', { name: 'Patient’s language' }).selectOption('de');
+  await page.getByRole('radio', { name: '1x', exact: true }).click();
+  await page.setViewportSize({ width: 360, height: 640 });
+
+  await pressButton(page, 'Start trial 1');
+
+  const overflowPx = await page
+    .getByRole('heading', { name: 'Ganz tief einatmen' })
+    .evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth);
+  expect(overflowPx).toBe(0);
+  await expect(page.getByText('Exhaled', { exact: true })).toBeInViewport({ ratio: 1 });
 });

@@ -67,7 +67,7 @@ export function gradeHomeTest(
   event: HomeTestEvent,
   patient: Patient,
   receivedAt: Date,
-  refSet: RefSet = 'GLI',
+  refSet: RefSet,
 ): SessionDetails {
   const session = createEmptySession(patient, {
     id: randomUUID(),

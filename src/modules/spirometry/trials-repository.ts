@@ -1,10 +1,12 @@
 import { and, count, desc, eq, isNotNull, sql } from 'drizzle-orm';
 
+import { mergeCalibration } from '@/src/clinical/calibration/calibration-state';
 import type { ForcedAssessment } from '@/src/clinical/forced/findings';
 import type { Database } from '@/src/lib/database/database-driver';
 import { getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { sessions, trials } from '@/src/lib/database/tables';
+import { findCalibration } from '@/src/modules/calibration/checks-repository';
 import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
 import {
   type FlowTrial,
@@ -12,12 +14,8 @@ import {
   type TrialDecision,
 } from '@/src/modules/spirometry/flow-trial';
 import { type Device, DEVICE_TEXT_MAX_LENGTH } from '@/src/records/device';
-import type { Session } from '@/src/records/session';
 
 const SERIAL_SEPARATOR = ', ';
-
-type DeviceIdentity = Pick<Device, 'serial' | 'lastCalibration'>;
-type DeviceFields = Pick<Session, 'deviceSerial' | 'deviceLastCalibration'>;
 
 export function countTrials(database: Database, sessionId: string): number {
   const [{ trialCount }] = database
@@ -60,24 +58,25 @@ export function findLastFvcL(database: Database, patientId: string): number | nu
   return row?.fvcL ?? null;
 }
 
-/** After a change of spirometer, a session has every serial and the oldest calibration check. */
-function mergeDeviceFields(earlier: DeviceFields, device: DeviceIdentity): DeviceFields {
-  const serials = new Set(earlier.deviceSerial?.split(SERIAL_SEPARATOR));
-  device.serial?.split(SERIAL_SEPARATOR).forEach((serial) => serials.add(serial));
-  const dates = [earlier.deviceLastCalibration, device.lastCalibration];
-  return {
-    deviceSerial: [...serials].join(SERIAL_SEPARATOR).slice(0, DEVICE_TEXT_MAX_LENGTH) || null,
-    deviceLastCalibration: dates.includes(null) ? null : dates.sort()[0],
-  };
+/** After a change of spirometer, a session has every serial. */
+function mergeSerials(...serials: (string | null)[]): string | null {
+  const distinctSerials = new Set(
+    serials.flatMap((serial) => serial?.split(SERIAL_SEPARATOR) ?? []),
+  );
+  return [...distinctSerials].join(SERIAL_SEPARATOR).slice(0, DEVICE_TEXT_MAX_LENGTH) || null;
 }
 
 /** Stores trial, and records on its session the device that measured it. */
-export function insertTrial(writer: RecordWriter, trial: FlowTrial, device: DeviceIdentity): void {
+export function insertTrial(writer: RecordWriter, trial: FlowTrial, device: Device): void {
   const session = getRecord(writer.database, 'session', trial.sessionId);
+  const calibration = findCalibration(writer.database, device, new Date(trial.recordedAt));
   const deviceFields =
     trial.index === 1
-      ? { deviceSerial: device.serial, deviceLastCalibration: device.lastCalibration }
-      : mergeDeviceFields(session, device);
+      ? { deviceSerial: device.serial, ...calibration }
+      : {
+          deviceSerial: mergeSerials(session.deviceSerial, device.serial),
+          ...mergeCalibration(session, calibration),
+        };
   saveSessionChanges(writer, session.id, deviceFields);
   writer.saveRecord('trial', trial);
 }

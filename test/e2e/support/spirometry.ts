@@ -4,6 +4,12 @@ import { pressButton, tapControl } from '@/test/e2e/support/account';
 
 type TestType = 'Forced' | 'Bronchodilator' | 'Slow' | 'Peak flow';
 
+export const CHILD_PATIENT = {
+  firstName: 'Zosia',
+  dob: `01/01/${new Date().getFullYear() - 8}`,
+  heightCm: '130',
+};
+
 /** Starts and ends on the Test tab. It also sets the simulator to its fastest playback. */
 export async function pairSpirometer(page: Page) {
   await tapControl(
@@ -33,4 +39,11 @@ export async function recordThreeTrials(page: Page) {
   await pressButton(page, 'Accept and blow again');
   await pressButton(page, 'Accept and blow again');
   await pressButton(page, 'Accept and finish');
+}
+
+/** Advances a paused clock in steps shorter than any prompt. */
+export async function runClockUntilPrompt(page: Page, name: string) {
+  while (!(await page.getByRole('heading', { name, exact: true }).isVisible())) {
+    await page.clock.runFor(160);
+  }
 }

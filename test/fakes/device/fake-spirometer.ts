@@ -32,11 +32,7 @@ type Playback = {
 };
 
 /** Takes the queued recording and the fault that this trial uses out of the settings. */
-function takePlayback(
-  settings: SettingsState,
-  manoeuvre: Manoeuvre | 'syringe',
-  seed: number,
-): Playback {
+function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: number): Playback {
   const { flowQueue, lungs, nextFault, syringeScenario } = settings.getState();
   if (nextFault === 'unsteady_baseline') {
     settings.updateState({ nextFault: 'none' });

@@ -34,7 +34,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe.each(Object.keys(LUNG_MODELS) as Lungs[])('the simulated patient: %s', (lungs) => {
-  it('blows without an error unless a fault is set', () => {
+  it('generates no error code unless a fault is set', () => {
     expect(SEEDS.flatMap((seed) => analyzeBlow(lungs, seed).errorCodes)).toEqual([]);
   });
 
@@ -57,12 +57,14 @@ describe.each(Object.keys(LUNG_MODELS) as Lungs[])('the simulated patient: %s', 
 });
 
 describe('the simulated spirometer', () => {
-  it('plays a queued recording exactly, then zero flow', async () => {
-    const trial = recordFlow(await connectSpirometer({ flowQueue: [[0.5, 2, -1]] }));
+  it('plays 1 s of baseline, a queued recording and zero flow, all with the offset', async () => {
+    const trial = recordFlow(
+      await connectSpirometer({ flowQueue: [[0.5, 2, -1]], zeroOffsetLps: 0.25 }),
+    );
 
-    jest.advanceTimersByTime(80);
+    jest.advanceTimersByTime(1040);
 
-    expect(trial.flowSamplesLps).toEqual([0.5, 2, -1, 0, 0, 0, 0, 0]);
+    expect(trial.flowSamplesLps).toEqual([...Array(100).fill(0.25), 0.75, 2.25, -0.75, 0.25]);
   });
 
   it.each([
@@ -76,15 +78,15 @@ describe('the simulated spirometer', () => {
     expect(trial.flowSamplesLps).toHaveLength(expectedCount);
   });
 
-  it('performs a slow manoeuvre with a tidal baseline when asked', async () => {
+  it('performs a slow manoeuvre with a tidal baseline', async () => {
     const trial = recordFlow(await connectSpirometer(), 'slow');
 
-    jest.advanceTimersByTime(30_000);
+    jest.advanceTimersByTime(40_000);
 
     expect(analyzeSlowTrial(trial.flowSamplesLps)?.vtL).toBeCloseTo(0.6, 1);
   });
 
-  it('performs a peak flow blow, without tidal breaths, when asked', async () => {
+  it('performs a peak flow blow, without tidal breaths', async () => {
     const trial = recordFlow(await connectSpirometer(), 'peak');
 
     jest.advanceTimersByTime(4000);

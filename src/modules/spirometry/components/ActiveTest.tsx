@@ -1,6 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 
+import { FailedCheckDialog } from '@/src/modules/calibration/components/FailedCheckDialog';
 import { listTrials } from '@/src/modules/sessions/sessions-repository';
 import { BetweenTrialsView } from '@/src/modules/spirometry/components/BetweenTrialsView';
 import { LeaveTestDialog } from '@/src/modules/spirometry/components/LeaveTestDialog';
@@ -69,6 +70,7 @@ export function ActiveTest({
   return (
     <>
       {renderView()}
+      {!guard.isConfirming && <FailedCheckDialog session={session} />}
       {guard.isConfirming && (
         <LeaveTestDialog
           guard={guard}

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
+import { LowBatteryBanner } from '@/src/modules/devices/components/LowBatteryBanner';
 import { DiscardBanner } from '@/src/modules/spirometry/components/DiscardBanner';
 import { EndTestDialog } from '@/src/modules/spirometry/components/EndTestDialog';
 import { FindingControls } from '@/src/modules/spirometry/components/FindingControls';
@@ -148,6 +149,7 @@ export function BetweenTrialsView({
             onWaiverChange={edits.setPlateauWaived}
           />
         )}
+        {shownTrial && <LowBatteryBanner kind="spirometer" />}
         {shownTrial && (
           <TrialReview definition={definition} state={shownState} trial={shownTrial} />
         )}
