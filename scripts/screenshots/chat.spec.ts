@@ -2,6 +2,7 @@ import {
   LONG_NAME_PATIENT,
   signInToSeededAccount,
   toggleSwitch,
+  waitForText,
 } from '@/scripts/screenshots/actions';
 import { captureScreen } from '@/scripts/screenshots/capture';
 import { test } from '@/scripts/screenshots/fixtures';
@@ -31,4 +32,12 @@ test('a first conversation', async ({ page }) => {
   await captureScreen(page, 'chat-thread-offline');
   await pressButton(page, 'How to link');
   await captureScreen(page, 'chat-link-dialog');
+
+  await pressButton(page, 'Close');
+  await toggleSwitch(page, 'Airplane mode');
+  await waitForText(page, /Delivered$/);
+  await pressButton(page, 'Unlink');
+  await captureScreen(page, 'chat-unlink-dialog');
+  await pressButton(page, 'Unlink and get a new code');
+  await waitForText(page, 'Link the companion app');
 });

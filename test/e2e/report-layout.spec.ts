@@ -2,6 +2,7 @@ import { expect, test, type Browser } from '@playwright/test';
 
 import { renderPdf } from '@/dev/pdf/render-pdf';
 import { assessFindings, createSignalFinding } from '@/src/clinical/forced/findings';
+import { compareWithEarlierTests } from '@/src/clinical/trend/compare-tests';
 import { buildReportHtml } from '@/src/modules/reports/document/build-report-html';
 import type { ReportSnapshot } from '@/src/modules/reports/report-snapshot';
 import { buildComparison } from '@/test/builders/bd-test-builder';
@@ -47,6 +48,12 @@ const LONG_REPORTS: Record<string, () => Partial<ReportSnapshot>> = {
   'a comment of 150 lines': () => ({
     details: buildForcedDetails({ session: { comment: 'Wheeze\n'.repeat(150) } }),
   }),
+  'a Chinese comment of 700 characters': () => ({
+    details: buildForcedDetails({
+      trials: buildFaultyTrials(),
+      session: { comment: '患者咳嗽加重建议复查'.repeat(70) },
+    }),
+  }),
   'a long comment in capitals': () => ({
     details: buildOximetryDetails({ session: { comment: 'COLD HANDS, POOR TRACE. '.repeat(83) } }),
   }),
@@ -69,4 +76,45 @@ test('Polish and Greek names and markup print as text', async ({ browser }) => {
   });
 
   expect(pageText).toContain('Żaneta <b>Łucja</b> Παπαδοπούλου');
+});
+
+test('a forced report with 8 trials, changes, a history and a comment has one page', async ({
+  browser,
+}) => {
+  const entry = {
+    correctedAt: '2026-06-02T09:00:00.000Z',
+    before: { fev1L: 1.9 },
+    after: { fev1L: 1.78 },
+  };
+  const details = buildForcedDetails({
+    trials: buildMeasuredTrials(1.78, 3.12, 8),
+    session: {
+      calibrationState: 'overdue',
+      comment: 'Good effort after coaching.',
+      corrections: [{ ...entry, kind: 'review', reason: 'Leak in trial 4' }],
+    },
+  });
+  const earlierSessions = ['2026-02-01', '2025-06-01'].map(
+    (id) => buildForcedDetails({ session: { id, startedAt: `${id}T09:00:00.000Z` } }).session,
+  );
+  const changes = compareWithEarlierTests([details.session], {
+    patient: buildPatient(),
+    sessions: earlierSessions,
+    refSet: 'GLI',
+  });
+
+  const pageTexts = await printPageTexts(browser, { details, changes });
+
+  expect(pageTexts).toEqual([expect.stringContaining('FVC since 1 Jun 2025')]);
+});
+
+test('an Arabic name does not reorder the date in the identity line', async ({ browser }) => {
+  const patient = buildPatient({ firstName: 'محمد', lastName: 'الأحمد', dob: '1975-11-03' });
+
+  const [pageText] = await printPageTexts(browser, {
+    patient,
+    details: buildForcedDetails({ patient }),
+  });
+
+  expect(pageText).toContain('· 3 Nov 1975 · ID 40217');
 });

@@ -2,11 +2,17 @@ import type { DocumentData, Query } from 'firebase-admin/firestore';
 import { z, type ZodType } from 'zod';
 
 import { firestore } from '@/functions/src/firebase-admin';
+import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import { bdTestSchema, type BdTest } from '@/src/records/bd-test';
 import { forcedTrialSchema } from '@/src/records/forced-trial';
 import { patientSchema } from '@/src/records/patient';
 import { resultSchema, type Result } from '@/src/records/result';
-import { getDocumentPath, getResultsPath, getTrialsPath } from '@/src/records/server-documents';
+import {
+  getDocumentPath,
+  getResultsPath,
+  getTrialsPath,
+  isTombstone,
+} from '@/src/records/server-documents';
 import { sessionSchema, type Session } from '@/src/records/session';
 import { slowTrialSchema } from '@/src/records/slow-trial';
 
@@ -55,7 +61,8 @@ async function readTrials({ id, oximetryContext }: Session): Promise<ExportedTri
 async function readBdTest({ bdPairId, ownerId }: Session): Promise<BdTest | null> {
   if (bdPairId === null) return null;
   const snapshot = await firestore.doc(getDocumentPath('bdTest', bdPairId)).get();
-  return snapshot.get('ownerId') === ownerId ? bdTestSchema.parse(snapshot.data()) : null;
+  if (snapshot.get('ownerId') !== ownerId || isTombstone(snapshot.data())) return null;
+  return applyExpiry(bdTestSchema.parse(snapshot.data()), new Date());
 }
 
 /** Rejects with a ZodError if one of the session's documents is malformed. */

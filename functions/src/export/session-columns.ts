@@ -104,8 +104,7 @@ const BRONCHODILATOR_COLUMNS: Columns<ExportedSession> = {
   bd_planned_wait_min: (source) => findDosedTest(source)?.waitMin,
   bd_actual_wait_min: ({ bdTest }) => bdTest?.actualWaitMin,
   bd_started_early: ({ bdTest }) => bdTest && bdTest.overrideReason !== null,
-  bd_verdict: ({ bdTest }) => bdTest?.verdict,
-  bd_closed_at: ({ bdTest }) => bdTest?.closedAt,
+  bd_verdict: ({ bdTest }) => bdTest && (bdTest.closedAt ? bdTest.verdict : 'in_progress'),
   ...buildChangeColumns('FEV1'),
   ...buildChangeColumns('FVC'),
   prior_dose_at: ({ session }) => session.priorDose?.dosedAt,
@@ -127,6 +126,7 @@ const OXIMETRY_COLUMNS: Columns<ExportedSession> = {
   heart_rate_mean_bpm: ({ results }) => findResult(results, 'HR_MEAN')?.value,
   heart_rate_resting_bpm: ({ session }) => session.summary.restingHeartRateBpm,
   exercise_repetitions: ({ session }) => session.oximetryContext?.repetitionCount,
+  exercise_end_reason: ({ session }) => session.oximetryContext?.exercise?.endReason,
 };
 
 export const SESSION_COLUMNS: Columns<ExportedSession> = Object.assign(

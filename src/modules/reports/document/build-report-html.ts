@@ -93,7 +93,7 @@ function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string):
   const footnote = buildText(body.footnote, 'caption');
   const identity = buildText(identityLine, 'caption', CONTENT_WIDTH_PX - PAGE_NUMBER_WIDTH_PX);
   const footerHeightPx = TABLE_ROW_SPACING_PX + footnote.heightPx + identity.heightPx;
-  const pages = paginateBlocks(
+  const { pages, scale } = paginateBlocks(
     listBlocks(snapshot, body, title),
     buildPageHeader(title, identityLine, null),
     PAGE_HEIGHT_PX - TOP_MARGIN_PX - footerHeightPx,
@@ -105,7 +105,7 @@ function renderPages(snapshot: ReportSnapshot, body: ReportBody, title: string):
       translate('document.page', { pageNumber: pageIndex + 1, pageCount: pages.length }),
     ].join(SEPARATOR);
     return html`<section class="page">
-      ${pageBlocks.map(({ content }) => html`<div class="block">${content}</div>`)}
+      ${pageBlocks.map(({ content }) => html`<div class="block" style="zoom: ${scale}">${content}</div>`)}
       <footer>
         ${footnote.content}
         <p class="caption page-number">${pageLabel}</p>

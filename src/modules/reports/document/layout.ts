@@ -2,6 +2,7 @@ import {
   BLOCK_GAP_PX,
   CONTENT_WIDTH_PX,
   HEADING_HEIGHT_PX,
+  MIN_PAGE_SCALE,
   TEXT_STYLES,
 } from '@/src/modules/reports/document/page-metrics';
 import { html, type Html } from '@/src/shared/format/html';
@@ -82,12 +83,8 @@ export function buildSection(title: string, ...blocks: (Block | null)[]): Block 
   ]);
 }
 
-/** Fills pages in order. Each page after the first starts with runningHeader. */
-export function paginateBlocks(
-  blocks: Block[],
-  runningHeader: Block,
-  pageHeightPx: number,
-): Block[][] {
+/** Each page after the first starts with runningHeader. */
+function fillPages(blocks: Block[], runningHeader: Block, pageHeightPx: number): Block[][] {
   const pages: Block[][] = [[]];
   let usedHeightPx = 0;
   for (const block of blocks) {
@@ -99,4 +96,16 @@ export function paginateBlocks(
     usedHeightPx += block.heightPx + BLOCK_GAP_PX;
   }
   return pages;
+}
+
+/** Returns one page if blocks fit it at MIN_PAGE_SCALE or more, and otherwise pages at full size. */
+export function paginateBlocks(
+  blocks: Block[],
+  runningHeader: Block,
+  pageHeightPx: number,
+): { pages: Block[][]; scale: number } {
+  const totalHeightPx = blocks.reduce((sum, { heightPx }) => sum + heightPx + BLOCK_GAP_PX, 0);
+  const scale = Math.min(1, pageHeightPx / totalHeightPx);
+  if (scale >= MIN_PAGE_SCALE) return { pages: [blocks], scale };
+  return { pages: fillPages(blocks, runningHeader, pageHeightPx), scale: 1 };
 }

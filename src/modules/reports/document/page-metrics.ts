@@ -8,6 +8,8 @@ export const PAGE_HEIGHT_PX = 1092;
 export const TOP_MARGIN_PX = 34;
 export const SIDE_MARGIN_PX = 44;
 export const CONTENT_WIDTH_PX = PAGE_WIDTH_PX - 2 * SIDE_MARGIN_PX;
+/** A report is reduced by at most this factor to fit one page. Its body text is then 6.6 pt. */
+export const MIN_PAGE_SCALE = 0.8;
 
 export const BLOCK_GAP_PX = 11;
 export const COLUMN_GAP_PX = 25;

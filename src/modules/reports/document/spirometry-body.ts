@@ -94,7 +94,7 @@ export function buildSpirometryBody({ details, changes, units }: ReportSnapshot)
       buildChangeBlock(changes, units),
       buildForcedCurves(details, model.furtherParameterRows, units),
       buildSpirogram(details, units),
-      buildSection(translate('document.trials'), buildTable(model.trialTable)),
+      buildTable(model.trialTable),
     ],
     comment: details.session.comment,
     footnote: `${model.footnote} ${translate('document.abbreviations')}`,
