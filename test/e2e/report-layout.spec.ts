@@ -98,7 +98,7 @@ test('a forced report with 8 trials, changes, a history and a comment has one pa
     (id) => buildForcedDetails({ session: { id, startedAt: `${id}T09:00:00.000Z` } }).session,
   );
   const changes = compareWithEarlierTests([details.session], {
-    patient: buildPatient(),
+    diagnoses: ['ipf'],
     sessions: earlierSessions,
     refSet: 'GLI',
   });

@@ -2,15 +2,11 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 import { openTab, pressButton, signUp, typeText } from '@/test/e2e/support/account';
-import { downloadFile } from '@/test/e2e/support/download';
+import { downloadFile, exportPdf } from '@/test/e2e/support/download';
 import { addPatient } from '@/test/e2e/support/patients';
 import { readPdf } from '@/test/e2e/support/pdf';
 import { openNewAccountResult } from '@/test/e2e/support/reports';
 import { pairSpirometer, recordThreeTrials, startTest } from '@/test/e2e/support/spirometry';
-
-function exportPdf(page: Page) {
-  return downloadFile(page.getByRole('button', { name: 'Export PDF' }));
-}
 
 async function findCaughtMessages(page: Page, senderEmail: string) {
   const inbox = await page.context().newPage();

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import type { Locator } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { tapControl } from '@/test/e2e/support/account';
 
@@ -10,4 +10,8 @@ export async function downloadFile(control: Locator) {
     tapControl(control),
   ]);
   return readFile(await download.path());
+}
+
+export function exportPdf(page: Page) {
+  return downloadFile(page.getByRole('button', { name: 'Export PDF' }));
 }

@@ -52,8 +52,8 @@ const SESSION_BODY_BUILDERS: Record<SessionType, (snapshot: ReportSnapshot) => R
 };
 
 function buildBody(snapshot: ReportSnapshot): ReportBody {
-  const { details, comparison, units } = snapshot;
-  if (comparison) return buildBronchodilatorBody(comparison, units);
+  const { details, comparison, units, changes } = snapshot;
+  if (comparison) return buildBronchodilatorBody(comparison, units, changes);
   return SESSION_BODY_BUILDERS[details.session.type](snapshot);
 }
 
