@@ -6,7 +6,6 @@ import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { markConversationRead } from '@/src/modules/chat/unread-messages';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
 import { saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
-import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
 import { advanceCursor, isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 
 function storeServerCopies(writer: RecordWriter, { records, sessions }: ServerRecords): void {
@@ -20,8 +19,6 @@ function storeServerCopies(writer: RecordWriter, { records, sessions }: ServerRe
     writer.saveLocalCopy('sessionResults', { id: session.id, results });
   }
   writer.savePreference(isRestoredPreference, true);
-  writer.deleteLocalCopy('symptom', 'symptom-1');
-  writer.savePreference(malformedPathsPreference, ['symptoms/symptom-1']);
 }
 
 function storeEdits(writer: RecordWriter): void {
@@ -38,7 +35,7 @@ function storeEdits(writer: RecordWriter): void {
   });
 }
 
-/** A phone that pulled serverRecords, skipped one as malformed, and then made edits offline. */
+/** A phone that pulled serverRecords and then made edits offline. */
 export function storeSyncedRecords(store: LocalStore, serverRecords: ServerRecords): void {
   store.runTransaction((writer) => storeServerCopies(writer, serverRecords));
   SYNCED_RECORD_TYPES.forEach((recordType) => advanceCursor(store, recordType, Date.now()));

@@ -11,3 +11,6 @@ export type DeletionRequest = {
 export function createDeletionRequest(uid: string, createdAt: string): DeletionRequest {
   return { id: uid, ownerId: uid, clinicianId: uid, createdAt, state: 'pending' };
 }
+
+/** The response of getAccountStatus. isDeleted is true from the moment that a request exists. */
+export type AccountStatus = { uid: string; isDeleted: boolean };

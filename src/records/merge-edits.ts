@@ -3,14 +3,14 @@ import isEqual from 'fast-deep-equal';
 import { COMMENT_MAX_LENGTH } from '@/src/records/fields';
 
 /** An edit turned base into edited, while other edits turned base into current. */
-export type Versions<Value> = { base: Value; edited: Value; current: Value };
+type Versions<Value> = { base: Value; edited: Value; current: Value };
 
 /** A value of current that an edit replaced without having started from it. */
 export type OverwrittenValue = { field: string; lostValue: unknown; keptValue: unknown };
 
 export type MergeOutcome<Fields> = { merged: Fields; overwrittenValues: OverwrittenValue[] };
 
-type FieldVersions<Fields> = {
+export type FieldVersions<Fields> = {
   base: NoInfer<Partial<Fields>>;
   edited: NoInfer<Partial<Fields>>;
   current: Fields;
@@ -23,7 +23,7 @@ function subtractItems<Item>(items: readonly Item[], excludedItems: readonly Ite
 }
 
 /** Applies the additions and removals of edited to current. */
-export function mergeSets<Item>({ base, edited, current }: Versions<readonly Item[]>): Item[] {
+function mergeSets<Item>({ base, edited, current }: Versions<readonly Item[]>): Item[] {
   return [
     ...subtractItems(current, subtractItems(base, edited)),
     ...subtractItems(edited, [...base, ...current]),

@@ -28,8 +28,21 @@ export const SUBCOLLECTIONS = {
  */
 export const SERVER_UPDATED_AT = 'serverUpdatedAt';
 
-/** Replaces a deleted document permanently, so that no stale copy can recreate it. */
-type Tombstone = {
+/** The records that belong to a patient and have tombstones of their own. */
+export const PATIENT_RECORD_TYPES = ['session', 'bdTest', 'symptom', 'reminder'] as const;
+
+export type PatientRecordType = (typeof PATIENT_RECORD_TYPES)[number];
+
+/** What the deleting phone showed. A deletion by release 1.0.0 has neither field. */
+export type DeletionScope = {
+  /** For one of PATIENT_RECORD_TYPES: the patient that the record was deleted under. */
+  formerPatientId?: string;
+  /** For a patient: the number of uploaded messages in their conversation. */
+  messageCount?: number;
+};
+
+/** Replaces a deleted document, so that no stale copy can recreate it. */
+export type Tombstone = DeletionScope & {
   id: string;
   ownerId: string;
   isDeleted: true;

@@ -43,6 +43,17 @@ test('sends a password reset link to an address typed with capitals and spaces',
   await expect(page.getByText(`If ${email} has an account`)).toBeVisible();
 });
 
+test('confirms a password reset for an unknown address like any other', async ({ page }) => {
+  const { email } = createLogin();
+  await confirmRegion(page);
+
+  await pressButton(page, 'Forgot your password?');
+  await typeText(page, 'Email', email);
+  await pressButton(page, 'Send reset link');
+
+  await expect(page.getByText(`If ${email} has an account`)).toBeVisible();
+});
+
 test('stays signed in after a restart', async ({ page }) => {
   await signUp(page);
 

@@ -1,10 +1,12 @@
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
-import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
+import {
+  requestCompanionDeletion,
+  type DeletionOptions,
+} from '@/functions/src/deletion/companion-deadline';
 import { deleteDocuments } from '@/functions/src/deletion/delete-documents';
-import { DELETION_OPTIONS } from '@/functions/src/deletion/deletion-settings';
-import { logDeferral } from '@/functions/src/deletion/log-deferral';
+import { DELETION_OPTIONS, logDeferral } from '@/functions/src/deletion/deletion-settings';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 import type { DeletionRequest } from '@/src/records/deletion-request';
@@ -17,7 +19,7 @@ const COMPANION_COLLECTIONS: string[] = [
   EVENT_RECEIPTS_COLLECTION,
 ];
 
-/** Asks the database, so that a collection which only a function writes is never missed. */
+/** Queries Firestore, so that the result includes the collections that only functions write. */
 async function listCollectionIds(): Promise<string[]> {
   const topLevelIds = (await firestore.listCollections()).map(({ id }) => id);
   return [...topLevelIds, ...Object.values(SUBCOLLECTIONS)].filter(
@@ -45,14 +47,14 @@ async function deleteAuthUser(uid: string): Promise<void> {
 }
 
 /** Idempotent. After a failure the request stays `pending`, for the scheduled retry. */
-export async function deleteAccount(uid: string): Promise<void> {
+export async function deleteAccount(uid: string, options: DeletionOptions = {}): Promise<void> {
   await deleteAuthUser(uid);
   const collectionIds = await listCollectionIds();
   await deleteOwnedDocuments(
     uid,
     collectionIds.filter((id) => !COMPANION_COLLECTIONS.includes(id)),
   );
-  await deleteCompanionData({ ownerId: uid });
+  await requestCompanionDeletion({ ownerId: uid }, options);
   // Covers every collection again, because another function may have written during the first pass.
   await deleteOwnedDocuments(uid, await listCollectionIds());
   const state: DeletionRequest['state'] = 'done';

@@ -1,8 +1,10 @@
-import type { Query } from 'firebase-admin/firestore';
-
 import { EVENT_RECEIPTS_COLLECTION } from '@/functions/src/companion/apply-event';
-import { deleteCompanionData } from '@/functions/src/companion/delete-companion-data';
+import {
+  requestCompanionDeletion,
+  type DeletionOptions,
+} from '@/functions/src/deletion/companion-deadline';
 import { deleteDocuments, drainQuery } from '@/functions/src/deletion/delete-documents';
+import { hasLiveRecords } from '@/functions/src/deletion/restore-patient';
 import { firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 import {
@@ -13,72 +15,83 @@ import {
   getMessagesPath,
   getResultsPath,
   getTrialsPath,
+  type Tombstone,
 } from '@/src/records/server-documents';
 
 /** The record types that have children. */
-export const PARENT_TYPES = ['patient', 'session', 'report'] as const;
+export const PARENT_TYPES = ['report', 'session', 'patient'] as const;
 
 export type ParentType = (typeof PARENT_TYPES)[number];
 
-type Parent = { id: string; ownerId: string };
-
-function queryChildren(
-  collectionPath: string,
-  parentField: string,
-  { id, ownerId }: Parent,
-): Query {
-  return firestore
-    .collection(collectionPath)
-    .where('ownerId', '==', ownerId)
-    .where(parentField, '==', id);
+/**
+ * Deletes the documents in collectionPaths and applies update to the tombstone at path, atomically.
+ * Does nothing if the record has been restored, or its account deleted, in the meantime.
+ */
+function finishSweep(path: string, collectionPaths: string[], update: object): Promise<void> {
+  return firestore.runTransaction(async (transaction) => {
+    const tombstone = await transaction.get(firestore.doc(path));
+    if (tombstone.get('isSwept') !== false) return;
+    const snapshots = await Promise.all(
+      collectionPaths.map((childPath) => transaction.get(firestore.collection(childPath).select())),
+    );
+    snapshots.flatMap(({ docs }) => docs).forEach(({ ref }) => transaction.delete(ref));
+    transaction.update(tombstone.ref, update);
+  });
 }
 
-/** Each new tombstone triggers the sweep of its own children. */
-function replaceWithTombstones(query: Query, ownerId: string): Promise<void> {
-  return drainQuery(query, (reference) =>
+/** Never deletes a test, symptom or reminder: each has a tombstone of its own. */
+async function sweepPatient(tombstone: Tombstone, options: DeletionOptions): Promise<void> {
+  const { id: patientId, ownerId } = tombstone;
+  if (await hasLiveRecords(tombstone)) return;
+  await requestCompanionDeletion({ ownerId, patientId }, options);
+  for (const path of [getMessagesPath(patientId), EVENT_RECEIPTS_COLLECTION]) {
+    await deleteDocuments(firestore.collection(path).where('patientId', '==', patientId));
+  }
+  // Phones keep the patient's details and conversation until they have pulled isSwept.
+  await finishSweep(
+    getDocumentPath('patient', patientId),
+    [],
+    addServerTimestamp({ isSwept: true }),
+  );
+}
+
+async function sweepSession({ id, ownerId }: Tombstone): Promise<void> {
+  const reports = firestore
+    .collection(COLLECTIONS.report)
+    .where('ownerId', '==', ownerId)
+    .where('sessionId', '==', id);
+  // Each new tombstone triggers the sweep of its report.
+  await drainQuery(reports, (reference) =>
     reference.set(addServerTimestamp(createTombstone({ id: reference.id, ownerId }))),
   );
+  await finishSweep(getDocumentPath('session', id), [getTrialsPath(id), getResultsPath(id)], {
+    isSwept: true,
+  });
 }
 
-async function sweepPatient(patient: Parent): Promise<void> {
-  const { id: patientId, ownerId } = patient;
-  // A stale phone could recreate a test under another patient, so tests need tombstones too.
-  for (const path of [COLLECTIONS.session, COLLECTIONS.bdTest]) {
-    await replaceWithTombstones(queryChildren(path, 'patientId', patient), ownerId);
-  }
-  await deleteDocuments(queryChildren(COLLECTIONS.symptom, 'patientId', patient));
-
-  await deleteCompanionData({ ownerId, patientId });
-  for (const path of [
-    COLLECTIONS.reminder,
-    getMessagesPath(patientId),
-    EVENT_RECEIPTS_COLLECTION,
-  ]) {
-    await deleteDocuments(queryChildren(path, 'patientId', patient));
-  }
+function sweepReport({ id }: Tombstone): Promise<void> {
+  return finishSweep(getDocumentPath('report', id), [getChunksPath(id)], { isSwept: true });
 }
 
-async function sweepSession(session: Parent): Promise<void> {
-  await deleteDocuments(firestore.collection(getTrialsPath(session.id)));
-  await deleteDocuments(firestore.collection(getResultsPath(session.id)));
-  await replaceWithTombstones(
-    queryChildren(COLLECTIONS.report, 'sessionId', session),
-    session.ownerId,
-  );
-}
-
-const SWEEPS: Record<ParentType, (parent: Parent) => Promise<void>> = {
+const SWEEPS: Record<ParentType, typeof sweepPatient> = {
   patient: sweepPatient,
   session: sweepSession,
-  report: ({ id }) => deleteDocuments(firestore.collection(getChunksPath(id))),
+  report: sweepReport,
 };
 
 /** Removes the children of a deleted record. After a failure isSwept stays false, for the retry. */
-export async function sweepTombstone(parentType: ParentType, parent: Parent): Promise<void> {
-  await SWEEPS[parentType](parent);
-  await firestore.runTransaction(async (transaction) => {
-    const tombstone = await transaction.get(firestore.doc(getDocumentPath(parentType, parent.id)));
-    // An account deletion may have removed it meanwhile.
-    if (tombstone.exists) transaction.update(tombstone.ref, { isSwept: true });
-  });
+export async function sweepTombstone(
+  parentType: ParentType,
+  id: string,
+  options: DeletionOptions = {},
+): Promise<void> {
+  const snapshot = await firestore.doc(getDocumentPath(parentType, id)).get();
+  if (snapshot.get('isSwept') !== false) return;
+  const ownerId = snapshot.get('ownerId');
+  if (typeof ownerId !== 'string') {
+    // Null takes the document out of the retry queue.
+    await snapshot.ref.update({ isSwept: null });
+    throw new TypeError(`ownerId of ${snapshot.ref.path} must be a string, received ${ownerId}`);
+  }
+  await SWEEPS[parentType](createTombstone({ id, ownerId }), options);
 }

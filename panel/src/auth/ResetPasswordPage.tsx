@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { sendPasswordResetEmail, type Auth } from 'firebase/auth';
+import type { Auth } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { AuthForm } from '@/panel/src/auth/AuthForm';
 import { Banner } from '@/panel/src/ui/Banner';
 import { TextField } from '@/panel/src/ui/TextField';
+import { requestPasswordReset } from '@/src/lib/firebase/request-password-reset';
 import { resetPasswordFormSchema } from '@/src/shared/forms/account-forms';
 
 type ResetPasswordPageProps = { auth: Auth; initialEmail: string; onBack: () => void };
@@ -23,7 +24,7 @@ export function ResetPasswordPage({
     defaultValues: { email: initialEmail },
   });
   const request = useMutation({
-    mutationFn: (email: string) => sendPasswordResetEmail(auth, email),
+    mutationFn: (email: string) => requestPasswordReset(auth, email),
   });
 
   return (

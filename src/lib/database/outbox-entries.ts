@@ -4,6 +4,8 @@ import type { Database } from '@/src/lib/database/database-driver';
 import type { RecordKey } from '@/src/lib/database/record-rows';
 import type { OutboxKey, SyncedRecordType } from '@/src/lib/database/record-types';
 import { outbox } from '@/src/lib/database/tables';
+import { omitFields, pickFields, type FieldValues } from '@/src/records/field-values';
+import type { DeletionScope } from '@/src/records/server-documents';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 
@@ -19,21 +21,41 @@ export function deleteOutboxEntry(database: Database, key: RecordKey): void {
   database.delete(outbox).where(matchKey(key)).run();
 }
 
-/** Replaces any earlier entry of the record with a new revision, which keeps its changedFields. */
-export function addOutboxEntry(
-  database: Database,
-  key: OutboxKey,
-  operation: OutboxEntry['operation'],
-  changedFields: readonly string[] = [],
-): void {
-  const earlierFields = findOutboxEntry(database, key)?.changedFields ?? [];
-  deleteOutboxEntry(database, key);
+/** Stores entry as a new revision, which the acknowledgement of an earlier upload does not remove. */
+export function replaceOutboxEntry(database: Database, entry: typeof outbox.$inferInsert): void {
+  deleteOutboxEntry(database, entry);
   database
     .insert(outbox)
-    .values({
-      ...key,
-      operation,
-      changedFields: [...new Set([...earlierFields, ...changedFields])],
-    })
+    .values({ ...entry, revision: undefined })
     .run();
+}
+
+/** previousValues has the value of each edited field before this edit. */
+export function queueSave(database: Database, key: OutboxKey, previousValues: FieldValues): void {
+  const { changedFields = [], baseFields, sentFields } = findOutboxEntry(database, key) ?? {};
+  const addedBaseFields = omitFields(previousValues, changedFields);
+  replaceOutboxEntry(database, {
+    ...key,
+    operation: 'save',
+    changedFields: [...changedFields, ...Object.keys(addedBaseFields)],
+    baseFields: { ...baseFields, ...addedBaseFields },
+    sentFields,
+  });
+}
+
+/** Of an unacknowledged move, the entry keeps the patients that the server may still have. */
+export function buildDeletionEntry(
+  database: Database,
+  key: OutboxKey,
+  deletionScope: DeletionScope,
+): typeof outbox.$inferInsert {
+  const { baseFields = {}, sentFields = {} } = findOutboxEntry(database, key) ?? {};
+  return {
+    ...key,
+    operation: 'delete',
+    changedFields: [],
+    baseFields: { patientId: baseFields.patientId ?? deletionScope.formerPatientId },
+    sentFields: pickFields(sentFields, ['patientId']),
+    deletionScope,
+  };
 }

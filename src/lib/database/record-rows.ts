@@ -50,20 +50,18 @@ function listRecordIds(database: Database, recordType: RecordType, condition: SQ
   return rows.map((row) => row.id as string);
 }
 
-/** Returns key and the keys of all records that belong to it, less the subtrees of excludedIds. */
-export function listRecordTree(
-  database: Database,
-  key: RecordKey,
-  excludedIds: readonly string[] = [],
-): RecordKey[] {
-  if (excludedIds.includes(key.recordId)) return [];
+export function listChildKeys(database: Database, key: RecordKey): RecordKey[] {
   const { children = [] } = RECORD_TABLES[key.recordType];
-  const descendantKeys = children.flatMap(({ recordType, parentColumn }) =>
-    listRecordIds(database, recordType, eq(parentColumn, key.recordId)).flatMap((recordId) =>
-      listRecordTree(database, { recordType, recordId }, excludedIds),
-    ),
-  );
-  return [key, ...descendantKeys];
+  return children.flatMap(({ recordType, parentColumn }) => {
+    const recordIds = listRecordIds(database, recordType, eq(parentColumn, key.recordId));
+    return recordIds.map((recordId) => ({ recordType, recordId }));
+  });
+}
+
+/** Returns key and the keys of all its descendants. */
+export function listRecordTree(database: Database, key: RecordKey): RecordKey[] {
+  const childKeys = listChildKeys(database, key);
+  return [key, ...childKeys.flatMap((childKey) => listRecordTree(database, childKey))];
 }
 
 export function deleteRecordRow(database: Database, { recordType, recordId }: RecordKey): void {

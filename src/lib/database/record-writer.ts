@@ -1,41 +1,39 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import {
-  addOutboxEntry,
-  deleteOutboxEntry,
-  findOutboxEntry,
-} from '@/src/lib/database/outbox-entries';
+import { deleteLocalRecords, deleteRecordTree } from '@/src/lib/database/delete-records';
+import { queueSave } from '@/src/lib/database/outbox-entries';
 import { upsertPreference, type Preference } from '@/src/lib/database/preferences';
 import {
-  deleteRecordRow,
   findRecord,
   getRecord,
   listRecordTree,
   upsertRecordRow,
-  type RecordKey,
 } from '@/src/lib/database/record-rows';
 import { RECORD_TABLES } from '@/src/lib/database/record-tables';
-import type {
-  OutboxKey,
-  RecordType,
-  StoredRecords,
-  SyncedRecordType,
-} from '@/src/lib/database/record-types';
-import { insertTombstone } from '@/src/lib/database/tombstone-rows';
+import type { RecordType, StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
+import { insertOverwrittenValues } from '@/src/lib/database/sync-notices';
+import { getTrialField, getTrialValue } from '@/src/lib/database/trial-edits';
+import { pickFields, type FieldValues } from '@/src/records/field-values';
 import { mergeEdits } from '@/src/records/merge-edits';
+import type { Trial } from '@/src/records/trial';
 
-type Fields = Record<string, unknown>;
-
-/** A new record has no changed fields: it is uploaded whole if the server lacks it. */
-function listChangedFields(previous: Fields | null, next: Fields): string[] {
-  if (previous === null) return [];
-  return Object.keys(next).filter((field) => !isEqual(previous[field], next[field]));
-}
-
-/** Whether the record can be moved to another patient. */
-function isMovable(key: RecordKey): key is OutboxKey {
-  return key.recordType === 'session' || key.recordType === 'bdTest';
+/**
+ * Returns the stored values that record replaces. A new record replaces none: it is uploaded whole
+ * if the server lacks it.
+ */
+function getPreviousValues(
+  database: Database,
+  recordType: RecordType,
+  record: FieldValues & { id: string },
+): FieldValues {
+  const previous: FieldValues | null = findRecord(database, recordType, record.id);
+  if (recordType === 'trial') {
+    return { [getTrialField(record as Trial)]: previous && getTrialValue(previous as Trial) };
+  }
+  if (previous === null) return {};
+  const fields = Object.keys(record).filter((field) => !isEqual(previous[field], record[field]));
+  return pickFields(previous, fields);
 }
 
 /** The write operations of one transaction. */
@@ -45,17 +43,8 @@ export class RecordWriter {
   /** Stores record and queues its upload. */
   saveRecord<Type extends RecordType>(recordType: Type, record: StoredRecords[Type]): void {
     const key = RECORD_TABLES[recordType].getOutboxKey(record);
-    const changedFields =
-      key.recordType === recordType
-        ? listChangedFields(findRecord(this.database, recordType, record.id), record)
-        : [recordType];
+    queueSave(this.database, key, getPreviousValues(this.database, recordType, record));
     this.saveLocalCopy(recordType, record);
-    this.queueUpload(key, changedFields);
-  }
-
-  /** Uploads changedFields of a stored record, even if this phone has not altered their values. */
-  queueUpload(key: OutboxKey, changedFields: readonly string[]): void {
-    addOutboxEntry(this.database, key, 'save', changedFields);
   }
 
   /** Applies changes to the current copy. Throws if the record has been deleted. */
@@ -74,32 +63,20 @@ export class RecordWriter {
     versions: Record<'base' | 'edited', Partial<StoredRecords[Type]>>,
   ): StoredRecords[Type] {
     const current = getRecord(this.database, recordType, recordId);
-    const { merged } = mergeEdits({ ...versions, current });
+    const { merged, overwrittenValues } = mergeEdits({ ...versions, current });
     this.saveRecord(recordType, merged);
+    insertOverwrittenValues(this.database, { recordType, recordId }, overwrittenValues);
     return merged;
   }
 
-  /** Deletes the record with everything that belongs to it, and queues its tombstone. */
+  /** Deletes the record and its descendants on this phone, and queues their tombstones. */
   deleteRecord(recordType: SyncedRecordType, recordId: string): void {
-    const key = { recordType, recordId };
-    // The server may still hold a moved test under its former patient, so it needs its own tombstone.
-    const unsyncedTestKeys = listRecordTree(this.database, key)
-      .slice(1)
-      .filter(isMovable)
-      .filter((testKey) => findOutboxEntry(this.database, testKey) !== null);
-    this.deleteLocalCopy(recordType, recordId);
-    for (const deletedKey of [key, ...unsyncedTestKeys]) {
-      insertTombstone(this.database, deletedKey);
-      addOutboxEntry(this.database, deletedKey, 'delete');
-    }
+    deleteRecordTree(this.database, { recordType, recordId });
   }
 
-  /** Deletes the record with everything that belongs to it but keptIds, without a tombstone. */
-  deleteLocalCopy(recordType: RecordType, recordId: string, keptIds: readonly string[] = []): void {
-    for (const key of listRecordTree(this.database, { recordType, recordId }, keptIds)) {
-      deleteRecordRow(this.database, key);
-      deleteOutboxEntry(this.database, key);
-    }
+  /** Deletes the record and its descendants on this phone only. */
+  deleteLocalCopy(recordType: RecordType, recordId: string): void {
+    deleteLocalRecords(this.database, listRecordTree(this.database, { recordType, recordId }));
   }
 
   /** Stores record without an upload. For data that came from the server. */

@@ -1,14 +1,9 @@
-import {
-  index,
-  integer,
-  primaryKey,
-  real,
-  sqliteTable,
-  text,
-  uniqueIndex,
-} from 'drizzle-orm/sqlite-core';
+import { index, integer, real, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import type { StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
+import type { FieldValues } from '@/src/records/field-values';
+import type { OverwrittenValue } from '@/src/records/merge-edits';
+import type { DeletionScope } from '@/src/records/server-documents';
 import type { Grade, Session } from '@/src/records/session';
 
 // A record table holds the document in its `record` column, in the shape that Firestore stores.
@@ -175,8 +170,13 @@ export const outbox = sqliteTable(
     recordType: text().$type<SyncedRecordType>().notNull(),
     recordId: text().notNull(),
     operation: text({ enum: ['save', 'delete'] }).notNull(),
-    /** The fields edited since the last acknowledgement, and the types of edited child records. */
+    /** The fields edited since the last acknowledgement. For trials, see trial-edits.ts. */
     changedFields: text({ mode: 'json' }).$type<string[]>().notNull(),
+    /** The values of changedFields that the edit started from. */
+    baseFields: text({ mode: 'json' }).$type<FieldValues>().notNull().default({}),
+    /** Their values in the latest upload, which the server may have committed. */
+    sentFields: text({ mode: 'json' }).$type<FieldValues>().notNull().default({}),
+    deletionScope: text({ mode: 'json' }).$type<DeletionScope>().notNull().default({}),
     attemptCount: integer().notNull().default(0),
     nextAttemptAtMs: integer().notNull().default(0),
     errorCode: text(),
@@ -187,12 +187,24 @@ export const outbox = sqliteTable(
   ],
 );
 
-/** The deleted records, so that a server copy which arrives late cannot bring one back. */
-export const tombstones = sqliteTable(
-  'tombstones',
-  { recordType: text().$type<SyncedRecordType>().notNull(), recordId: text().notNull() },
-  (table) => [primaryKey({ columns: [table.recordType, table.recordId] })],
-);
+/** A deleted patient can have records that the deleting phone had not received. */
+export const deletedPatients = sqliteTable('deleted_patients', {
+  id: text().primaryKey(),
+  /** The server has confirmed the deletion, and will not restore the patient. */
+  isSwept: integer({ mode: 'boolean' }).notNull(),
+  /** Identifies those records. Null once isSwept is true and none remains. */
+  record: text({ mode: 'json' }).$type<StoredRecords['patient']>(),
+});
+
+/** The outcomes of conflicts that Sync problems lists until they are dismissed. */
+export const syncNotices = sqliteTable('sync_notices', {
+  id: integer().primaryKey({ autoIncrement: true }),
+  recordType: text().$type<SyncedRecordType>().notNull(),
+  recordId: text().notNull(),
+  /** restored: the server undid a patient's deletion. localOnly: a moved record cannot upload. */
+  kind: text({ enum: ['overwritten', 'restored', 'localOnly'] }).notNull(),
+  overwrittenValue: text({ mode: 'json' }).$type<OverwrittenValue>(),
+});
 
 /** Values that belong to this phone and are never uploaded. */
 export const preferences = sqliteTable('preferences', {

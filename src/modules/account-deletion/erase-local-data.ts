@@ -1,4 +1,5 @@
 import { deleteAccountDatabase } from '@/src/modules/auth/account-database';
+import { removeSignedOutAccount } from '@/src/modules/auth/signed-out-accounts';
 import { removeStoredAccount } from '@/src/modules/auth/stored-account';
 import type { Services } from '@/src/shared/services/services';
 
@@ -6,6 +7,7 @@ import type { Services } from '@/src/shared/services/services';
 export async function eraseLocalData(services: Services, uid: string): Promise<void> {
   await removeStoredAccount(services.secureStorage);
   await deleteAccountDatabase(services, uid);
+  await removeSignedOutAccount(services.secureStorage, uid);
   services.reportFiles.deleteStoredPdfs();
   await services.notifications.cancelAll();
 }

@@ -10,9 +10,11 @@ const pendingDeletionSchema = z.object({
   uid: idSchema,
   email: z.string(),
   createdAt: instantSchema,
+  /** Another device made the request, and the server has confirmed it. */
+  isRemote: z.boolean().optional(),
 });
 
-/** A request that the server has not acknowledged. It is in the keychain to outlive the database. */
+/** A deletion that this phone has not finished. It is in the keychain to outlive the database. */
 export type PendingDeletion = z.infer<typeof pendingDeletionSchema>;
 
 export async function listPendingDeletions(storage: SecureStorage): Promise<PendingDeletion[]> {

@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { eraseLocalData } from '@/src/modules/account-deletion/erase-local-data';
 import type { PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
 import { sendDeletionRequest } from '@/src/modules/account-deletion/send-deletion-request';
+import type { DatabaseOwner } from '@/src/modules/auth/database-owner';
 import { useServices } from '@/src/shared/services/services';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 
@@ -11,17 +12,33 @@ export type DeletionStatus =
 
 type DeletionProgress = { status: DeletionStatus; retryErase: () => void };
 
-/** Erases the account's local data, then sends its request until the server acknowledges it. */
-export function useDeletionProgress(deletion: PendingDeletion): DeletionProgress {
+export type DeletionScreenProps = {
+  deletion: PendingDeletion;
+  databaseOwner: DatabaseOwner;
+  onContinue: () => void;
+};
+
+export function useLocalErasure(uid: string, databaseOwner: DatabaseOwner): UseQueryResult<null> {
   const services = useServices();
-  const isOnline = useIsOnline();
-  const erase = useQuery({
-    queryKey: ['eraseLocalData', deletion.uid],
-    queryFn: () => eraseLocalData(services, deletion.uid).then(() => null),
-    // The database starts to close as this hook mounts, and an open one cannot be deleted.
-    retry: 2,
+  return useQuery({
+    queryKey: ['eraseLocalData', uid],
+    async queryFn() {
+      await databaseOwner.closeStore();
+      await eraseLocalData(services, uid);
+      return null;
+    },
     staleTime: Infinity,
   });
+}
+
+/** Erases the account's local data, then sends its request until the server acknowledges it. */
+export function useDeletionProgress(
+  deletion: PendingDeletion,
+  databaseOwner: DatabaseOwner,
+): DeletionProgress {
+  const services = useServices();
+  const isOnline = useIsOnline();
+  const erase = useLocalErasure(deletion.uid, databaseOwner);
   const send = useQuery({
     queryKey: ['sendDeletionRequest', deletion.uid],
     queryFn: () => sendDeletionRequest(services, deletion),

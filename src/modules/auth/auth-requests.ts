@@ -5,6 +5,7 @@ import {
   type Auth,
 } from 'firebase/auth';
 
+import { logError } from '@/src/lib/error-log/error-log';
 import type { StoredAccount } from '@/src/modules/auth/stored-account';
 import { DEFAULT_REF_SET, type Clinician } from '@/src/records/clinician';
 
@@ -23,7 +24,7 @@ export async function signUpAccount(auth: Auth, details: SignUpDetails): Promise
   const { email, password, profession, licenceNo } = details;
   const { user } = await createUserWithEmailAndPassword(auth, email, password);
   // Only emailing a report needs a verified address, and that screen can send the link again.
-  sendEmailVerification(user).catch(() => {});
+  sendEmailVerification(user).catch((error) => logError('auth.sendVerification', error));
   const signUpProfile: Clinician = {
     id: user.uid,
     ownerId: user.uid,

@@ -1,54 +1,37 @@
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
-import { findRecord } from '@/src/lib/database/record-rows';
-import { openAccountDatabase, type AccountDatabase } from '@/src/modules/auth/account-database';
+import { logError } from '@/src/lib/error-log/error-log';
+import type { DatabaseOwner } from '@/src/modules/auth/database-owner';
 import type { StoredAccount } from '@/src/modules/auth/stored-account';
-import { useServices, type Services } from '@/src/shared/services/services';
 
-function saveSignUpProfile(store: LocalStore, { uid, signUpProfile }: StoredAccount): void {
-  if (signUpProfile && findRecord(store.database, 'clinician', uid) === null) {
-    store.runTransaction((writer) => writer.saveRecord('clinician', signUpProfile));
-  }
-}
+/** Both are undefined while the database is opening. */
+type OpenOutcome = { store?: LocalStore; error?: unknown };
 
-async function openWithProfile(
-  services: Services,
+/** Keeps the database of account open while the calling component is mounted. */
+export function useAccountDatabase(
+  owner: DatabaseOwner,
   account: StoredAccount,
-): Promise<AccountDatabase> {
-  const accountDatabase = await openAccountDatabase(services, account.uid);
-  try {
-    saveSignUpProfile(accountDatabase.store, account);
-  } catch (error) {
-    await accountDatabase.close();
-    throw error;
-  }
-  return accountDatabase;
-}
+): OpenOutcome & { retryOpen: () => void } {
+  const [attemptIndex, setAttemptIndex] = useState(0);
+  const [outcome, setOutcome] = useState<OpenOutcome>({});
 
-/**
- * An effect cleanup would close too early: it runs before the cleanups of the screens below, which
- * may write, and on each Fast Refresh.
- */
-function closeOnQueryRemoval(queryClient: QueryClient, accountDatabase: AccountDatabase): void {
-  const unsubscribe = queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type !== 'removed' || query.state.data !== accountDatabase) return;
-    unsubscribe();
-    void accountDatabase.close();
-  });
-}
+  useEffect(() => {
+    let isCurrent = true;
+    owner.openStore(account).then(
+      (store) => isCurrent && setOutcome({ store }),
+      (error) => {
+        logError('database.open', error);
+        if (isCurrent) setOutcome({ error });
+      },
+    );
+    return () => {
+      isCurrent = false;
+      setOutcome({});
+      // Closing is asynchronous, so it follows the cleanups of the child screens, which may write.
+      owner.closeStore().catch((error) => logError('database.close', error));
+    };
+  }, [owner, account, attemptIndex]);
 
-/** Opens the database of account, and closes it after the calling component has unmounted. */
-export function useAccountDatabase(account: StoredAccount): UseQueryResult<AccountDatabase> {
-  const services = useServices();
-  return useQuery({
-    queryKey: ['accountDatabase', account.uid],
-    async queryFn({ client }) {
-      const accountDatabase = await openWithProfile(services, account);
-      closeOnQueryRemoval(client, accountDatabase);
-      return accountDatabase;
-    },
-    staleTime: Infinity,
-    structuralSharing: false,
-  });
+  return { ...outcome, retryOpen: () => setAttemptIndex(attemptIndex + 1) };
 }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { signOut } from 'firebase/auth';
 
 import { isReinstalled } from '@/src/modules/auth/account-database';
+import { addSignedOutAccount } from '@/src/modules/auth/signed-out-accounts';
 import {
   readStoredAccount,
   removeStoredAccount,
@@ -44,6 +45,8 @@ export function useAccountActions(): AccountActions {
       queryClient.setQueryData(QUERY_KEY, account);
     },
     async signOutAccount() {
+      const account = await readStoredAccount(secureStorage);
+      if (account) await addSignedOutAccount(secureStorage, account);
       await removeStoredAccount(secureStorage);
       queryClient.setQueryData(QUERY_KEY, null);
       // Last, because it waits for Firebase Auth to initialise, which a stalled network delays.

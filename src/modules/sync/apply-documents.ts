@@ -4,11 +4,8 @@ import { getPreference } from '@/src/lib/database/preferences';
 import { RECORD_SCHEMAS } from '@/src/lib/database/record-schemas';
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import {
-  applyServerCopy,
-  applyTombstone,
-  outdatesDetails,
-} from '@/src/modules/sync/apply-server-copy';
+import { applyServerCopy, areDetailsStale } from '@/src/modules/sync/apply-server-copy';
+import { applyTombstone } from '@/src/modules/sync/apply-tombstone';
 import { downloadSession } from '@/src/modules/sync/download-session';
 import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
 import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
@@ -29,19 +26,19 @@ function applyDocument(
 ): Outcome {
   const data = document.data();
   if (isTombstone(data)) {
-    applyTombstone(writer, { recordType, recordId: document.id });
+    applyTombstone(writer, recordType, { ...data, id: document.id });
     return 'applied';
   }
   const record = RECORD_SCHEMAS[recordType].safeParse(data).data;
   if (record?.id !== document.id) return 'malformed';
-  if (recordType === 'session' && outdatesDetails(writer.database, record as Session)) {
+  if (recordType === 'session' && areDetailsStale(writer.database, record as Session)) {
     return 'needsDownload';
   }
   applyServerCopy(writer, recordType, record);
   return 'applied';
 }
 
-/** Applies documents from the first one until the time is up, and returns their outcomes. */
+/** Applies documents in order for SLICE_DURATION_MS, and returns their outcomes. */
 function applySlice(
   writer: RecordWriter,
   recordType: SyncedRecordType,
@@ -77,7 +74,7 @@ function updateMalformedPaths(writer: RecordWriter, paths: string[], outcomes: O
   );
 }
 
-/** Stores documents in short transactions that yield, and notifies the screens once at the end. */
+/** Stores documents in short transactions that yield, and notifies subscribers once at the end. */
 export async function applyDocuments(
   client: SyncClient,
   recordType: SyncedRecordType,

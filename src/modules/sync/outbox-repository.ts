@@ -1,4 +1,4 @@
-import { and, count, eq, gt, inArray, lte, min, not, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, lte, min, not, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
 import { findOutboxEntry, type OutboxEntry } from '@/src/lib/database/outbox-entries';
@@ -9,16 +9,10 @@ import {
   type SyncedRecordType,
 } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
-import {
-  bdTests,
-  messages,
-  outbox,
-  reports,
-  sessions,
-  tombstones,
-} from '@/src/lib/database/tables';
+import { outbox } from '@/src/lib/database/tables';
 import { listPairedSessionIds } from '@/src/modules/sessions/session-pairs';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
+import { isEntryHeld, isUploadable, LOCAL_ONLY_CODE } from '@/src/modules/sync/outbox-conditions';
 
 export type SyncState = 'local' | 'synced' | 'error';
 
@@ -29,41 +23,6 @@ export type OutboxSummary = {
   /** The sessions that the server lacks or holds an older copy of, unfinished ones included. */
   unsyncedSessionCount: number;
 };
-
-const deletedPatientIds = sql`(
-  select ${tombstones.recordId} from ${tombstones} where ${tombstones.recordType} = 'patient')`;
-
-const isSessionHeld = sql`(
-  ${sessions.status} = 'in_progress'
-  or ${sessions.patientId} in ${deletedPatientIds}
-  or exists (select 1 from ${bdTests} where ${bdTests.closedAt} is null
-    and ${bdTests.id} = json_extract(${sessions.record}, '$.bdPairId')))`;
-
-/** An unfinished test, or one whose patient was deleted elsewhere, stays on this phone. */
-const isEntryHeld = sql`(case ${outbox.recordType}
-  when 'session' then exists (select 1 from ${sessions}
-    where ${sessions.id} = ${outbox.recordId} and ${isSessionHeld})
-  when 'bdTest' then exists (select 1 from ${bdTests} where ${bdTests.id} = ${outbox.recordId}
-    and (${bdTests.closedAt} is null or ${bdTests.patientId} in ${deletedPatientIds}))
-  when 'report' then exists (select 1 from ${reports}
-    join ${sessions} on ${sessions.id} = ${reports.sessionId}
-    where ${reports.id} = ${outbox.recordId} and ${isSessionHeld})
-  else false end)`;
-
-/** A message never overtakes an earlier one to the same patient. */
-const followsFailedMessage = sql`(${outbox.recordType} = 'message' and exists (
-  select 1 from ${outbox} earlierEntry
-  join ${messages} earlierMessage on earlierMessage.id = earlierEntry.recordId
-  join ${messages} on ${messages.id} = ${outbox.recordId}
-  where earlierEntry.recordType = 'message' and earlierEntry.revision < ${outbox.revision}
-    and earlierEntry.attemptCount > 0 and earlierMessage.patientId = ${messages.patientId}))`;
-
-/** The server would delete a moved test with its former patient, so every move uploads first. */
-const awaitsMove = sql`(${outbox.recordType} = 'patient' and ${outbox.operation} = 'delete'
-  and exists (select 1 from ${outbox} otherEntry, json_each(otherEntry.changedFields) field
-    where otherEntry.operation = 'save' and field.value = 'patientId'))`;
-
-const isUploadable = and(not(isEntryHeld), not(followsFailedMessage), not(awaitsMove));
 
 function listQueuedTypes(database: Database): SyncedRecordType[] {
   const rows = database.selectDistinct({ recordType: outbox.recordType }).from(outbox).all();
@@ -109,6 +68,15 @@ export function deleteEntries(writer: RecordWriter, entries: OutboxEntry[]): voi
   writer.database.delete(outbox).where(inArray(outbox.revision, revisions)).run();
 }
 
+export function updateEntryValues(writer: RecordWriter, entry: OutboxEntry): void {
+  const { revision, baseFields, sentFields } = entry;
+  writer.database
+    .update(outbox)
+    .set({ baseFields, sentFields })
+    .where(eq(outbox.revision, revision))
+    .run();
+}
+
 export function markEntryFailed(writer: RecordWriter, entry: OutboxEntry, errorCode: string): void {
   const attemptCount = entry.attemptCount + 1;
   writer.database
@@ -143,7 +111,8 @@ export function getSyncState(database: Database, key: OutboxKey): SyncState {
     (linkedKey) => findOutboxEntry(database, linkedKey) ?? [],
   );
   if (entries.length === 0) return 'synced';
-  return entries.some(({ errorCode }) => errorCode !== null) ? 'error' : 'local';
+  const hasFailed = entries.some(({ errorCode }) => errorCode && errorCode !== LOCAL_ONLY_CODE);
+  return hasFailed ? 'error' : 'local';
 }
 
 function countEntries(database: Database, ...conditions: SQL[]): number {

@@ -1,13 +1,13 @@
-import { and, count, eq, gt, inArray } from 'drizzle-orm';
+import { count, eq, gt } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Database } from '@/src/lib/database/database-driver';
 import type { Preference } from '@/src/lib/database/preferences';
-import { outbox, patients, sessions, tombstones } from '@/src/lib/database/tables';
+import type { SyncNotice } from '@/src/lib/database/sync-notices';
+import { patients, syncNotices } from '@/src/lib/database/tables';
 import type { Patient } from '@/src/records/patient';
-import type { Session } from '@/src/records/session';
 
-const MAX_LISTED_DUPLICATE_COUNT = 50;
+const MAX_LISTED_COUNT = 25;
 
 /** The server documents that failed their schema and were skipped. */
 export const malformedPathsPreference: Preference<string[]> = {
@@ -16,35 +16,31 @@ export const malformedPathsPreference: Preference<string[]> = {
   defaultValue: [],
 };
 
-/** The unsynced sessions whose patient was deleted on another device. */
-export function listOrphanedSessions(database: Database): Session[] {
-  const deletedPatientIds = database
-    .select({ id: tombstones.recordId })
-    .from(tombstones)
-    .where(eq(tombstones.recordType, 'patient'));
-  return database
-    .select({ record: sessions.record })
-    .from(outbox)
-    .innerJoin(sessions, eq(sessions.id, outbox.recordId))
-    .where(and(eq(outbox.recordType, 'session'), inArray(sessions.patientId, deletedPatientIds)))
-    .orderBy(sessions.startedAt)
-    .all()
-    .map((row) => row.record);
+export function listSyncNotices(database: Database): SyncNotice[] {
+  return database.select().from(syncNotices).orderBy(syncNotices.id).limit(MAX_LISTED_COUNT).all();
 }
 
-/** The patients who share an ID number, which two offline devices can both have registered. */
-export function listDuplicatePatients(database: Database): Patient[] {
+/** Each pair shares an ID number, which two offline devices can both have registered. */
+export function listDuplicatePairs(database: Database): [Patient, Patient][] {
   const duplicateKeys = database
     .select({ patientIdKey: patients.patientIdKey })
     .from(patients)
     .groupBy(patients.patientIdKey)
-    .having(gt(count(), 1));
+    .having(gt(count(), 1))
+    .limit(MAX_LISTED_COUNT)
+    .all();
+  return duplicateKeys.map(({ patientIdKey }) => {
+    const [first, second] = listPatientsByIdKey(database, patientIdKey);
+    return [first, second];
+  });
+}
+
+export function listPatientsByIdKey(database: Database, patientIdKey: string): Patient[] {
   return database
     .select({ record: patients.record })
     .from(patients)
-    .where(inArray(patients.patientIdKey, duplicateKeys))
-    .orderBy(patients.patientIdKey)
-    .limit(MAX_LISTED_DUPLICATE_COUNT)
+    .where(eq(patients.patientIdKey, patientIdKey))
+    .orderBy(patients.id)
     .all()
     .map((row) => row.record);
 }

@@ -15,11 +15,17 @@ import {
 
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
 import { applyDocuments } from '@/src/modules/sync/apply-documents';
-import { advanceCursor, getPullStartMs, settleCursor } from '@/src/modules/sync/pull-cursor';
+import { advanceCursor, finalizeCursor, getPullStartMs } from '@/src/modules/sync/pull-cursor';
 import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
 import { COLLECTIONS, SERVER_UPDATED_AT, SUBCOLLECTIONS } from '@/src/records/server-documents';
 
 export const PULL_PAGE_SIZE = 200;
+
+type ChangeObserver = {
+  /** isConnected is false for a snapshot from the cache, as when the server is unreachable. */
+  onApplied: (isConnected: boolean) => void;
+  onError: (error: unknown) => void;
+};
 
 function buildChangesQuery({ firestore, store }: SyncClient, recordType: SyncedRecordType): Query {
   return query(
@@ -68,7 +74,7 @@ export async function pullChanges(
     // A document as the bound includes its path, which orders equal timestamps.
     pageQuery = query(firstPageQuery, startAfter(page.docs.at(-1)));
   }
-  settleCursor(client.store, recordType, nowMs);
+  finalizeCursor(client.store, recordType, nowMs);
   return documentCount;
 }
 
@@ -76,7 +82,7 @@ export async function pullChanges(
 export function listenForChanges(
   client: SyncClient,
   recordType: SyncedRecordType,
-  onError: () => void,
+  { onApplied, onError }: ChangeObserver,
 ): void {
   throwIfAborted(client);
   // After a failure the chain stays rejected, so the cursor never passes an unapplied document.
@@ -85,7 +91,9 @@ export function listenForChanges(
     buildChangesQuery(client, recordType),
     { includeMetadataChanges: true },
     (snapshot) => {
-      appliedSnapshots = appliedSnapshots.then(() => applySnapshot(client, recordType, snapshot));
+      appliedSnapshots = appliedSnapshots
+        .then(() => applySnapshot(client, recordType, snapshot))
+        .then(() => onApplied(!snapshot.metadata.fromCache));
       appliedSnapshots.catch(onError);
     },
     onError,

@@ -4,6 +4,7 @@ import type { LocalStore } from '@/src/lib/database/local-store';
 import { getPreference, type Preference } from '@/src/lib/database/preferences';
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
 import { RECORD_FORMAT_VERSION } from '@/src/lib/database/upgrade-records';
+import { instantSchema } from '@/src/records/fields';
 
 /**
  * A server timestamp is the time of the request, not of the commit, so a write can become visible
@@ -24,6 +25,13 @@ export const isRestoredPreference: Preference<boolean> = {
   key: 'isRestored',
   schema: z.boolean(),
   defaultValue: false,
+};
+
+/** When the server last confirmed that this phone had every change, by this phone's clock. */
+export const lastSyncedAtPreference: Preference<string | null> = {
+  key: 'lastSyncedAt',
+  schema: instantSchema.nullable(),
+  defaultValue: null,
 };
 
 /**
@@ -59,7 +67,7 @@ export function advanceCursor(
 }
 
 /** Call this when a pull that began at pullBeganAtMs has read its last page. */
-export function settleCursor(
+export function finalizeCursor(
   store: LocalStore,
   recordType: SyncedRecordType,
   pullBeganAtMs: number,

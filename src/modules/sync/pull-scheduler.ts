@@ -1,10 +1,45 @@
-import { SYNCED_RECORD_TYPES } from '@/src/lib/database/record-types';
+import { SYNCED_RECORD_TYPES, type SyncedRecordType } from '@/src/lib/database/record-types';
+import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { logError } from '@/src/lib/error-log/error-log';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
+import { eraseDeletedPatients } from '@/src/modules/sync/orphans-repository';
 import { listenForChanges, pullChanges } from '@/src/modules/sync/pull-changes';
-import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
-import type { SyncClient } from '@/src/modules/sync/sync-client';
+import { isRestoredPreference, lastSyncedAtPreference } from '@/src/modules/sync/pull-cursor';
+import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client';
 
 export type PullState = 'pulling' | 'listening' | 'failed';
+
+function saveSyncTime(writer: RecordWriter): void {
+  writer.savePreference(isRestoredPreference, true);
+  writer.savePreference(lastSyncedAtPreference, new Date().toISOString());
+  eraseDeletedPatients(writer.database);
+}
+
+/** A listener reports no error for a lost connection. It falls back to the cache and reconnects. */
+async function pullAndListen(
+  client: SyncClient,
+  onStateChange: (state: PullState) => void,
+  onError: (error: unknown) => void,
+): Promise<void> {
+  const connectedTypes = new Set<SyncedRecordType>();
+
+  function updateConnection(recordType: SyncedRecordType, isConnected: boolean): void {
+    throwIfAborted(client);
+    if (isConnected) connectedTypes.add(recordType);
+    else if (connectedTypes.delete(recordType)) onStateChange('failed');
+    if (connectedTypes.size < SYNCED_RECORD_TYPES.length) return;
+    client.store.runTransaction(saveSyncTime);
+    onStateChange('listening');
+  }
+
+  for (const recordType of SYNCED_RECORD_TYPES) {
+    await pullChanges(client, recordType);
+    listenForChanges(client, recordType, {
+      onApplied: (isConnected) => updateConnection(recordType, isConnected),
+      onError,
+    });
+  }
+}
 
 /** Pulls each record type and then listens to it. After any error it starts again with backoff. */
 export function startPulls(client: SyncClient, onStateChange: (state: PullState) => void): void {
@@ -12,34 +47,32 @@ export function startPulls(client: SyncClient, onStateChange: (state: PullState)
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function failAttempt(attempt: AbortController): void {
-    if (attempt.signal.aborted) return;
-    attempt.abort();
-    failureCount += 1;
-    timer = setTimeout(runAttempt, getBackoffDelayMs(failureCount));
-    onStateChange('failed');
+  function reportState(state: PullState): void {
+    if (state === 'listening') failureCount = 0;
+    onStateChange(state);
   }
 
-  async function runAttempt(): Promise<void> {
+  function runAttempt(): void {
     const attempt = new AbortController();
-    const attemptClient = { ...client, signal: attempt.signal };
     currentAttempt = attempt;
-    try {
-      for (const recordType of SYNCED_RECORD_TYPES) {
-        await pullChanges(attemptClient, recordType);
-        listenForChanges(attemptClient, recordType, () => failAttempt(attempt));
-      }
-      client.store.runTransaction((writer) => writer.savePreference(isRestoredPreference, true));
-      failureCount = 0;
-      onStateChange('listening');
-    } catch {
-      failAttempt(attempt);
+
+    function failAttempt(error: unknown): void {
+      if (attempt.signal.aborted) return;
+      logError('sync.pull', error);
+      attempt.abort();
+      failureCount += 1;
+      timer = setTimeout(runAttempt, getBackoffDelayMs(failureCount));
+      reportState('failed');
     }
+
+    pullAndListen({ ...client, signal: attempt.signal }, reportState, failAttempt).catch(
+      failAttempt,
+    );
   }
 
   client.signal.addEventListener('abort', () => {
     currentAttempt.abort();
     clearTimeout(timer);
   });
-  void runAttempt();
+  runAttempt();
 }

@@ -2,86 +2,67 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import isEqual from 'fast-deep-equal';
 
 import type { StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
+import { mergeSession } from '@/src/modules/sync/merge-session';
+import { omitFields } from '@/src/records/field-values';
+import { mergeEdits, type FieldVersions, type MergeOutcome } from '@/src/records/merge-edits';
+import type { Reminder } from '@/src/records/reminder';
 import type { Report } from '@/src/records/report';
-import type { Session } from '@/src/records/session';
 
-/** A local copy with a pending edit of changedFields, and the server's copy of the same record. */
-type Conflict<Copy> = { local: Copy; server: Copy; changedFields: readonly string[] };
+type Merge<Copy> = (versions: FieldVersions<Copy>) => MergeOutcome<Copy>;
 
-/** Every other field of a session belongs to its measurement, with its trials and results. */
-const SESSION_ANNOTATION_FIELDS = ['comment', 'updatedAt'];
+const SERVER_ONLY_FIELDS = [
+  'role',
+  'companionLinked',
+  'linkCode',
+  'deliveryState',
+  'deliveryUpdatedAt',
+];
 
-function isMeasurementField(field: string): boolean {
-  return !SESSION_ANNOTATION_FIELDS.includes(field);
+/** Two removals can leave no day, which is invalid. The edited days then overwrite. */
+function mergeReminder(versions: FieldVersions<Reminder>): MergeOutcome<Reminder> {
+  const outcome = mergeEdits(versions);
+  if (outcome.merged.days.length > 0) return outcome;
+  return mergeEdits({ ...versions, base: omitFields(versions.base, ['days']) });
 }
 
-function mergeFields<Copy extends object>(
-  { local, server, changedFields }: Conflict<Copy>,
-  serverFields: readonly string[] = [],
-): Copy {
-  const localEntries = Object.entries(local).filter(
-    ([field]) => changedFields.includes(field) && !serverFields.includes(field),
-  );
-  return { ...server, ...Object.fromEntries(localEntries) };
+function mergeReport({ edited, current }: FieldVersions<Report>): MergeOutcome<Report> {
+  const { requestedAt = current.requestedAt } = edited;
+  const isRetry = current.sendState !== 'sent' && requestedAt > current.requestedAt;
+  const merged: Report = isRetry ? { ...current, sendState: 'queued', requestedAt } : current;
+  return { merged, overwrittenValues: [] };
 }
 
-/** updatedAt identifies a revision, so it increases with each change whatever the phone's clock says. */
-function mergeRevision<Copy extends { updatedAt: string }>(
-  conflict: Conflict<Copy>,
-  serverFields: readonly string[] = [],
-): Copy {
-  const { local, server } = conflict;
-  const merged = mergeFields(conflict, [...serverFields, 'updatedAt']);
-  if (local.updatedAt > server.updatedAt) return { ...merged, updatedAt: local.updatedAt };
-  if (isEqual(merged, server)) return server;
-  return { ...merged, updatedAt: addMilliseconds(server.updatedAt, 1).toISOString() };
-}
-
-/** An uncorrected copy is a repeat of the first upload, and must not undo a correction. */
-export function keepsLocalMeasurement({
-  local,
-  server,
-  changedFields,
-}: Conflict<Session>): boolean {
-  const isSuperseded = local.corrections.length === 0 && server.corrections.length > 0;
-  return changedFields.some(isMeasurementField) && !isSuperseded;
-}
-
-function mergeSession(conflict: Conflict<Session>): Session {
-  const annotationFields = conflict.changedFields.filter((field) => !isMeasurementField(field));
-  const measurementFields = keepsLocalMeasurement(conflict)
-    ? Object.keys(conflict.local).filter(isMeasurementField)
-    : [];
-  return mergeRevision({ ...conflict, changedFields: [...annotationFields, ...measurementFields] });
-}
-
-function mergeReport({ local, server }: Conflict<Report>): Report {
-  const isRetry = server.sendState !== 'sent' && local.requestedAt > server.requestedAt;
-  return isRetry ? { ...server, sendState: 'queued', requestedAt: local.requestedAt } : server;
-}
-
-const RESOLVERS: {
-  [Type in SyncedRecordType]: (conflict: Conflict<StoredRecords[Type]>) => StoredRecords[Type];
-} = {
-  clinician: (conflict) => mergeFields(conflict, ['role']),
-  patient: (conflict) => mergeRevision(conflict, ['companionLinked']),
+const MERGES: { [Type in SyncedRecordType]: Merge<StoredRecords[Type]> } = {
+  clinician: mergeEdits,
+  patient: mergeEdits,
   session: mergeSession,
-  bdTest: mergeFields,
-  symptom: mergeFields,
-  reminder: (conflict) => mergeRevision(conflict, ['deliveryState', 'deliveryUpdatedAt']),
-  message: mergeFields,
+  bdTest: mergeEdits,
+  symptom: mergeEdits,
+  reminder: mergeReminder,
+  message: mergeEdits,
   report: mergeReport,
-  supportRequest: ({ server }) => server,
-  calibrationCheck: ({ server }) => server,
+  supportRequest: mergeEdits,
+  calibrationCheck: mergeEdits,
 };
 
-/**
- * The conflict rule of both the upload and the pull: the server's copy with the fields that this
- * phone edited. A session's measurement is taken whole from one side.
- */
+/** updatedAt identifies a revision, so it increases with each change, also with a slow clock. */
+function mergeUpdatedAt<Copy extends { id: string; updatedAt?: string }>(
+  merged: Copy,
+  { edited, current }: FieldVersions<Copy>,
+): Copy {
+  const { updatedAt = '' } = edited;
+  if (current.updatedAt === undefined) return merged;
+  if (updatedAt > current.updatedAt) return { ...merged, updatedAt };
+  if (isEqual(merged, current)) return merged;
+  return { ...merged, updatedAt: addMilliseconds(current.updatedAt, 1).toISOString() };
+}
+
+/** The conflict rule: merges this phone's edit into current, the server's copy. */
 export function resolveConflict<Type extends SyncedRecordType>(
   recordType: Type,
-  conflict: Conflict<StoredRecords[Type]>,
-): StoredRecords[Type] {
-  return RESOLVERS[recordType](conflict);
+  versions: FieldVersions<StoredRecords[Type]>,
+): MergeOutcome<StoredRecords[Type]> {
+  const edited = omitFields(versions.edited, [...SERVER_ONLY_FIELDS, 'updatedAt']);
+  const { merged, overwrittenValues } = MERGES[recordType]({ ...versions, edited });
+  return { merged: mergeUpdatedAt(merged, versions), overwrittenValues };
 }

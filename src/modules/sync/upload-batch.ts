@@ -8,7 +8,7 @@ import { listDueEntries } from '@/src/modules/sync/outbox-repository';
 /** The rules allow 20 look-ups in a commit: two for each entry and two for the account. */
 export const MAX_BATCH_ENTRY_COUNT = 9;
 
-/** Encoding a batch blocks the screens, for a time that grows with its size. */
+/** Encoding a batch blocks the JavaScript thread for a time that grows with its size. */
 const MAX_BATCH_BYTE_COUNT = 200_000;
 const BASE_TIMEOUT_MS = 20_000;
 /** Allows for a weak mobile signal and for Firestore's encoding, which triples an array's size. */
@@ -16,7 +16,7 @@ const SLOWEST_UPLOAD_BYTES_PER_MS = 10;
 
 export type UploadBatch = { entries: OutboxEntry[]; timeoutMs: number };
 
-/** The stored size of the trials or PDF chunks that travel with entry. */
+/** The stored size of the trials or PDF chunks that are uploaded with entry. */
 function getPayloadByteCount(database: Database, { recordType, recordId }: OutboxEntry): number {
   if (recordType !== 'session' && recordType !== 'report') return 0;
   const parentColumn = recordType === 'session' ? trials.sessionId : reportChunks.reportId;
@@ -28,7 +28,7 @@ function getPayloadByteCount(database: Database, { recordType, recordId }: Outbo
   return byteCount;
 }
 
-/** Returns null when no entry is due. An entry over the size limit travels alone. */
+/** Returns null when no entry is due. An entry above MAX_BATCH_BYTE_COUNT forms its own batch. */
 export function findNextBatch(
   database: Database,
   nowMs: number,

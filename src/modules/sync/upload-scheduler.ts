@@ -1,3 +1,4 @@
+import { logError } from '@/src/lib/error-log/error-log';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
 import { findNextAttemptMs, resetBackoff } from '@/src/modules/sync/outbox-repository';
 import type { SyncClient } from '@/src/modules/sync/sync-client';
@@ -25,7 +26,8 @@ export function startUploads(client: SyncClient): void {
       storeFailureCount = 0;
       const nextAttemptMs = findNextAttemptMs(store.database);
       if (nextAttemptMs !== null) scheduleUpload(nextAttemptMs - Date.now());
-    } catch {
+    } catch (error) {
+      if (!signal.aborted) logError('sync.outbox', error);
       // The store could not record the outcome, as on a full disk, so the entries are still queued.
       storeFailureCount += 1;
       scheduleUpload(getBackoffDelayMs(storeFailureCount));
@@ -34,7 +36,9 @@ export function startUploads(client: SyncClient): void {
   }
 
   const unsubscribe = store.subscribe((changedTables) => {
-    if (changedTables.has('outbox') && !isUploading) scheduleUpload(0);
+    // Restoring a deleted patient releases the entries of their records.
+    const mayHaveDueEntry = changedTables.has('outbox') || changedTables.has('deleted_patients');
+    if (mayHaveDueEntry && !isUploading) scheduleUpload(0);
   });
   signal.addEventListener('abort', () => {
     unsubscribe();

@@ -1,30 +1,35 @@
+import type { SyncNotice } from '@/src/lib/database/sync-notices';
+import { listOrphanGroups, type OrphanGroup } from '@/src/modules/sync/orphans-repository';
 import {
-  listDuplicatePatients,
-  listOrphanedSessions,
+  listDuplicatePairs,
+  listSyncNotices,
   malformedPathsPreference,
 } from '@/src/modules/sync/problems-repository';
 import type { Patient } from '@/src/records/patient';
-import type { Session } from '@/src/records/session';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { usePreference } from '@/src/shared/store/use-preference';
 
 type SyncProblems = {
-  orphanedSessions: Session[];
-  duplicatePatients: Patient[];
+  orphanGroups: OrphanGroup[];
+  duplicatePairs: [Patient, Patient][];
+  notices: SyncNotice[];
   malformedPaths: string[];
 };
 
-/** The two sessions of a bronchodilator test are moved or discarded together. */
-function isFirstOfTest(session: Session, index: number, sessions: Session[]): boolean {
-  const { bdPairId } = session;
-  return bdPairId === null || sessions.findIndex((other) => other.bdPairId === bdPairId) === index;
-}
+type ProblemCount = { kind: keyof SyncProblems | 'failedReports'; count: number };
 
-/** What a retry cannot resolve. */
-export function useSyncProblems(): SyncProblems {
-  return {
-    orphanedSessions: useLocalQuery(listOrphanedSessions).filter(isFirstOfTest),
-    duplicatePatients: useLocalQuery(listDuplicatePatients),
-    malformedPaths: usePreference(malformedPathsPreference),
-  };
+/** What a retry cannot resolve. mostUrgent is undefined when there is no problem. */
+export function useSyncProblems(): SyncProblems & { mostUrgent: ProblemCount | undefined } {
+  const orphanGroups = useLocalQuery(listOrphanGroups);
+  const duplicatePairs = useLocalQuery(listDuplicatePairs);
+  const notices = useLocalQuery(listSyncNotices);
+  const malformedPaths = usePreference(malformedPathsPreference);
+  const problemCounts: ProblemCount[] = [
+    { kind: 'orphanGroups', count: orphanGroups.length },
+    { kind: 'duplicatePairs', count: duplicatePairs.length },
+    { kind: 'notices', count: notices.length },
+    { kind: 'malformedPaths', count: malformedPaths.length },
+  ];
+  const mostUrgent = problemCounts.find(({ count }) => count > 0);
+  return { orphanGroups, duplicatePairs, notices, malformedPaths, mostUrgent };
 }

@@ -14,6 +14,7 @@ import { createEmulatorConnection } from '@/test/fakes/emulator-connection';
 export type TestAccount = { uid: string; email: string; password: string };
 
 type AccountOptions = {
+  uid?: string;
   emailVerified?: boolean;
   /** Null creates no clinician document. */
   clinician?: Partial<Clinician> | null;
@@ -21,11 +22,12 @@ type AccountOptions = {
 
 /** A new verified investigator, so that no two tests share data. */
 export async function createTestAccount({
+  uid = randomUUID(),
   emailVerified = true,
   clinician = {},
 }: AccountOptions = {}): Promise<TestAccount> {
   const login = { email: `${randomUUID()}@clinic.example`, password: randomUUID() };
-  const { uid } = await auth.createUser({ ...login, emailVerified });
+  await auth.createUser({ ...login, uid, emailVerified });
   if (clinician) {
     await firestore
       .doc(getDocumentPath('clinician', uid))

@@ -13,9 +13,9 @@ import { createMemoryStore } from '@/test/fakes/memory-store';
 
 export type Phone = Awaited<ReturnType<typeof createPhone>>;
 
-/** A signed-in phone with an empty database. It is offline except during upload and pull. */
-export async function createPhone(account: TestAccount) {
-  const store: LocalStore = await createMemoryStore(account.uid);
+/** A signed-in phone, by default with an empty database. It is offline except during upload and pull. */
+export async function createPhone(account: TestAccount, existingStore?: LocalStore) {
+  const store = existingStore ?? (await createMemoryStore(account.uid));
   const firebase = await connectAccount(account);
   const client = { store, firestore: firebase.firestore, signal: new AbortController().signal };
 
@@ -29,7 +29,7 @@ export async function createPhone(account: TestAccount) {
       getSyncState(store.database, { recordType, recordId }),
 
     async upload(): Promise<void> {
-      store.runTransaction(resetBackoff);
+      store.runSilentTransaction(resetBackoff);
       await uploadOutbox(client);
     },
 

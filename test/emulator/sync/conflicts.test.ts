@@ -1,25 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
 import { setLogLevel } from 'firebase/firestore';
 
 import { findSessionDetails, saveSessionChanges } from '@/src/modules/sessions/sessions-repository';
-import { downloadSession } from '@/src/modules/sync/download-session';
-import {
-  listDuplicatePatients,
-  listOrphanedSessions,
-} from '@/src/modules/sync/problems-repository';
+import { downloadPatientSessions } from '@/src/modules/sync/download-patient-sessions';
+import { listSyncNotices } from '@/src/modules/sync/problems-repository';
 import type { Patient } from '@/src/records/patient';
 import { findResult } from '@/src/records/result';
-import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { buildBdPair, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
+import { buildEqualTrials, buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
+import { buildForcedTrial } from '@/test/builders/trial-builder';
 import { closeConnections, createTestAccount } from '@/test/emulator/support/accounts';
 import { createPhone, type Phone } from '@/test/emulator/support/phone';
 import {
-  applyCorrection,
+  correctDetails,
+  editRecord,
+  moveSession,
   recordSession,
   registerPatient,
+  rejectTrial,
+  syncPhones,
   uploadWithoutAcknowledgement,
 } from '@/test/emulator/support/phone-actions';
-import { readServerDocument } from '@/test/emulator/support/server-data';
-import { waitForSweeps } from '@/test/emulator/support/wait-for-sweeps';
 
 let first: Phone;
 let second: Phone;
@@ -29,191 +32,245 @@ let sessionId: string;
 // The SDK logs a warning for each refused write.
 beforeAll(() => setLogLevel('error'));
 
+async function copyRecords(source: Phone, target: Phone) {
+  await source.upload();
+  await target.pull();
+  await downloadPatientSessions(target.client, patient.id);
+}
+
 beforeEach(async () => {
   const account = await createTestAccount();
   [first, second] = await Promise.all([createPhone(account), createPhone(account)]);
   patient = registerPatient(first);
   sessionId = recordSession(first, patient);
-  await first.upload();
-  await second.pull();
-  await downloadSession(second.client, sessionId);
+  await copyRecords(first, second);
 });
 
 afterEach(closeConnections);
 
-/** The second phone uploads last, without having seen the first one's changes. */
-async function syncBothPhones() {
-  await first.upload();
-  await second.upload();
-  await waitForSweeps(first.store.ownerId);
-  await Promise.all([first.pull(), second.pull()]);
+function editPatient(phone: Phone, changes: Partial<Patient>) {
+  editRecord(phone, 'patient', patient.id, changes);
 }
 
-function editPatient({ store }: Phone, changes: Partial<Patient>) {
-  store.runTransaction((writer) => writer.updateRecord('patient', patient.id, changes));
-}
-
-function deletePatient({ store }: Phone, patientId = patient.id) {
-  store.runTransaction((writer) => writer.deleteRecord('patient', patientId));
+function saveComment({ store }: Phone, comment: string) {
+  store.runTransaction((writer) => saveSessionChanges(writer, sessionId, { comment }));
 }
 
 function getDetails({ store }: Phone) {
   return findSessionDetails(store.database, sessionId)!;
 }
 
-it('keeps edits of different fields from both phones', async () => {
-  editPatient(first, { heightCm: 170 });
-  editPatient(second, { weightKg: 80 });
+/** Syncs both phones, and returns the session's details once they are equal on both. */
+async function syncDetails(phones = [first, second]) {
+  await syncPhones(...phones);
+  expect(getDetails(first)).toEqual(getDetails(second));
+  return getDetails(first);
+}
 
-  await syncBothPhones();
+function listOverwrittenValues({ store }: Phone) {
+  return listSyncNotices(store.database).map(({ overwrittenValue }) => overwrittenValue);
+}
 
-  for (const phone of [first, second]) {
-    expect(phone.findRecord('patient', patient.id)).toMatchObject({ heightCm: 170, weightKg: 80 });
-  }
+describe('concurrent edits of a patient', () => {
+  it('keep different fields from both phones', async () => {
+    editPatient(first, { heightCm: 170 });
+    editPatient(second, { weightKg: 80 });
+
+    await syncPhones(first, second);
+
+    expect(first.findRecord('patient', patient.id)).toMatchObject({ heightCm: 170, weightKg: 80 });
+  });
+
+  it('keep a diagnosis from each phone, also with a pull before the upload', async () => {
+    editPatient(first, { diagnoses: ['copd'] });
+    editPatient(second, { diagnoses: ['bronchiectasis'] });
+    await copyRecords(first, second);
+
+    await syncPhones(first, second);
+
+    for (const phone of [first, second]) {
+      expect(phone.findRecord('patient', patient.id)?.diagnoses).toEqual([
+        'copd',
+        'bronchiectasis',
+      ]);
+    }
+  });
+
+  it('list the value that the later upload overwrites', async () => {
+    editPatient(first, { heightCm: 170 });
+    editPatient(second, { heightCm: 168 });
+
+    await syncPhones(first, second);
+
+    expect(listOverwrittenValues(second)).toEqual([
+      { field: 'heightCm', lostValue: 170, keptValue: 168 },
+    ]);
+  });
 });
 
-it('applies a server copy underneath a pending edit', async () => {
-  editPatient(first, { heightCm: 170, weightKg: 60 });
-  await first.upload();
-  editPatient(second, { weightKg: 80 });
+describe('a comment', () => {
+  it('keeps the line that each phone added', async () => {
+    saveComment(first, 'Seated');
+    await copyRecords(first, second);
+    saveComment(first, 'Seated\nCoughed');
+    saveComment(second, 'Seated\nTired');
 
-  await second.pull();
+    expect((await syncDetails()).session.comment).toBe('Seated\nCoughed\nTired');
+  });
 
-  expect(second.findRecord('patient', patient.id)).toMatchObject({ heightCm: 170, weightKg: 80 });
-});
+  it('replaces its own unacknowledged upload', async () => {
+    saveComment(first, 'Tried');
+    await uploadWithoutAcknowledgement(first);
+    saveComment(first, 'Tired');
 
-it("keeps a correction when a stale phone edits the session's comment", async () => {
-  applyCorrection(first, sessionId, { ...patient, heightCm: 180 });
-  const { results } = getDetails(first);
-  second.store.runTransaction((writer) =>
-    saveSessionChanges(writer, sessionId, { comment: 'Tired' }),
-  );
+    expect((await syncDetails()).session.comment).toBe('Tired');
+  });
 
-  await syncBothPhones();
+  it('does not download the trials again on the other phone', async () => {
+    const trialsVersion = second.store.getVersion(['trials']);
+    saveComment(first, 'Tired');
 
-  for (const phone of [first, second]) {
-    expect(getDetails(phone)).toMatchObject({
+    await syncDetails();
+
+    expect(second.store.getVersion(['trials'])).toBe(trialsVersion);
+  });
+
+  it('from a stale phone keeps a correction and its results', async () => {
+    correctDetails(first, sessionId, { heightCm: 180 });
+    const { results } = getDetails(first);
+    saveComment(second, 'Tired');
+
+    expect(await syncDetails()).toMatchObject({
       session: { comment: 'Tired', demographics: { heightCm: 180 } },
       results,
     });
-  }
+  });
 });
 
-it('takes the later of two corrections whole, with its results', async () => {
-  applyCorrection(first, sessionId, { ...patient, heightCm: 180 });
-  applyCorrection(second, sessionId, { ...patient, sex: 'M' });
-  const { results } = getDetails(second);
+describe('concurrent corrections of a session', () => {
+  it('keep both history entries', async () => {
+    correctDetails(first, sessionId, { heightCm: 180 });
+    rejectTrial(second, sessionId, 1);
 
-  await syncBothPhones();
+    const { session } = await syncDetails();
 
-  expect(getDetails(first)).toMatchObject({
-    session: { demographics: { sex: 'M', heightCm: 166 } },
-    results,
+    expect(session.corrections.map(({ kind }) => kind)).toEqual(['details', 'review']);
+  });
+
+  it('grade the trial decisions of both phones together', async () => {
+    rejectTrial(first, sessionId, 1);
+    await first.upload();
+    rejectTrial(second, sessionId, 2);
+
+    expect(await syncDetails()).toMatchObject({
+      session: { grade: 'E' },
+      trials: [{ accepted: false }, { accepted: false }, { accepted: true }],
+    });
+  });
+
+  it('calculate the predicted values from the details of both phones', async () => {
+    correctDetails(first, sessionId, { heightCm: MAN_AGED_60.heightCm });
+    await first.upload();
+    correctDetails(second, sessionId, { sex: 'M', dob: MAN_AGED_60.dob });
+
+    const { results } = await syncDetails();
+
+    expect(findResult(results, 'FEV1')?.predicted).toBeCloseTo(3, 2);
+  });
+
+  it('list a detail that both phones changed', async () => {
+    correctDetails(first, sessionId, { heightCm: 180 });
+    await first.upload();
+    correctDetails(second, sessionId, { heightCm: 178 });
+
+    await syncDetails();
+
+    expect(listOverwrittenValues(second)).toEqual([
+      { field: 'heightCm', lostValue: 180, keptValue: 178 },
+    ]);
+  });
+
+  it.each(['first', 'last'])(
+    'keep no detail of the former patient when a move uploads %s',
+    async (order) => {
+      const { id: patientId } = registerPatient(first, { heightCm: 150 });
+      moveSession(first, sessionId, patientId);
+      correctDetails(second, sessionId, { heightCm: 199 });
+
+      const { session } = await syncDetails(order === 'first' ? [first, second] : [second, first]);
+
+      expect(session).toMatchObject({ patientId, demographics: { heightCm: 150 } });
+      expect(JSON.stringify(session.corrections)).not.toContain('heightCm');
+    },
+  );
+
+  it('give a bronchodilator test the verdict of the merged sessions', async () => {
+    // A rise of 0.29 L exceeds 10% of predicted only with both the new height and the new sex.
+    const { bdTest, pre, post } = buildBdPair({
+      patient: { ...MAN_AGED_60, id: patient.id, ownerId: patient.ownerId, heightCm: 185 },
+      bdTest: { id: randomUUID() },
+      preTrials: buildEqualTrials({ fev1L: 2 }),
+      postTrials: buildEqualTrials({ fev1L: 2.29 }),
+    });
+    first.store.runTransaction((writer) => {
+      [pre, post!].forEach((details) => storeSessionDetails(writer, details));
+      writer.saveRecord('bdTest', bdTest);
+    });
+    await copyRecords(first, second);
+    correctDetails(first, bdTest.preId, { heightCm: 164 });
+    await first.upload();
+    correctDetails(second, bdTest.preId, { sex: 'F' });
+    const listVerdicts = () =>
+      [first, second].map((phone) => phone.findRecord('bdTest', bdTest.id)?.verdict);
+    expect(listVerdicts()).toEqual(['negative', 'negative']);
+
+    await syncPhones(first, second);
+
+    expect(listVerdicts()).toEqual(['positive', 'positive']);
   });
 });
 
 it('removes a result that a correction drops', async () => {
-  // A change of age group reassesses the trials, which needs their samples.
-  const details = buildForcedDetails({ patient, session: { id: sessionId } });
+  sessionId = randomUUID();
+  const child = { ...patient, dob: '2021-01-01', heightCm: 110 };
+  const details = buildForcedDetails({ patient: child, session: { id: sessionId } });
   first.store.runTransaction((writer) => storeSessionDetails(writer, details));
-  applyCorrection(first, sessionId, { ...patient, dob: '2021-01-01', heightCm: 110 });
-  await syncBothPhones();
+  await copyRecords(first, second);
   expect(findResult(getDetails(second).results, 'FEV075')).toBeDefined();
 
-  applyCorrection(first, sessionId, patient);
-  await syncBothPhones();
+  correctDetails(first, sessionId, { dob: patient.dob, heightCm: patient.heightCm });
 
-  expect(findResult(getDetails(second).results, 'FEV075')).toBeUndefined();
+  expect(findResult((await syncDetails()).results, 'FEV075')).toBeUndefined();
 });
 
-it('does not undo a correction by repeating the first upload', async () => {
-  sessionId = recordSession(second, patient);
-  await uploadWithoutAcknowledgement(second);
-  await first.pull();
-  await downloadSession(first.client, sessionId);
-  applyCorrection(first, sessionId, { ...patient, heightCm: 180 });
-
-  await syncBothPhones();
-
-  expect(getDetails(second).session.demographics.heightCm).toBe(180);
-});
-
-it('lets a deletion win over a later edit', async () => {
-  deletePatient(first);
-  editPatient(second, { weightKg: 80 });
-
-  await syncBothPhones();
-
-  expect(second.findRecord('patient', patient.id)).toBeNull();
-  expect(await readServerDocument(`patients/${patient.id}`)).toMatchObject({ isDeleted: true });
-});
-
-it('does not bring back the records of a patient whose deletion is still queued', async () => {
-  deletePatient(first);
-
-  await first.pull();
-
-  expect(first.findRecord('patient', patient.id)).toBeNull();
-  expect(first.findRecord('session', sessionId)).toBeNull();
-});
-
-it('deletes a session that was moved to a patient who is deleted before the upload', async () => {
-  const otherPatient = registerPatient(first);
-  applyCorrection(first, sessionId, otherPatient);
-  deletePatient(first, otherPatient.id);
-
-  await syncBothPhones();
-
-  expect(second.findRecord('session', sessionId)).toBeNull();
-});
-
-it('keeps several batches of sessions that were moved off a patient before the deletion', async () => {
-  const sessionIds = Array.from({ length: 20 }, () => recordSession(first, patient));
-  await first.upload();
-  const otherPatient = registerPatient(first);
-  sessionIds.forEach((id) => applyCorrection(first, id, otherPatient));
-  deletePatient(first);
-
-  await syncBothPhones();
-
-  expect(second.findRecord('patient', patient.id)).toBeNull();
-  expect(sessionIds.filter((id) => !second.findRecord('session', id))).toEqual([]);
-});
-
-describe('an unsynced session whose patient was deleted elsewhere', () => {
-  let orphanId: string;
-
-  beforeEach(async () => {
-    orphanId = recordSession(second, patient);
-    deletePatient(first);
-    await syncBothPhones();
+it('downloads a trial that was added to a synced session without changing its results', async () => {
+  const ids = { id: randomUUID(), ownerId: patient.ownerId, sessionId };
+  first.store.runTransaction((writer) => {
+    writer.saveRecord('trial', buildForcedTrial({ ...ids, index: 4, accepted: false }));
+    saveSessionChanges(writer, sessionId, {});
   });
 
-  it('stays on its phone', () => {
-    expect(listOrphanedSessions(second.store.database)).toMatchObject([{ id: orphanId }]);
-    expect(findSessionDetails(second.store.database, orphanId)?.trials).toHaveLength(3);
-  });
-
-  it('uploads once it is moved to another patient', async () => {
-    const otherPatient = registerPatient(second);
-    applyCorrection(second, orphanId, otherPatient);
-
-    await syncBothPhones();
-
-    expect(first.findRecord('session', orphanId)?.patientId).toBe(otherPatient.id);
-  });
+  expect((await syncDetails()).trials).toHaveLength(4);
 });
 
-it('flags an ID number that two offline phones registered, and keeps both tests', async () => {
-  const sessionIds = [
-    recordSession(first, registerPatient(first, { patientIdNo: 'AB-12' })),
-    recordSession(second, registerPatient(second, { patientIdNo: 'ab-12' })),
-  ];
-
-  await syncBothPhones();
-
-  for (const phone of [first, second]) {
-    expect(listDuplicatePatients(phone.store.database)).toHaveLength(2);
-    expect(sessionIds.map((id) => phone.findRecord('session', id)?.id)).toEqual(sessionIds);
+describe('a repeated upload', () => {
+  async function correctAfterLostAcknowledgement() {
+    await uploadWithoutAcknowledgement(second);
+    await first.pull();
+    await downloadPatientSessions(first.client, patient.id);
+    correctDetails(first, sessionId, { heightCm: 180 });
+    return (await syncDetails()).session.demographics.heightCm;
   }
+
+  it('of a new session does not undo a later correction', async () => {
+    sessionId = recordSession(second, patient);
+
+    expect(await correctAfterLostAcknowledgement()).toBe(180);
+  });
+
+  it('of a correction does not undo a later correction', async () => {
+    correctDetails(second, sessionId, { heightCm: 170 });
+
+    expect(await correctAfterLostAcknowledgement()).toBe(180);
+  });
 });

@@ -1,12 +1,18 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays } from 'date-fns/addDays';
+
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
 import { retryDeletions } from '@/functions/src/deletion/retry-deletions';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import type { StoredRecords } from '@/src/lib/database/record-types';
+import { isAccountDeleted } from '@/src/lib/firebase/account-status';
 import {
   addPendingDeletion,
   listPendingDeletions,
 } from '@/src/modules/account-deletion/pending-deletions';
 import { sendDeletionRequest } from '@/src/modules/account-deletion/send-deletion-request';
+import { watchRemoteDeletion } from '@/src/modules/account-deletion/watch-remote-deletion';
 import { createDeletionRequest } from '@/src/records/deletion-request';
 import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
 import {
@@ -24,6 +30,7 @@ import {
   writeServerDocument,
 } from '@/test/emulator/support/server-data';
 import { waitUntil } from '@/test/emulator/support/wait-until';
+import { createEmulatorConnection } from '@/test/fakes/emulator-connection';
 import { createMemorySecureStorage } from '@/test/fakes/memory-secure-storage';
 
 const CREATED_AT = '2026-06-01T10:00:00.000Z';
@@ -88,9 +95,9 @@ function waitForDeletion() {
   return waitUntil(async () => (await getRequestState()) === 'done');
 }
 
-async function runScheduledRetry() {
+async function runScheduledRetry(elapsedDays = 0) {
   Object.assign(process.env, FUNCTION_PARAMETERS, FUNCTION_SECRETS);
-  await retryDeletions.run({ scheduleTime: CREATED_AT });
+  await retryDeletions.run({ scheduleTime: addDays(Date.now(), elapsedDays).toISOString() });
 }
 
 it('removes the trials, results, reports and PDFs of a deleted session', async () => {
@@ -98,6 +105,7 @@ it('removes the trials, results, reports and PDFs of a deleted session', async (
 
   expect(await listCollectionsWithData()).toEqual([
     'bdTests',
+    'calibrationChecks',
     'clinicians',
     'companionEvents',
     'messages',
@@ -116,7 +124,7 @@ describe('deleting a patient', () => {
     expect(companion.hasReminder(records.reminder.id)).toBe(false);
   });
 
-  it("leaves another patient's session alone", async () => {
+  it("does not change another patient's session", async () => {
     const { session } = await createServerSession(await createServerPatient(account.uid));
 
     await deleteRecord('patient');
@@ -128,13 +136,52 @@ describe('deleting a patient', () => {
     companion.setFailing(true);
     await deleteRecord('patient');
     await expect(runScheduledRetry()).rejects.toThrow('deletions failed');
-    expect(await listCollectionsWithData()).toContain('reminders');
+    expect(await listCollectionsWithData()).toContain('messages');
     companion.setFailing(false);
 
     await runScheduledRetry();
 
     expect(await listCollectionsWithData()).toEqual(['clinicians']);
     expect(companion.hasReminder(records.reminder.id)).toBe(false);
+  });
+
+  it('is finished after 21 days without a confirmation from the companion service', async () => {
+    companion.setFailing(true);
+    await deleteRecord('patient');
+
+    await runScheduledRetry(21);
+
+    expect(await listCollectionsWithData()).toEqual(['clinicians']);
+  });
+});
+
+it('reports a tombstone without an ownerId once, and does not retry it', async () => {
+  await firestore.doc(`sessions/${randomUUID()}`).set({ isDeleted: true, isSwept: false });
+
+  await expect(runScheduledRetry()).rejects.toThrow('1 deletions failed');
+  await expect(runScheduledRetry()).resolves.toBeUndefined();
+});
+
+describe('getAccountStatus', () => {
+  const fetchIsDeleted = (uid: string) =>
+    isAccountDeleted(createEmulatorConnection().functions, uid);
+
+  it('reports a deleted account to a signed-out client', async () => {
+    await requestDeletion();
+
+    expect(await fetchIsDeleted(account.uid)).toBe(true);
+  });
+
+  it('does not report a missing Auth user without a request as deleted', async () => {
+    await auth.deleteUser(account.uid);
+
+    expect(await fetchIsDeleted(account.uid)).toBe(false);
+  });
+
+  it('answers invalid-argument to a reserved id', async () => {
+    await expect(fetchIsDeleted('__x__')).rejects.toMatchObject({
+      code: 'functions/invalid-argument',
+    });
   });
 });
 
@@ -152,7 +199,7 @@ describe('a deletion request', () => {
     expect(companion.hasReminder(records.reminder.id)).toBe(false);
   });
 
-  it("leaves another clinician's data alone", async () => {
+  it("does not change another clinician's data", async () => {
     const patient = await createServerPatient((await createTestAccount()).uid);
 
     await requestDeletion();
@@ -171,6 +218,24 @@ describe('a deletion request', () => {
     await runScheduledRetry();
 
     expect(await getRequestState()).toBe('done');
+  });
+
+  it('is stored on a second phone that is online', async () => {
+    const services = {
+      firebase: await connectAccount(account),
+      secureStorage: createMemorySecureStorage(),
+    };
+    const onDeleted = jest.fn();
+    const { checkAccounts, stopWatch } = watchRemoteDeletion(services, account, onDeleted);
+    await checkAccounts();
+
+    await requestDeletion();
+    await waitUntil(() => onDeleted.mock.calls.length);
+    stopWatch();
+
+    expect(await listPendingDeletions(services.secureStorage)).toMatchObject([
+      { uid: account.uid, isRemote: true },
+    ]);
   });
 
   it('counts as sent when the server already has it', async () => {

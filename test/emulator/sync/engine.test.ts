@@ -63,7 +63,7 @@ it('uploads a test recorded offline when the network returns', async () => {
   await expectUpload(sessionId);
 });
 
-it('retries a refused upload by itself', async () => {
+it('retries a refused upload after its backoff', async () => {
   const patient = buildPatient({ id: phone.store.createId(), ownerId: account.uid });
   startEngine(phone);
   const sessionId = recordSession(phone, patient);
@@ -81,6 +81,19 @@ it('receives a change from another device while it listens', async () => {
   const patient = await createServerPatient(account.uid);
 
   expect(await waitUntil(() => phone.findRecord('patient', patient.id))).toEqual(patient);
+});
+
+it('reports a failed pull state while its listeners are disconnected', async () => {
+  const engine = startEngine(phone);
+  const states: string[] = [];
+  await waitUntil(() => engine.getState().pullState === 'listening');
+  engine.subscribe(() => states.push(engine.getState().pullState));
+
+  await disableNetwork(phone.firebase.firestore);
+  await enableNetwork(phone.firebase.firestore);
+  await waitUntil(() => states.includes('listening'));
+
+  expect([...new Set(states)]).toEqual(['failed', 'listening']);
 });
 
 it('pulls again after the server was unreachable', async () => {

@@ -72,12 +72,12 @@ it('leaves one copy on the server when the acknowledgement is lost', async () =>
   expect(await countServerDocuments('trials')).toBe(3);
 });
 
-it('keeps a session queued when the app dies during its upload', async () => {
+it('keeps a session queued when its upload is aborted', async () => {
   const sessionId = recordSession(phone, registerPatient(phone));
-  const app = new AbortController();
+  const controller = new AbortController();
 
-  const upload = uploadOutbox({ ...phone.client, signal: app.signal });
-  app.abort();
+  const upload = uploadOutbox({ ...phone.client, signal: controller.signal });
+  controller.abort();
 
   await expect(upload).rejects.toThrow('aborted');
   expect(phone.getSyncState('session', sessionId)).toBe('local');
@@ -85,7 +85,7 @@ it('keeps a session queued when the app dies during its upload', async () => {
   expect(await countServerDocuments('sessions')).toBe(1);
 });
 
-it('gives up on a transaction that gets no response', async () => {
+it('rejects a transaction after timeoutMs without a response', async () => {
   const commit = commitTransaction(phone.firebase.firestore, 50, () => new Promise(() => {}));
 
   await expect(commit).rejects.toMatchObject({ code: 'deadline-exceeded' });
@@ -111,7 +111,7 @@ it('marks a refused session as an error without blocking the next one', async ()
   expect(phone.getSyncState('session', acceptedId)).toBe('synced');
 });
 
-it('holds a message back behind a failed one to the same patient', async () => {
+it('does not upload a message after a failed one to the same patient', async () => {
   const patientId = registerPatient(phone).id;
   const messages = ['', 'Second'].map((text) => buildMessage({ ownerId, patientId, text }));
   phone.store.runTransaction((writer) =>
@@ -140,12 +140,12 @@ it('accepts an edit of a copy whose server-only field is stale', async () => {
 describe('a report', () => {
   let reportId: string;
 
-  beforeEach(() => {
+  beforeEach(async () => {
     const { patient, session, report, reportChunk } = buildAccountRecords(ownerId);
     reportId = report.id;
-    phone.store.runTransaction((writer) =>
-      storeAccountRecords(writer, { patient, session, report, reportChunk }),
-    );
+    phone.store.runTransaction((writer) => storeAccountRecords(writer, { patient, session }));
+    await phone.upload();
+    phone.store.runTransaction((writer) => storeAccountRecords(writer, { report, reportChunk }));
   });
 
   it.each(['sent', 'failed'])('stays %s when its upload is repeated', async (sendState) => {

@@ -1,9 +1,9 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
-import { findOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { getPreference } from '@/src/lib/database/preferences';
 import { findRecord } from '@/src/lib/database/record-rows';
 import type { RecordType } from '@/src/lib/database/record-types';
 import { outbox } from '@/src/lib/database/tables';
+import { listSyncNotices } from '@/src/modules/sync/problems-repository';
 import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
 import type { Patient } from '@/src/records/patient';
 import { buildAccountRecords, storeAccountRecords } from '@/test/builders/account-records';
@@ -91,6 +91,13 @@ describe('with every record type synced', () => {
     expect(listEntries()).toMatchObject([{ changedFields: ['heightCm', 'weightKg'] }]);
   });
 
+  it('keeps the base value of the first edit of a field', () => {
+    editPatient({ heightCm: 170 });
+    editPatient({ heightCm: 171 });
+
+    expect(listEntries()[0].baseFields).toEqual({ heightCm: 166 });
+  });
+
   it('gives each edit a later revision', () => {
     editPatient({ heightCm: 170 });
     const [{ revision }] = listEntries();
@@ -106,22 +113,51 @@ describe('with every record type synced', () => {
     expect(listEntries()).toMatchObject([{ recordType: 'session', recordId: session.id }]);
   });
 
-  it('deletes everything that belongs to a patient, and queues one tombstone', () => {
+  it('deletes every record that belongs to a patient', () => {
     store.runTransaction((writer) => writer.deleteRecord('patient', patient.id));
 
     expect(listStoredTypes()).toEqual(['clinician', 'supportRequest', 'calibrationCheck']);
-    expect(listEntries()).toMatchObject([{ recordId: patient.id, operation: 'delete' }]);
   });
 
-  it("queues a tombstone for a deleted patient's unsynced session", () => {
+  it("queues a tombstone for each of a deleted patient's tests, symptoms and reminders", () => {
+    store.runTransaction((writer) => writer.deleteRecord('patient', patient.id));
+
+    const scope = { formerPatientId: patient.id };
+    expect(
+      listEntries().map(({ recordType, deletionScope }) => [recordType, deletionScope]),
+    ).toEqual([
+      ['session', scope],
+      ['bdTest', scope],
+      ['symptom', scope],
+      ['reminder', scope],
+      ['patient', { messageCount: 1 }],
+    ]);
+  });
+
+  it('queues no tombstone for a record that is not on the phone', () => {
+    store.runTransaction((writer) => writer.deleteRecord('session', 'unknown'));
+
+    expect(listEntries()).toEqual([]);
+  });
+
+  it('merges a form with a diagnosis that arrived while it was open', () => {
     store.runTransaction((writer) => {
-      writer.updateRecord('session', session.id, { comment: 'Tired' });
-      writer.deleteRecord('patient', patient.id);
+      writer.saveLocalCopy('patient', { ...patient, diagnoses: ['copd'] });
+      writer.saveEdit('patient', patient.id, { base: patient, edited: { diagnoses: ['ipf'] } });
     });
 
-    expect(
-      findOutboxEntry(store.database, { recordType: 'session', recordId: session.id }),
-    ).toMatchObject({ operation: 'delete' });
+    expect(findRecord(store.database, 'patient', patient.id)?.diagnoses).toEqual(['copd', 'ipf']);
+  });
+
+  it('lists a value that arrived while a form was open, and that the form overwrites', () => {
+    store.runTransaction((writer) => {
+      writer.saveLocalCopy('patient', { ...patient, weightKg: 68 });
+      writer.saveEdit('patient', patient.id, { base: patient, edited: { weightKg: 70 } });
+    });
+
+    expect(listSyncNotices(store.database)).toMatchObject([
+      { overwrittenValue: { field: 'weightKg', lostValue: 68, keptValue: 70 } },
+    ]);
   });
 
   it('refuses to update a deleted record', () => {

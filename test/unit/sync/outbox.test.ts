@@ -1,7 +1,9 @@
 import type { LocalStore } from '@/src/lib/database/local-store';
 import { deleteOutboxEntry } from '@/src/lib/database/outbox-entries';
 import { findRecord } from '@/src/lib/database/record-rows';
-import { applyServerCopy, applyTombstone } from '@/src/modules/sync/apply-server-copy';
+import { deletedPatients } from '@/src/lib/database/tables';
+import { applyServerCopy } from '@/src/modules/sync/apply-server-copy';
+import { applyTombstone } from '@/src/modules/sync/apply-tombstone';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
 import {
   deleteEntries,
@@ -13,6 +15,7 @@ import {
   resetBackoff,
 } from '@/src/modules/sync/outbox-repository';
 import { findNextBatch } from '@/src/modules/sync/upload-batch';
+import { createTombstone } from '@/src/records/server-documents';
 import { buildAccountRecords } from '@/test/builders/account-records';
 import { buildBdPair } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
@@ -48,6 +51,7 @@ it('uploads a patient before their session, even when the patient was edited lat
 
 it("uploads a session's move before the deletion of its former patient", () => {
   store.runTransaction((writer) => {
+    writer.saveLocalCopy('patient', patient);
     writer.saveLocalCopy('session', buildSession());
     writer.updateRecord('session', 'session-1', { patientId: 'patient-2' });
     writer.deleteRecord('patient', patient.id);
@@ -72,7 +76,7 @@ it('keeps a session in progress on the phone, and counts it as unsynced but not 
   });
 });
 
-it('leaves a large report for a batch of its own', () => {
+it('puts a report above MAX_BATCH_BYTE_COUNT in a separate batch', () => {
   const { report, reportChunk } = buildAccountRecords();
   store.runTransaction((writer) => {
     writer.saveRecord('patient', patient);
@@ -110,16 +114,26 @@ describe('an open bronchodilator test', () => {
     });
   });
 
-  it('stays on the phone with its completed pre session', () => {
-    expect(listDueTypes()).toEqual([]);
+  it('uploads with its completed pre session', () => {
+    expect(listDueTypes()).toEqual(['session', 'bdTest']);
   });
 
-  it('uploads once it is closed', () => {
+  it("keeps a reopened pre session in progress when the server's completed copy arrives", () => {
+    store.runTransaction((writer) => {
+      deleteEntries(writer, listDue());
+      writer.updateRecord('session', bdTest.preId, { status: 'in_progress' });
+      applyServerCopy(writer, 'session', pre.session);
+    });
+
+    expect(findRecord(store.database, 'session', bdTest.preId)?.status).toBe('in_progress');
+  });
+
+  it('is held while its pre session is in progress', () => {
     store.runTransaction((writer) =>
-      writer.updateRecord('bdTest', bdTest.id, { closedAt: '2026-06-01T10:00:00.000Z' }),
+      writer.updateRecord('session', bdTest.preId, { status: 'in_progress' }),
     );
 
-    expect(listDueTypes()).toEqual(['session', 'bdTest']);
+    expect(listDueTypes()).toEqual([]);
   });
 
   it('keeps its sessions local while its own record is queued', () => {
@@ -128,14 +142,58 @@ describe('an open bronchodilator test', () => {
 
     expect(getSyncState(store.database, key)).toBe('local');
   });
+});
 
-  it('survives the deletion of its patient on another device', () => {
+it('uploads a report only after the acknowledgement of its session', () => {
+  const { session, report } = buildAccountRecords();
+  store.runTransaction((writer) => {
+    writer.saveRecord('session', session);
+    writer.saveRecord('report', report);
+  });
+  expect(listDueTypes()).toEqual(['session']);
+
+  store.runTransaction((writer) => deleteEntries(writer, listDue()));
+
+  expect(listDueTypes()).toEqual(['report']);
+});
+
+describe("a patient's tombstone", () => {
+  beforeEach(() => {
+    store.runTransaction((writer) => {
+      writer.saveLocalCopy('patient', patient);
+      writer.saveLocalCopy('session', buildSession());
+    });
+  });
+
+  function applyPatientTombstone(isSwept: boolean) {
     store.runTransaction((writer) =>
-      applyTombstone(writer, { recordType: 'patient', recordId: patient.id }),
+      applyTombstone(writer, 'patient', { ...createTombstone(patient), isSwept }),
+    );
+  }
+
+  it('deletes no session before it is swept', () => {
+    applyPatientTombstone(false);
+
+    expect(findRecord(store.database, 'session', 'session-1')).not.toBeNull();
+  });
+
+  it('keeps an unsynced session, and holds its upload', () => {
+    store.runTransaction((writer) =>
+      writer.saveRecord('session', buildSession({ id: 'unsynced' })),
     );
 
-    expect(findRecord(store.database, 'bdTest', bdTest.id)).toEqual(bdTest);
-    expect(findRecord(store.database, 'session', bdTest.preId)).toEqual(pre.session);
+    applyPatientTombstone(true);
+
+    expect(getOutboxSummary(store.database)).toMatchObject({
+      unsyncedSessionCount: 1,
+      waitingCount: 0,
+    });
+  });
+
+  it("erases the patient's details once it is swept and no record remains", () => {
+    applyPatientTombstone(true);
+
+    expect(store.database.select().from(deletedPatients).all()).toMatchObject([{ record: null }]);
   });
 });
 

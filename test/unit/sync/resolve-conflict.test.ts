@@ -1,47 +1,54 @@
 import { resolveConflict } from '@/src/modules/sync/resolve-conflict';
-import { buildClinician } from '@/test/builders/clinician-builder';
 import { buildReminder } from '@/test/builders/reminder-builder';
+import { buildSession } from '@/test/builders/session-builder';
 
-const server = buildReminder({
+const base = buildReminder({
+  days: [1, 2],
   updatedAt: '2026-06-01T09:00:00.000Z',
   deliveryState: 'delivered',
   deliveryUpdatedAt: '2026-06-01T09:00:00.000Z',
 });
 
-it('never takes a server-only field from the phone', () => {
-  const local = { ...server, active: false, deliveryState: null };
+it('ignores an edit of a server-only field', () => {
+  const edited = { active: false, deliveryState: null };
 
-  const merged = resolveConflict('reminder', {
-    local,
-    server,
-    changedFields: ['active', 'deliveryState'],
-  });
+  const { merged } = resolveConflict('reminder', { base, edited, current: base });
 
   expect(merged).toMatchObject({ active: false, deliveryState: 'delivered' });
 });
 
-it('keeps the server copy when a reset phone queues its sign-up profile again', () => {
-  const profile = buildClinician({ clinicName: 'Riverside' });
-
-  const merged = resolveConflict('clinician', {
-    local: buildClinician({ role: null }),
-    server: profile,
-    changedFields: [],
+it('overwrites the days of a reminder when both removals would leave none', () => {
+  const outcome = resolveConflict('reminder', {
+    base,
+    edited: { days: [1] },
+    current: { ...base, days: [2] },
   });
 
-  expect(merged).toEqual(profile);
+  expect(outcome).toMatchObject({
+    merged: { days: [1] },
+    overwrittenValues: [{ field: 'days', lostValue: [2] }],
+  });
 });
 
-describe('an edit from a phone whose clock is slow', () => {
-  const local = { ...server, active: false, updatedAt: '2026-06-01T08:00:00.000Z' };
-  const changedFields = ['active', 'updatedAt'];
-  const merged = resolveConflict('reminder', { local, server, changedFields });
+it("keeps the server's new patientId against a merge of the former patient", () => {
+  const { merged } = resolveConflict('session', {
+    base: { patientId: 'duplicate' },
+    edited: { patientId: 'merge-target' },
+    current: buildSession({ patientId: 'other-person' }),
+  });
 
-  it('still gets a later updatedAt', () => {
+  expect(merged.patientId).toBe('other-person');
+});
+
+describe('an edit with an earlier updatedAt than the server copy', () => {
+  const edited = { active: false, updatedAt: '2026-06-01T08:00:00.000Z' };
+  const { merged } = resolveConflict('reminder', { base, edited, current: base });
+
+  it('increases updatedAt by 1 ms', () => {
     expect(merged.updatedAt).toBe('2026-06-01T09:00:00.001Z');
   });
 
   it('changes nothing when it is uploaded again', () => {
-    expect(resolveConflict('reminder', { local, server: merged, changedFields })).toEqual(merged);
+    expect(resolveConflict('reminder', { base, edited, current: merged }).merged).toEqual(merged);
   });
 });

@@ -12,7 +12,7 @@ import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 
 type DropRequestButtonProps = { deletion: PendingDeletion; onDropped: () => void };
 
-/** After a lost acknowledgement the account is gone, and no sign-in can confirm the request. */
+/** For a clinician who cannot sign in to send the request. */
 export function DropRequestButton({ deletion, onDropped }: DropRequestButtonProps): ReactElement {
   const { t } = useTranslation(['sync', 'auth']);
   const { secureStorage } = useServices();

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DropRequestButton } from '@/src/modules/account-deletion/components/DropRequestButton';
-import type { PendingDeletion } from '@/src/modules/account-deletion/pending-deletions';
 import {
   useDeletionProgress,
+  type DeletionScreenProps,
   type DeletionStatus,
 } from '@/src/modules/account-deletion/use-deletion-progress';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
@@ -22,15 +22,14 @@ const STATUS_TONES: Record<DeletionStatus, Tone> = {
   sent: 'success',
 };
 
-type DeletionProgressScreenProps = { deletion: PendingDeletion; onContinue: () => void };
-
 /** It has no exit while the request can still be sent: another sign-in would replace its user. */
 export function DeletionProgressScreen({
   deletion,
+  databaseOwner,
   onContinue,
-}: DeletionProgressScreenProps): ReactElement {
+}: DeletionScreenProps): ReactElement {
   const { t } = useTranslation(['sync', 'common']);
-  const { status, retryErase } = useDeletionProgress(deletion);
+  const { status, retryErase } = useDeletionProgress(deletion, databaseOwner);
 
   return (
     <BrandLayout title={t('deletionProgress.title')} subtitle={deletion.email}>

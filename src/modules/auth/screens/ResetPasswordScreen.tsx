@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { sendPasswordResetEmail } from 'firebase/auth';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { requestPasswordReset } from '@/src/lib/firebase/request-password-reset';
 import type { AuthScreenProps } from '@/src/modules/auth/auth-routes';
 import { AccountEmailField } from '@/src/modules/auth/components/AccountEmailField';
 import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
@@ -25,7 +25,7 @@ export function ResetPasswordScreen({
     defaultValues: { email: route.params.email },
   });
   const request = useMutation({
-    mutationFn: (email: string) => sendPasswordResetEmail(auth, email),
+    mutationFn: (email: string) => requestPasswordReset(auth, email),
   });
 
   return (

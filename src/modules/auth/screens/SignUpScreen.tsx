@@ -12,6 +12,7 @@ import { AuthNotice } from '@/src/modules/auth/components/AuthNotice';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
 import { LICENCE_NO_MAX_LENGTH, PROFESSIONS } from '@/src/records/clinician';
 import { BrandLayout } from '@/src/shared/branding/BrandLayout';
+import { PrivacyPolicyLink } from '@/src/shared/branding/PrivacyPolicyLink';
 import {
   buildChoiceSchema,
   buildEmailSchema,
@@ -98,6 +99,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>): ReactEl
         isBusy={signUp.isPending}
         onPress={handleSubmit((values) => signUp.mutate(values))}
       />
+      <PrivacyPolicyLink />
     </BrandLayout>
   );
 }

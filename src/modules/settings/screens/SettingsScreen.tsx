@@ -6,6 +6,7 @@ import { APP_VERSION } from '@/src/config/app-version';
 import { AccountCard } from '@/src/modules/settings/components/AccountCard';
 import { MeasurementSettings } from '@/src/modules/settings/components/MeasurementSettings';
 import { SignOutButton } from '@/src/modules/sync/components/SignOutButton';
+import { PrivacyPolicyLink } from '@/src/shared/branding/PrivacyPolicyLink';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { DividedCard } from '@/src/shared/ui/DividedCard';
 import { IconSquare } from '@/src/shared/ui/IconSquare';
@@ -70,6 +71,7 @@ export function SettingsScreen(): ReactElement {
         </DividedCard>
       </Section>
       <SignOutButton />
+      <PrivacyPolicyLink />
       <Typography variant="caption" align="center">
         {t('version', { version: APP_VERSION })}
       </Typography>

@@ -2,21 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAccount } from '@/src/modules/auth/account-context';
 import { useAccountActions } from '@/src/modules/auth/use-stored-account';
-import { isRestoredPreference } from '@/src/modules/sync/pull-cursor';
+import { lastSyncedAtPreference } from '@/src/modules/sync/pull-cursor';
 import { useSyncEngine } from '@/src/modules/sync/SyncProvider';
+import { useIsRestored } from '@/src/modules/sync/use-is-restored';
 import { useSyncSummary } from '@/src/modules/sync/use-sync-summary';
+import { formatDateTime } from '@/src/shared/format/dates';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { Banner } from '@/src/shared/ui/Banner';
 
-function SignedOutBanner(): ReactElement {
+function SignedOutBanner({ message }: { message: string }): ReactElement {
   const { t } = useTranslation(['sync', 'auth']);
   const signOut = useMutation({ mutationFn: useAccountActions().signOutAccount });
   return (
     <Banner
       tone="warning"
-      message={t(signOut.isError ? 'auth:failure.unknown' : 'banner.signedOut')}
+      message={signOut.isError ? t('auth:failure.unknown') : message}
       action={{
         label: t('banner.signInAgain'),
         onPress: signOut.mutate,
@@ -26,19 +27,22 @@ function SignedOutBanner(): ReactElement {
   );
 }
 
-function RestoreBanner(): ReactElement | null {
+/** States how current this phone's records are. */
+function useFreshnessText(): string {
   const { t } = useTranslation('sync');
-  const isRestored = usePreference(isRestoredPreference);
-  const isNewAccount = useAccount().signUpProfile !== null;
-  if (isRestored || isNewAccount) return null;
-  return <Banner icon="cloud-download" message={t('banner.restoring')} />;
+  const lastSyncedAt = usePreference(lastSyncedAtPreference);
+  if (!useIsRestored()) return t('banner.incomplete');
+  return lastSyncedAt ? t('banner.lastSynced', { time: formatDateTime(lastSyncedAt) }) : '';
 }
 
-/** Says why this phone and the server differ. Renders nothing during a routine sync. */
+/** Shows the reason that this phone and the server differ. Renders nothing during a routine sync. */
 export function ConnectionBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const { status, waitingCount, failedCount } = useSyncSummary();
+  const isRestored = useIsRestored();
+  const freshnessText = useFreshnessText();
   const retryAction = { label: t('banner.retryNow'), onPress: useSyncEngine().restartSync };
+  const appendFreshness = (message: string): string => `${message} ${freshnessText}`.trim();
 
   switch (status) {
     case 'offline':
@@ -46,24 +50,29 @@ export function ConnectionBanner(): ReactElement | null {
         <Banner
           tone="neutral"
           icon="cloud-off"
-          message={t('banner.offline', { count: waitingCount })}
+          message={appendFreshness(t('banner.offline', { count: waitingCount }))}
         />
       );
     case 'signedOut':
-      return <SignedOutBanner />;
+      return <SignedOutBanner message={appendFreshness(t('banner.signedOut'))} />;
     case 'uploadFailed':
       return (
         <Banner
           tone="danger"
-          message={t('banner.uploadFailed', { count: failedCount })}
+          message={appendFreshness(t('banner.uploadFailed', { count: failedCount }))}
           action={retryAction}
         />
       );
     case 'pullFailed':
-      return <Banner tone="warning" message={t('banner.pullFailed')} action={retryAction} />;
-    case 'pulling':
-      return <RestoreBanner />;
+      return (
+        <Banner
+          tone="warning"
+          message={appendFreshness(t('banner.pullFailed'))}
+          action={retryAction}
+        />
+      );
     default:
-      return null;
+      if (isRestored) return null;
+      return <Banner icon="cloud-download" message={appendFreshness(t('banner.restoring'))} />;
   }
 }

@@ -10,16 +10,13 @@ import { Banner } from '@/src/shared/ui/Banner';
 function ProblemBanner(): ReactElement | null {
   const { t } = useTranslation('sync');
   const navigation = useNavigation<RootNavigation>();
-  const problems = useSyncProblems();
-  const problemKind = (['orphanedSessions', 'duplicatePatients', 'malformedPaths'] as const).find(
-    (kind) => problems[kind].length > 0,
-  );
+  const { mostUrgent } = useSyncProblems();
 
-  if (problemKind === undefined) return null;
+  if (mostUrgent === undefined) return null;
   return (
     <Banner
       tone="warning"
-      message={t(`banner.${problemKind}`, { count: problems[problemKind].length })}
+      message={t(`banner.${mostUrgent.kind}`, { count: mostUrgent.count })}
       action={{ label: t('banner.review'), onPress: () => navigation.navigate('SyncProblems') }}
     />
   );

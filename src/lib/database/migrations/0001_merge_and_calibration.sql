@@ -7,6 +7,20 @@ CREATE TABLE `calibration_checks` (
 );
 --> statement-breakpoint
 CREATE INDEX `calibration_checks_by_device` ON `calibration_checks` (`deviceSerial`,`checkedAt`);--> statement-breakpoint
+CREATE TABLE `deleted_patients` (
+	`id` text PRIMARY KEY NOT NULL,
+	`isSwept` integer NOT NULL,
+	`record` text
+);
+--> statement-breakpoint
+CREATE TABLE `sync_notices` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`recordType` text NOT NULL,
+	`recordId` text NOT NULL,
+	`kind` text NOT NULL,
+	`overwrittenValue` text
+);
+--> statement-breakpoint
 PRAGMA foreign_keys=OFF;--> statement-breakpoint
 CREATE TABLE `__new_messages` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -24,4 +38,9 @@ PRAGMA foreign_keys=ON;--> statement-breakpoint
 CREATE INDEX `messages_by_patient` ON `messages` (`patientId`,`sentAt`);--> statement-breakpoint
 CREATE INDEX `messages_by_read_state` ON `messages` (`sender`,`isRead`,`patientId`);--> statement-breakpoint
 ALTER TABLE `bd_tests` ADD `isStartedHere` integer DEFAULT false NOT NULL;--> statement-breakpoint
-UPDATE `bd_tests` SET `isStartedHere` = true WHERE `closedAt` IS NULL;
+ALTER TABLE `outbox` ADD `baseFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `outbox` ADD `sentFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `outbox` ADD `deletionScope` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+UPDATE `bd_tests` SET `isStartedHere` = true WHERE `closedAt` IS NULL;--> statement-breakpoint
+INSERT INTO `deleted_patients` (`id`, `isSwept`) SELECT `recordId`, false FROM `tombstones` WHERE `recordType` = 'patient';--> statement-breakpoint
+DROP TABLE `tombstones`;
