@@ -1,4 +1,5 @@
 export { assignRole } from '@/functions/src/accounts/assign-role';
+export { getAccountStatus } from '@/functions/src/accounts/get-account-status';
 export {
   pushMessage,
   pushReminder,

@@ -10,6 +10,7 @@ import { formatPatientId } from '@/src/modules/patients/patient-labels';
 import { hasDuplicateIdNo } from '@/src/modules/patients/patients-repository';
 import { ReminderSection } from '@/src/modules/reminders/components/ReminderSection';
 import { SymptomLog } from '@/src/modules/symptoms/components/SymptomLog';
+import { LatestSessionsDownload } from '@/src/modules/sync/components/LatestSessionsDownload';
 import { LatestChange } from '@/src/modules/trends/components/LatestChange';
 import { TrendCard } from '@/src/modules/trends/components/TrendCard';
 import { readTestHistory } from '@/src/modules/trends/trends-repository';
@@ -56,6 +57,7 @@ export function PatientDetailScreen({
       <SessionHistory patientId={patientId} />
       <SymptomLog patientId={patientId} />
       <ReminderSection patient={patient} />
+      <LatestSessionsDownload patientId={patientId} />
     </ScreenLayout>
   );
 }

@@ -8,6 +8,7 @@ import {
   PATIENT_PAGE_SIZE,
   type PatientFilter,
 } from '@/src/modules/patients/patients-repository';
+import { useIsRestored } from '@/src/modules/sync/use-is-restored';
 import { usePagedQuery } from '@/src/shared/store/use-paged-query';
 import { spacing } from '@/src/shared/theme/tokens';
 import { Button } from '@/src/shared/ui/Button';
@@ -18,14 +19,15 @@ type EmptyListProps = { filter: PatientFilter; onAdd: () => void };
 type PatientListProps = EmptyListProps & { renderRow: (patientId: string) => ReactElement };
 
 function EmptyList({ filter: { query, studyCode }, onAdd }: EmptyListProps): ReactElement {
-  const { t } = useTranslation('patients');
+  const { t } = useTranslation(['patients', 'sync']);
+  const emptyKey = useIsRestored() ? 'empty' : 'sync:notRestored';
   if (query !== '') {
     const message =
       studyCode === null ? t('noMatch.message') : t('noMatch.studyMessage', { studyCode });
     return <EmptyState icon="search-off" title={t('noMatch.title')} message={message} />;
   }
   return (
-    <EmptyState icon="people" title={t('empty.title')} message={t('empty.message')}>
+    <EmptyState icon="people" title={t(`${emptyKey}.title`)} message={t(`${emptyKey}.message`)}>
       <Button label={t('empty.action')} variant="secondary" onPress={onAdd} />
     </EmptyState>
   );

@@ -11,13 +11,13 @@ import {
 } from '@/src/modules/results/components/CommentField';
 import { DeletedTestView } from '@/src/modules/results/components/DeletedTestView';
 import { DeleteTestButton } from '@/src/modules/results/components/DeleteTestButton';
-import { DownloadState } from '@/src/modules/results/components/DownloadState';
 import { HistoryCard } from '@/src/modules/results/components/HistoryCard';
 import {
   DetailsMismatchBanner,
   RecalculationBanner,
 } from '@/src/modules/results/components/OutdatedBanners';
 import { PatientScreenLayout } from '@/src/modules/results/components/PatientScreenLayout';
+import { StoredResultSummary } from '@/src/modules/results/components/StoredResultSummary';
 import { TestDetailsCard } from '@/src/modules/results/components/TestDetailsCard';
 import { UnfinishedTestView } from '@/src/modules/results/components/UnfinishedTestView';
 import { useHasActiveReport } from '@/src/modules/results/use-has-active-report';
@@ -55,7 +55,7 @@ function EndedTestLayout({
   if (details === null) {
     return (
       <PatientScreenLayout {...headerProps}>
-        <DownloadState sessionId={sessionId} />
+        <StoredResultSummary session={session} />
       </PatientScreenLayout>
     );
   }
