@@ -113,7 +113,7 @@ it('marks a refused session as an error without blocking the next one', async ()
 
 it('does not upload a message after a failed one to the same patient', async () => {
   const patientId = registerPatient(phone).id;
-  const messages = ['', 'Second'].map((text) => buildMessage({ ownerId, patientId, text }));
+  const messages = ['another-owner', ownerId].map((id) => buildMessage({ ownerId: id, patientId }));
   phone.store.runTransaction((writer) =>
     messages.forEach((message) => writer.saveRecord('message', message)),
   );

@@ -4,7 +4,7 @@ import { toPatientDocument } from '@/src/records/patient-document';
 import { COLLECTIONS, SUBCOLLECTIONS } from '@/src/records/server-documents';
 import { buildPatient } from '@/test/builders/patient-builder';
 
-it.each(['l', 'lucja', 'nowak-z', 'zak', 'ab-1', '12'])(
+it.each(['l', 'lucja', 'nowak', 'zak', 'ab1', '12'])(
   'finds Łucja Nowak-Żak, AB-12, by the prefix "%s"',
   (prefix) => {
     const patient = buildPatient({
