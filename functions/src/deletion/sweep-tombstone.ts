@@ -4,7 +4,7 @@ import {
   type DeletionOptions,
 } from '@/functions/src/deletion/companion-deadline';
 import { deleteDocuments, drainQuery } from '@/functions/src/deletion/delete-documents';
-import { hasLiveRecords } from '@/functions/src/deletion/restore-patient';
+import { hasLiveRecords, hasUnseenData } from '@/functions/src/deletion/restore-patient';
 import { firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
 import {
@@ -42,7 +42,8 @@ function finishSweep(path: string, collectionPaths: string[], update: object): P
 /** Never deletes a test, symptom or reminder: each has a tombstone of its own. */
 async function sweepPatient(tombstone: Tombstone, options: DeletionOptions): Promise<void> {
   const { id: patientId, ownerId } = tombstone;
-  if (await hasLiveRecords(tombstone)) return;
+  // The patient's trigger restores a patient with unseen data. It no longer runs once isOverdue.
+  if (await (options.isOverdue ? hasLiveRecords(tombstone) : hasUnseenData(tombstone))) return;
   await requestCompanionDeletion({ ownerId, patientId }, options);
   for (const path of [getMessagesPath(patientId), EVENT_RECEIPTS_COLLECTION]) {
     await deleteDocuments(firestore.collection(path).where('patientId', '==', patientId));
@@ -93,5 +94,5 @@ export async function sweepTombstone(
     await snapshot.ref.update({ isSwept: null });
     throw new TypeError(`ownerId of ${snapshot.ref.path} must be a string, received ${ownerId}`);
   }
-  await SWEEPS[parentType](createTombstone({ id, ownerId }), options);
+  await SWEEPS[parentType]({ ...(snapshot.data() as Tombstone), id }, options);
 }

@@ -1,5 +1,10 @@
 import { findRecord } from '@/src/lib/database/record-rows';
-import { findSessionBdTest, findTestDetails, listPairedSessionIds, recalculateVerdict } from '@/src/modules/sessions/session-pairs';
+import {
+  findSessionBdTest,
+  findTestDetails,
+  listPairedSessionIds,
+  recalculateVerdict,
+} from '@/src/modules/sessions/session-pairs';
 import { downloadSession } from '@/src/modules/sync/download-session';
 import type { SyncClient } from '@/src/modules/sync/sync-client';
 

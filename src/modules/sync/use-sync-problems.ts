@@ -1,4 +1,5 @@
 import type { SyncNotice } from '@/src/lib/database/sync-notices';
+import { listFailedReports } from '@/src/modules/reports/failed-reports';
 import { listOrphanGroups, type OrphanGroup } from '@/src/modules/sync/orphans-repository';
 import {
   listDuplicatePairs,
@@ -18,14 +19,16 @@ type SyncProblems = {
 
 type ProblemCount = { kind: keyof SyncProblems | 'failedReports'; count: number };
 
-/** What a retry cannot resolve. mostUrgent is undefined when there is no problem. */
+/** The problems that need the clinician's action. mostUrgent is undefined when there is no problem. */
 export function useSyncProblems(): SyncProblems & { mostUrgent: ProblemCount | undefined } {
   const orphanGroups = useLocalQuery(listOrphanGroups);
+  const failedReports = useLocalQuery(listFailedReports);
   const duplicatePairs = useLocalQuery(listDuplicatePairs);
   const notices = useLocalQuery(listSyncNotices);
   const malformedPaths = usePreference(malformedPathsPreference);
   const problemCounts: ProblemCount[] = [
     { kind: 'orphanGroups', count: orphanGroups.length },
+    { kind: 'failedReports', count: failedReports.length },
     { kind: 'duplicatePairs', count: duplicatePairs.length },
     { kind: 'notices', count: notices.length },
     { kind: 'malformedPaths', count: malformedPaths.length },

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailedReportList } from '@/src/modules/reports/components/FailedReportList';
 import { ConnectionBanner } from '@/src/modules/sync/components/ConnectionBanner';
 import { useSyncProblems } from '@/src/modules/sync/use-sync-problems';
 import { DuplicatePairCard } from '@/src/modules/sync-problems/components/DuplicatePairCard';
@@ -32,6 +33,7 @@ export function SyncProblemsScreen(): ReactElement {
           ))}
         </Section>
       )}
+      <FailedReportList />
       {duplicatePairs.length > 0 && (
         <Section title={t('duplicates.title')} description={t('duplicates.description')}>
           {duplicatePairs.map((pair) => (

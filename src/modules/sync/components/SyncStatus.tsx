@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSyncProblems } from '@/src/modules/sync/use-sync-problems';
 import { useSyncSummary, type OverallStatus } from '@/src/modules/sync/use-sync-summary';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 
-const STATUS_ICONS: Record<OverallStatus, IconName> = {
+const STATUS_ICONS: Record<OverallStatus | 'needsReview', IconName> = {
   offline: 'cloud-off',
   signedOut: 'sync-disabled',
   uploadFailed: 'sync-problem',
@@ -14,12 +15,15 @@ const STATUS_ICONS: Record<OverallStatus, IconName> = {
   waiting: 'cloud-upload',
   pulling: 'sync',
   unfinished: 'smartphone',
+  needsReview: 'sync-problem',
   synced: 'cloud-done',
 };
 
 export function SyncStatus(): ReactElement {
   const { t } = useTranslation('sync');
-  const { status, waitingCount, unsyncedSessionCount } = useSyncSummary();
+  const { status: syncStatus, waitingCount, unsyncedSessionCount } = useSyncSummary();
+  const { mostUrgent } = useSyncProblems();
+  const status = syncStatus === 'synced' && mostUrgent ? 'needsReview' : syncStatus;
   return (
     <Row gap="tiny">
       <Icon name={STATUS_ICONS[status]} size="small" color="textSecondary" />
