@@ -5,13 +5,14 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { createBleDeviceLink } from '@/src/lib/bluetooth/ble-device-link';
 import { sqlcipherDriver } from '@/src/lib/database/sqlcipher-driver';
-import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
 import { createFirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
 import { createSystemNotifications } from '@/src/lib/notifications/system-notifications';
 import { nativeReportFiles } from '@/src/lib/report-files/native-report-files';
 import { keychainStorage } from '@/src/lib/secure-storage/keychain-storage';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { Services } from '@/src/shared/services/services';
+import { NativeDatePicker } from '@/src/shared/ui/NativeDatePicker';
 
 export function createNativeServices(
   firebaseOptions: FirebaseOptions,
@@ -26,7 +27,9 @@ export function createNativeServices(
     secureStorage: keychainStorage,
     network: createSystemNetworkMonitor(),
     reportFiles: nativeReportFiles,
-    notifications: createSystemNotifications(),
+    notifications: createSystemNotifications(
+      getTranslator('bronchodilator')('notification.channel'),
+    ),
     DatePicker: NativeDatePicker,
     openSystemSettings: openSettings,
   };

@@ -3,9 +3,9 @@ import '@/src/shared/i18n/i18n';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { NativeDatePicker } from '@/src/lib/date-picker/NativeDatePicker';
 import { DatePickerContext, type DatePickerProps } from '@/src/shared/ui/date-picker-context';
 import { DateField } from '@/src/shared/ui/DateField';
+import { NativeDatePicker } from '@/src/shared/ui/NativeDatePicker';
 
 const mockOpenDialog = jest.fn();
 

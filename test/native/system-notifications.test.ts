@@ -48,7 +48,7 @@ beforeEach(() => {
 it('schedules a notification at its instant', async () => {
   const notification = buildNotification('first');
 
-  await createSystemNotifications().replaceAll([notification]);
+  await createSystemNotifications('Wait').replaceAll([notification]);
 
   expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
     identifier: 'first',
@@ -58,14 +58,14 @@ it('schedules a notification at its instant', async () => {
 });
 
 it('creates the channel on Android only', async () => {
-  await createSystemNotifications().replaceAll([buildNotification('first')]);
+  await createSystemNotifications('Wait').replaceAll([buildNotification('first')]);
 
   const channelIds = library.setNotificationChannelAsync.mock.calls.map(([id]) => id);
   expect(channelIds).toEqual(Platform.OS === 'android' ? ['bronchodilator-wait'] : []);
 });
 
 it('shows a notification while the app is in the foreground', async () => {
-  createSystemNotifications();
+  createSystemNotifications('Wait');
 
   const [{ handleNotification }] = library.setNotificationHandler.mock.calls[0];
 
@@ -73,13 +73,13 @@ it('shows a notification while the app is in the foreground', async () => {
 });
 
 it('does not repeat a notification whose instant has passed', async () => {
-  await createSystemNotifications().replaceAll([buildNotification('first', -1000)]);
+  await createSystemNotifications('Wait').replaceAll([buildNotification('first', -1000)]);
 
   expect(library.scheduleNotificationAsync).not.toHaveBeenCalled();
 });
 
 it('cancels only the notification that is no longer listed', async () => {
-  const { replaceAll } = createSystemNotifications();
+  const { replaceAll } = createSystemNotifications('Wait');
   await replaceAll([buildNotification('first'), buildNotification('second')]);
 
   await replaceAll([buildNotification('second')]);
@@ -90,13 +90,13 @@ it('cancels only the notification that is no longer listed', async () => {
 it('dismisses a delivered notification on cancelAll', async () => {
   library.getPresentedNotificationsAsync.mockResolvedValue([{ request: { identifier: 'first' } }]);
 
-  await createSystemNotifications().cancelAll();
+  await createSystemNotifications('Wait').cancelAll();
 
   expect(library.dismissNotificationAsync).toHaveBeenCalledWith('first');
 });
 
 it('cancels a notification that was still being scheduled', async () => {
-  const { replaceAll, cancelAll } = createSystemNotifications();
+  const { replaceAll, cancelAll } = createSystemNotifications('Wait');
 
   await Promise.all([replaceAll([buildNotification('first')]), cancelAll()]);
 
@@ -104,13 +104,13 @@ it('cancels a notification that was still being scheduled', async () => {
 });
 
 it('does not ask for permission before the first notification', async () => {
-  await createSystemNotifications().replaceAll([]);
+  await createSystemNotifications('Wait').replaceAll([]);
 
   expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('does not ask again after a denial', async () => {
-  const { replaceAll } = createSystemNotifications();
+  const { replaceAll } = createSystemNotifications('Wait');
 
   await replaceAll([buildNotification('first')]);
   await replaceAll([buildNotification('second')]);
@@ -121,7 +121,7 @@ it('does not ask again after a denial', async () => {
 it('resolves when the system refuses to schedule', async () => {
   library.scheduleNotificationAsync.mockRejectedValue(createSystemError());
 
-  const replacement = createSystemNotifications().replaceAll([buildNotification('first')]);
+  const replacement = createSystemNotifications('Wait').replaceAll([buildNotification('first')]);
 
   await expect(replacement).resolves.toBeUndefined();
 });
@@ -130,7 +130,7 @@ describe('requestExactAlarms', () => {
   function createNotificationsOn(os: typeof Platform.OS, version: number) {
     jest.replaceProperty(Platform, 'OS', os);
     jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
-    return createSystemNotifications();
+    return createSystemNotifications('Wait');
   }
 
   beforeEach(() => {

@@ -1,3 +1,4 @@
+import { isAfterBronchodilator } from '@/src/clinical/bronchodilator/withholding';
 import { isLowGrade } from '@/src/clinical/interpretation/interpret-spirometry';
 import {
   calculateReference,
@@ -52,7 +53,7 @@ function buildResult(measurement: Measurement, equationSet: EquationSet): TrendR
     pctPred: reference?.pctPred ?? null,
     grade,
     isLowGrade: isLowGrade(grade),
-    isPostBronchodilator: session.type === 'bd_post',
+    isPostBronchodilator: isAfterBronchodilator(session),
     isUnsupervised: !session.isSupervised,
   };
 }

@@ -1,5 +1,6 @@
 import { subYears } from 'date-fns/subYears';
 
+import { isAfterBronchodilator } from '@/src/clinical/bronchodilator/withholding';
 import { toMillilitres } from '@/src/clinical/signal/units';
 import {
   assessFev1Change,
@@ -41,10 +42,6 @@ export type ParameterChange = {
   /** Null when no criterion applies. */
   criterion: ChangeCriterion | null;
 };
-
-function isAfterBronchodilator({ type }: Session): boolean {
-  return type === 'bd_post';
-}
 
 function listComparable(sessions: readonly Session[], parameter: ChangeParameter): Measurement[] {
   return listMeasurements(sessions, parameter).filter(

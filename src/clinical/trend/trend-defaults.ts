@@ -1,3 +1,4 @@
+import { isAfterBronchodilator } from '@/src/clinical/bronchodilator/withholding';
 import type { TrendSelection } from '@/src/clinical/trend/build-trend';
 import { listMeasurements } from '@/src/clinical/trend/measurements';
 import { getPeriodStart, type TrendPeriod } from '@/src/clinical/trend/trend-period';
@@ -22,7 +23,7 @@ export function selectInitialTrend(
 ): TrendSelection {
   const parameter = selectLeadingParameter(diagnoses);
   const lastStartTimes = listMeasurements(sessions, parameter)
-    .filter(({ session }) => session.isSupervised && session.type !== 'bd_post')
+    .filter(({ session }) => session.isSupervised && !isAfterBronchodilator(session))
     .map(({ session }) => session.startedAt)
     .sort()
     .slice(-2);

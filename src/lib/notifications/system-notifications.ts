@@ -17,7 +17,6 @@ import { Platform } from 'react-native';
 import appConfig from '@/app.json';
 import { logError } from '@/src/lib/error-log/error-log';
 import type { LocalNotification, Notifications } from '@/src/lib/notifications/notifications';
-import { getTranslator } from '@/src/shared/i18n/i18n';
 
 const CHANNEL_ID = 'bronchodilator-wait';
 
@@ -34,10 +33,10 @@ async function removeUnlisted(ids: string[]): Promise<void> {
 }
 
 /** Android 13 shows its permission prompt only after a channel exists. */
-async function requestPermission(): Promise<void> {
+async function requestPermission(channelName: string): Promise<void> {
   if (Platform.OS === 'android') {
     await setNotificationChannelAsync(CHANNEL_ID, {
-      name: getTranslator('bronchodilator')('notification.channel'),
+      name: channelName,
       importance: AndroidImportance.HIGH,
     });
   }
@@ -55,7 +54,8 @@ async function scheduleNotification(notification: LocalNotification): Promise<vo
   });
 }
 
-export function createSystemNotifications(): Notifications {
+/** Android's settings show channelName. */
+export function createSystemNotifications(channelName: string): Notifications {
   let queue = Promise.resolve();
   let hasRequestedPermission = false;
   let currentNotifications: readonly LocalNotification[] = [];
@@ -74,7 +74,7 @@ export function createSystemNotifications(): Notifications {
     await removeUnlisted(notifications.map(({ id }) => id));
     if (notifications.length > 0 && !hasRequestedPermission) {
       hasRequestedPermission = true;
-      await requestPermission();
+      await requestPermission(channelName);
     }
     for (const notification of notifications) {
       if (notification.triggerAtMs > Date.now()) await scheduleNotification(notification);

@@ -17,6 +17,7 @@ import { readTestHistory } from '@/src/modules/trends/trends-repository';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { Banner } from '@/src/shared/ui/Banner';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 
@@ -53,10 +54,12 @@ export function PatientDetailScreen({
       <DemographicsCard patient={patient} />
       <OpenBdTestList patientId={patientId} />
       <LatestChange history={history} />
-      <TrendCard patientId={patientId} history={history} />
-      <SessionHistory patientId={patientId} />
-      <SymptomLog patientId={patientId} />
-      <ReminderSection patient={patient} />
+      <DeferredSections>
+        <TrendCard patientId={patientId} history={history} />
+        <SessionHistory patientId={patientId} />
+        <SymptomLog patientId={patientId} />
+        <ReminderSection patient={patient} />
+      </DeferredSections>
       <LatestSessionsDownload patientId={patientId} />
     </ScreenLayout>
   );

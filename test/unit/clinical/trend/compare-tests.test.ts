@@ -60,6 +60,7 @@ describe('compareWithEarlierTests', () => {
     { isSupervised: false },
     { status: 'abandoned' },
     { type: 'bd_post' },
+    { priorDose: { drug: 'Salbutamol', doseMcg: 400, dosedAt: '2026-02-01T09:00:00.000Z' } },
     { fev1Grade: 'D', fvcGrade: 'E' },
   ])('with %j', (overrides) => {
     it('excludes an earlier test', () => {
