@@ -3,6 +3,7 @@ import { createBrowserRouter, Navigate, type DataRouter } from 'react-router';
 import { DeleteAccountPage } from '@/panel/src/account/DeleteAccountPage';
 import { DeletionRequestedPage } from '@/panel/src/account/DeletionRequestedPage';
 import { AuthGate } from '@/panel/src/auth/AuthGate';
+import { ExportPage } from '@/panel/src/export/ExportPage';
 import { NotFoundPage } from '@/panel/src/layout/NotFoundPage';
 import { RecoveryPage } from '@/panel/src/layout/RecoveryPage';
 import { AddPatientPage } from '@/panel/src/patients/AddPatientPage';
@@ -22,6 +23,7 @@ const PAGE_ROUTES = [
   { path: 'patients/:patientId/edit', Component: EditPatientPage },
   { path: 'sessions', Component: RecentSessionsPage },
   { path: 'sessions/:sessionId', Component: SessionPage },
+  { path: 'export', Component: ExportPage },
   { path: 'delete-account', Component: DeleteAccountPage },
   { path: '*', element: <NotFoundPage subject="page" /> },
 ];

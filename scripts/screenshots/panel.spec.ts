@@ -18,7 +18,7 @@ test('the panel of a clinic with patients', async ({ page }) => {
 
   for (const [name, linkName, expectedText] of [
     ['panel-result', 'Forced', 'Mild obstruction'],
-    ['panel-comparison', 'Post-bronchodilator', 'Positive response'],
+    ['panel-comparison', 'Post-bronchodilator', '; significant response'],
     ['panel-oximetry', 'Sit-to-stand', 'Desaturation on exertion'],
     ['panel-patient-form', 'Edit patient', 'Identity'],
   ]) {

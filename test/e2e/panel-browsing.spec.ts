@@ -73,7 +73,7 @@ test('opens the session of an FVC trend point with the keyboard', async () => {
 
 for (const [linkName, heading] of [
   ['Forced', 'Mild obstruction'],
-  ['Post-bronchodilator', 'Positive response'],
+  ['Post-bronchodilator', '; significant response'],
   ['Sit-to-stand', 'Desaturation on exertion'],
   ['Edit patient', 'Identity'],
 ]) {

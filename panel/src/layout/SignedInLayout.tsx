@@ -11,7 +11,7 @@ import { Logo } from '@/panel/src/ui/Logo';
 type SignedInLayoutProps = { email: string | null; onSignOut: () => void };
 
 export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): ReactElement {
-  const { t } = useTranslation(['panel', 'auth']);
+  const { t } = useTranslation(['panel', 'auth', 'export']);
   const { isOffline } = useClinician();
   useScrollRestoration();
   useSearchKeyUpdate();
@@ -26,6 +26,7 @@ export function SignedInLayout({ email, onSignOut }: SignedInLayoutProps): React
             <NavLink to="/sessions" end>
               {t('recent.title')}
             </NavLink>
+            <NavLink to="/export">{t('export:navigation')}</NavLink>
           </nav>
           <div className="row">
             <span className="secondary account-email">{email}</span>

@@ -12,6 +12,7 @@ import { LiveContent } from '@/panel/src/ui/LiveContent';
 import type { Patient } from '@/src/records/patient';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { formatFullName } from '@/src/shared/format/patient-text';
+import { isolateDirection } from '@/src/shared/format/text-direction';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 
 function PatientOverview({ patient }: { patient: Patient }): ReactElement {
@@ -24,7 +25,7 @@ function PatientOverview({ patient }: { patient: Patient }): ReactElement {
     t(`sex.${sex}`),
     t('height', { heightCm }),
     weightKg && t('weight', { weightKg }),
-    email,
+    email && isolateDirection(email),
   ];
 
   return (

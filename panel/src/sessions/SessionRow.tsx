@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link } from 'react-router';
 
@@ -31,7 +31,8 @@ function PatientCell({ patientId }: { patientId: string }): ReactElement {
 
 export function SessionRow({ session, hasPatientCell }: SessionRowProps): ReactElement {
   const { t } = useTranslation('panel');
-  const { title, values, grade } = buildSessionListEntry(session, DEFAULT_UNITS, new Date());
+  const [now] = useState(() => new Date());
+  const { title, values, grade } = buildSessionListEntry(session, DEFAULT_UNITS, now);
 
   return (
     <tr>

@@ -151,3 +151,8 @@ fieldset {
   background: var(--color-card);
   color: var(--color-primary);
 }
+
+progress {
+  width: 100%;
+  accent-color: var(--color-primary);
+}

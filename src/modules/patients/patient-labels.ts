@@ -11,6 +11,6 @@ export function formatPatientId({ patientIdNo }: Patient): string {
 }
 
 /** "58 y" */
-export function formatCurrentAge({ dob }: Patient): string {
-  return translate('age', { years: Math.floor(calculateAgeYears(dob, new Date())) });
+export function formatCurrentAge({ dob }: Patient, now: Date): string {
+  return translate('age', { years: Math.floor(calculateAgeYears(dob, now)) });
 }

@@ -16,14 +16,16 @@ import { Columns } from '@/src/shared/ui/Columns';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function DemographicsCard({ patient }: { patient: Patient }): ReactElement {
   const { t } = useTranslation(['patients', 'results']);
   const navigation = useNavigation<RootNavigation>();
+  const now = useNow();
   const { id: patientId, heightCm, weightKg, diagnoses, studyCode, email } = patient;
   const measurements = [
     t(`sex.${patient.sex}`),
-    formatCurrentAge(patient),
+    formatCurrentAge(patient, now),
     t('height', { heightCm }),
   ];
   if (weightKg !== null) measurements.push(t('weight', { weightKg }));

@@ -3,14 +3,15 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryEntry } from '@/src/modules/patient-overview/history-repository';
+import { FailedEmailBadge } from '@/src/modules/reports/components/FailedEmailBadge';
 import { openSession } from '@/src/modules/sessions/open-session';
 import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
-import { useSyncState } from '@/src/modules/sync/use-sync-state';
 import type { SessionType } from '@/src/records/session';
 import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import type { ListEntryModel } from '@/src/shared/presentation/display-models';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
+import { getOximetryTone } from '@/src/shared/presentation/oximetry/oximetry-conclusion';
 import {
   buildBdTestListEntry,
   buildSessionListEntry,
@@ -33,7 +34,7 @@ const TYPE_ICONS: Record<SessionType, IconName> = {
   oximetry: 'monitor-heart',
 };
 
-type SessionCardProps = { entry: HistoryEntry; units: Units };
+type SessionCardProps = { entry: HistoryEntry; units: Units; now: Date };
 
 /** Values that do not fit beside the title move below it. */
 function EntryHeadline({ title, values }: Pick<ListEntryModel, 'title' | 'values'>): ReactElement {
@@ -52,20 +53,15 @@ function EntryHeadline({ title, values }: Pick<ListEntryModel, 'title' | 'values
   );
 }
 
-/** A pair shows as synced only when both of its sessions are. */
-function PairSyncIcon({ preId, postId }: { preId: string; postId: string }): ReactElement {
-  const isPreSynced = useSyncState('session', preId) === 'synced';
-  return <SyncStateIcon sessionId={isPreSynced ? postId : preId} />;
-}
-
 export function SessionCard({
   entry: { session, bdTest, post },
   units,
+  now,
 }: SessionCardProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const { title, subtitle, grade, values } = bdTest
-    ? buildBdTestListEntry(bdTest, session, post, new Date())
-    : buildSessionListEntry(session, units, new Date());
+    ? buildBdTestListEntry(bdTest, session, post, now)
+    : buildSessionListEntry(session, units, now);
 
   function openEntry(): void {
     if (bdTest === null) openSession(navigation, session);
@@ -76,18 +72,22 @@ export function SessionCard({
     <Card onPress={openEntry} style={styles.card}>
       <Row gap="compact">
         <View style={styles.leading}>
-          {grade ? <GradeBadge grade={grade} /> : <IconSquare icon={TYPE_ICONS[session.type]} />}
+          {grade ? (
+            <GradeBadge grade={grade} />
+          ) : (
+            <IconSquare
+              icon={TYPE_ICONS[session.type]}
+              tone={session.oximetryContext ? getOximetryTone(session) : undefined}
+            />
+          )}
         </View>
         <Stack flex={1} gap="none">
           <EntryHeadline title={title} values={values} />
           <Row justify="space-between">
             <Typography variant="secondary">{subtitle}</Typography>
-            {post ? (
-              <PairSyncIcon preId={session.id} postId={post.id} />
-            ) : (
-              <SyncStateIcon sessionId={session.id} />
-            )}
+            <SyncStateIcon sessionId={session.id} />
           </Row>
+          <FailedEmailBadge sessionId={session.id} />
         </Stack>
       </Row>
     </Card>

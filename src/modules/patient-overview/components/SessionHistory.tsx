@@ -9,10 +9,12 @@ import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useNow } from '@/src/shared/ui/use-now';
 
 export function SessionHistory({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation('patients');
   const units = useUnits();
+  const now = useNow();
   const {
     items: entries,
     hasNextPage,
@@ -27,7 +29,7 @@ export function SessionHistory({ patientId }: { patientId: string }): ReactEleme
         </Card>
       )}
       {entries.map((entry) => (
-        <SessionCard key={entry.session.id} entry={entry} units={units} />
+        <SessionCard key={entry.session.id} entry={entry} units={units} now={now} />
       ))}
       {hasNextPage && (
         <Button label={t('sessions.showMore')} variant="text" onPress={loadNextPage} />

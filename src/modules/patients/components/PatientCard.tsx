@@ -6,6 +6,7 @@ import { formatFullName, formatInitials } from '@/src/shared/format/patient-text
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { Avatar } from '@/src/shared/ui/Avatar';
 import { ListCard } from '@/src/shared/ui/ListCard';
+import { useNow } from '@/src/shared/ui/use-now';
 
 type PatientCardProps = {
   patient: Patient;
@@ -21,8 +22,9 @@ export function PatientCard({
   trailing,
   trailingLabels = [],
 }: PatientCardProps): ReactElement {
+  const now = useNow();
   const title = formatFullName(patient);
-  const subtitle = [formatPatientId(patient), formatCurrentAge(patient)].join(SEPARATOR);
+  const subtitle = [formatPatientId(patient), formatCurrentAge(patient, now)].join(SEPARATOR);
   return (
     <ListCard
       title={title}
