@@ -55,10 +55,10 @@ function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: numbe
 function startPlayback(
   settings: SettingsState,
   connection: FakeConnection,
-  { flowSamplesLps, linkFault, isUnsupported }: Playback,
+  createPlayback: () => Playback,
   listener: FlowListener,
 ): Unsubscribe {
-  const faultIndex = flowSamplesLps.indexOf(Math.max(...flowSamplesLps)) + LINK_FAULT_OFFSET;
+  let playback: Playback | undefined;
   let sampleIndex = 0;
   let isActive = true;
 
@@ -68,10 +68,16 @@ function startPlayback(
   }
 
   function sendPacket(): void {
+    // A stream that stops before its first packet consumes neither a recording nor a fault.
+    playback ??= createPlayback();
+    const { flowSamplesLps, linkFault, isUnsupported } = playback;
     if (isUnsupported) {
       stopPlayback();
       listener.onFailure('unsupported_command');
-    } else if (!linkFault || sampleIndex < faultIndex) {
+    } else if (
+      !linkFault ||
+      sampleIndex < flowSamplesLps.indexOf(Math.max(...flowSamplesLps)) + LINK_FAULT_OFFSET
+    ) {
       const { zeroOffsetLps } = settings.getState();
       listener.onSamples(
         Array.from(
@@ -124,8 +130,8 @@ export function createFakeSpirometer(
     disconnect: connection.disconnect,
     startFlowStream(manoeuvre, listener) {
       stopPlayback?.();
-      const playback = takePlayback(settings, manoeuvre, getNextSeed());
-      stopPlayback = startPlayback(settings, connection, playback, listener);
+      const createPlayback = (): Playback => takePlayback(settings, manoeuvre, getNextSeed());
+      stopPlayback = startPlayback(settings, connection, createPlayback, listener);
       return stopPlayback;
     },
   };

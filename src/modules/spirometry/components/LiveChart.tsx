@@ -18,7 +18,8 @@ import type { Plot } from '@/src/shared/charts/plot';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EndMarker = Animated.createAnimatedComponent(Circle);
 
-const MIN_HEIGHT_PER_WEIGHT = 26;
+const AXIS_LABELS_HEIGHT = 52;
+const MIN_HEIGHT_PER_WEIGHT = 12;
 const END_MARKER_RADIUS = 5;
 
 type CommonProps = { recorder: TrialRecorder; paint: Paint };
@@ -63,7 +64,7 @@ function LiveCurve({
 
 /** Fills its share of the parent's height. It renders again only when the curve outgrows an axis. */
 export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlot }): ReactElement {
-  const minHeight = plot.heightWeight * MIN_HEIGHT_PER_WEIGHT;
+  const minHeight = AXIS_LABELS_HEIGHT + plot.heightWeight * MIN_HEIGHT_PER_WEIGHT;
   const [height, setHeight] = useState(0);
   const [extent, setExtent] = useState(plot.initialExtent);
   const buildChart = useCallback(

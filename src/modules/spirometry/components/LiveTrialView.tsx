@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -55,6 +55,9 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
   const { trialLimit } = definition.assessProgress(state);
   const index = state.trials.length + 1;
   const isDandelion = display === 'dandelion';
+  const [hasDisplaySwitch] = useState(isDandelion);
+  // The display mounts in a later task than the tap that started the trial.
+  const isDisplayMounted = useDeferredValue(true, false);
 
   return (
     <ScreenLayout
@@ -64,7 +67,7 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
       subtitle={identityLine}
       action={
         <Row gap="none">
-          {definition.hasIncentive && (
+          {hasDisplaySwitch && (
             <IconButton
               icon={isDandelion ? 'show-chart' : 'local-florist'}
               label={t(isDandelion ? 'live.showCurves' : 'live.showDandelion')}
@@ -83,11 +86,10 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
       }
     >
       <PromptCard recorder={recorder} hasPlateauMeter={definition.hasPlateauMeter} />
-      {isDandelion ? (
+      {isDisplayMounted && isDandelion && (
         <DandelionScene recorder={recorder} expectedValues={expectedValues} />
-      ) : (
-        <LiveCurves {...props} />
       )}
+      {isDisplayMounted && !isDandelion && <LiveCurves {...props} />}
     </ScreenLayout>
   );
 }

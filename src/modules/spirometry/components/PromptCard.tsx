@@ -14,7 +14,7 @@ import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 
 /** A longer prompt needs smaller text to fit on one line of a window 360 wide. */
-const MAX_LARGE_PROMPT_LENGTH = 18;
+const MAX_LARGE_PROMPT_LENGTH = 17;
 
 type PromptCardProps = { recorder: TrialRecorder; hasPlateauMeter: boolean };
 

@@ -18,8 +18,9 @@ import { buildVolumeTimeChart } from '@/src/shared/charts/volume-time-chart';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 
 /** At 2 L/s per litre, an adult's curve is about as high as it is wide. */
-const REVIEW_CHART_HEIGHT = 280;
+const FLOW_VOLUME_HEIGHT = 280;
 const FULL_LOOP_HEIGHT = 400;
+const VOLUME_TIME_HEIGHT = 200;
 /** The end of a blow is a few pixels of the flow-volume curve and most of the volume-time curve. */
 const END_OF_BLOW_CODES: ErrorCode[] = ['NO_PLATEAU', 'EARLY_TERMINATION', 'LEAK', 'ZERO_FLOW'];
 
@@ -69,7 +70,7 @@ export function createForcedReviewCharts(
       buildChart: (width) =>
         buildFlowVolumeChart({
           width,
-          maxHeight: hasInspiratoryLimb ? FULL_LOOP_HEIGHT : REVIEW_CHART_HEIGHT,
+          maxHeight: hasInspiratoryLimb ? FULL_LOOP_HEIGHT : FLOW_VOLUME_HEIGHT,
           units,
           series,
           hasInspiratoryLimb,
@@ -81,7 +82,7 @@ export function createForcedReviewCharts(
       buildChart: (width) =>
         buildVolumeTimeChart({
           width,
-          height: REVIEW_CHART_HEIGHT,
+          height: VOLUME_TIME_HEIGHT,
           units,
           series,
           predictedFvcL: getPredictedFvcL(session),
