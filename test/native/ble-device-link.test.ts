@@ -236,7 +236,7 @@ describe('an attempt on a spirometer that is switched off', () => {
 });
 
 describe('an unreliable link', () => {
-  it('gives the same volume when, after five reconnects, each packet arrives five times', async () => {
+  it('integrates the same volume when, after five reconnects, each packet arrives five times', async () => {
     const { bluetooth, sendBlow, startTrial } = createFixture();
     for (let reconnectCount = 0; reconnectCount < 5; reconnectCount++) {
       await startTrial();

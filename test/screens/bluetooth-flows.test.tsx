@@ -72,7 +72,7 @@ it.each([
   ['PC-60FW', buildPc60Model],
   ['Nonin', buildNoninModel],
   ['BerryMed', buildBerryMedModel],
-])('a %s gives a result from its advertisement and bytes', async (_, buildModel) => {
+])('a %s produces a result from its advertisement and bytes', async (_, buildModel) => {
   const planNotifications = await startSpotCheck(buildModel());
   const steps = [
     ...planNotifications(15, 97),
@@ -85,7 +85,7 @@ it.each([
   expect(screen.getByText(/for 8 s; the lowest value was 84%/)).toBeVisible();
 });
 
-it('a spirometer gives a result from its advertisement and bytes', async () => {
+it('a spirometer produces a result from its advertisement and bytes', async () => {
   const peripheral = buildSpirometerPeripheral();
   const session = buildSession({ status: 'in_progress', startedAt: new Date().toISOString() });
   const bluetooth = await renderPairedApp(peripheral, {

@@ -31,7 +31,7 @@ describe('Bluetooth access', () => {
     expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('searches on return from settings, although Android reports no change', async () => {
+  it('starts a scan on return from settings, although Android reports no change', async () => {
     const services = createFakeServices();
     services.deviceLink.updateSettings({ adapterState: 'permission_denied' });
     jest.spyOn(services.deviceLink, 'watchAdapterState').mockReturnValue(jest.fn());
@@ -43,7 +43,7 @@ describe('Bluetooth access', () => {
     expect(screen.getByText('Simulated spirometer')).toBeOnTheScreen();
   });
 
-  it('says that Bluetooth is off, and searches once it is turned on', async () => {
+  it('starts a scan when Bluetooth is turned on', async () => {
     const { deviceLink } = await openPairing({ adapterState: 'powered_off' });
     expect(screen.getByText(/Turn on Bluetooth/)).toBeOnTheScreen();
 
@@ -90,7 +90,7 @@ describe('pairing', () => {
     expect(screen.getByText('Calibration check overdue')).toBeOnTheScreen();
   });
 
-  it('says that nothing was found, and finds the device in a second search', async () => {
+  it('finds a device in a second scan after an empty one', async () => {
     const { deviceLink } = await openPairing({ areDevicesInRange: false });
     await advanceTime(10_000);
     deviceLink.updateSettings({ areDevicesInRange: true });
@@ -101,7 +101,7 @@ describe('pairing', () => {
     expect(screen.getByText('Simulated spirometer')).toBeOnTheScreen();
   });
 
-  it('gives the reason for refusing a spot-check oximeter', async () => {
+  it('shows the reason for rejecting a spot-check oximeter', async () => {
     await openPairing({ connectionFailure: 'spot_check_only' });
 
     await pressButton('Connect to Simulated oximeter');
@@ -109,7 +109,7 @@ describe('pairing', () => {
     expect(screen.getByText(/sends single readings only/)).toBeOnTheScreen();
   });
 
-  it('leads back to the screen that opened it', async () => {
+  it('navigates back to the screen that opened it', async () => {
     await pairSpirometer();
 
     await pressButton('Back to the test');
@@ -128,7 +128,7 @@ describe('a paired device', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
-  it('reconnects by itself when it returns to range', async () => {
+  it('reconnects automatically when it returns to range', async () => {
     const { deviceLink } = await pairSpirometer();
     await act(async () => deviceLink.updateSettings({ areDevicesInRange: false }));
     await advanceTime(10_000);
@@ -140,7 +140,7 @@ describe('a paired device', () => {
     expect(screen.getByText('Connected')).toBeOnTheScreen();
   });
 
-  it('stays forgotten after a restart', async () => {
+  it('stays unpaired after Forget and a restart', async () => {
     const { store, unmount } = await pairSpirometer();
     await pressButton('Forget this spirometer');
     await pressButton('Forget');

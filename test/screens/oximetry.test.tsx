@@ -23,7 +23,7 @@ import {
 import { renderApp } from '@/test/screens/support/render-app';
 
 describe('setup', () => {
-  it.each(['29', '301'])('refuses a duration of %s s', async (duration) => {
+  it.each(['29', '301'])('rejects a duration of %s s', async (duration) => {
     await renderSetup();
 
     await typeText('Duration', duration);
@@ -170,7 +170,7 @@ describe('the result', () => {
     expect(screen.getByText(expectedText)).toBeVisible();
   });
 
-  it('goes back to the tabs, not to the setup', async () => {
+  it('navigates back to the tabs, not to the setup', async () => {
     const { navigation } = await renderSetup();
     await pressButton('Start');
     await advanceSeconds(66);
@@ -234,7 +234,7 @@ describe('a failed write', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/continues, but it is not being saved/);
   });
 
-  it('loses nothing after a retry', async () => {
+  it('stores every sample after a retry', async () => {
     setStoreReadOnly(await renderUnsavedRecording(60), false);
 
     await pressButton('Retry saving');
@@ -242,7 +242,7 @@ describe('a failed write', () => {
     expect(screen.getByText('Signal good · 100% valid')).toBeVisible();
   });
 
-  it('makes the screen ask before it closes', async () => {
+  it('requires a confirmation before the screen closes', async () => {
     await renderUnsavedRecording(60);
 
     await pressButton('Close');

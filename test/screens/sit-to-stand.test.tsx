@@ -152,7 +152,7 @@ describe('an exercise that ends early', () => {
 });
 
 describe('the repetitions', () => {
-  it('are asked for before the result', async () => {
+  it('are requested before the result', async () => {
     await renderSitToStand(210);
 
     await enterRepetitions('23');
@@ -188,7 +188,7 @@ describe('the repetitions', () => {
     expect(screen.getByText('23')).toBeVisible();
   });
 
-  it('are refused above 120', async () => {
+  it('are rejected above 120', async () => {
     await renderSitToStand(95);
 
     await enterRepetitions('230');
@@ -196,7 +196,7 @@ describe('the repetitions', () => {
     expect(screen.getByText('Enter a value from 0 to 120.')).toBeVisible();
   });
 
-  it('are not asked for after a stop during the rest', async () => {
+  it('are not requested after a stop during the rest', async () => {
     await renderSitToStand(20);
 
     await pressButton('Stop');

@@ -5,7 +5,7 @@ import { CALIBRATION_STATES, type CalibrationState } from '@/src/records/calibra
 import type { Device } from '@/src/records/device';
 import type { Session } from '@/src/records/session';
 
-/** A device's calendar can be a day ahead of the phone's. A later date shows a wrong clock. */
+/** A device's calendar can be a day ahead of the phone's. A later date is ignored. */
 const TIME_ZONE_TOLERANCE_DAYS = 1;
 
 /** Each date is YYYY-MM-DD. */

@@ -1,4 +1,8 @@
-import { listReadings } from '@/src/clinical/oximetry/classify-sample';
+import {
+  listReadings,
+  listSpo2Percents,
+  SPO2_MIN_VALID_PERCENT,
+} from '@/src/clinical/oximetry/classify-sample';
 import { findLowReading, type LowReading } from '@/src/clinical/oximetry/low-reading';
 import {
   calculateRestingHeartRateBpm,
@@ -117,7 +121,7 @@ export function evaluateOximetry(
   const isReportable = signalQuality.level !== 'insufficient';
   const spo2Percent = isReportable ? summary.spo2Percent : null;
   const readings = listReadings(samples);
-  const valuesPercent = readings.map((reading) => reading.spo2Percent);
+  const valuesPercent = listSpo2Percents(samples);
   const flags = valuesPercent.map((valuePercent) => getTargetFlag(valuePercent, context));
   // A recording that is below 70% throughout has no valid second, but its heart rate was measured.
   const heartRateBpm =
@@ -131,6 +135,8 @@ export function evaluateOximetry(
   const restingHeartRateBpm = calculateRestingHeartRateBpm(restSamples);
   const figures = {
     ...summary,
+    // Unlike summary.belowRangeDurationS, it includes seconds with an invalid heart rate.
+    belowRangeDurationS: valuesPercent.filter((value) => value < SPO2_MIN_VALID_PERCENT).length,
     spo2Percent,
     heartRateBpm: isReportable ? heartRateBpm : null,
     signalQuality,

@@ -1,4 +1,4 @@
-import { hasLowRun, listReadings } from '@/src/clinical/oximetry/classify-sample';
+import { hasLowRun, listSpo2Percents } from '@/src/clinical/oximetry/classify-sample';
 import type { OximetrySample } from '@/src/records/oximetry';
 import type { Spo2Target } from '@/src/records/patient';
 
@@ -18,8 +18,6 @@ export function findLowReading(
     spo2Percent < LOW_READING_LIMITS_PERCENT[spo2Target];
   if (!hasLowRun(samples, LOW_READING_MIN_DURATION_S, isLow)) return null;
 
-  const lowValuesPercent = listReadings(samples)
-    .map(({ spo2Percent }) => spo2Percent)
-    .filter(isLow);
+  const lowValuesPercent = listSpo2Percents(samples).filter(isLow);
   return { lowestSpo2Percent: Math.min(...lowValuesPercent), durationS: lowValuesPercent.length };
 }

@@ -11,7 +11,7 @@ export const START_SIGNAL_DURATION_S = 5;
 
 export type SignalQuality = {
   level: 'good' | 'limited' | 'insufficient';
-  /** The share of the recording with a good signal, readings below 70% included. */
+  /** The percentage of the recording with a good signal, readings below 70% included. */
   goodSignalPercent: number;
 };
 
@@ -26,7 +26,7 @@ export function assessSignalQuality(summary: OximetrySummary): SignalQuality {
   return { level, goodSignalPercent };
 }
 
-/** True when only its length keeps a recording from having a summary. */
+/** True when the signal is good, but shorter than SUMMARY_MIN_DURATION_S. */
 export function isRecordingTooShort({ level, goodSignalPercent }: SignalQuality): boolean {
   return level === 'insufficient' && goodSignalPercent >= GOOD_SIGNAL_MIN_PERCENT;
 }

@@ -1,4 +1,9 @@
-import { getReading, hasLowRun, listReadings } from '@/src/clinical/oximetry/classify-sample';
+import {
+  getSpo2Percent,
+  hasLowRun,
+  listReadings,
+  listSpo2Percents,
+} from '@/src/clinical/oximetry/classify-sample';
 import { calculateMedian } from '@/src/clinical/oximetry/median';
 import { calculateStatistics } from '@/src/clinical/oximetry/summarize-oximetry';
 import {
@@ -43,12 +48,17 @@ export function includesExercise({ exercise }: OximetryContext, durationS: numbe
   return exercise !== null && durationS > exercise.startS;
 }
 
-export function isExerciseShortened({ startS, endS }: Exercise): boolean {
-  return endS - startS < EXERCISE_DURATION_S;
+/** False when the end of the recording, at durationS, shortened the exercise for a technical cause. */
+export function isExerciseEndedByClinician(
+  { exercise, partialReason }: OximetryContext,
+  durationS: number,
+): boolean {
+  if (!exercise || exercise.endS - exercise.startS >= EXERCISE_DURATION_S) return false;
+  return exercise.endS < durationS || partialReason === null || partialReason === 'stopped';
 }
 
 export function calculateBaselinePercent(restSamples: readonly OximetrySample[]): number | null {
-  const valuesPercent = listReadings(restSamples).map(({ spo2Percent }) => spo2Percent);
+  const valuesPercent = listSpo2Percents(restSamples);
   return valuesPercent.length >= BASELINE_MIN_DURATION_S ? calculateMedian(valuesPercent) : null;
 }
 
@@ -62,10 +72,10 @@ function findRecoveryTimeS(
   baselinePercent: number,
   nadirPercent: number,
 ): number | null {
-  const isAtBaseline = (spo2Percent: number | undefined): boolean =>
-    spo2Percent !== undefined &&
+  const isAtBaseline = (spo2Percent: number | null): boolean =>
+    spo2Percent !== null &&
     calculateFallPoints(baselinePercent, spo2Percent) <= RECOVERY_MARGIN_POINTS;
-  const valuesPercent = recoverySamples.map((sample) => getReading(sample)?.spo2Percent);
+  const valuesPercent = recoverySamples.map(getSpo2Percent);
   const nadirIndex = isAtBaseline(nadirPercent) ? -1 : valuesPercent.lastIndexOf(nadirPercent);
   const timeS = valuesPercent.findIndex(
     (value, index) => index > nadirIndex && isAtBaseline(value),
@@ -101,7 +111,7 @@ export function analyzeSitToStand(
   const endS = Math.min(exercise?.endS ?? Infinity, samples.length);
   const laterSamples = samples.slice(startS);
   const laterReadings = listReadings(laterSamples);
-  const spo2Statistics = calculateStatistics(laterReadings.map(({ spo2Percent }) => spo2Percent));
+  const spo2Statistics = calculateStatistics(listSpo2Percents(laterSamples));
   const heartRates = calculateStatistics(laterReadings.map(({ heartRateBpm }) => heartRateBpm));
   const baselinePercent = calculateBaselinePercent(samples.slice(0, startS));
   const nadirPercent = spo2Statistics?.min ?? null;

@@ -1,6 +1,7 @@
 import {
   classifySample,
   type ExclusionReason,
+  listSpo2Percents,
   type Reading,
 } from '@/src/clinical/oximetry/classify-sample';
 import type { OximetrySample } from '@/src/records/oximetry';
@@ -38,12 +39,13 @@ export function summarizeOximetry(samples: readonly OximetrySample[]): OximetryS
     else readings.push(sample);
   }
   const validReadings = readings.filter(({ status }) => status === 'valid');
+  const spo2Percents = listSpo2Percents(samples);
   return {
     totalDurationS: samples.length,
     validDurationS: validReadings.length,
     belowRangeDurationS: readings.length - validReadings.length,
-    below90DurationS: readings.filter(({ spo2Percent }) => spo2Percent < 90).length,
-    below88DurationS: readings.filter(({ spo2Percent }) => spo2Percent < 88).length,
+    below90DurationS: spo2Percents.filter((spo2Percent) => spo2Percent < 90).length,
+    below88DurationS: spo2Percents.filter((spo2Percent) => spo2Percent < 88).length,
     excludedDurationsS,
     spo2Percent: calculateStatistics(validReadings.map(({ spo2Percent }) => spo2Percent)),
     heartRateBpm: calculateStatistics(validReadings.map(({ heartRateBpm }) => heartRateBpm)),

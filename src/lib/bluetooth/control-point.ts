@@ -5,6 +5,7 @@ import {
   parseControlResponse,
   SPIROMETER_SERVICE_UUID,
 } from '@/src/lib/bluetooth/spirometer-profile';
+import { logError } from '@/src/lib/error-log/error-log';
 
 const COMMAND_TIMEOUT_MS = 5000;
 
@@ -32,9 +33,10 @@ export function openControlPoint(client: GattClient): SendCommand {
     const timer = setTimeout(() => pendingCommand?.resolve('timeout'), COMMAND_TIMEOUT_MS);
     const failure = await new Promise<FlowFailure | null>((resolve) => {
       pendingCommand = { opcode: command[0], resolve };
-      client
-        .write(SPIROMETER_SERVICE_UUID, CONTROL_POINT_UUID, command)
-        .catch(() => resolve('command_failed'));
+      client.write(SPIROMETER_SERVICE_UUID, CONTROL_POINT_UUID, command).catch((error) => {
+        logError('bluetooth.command', error);
+        resolve('command_failed');
+      });
     });
     clearTimeout(timer);
     pendingCommand = null;

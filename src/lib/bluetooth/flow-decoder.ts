@@ -6,7 +6,7 @@ const SAMPLE_INDEX_MASK = 0xffff;
 const MAX_DUPLICATE_LAG = 0x7fff;
 
 /**
- * Returns a packet handler that passes on each sample of one stream exactly once, in order.
+ * Returns a packet handler that emits each sample of one stream exactly once, in order.
  * One lost or duplicated packet near peak flow would move FVC by about 0.5 L.
  */
 export function createFlowDecoder(

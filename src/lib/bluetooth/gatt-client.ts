@@ -100,9 +100,10 @@ export function createGattClient(manager: BleManager, target: DeviceReference): 
         manager.monitorCharacteristicForDevice(deviceId, serviceUuid, uuid, (error, value) => {
           // A removed monitor still receives queued values, and then a cancellation error.
           if (isClosed) return;
-          // An error ends the monitor, which leaves the connection useless.
-          if (error) void closeClient(true);
-          else onPacket(decodeValue(value));
+          if (!error) return onPacket(decodeValue(value));
+          // An error ends the monitor, so the connection can deliver no more packets.
+          logError('bluetooth.monitor', error);
+          void closeClient(true);
         }),
       );
     },

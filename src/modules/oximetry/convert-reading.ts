@@ -1,4 +1,4 @@
-import { classifySample } from '@/src/clinical/oximetry/classify-sample';
+import { classifySample, getSpo2Percent } from '@/src/clinical/oximetry/classify-sample';
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
 import type { OximetrySample } from '@/src/records/oximetry';
 
@@ -10,11 +10,11 @@ const SIGNAL_STATUSES: Record<OximeterReading['signalState'], OximetrySample['si
   device_flag: 'device_flag',
 };
 
-/** Checks a device's reading. An excluded one keeps its reason and none of its values. */
+/** Checks a device's reading. Without a usable SpO2, the sample stores only the reason. */
 export function convertReading(reading: OximeterReading): OximetrySample {
   const { spo2Percent, heartRateBpm, signalState } = reading;
   const sample = { spo2Percent, heartRateBpm, signalStatus: SIGNAL_STATUSES[signalState] };
   const classification = classifySample(sample);
-  if (classification.status !== 'excluded') return sample;
+  if (classification.status !== 'excluded' || getSpo2Percent(sample) !== null) return sample;
   return { spo2Percent: null, heartRateBpm: null, signalStatus: classification.reason };
 }

@@ -1,4 +1,9 @@
-import { classifySample, getReading } from '@/src/clinical/oximetry/classify-sample';
+import {
+  classifySample,
+  getReading,
+  getSpo2Percent,
+  SPO2_MIN_VALID_PERCENT,
+} from '@/src/clinical/oximetry/classify-sample';
 import { LOW_READING_LIMITS_PERCENT } from '@/src/clinical/oximetry/low-reading';
 import { getTargetFlag } from '@/src/clinical/oximetry/spo2-target';
 import type { OximeterReading } from '@/src/lib/bluetooth/device-link';
@@ -42,11 +47,13 @@ function getLiveStatus(
   if (reading === null) return 'no_data';
   const { signalState } = reading;
   if (signalState === 'finger_out' || signalState === 'wrong_mode') return signalState;
-  const sample = classifySample(convertReading(reading));
-  if (sample.status === 'excluded') return sample.reason;
-  if (sample.status === 'below_range') return 'below_range';
-  if (sample.spo2Percent < LOW_READING_LIMITS_PERCENT[context.spo2Target]) return 'low';
-  return getTargetFlag(sample.spo2Percent, context) ?? 'good';
+  const sample = convertReading(reading);
+  const spo2Percent = getSpo2Percent(sample) ?? Infinity;
+  if (spo2Percent < SPO2_MIN_VALID_PERCENT) return 'below_range';
+  if (spo2Percent < LOW_READING_LIMITS_PERCENT[context.spo2Target]) return 'low';
+  const classification = classifySample(sample);
+  if (classification.status === 'excluded') return classification.reason;
+  return getTargetFlag(spo2Percent, context) ?? 'good';
 }
 
 function formatPerfusionIndex(indexPercent: number | null): string | null {
@@ -58,10 +65,12 @@ export function presentLiveReading(
   reading: OximeterReading | null,
   context: OximetryContext,
 ): LiveReadingModel {
-  const values = reading && getReading(convertReading(reading));
+  const sample = reading && convertReading(reading);
+  const spo2Percent = sample && getSpo2Percent(sample);
+  const values = sample && getReading(sample);
   const status = getLiveStatus(reading, context);
   return {
-    spo2: values && formatSpo2(values.spo2Percent, context.spo2Target),
+    spo2: spo2Percent === null ? null : formatSpo2(spo2Percent, context.spo2Target),
     heartRate: values && formatDecimal(values.heartRateBpm, 0),
     perfusionIndex: reading && formatPerfusionIndex(reading.perfusionIndexPercent),
     message: translate(`liveStatus.${status}`, {

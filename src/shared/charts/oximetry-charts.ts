@@ -1,6 +1,6 @@
 import { line } from 'd3-shape';
 
-import { getReading } from '@/src/clinical/oximetry/classify-sample';
+import { getReading, getSpo2Percent } from '@/src/clinical/oximetry/classify-sample';
 import { SPO2_TARGET_RANGES } from '@/src/clinical/oximetry/spo2-target';
 import { FULL_EXERCISE, type OximetryContext, type OximetrySample } from '@/src/records/oximetry';
 import { type Axis, buildAxis, getTickCount, roundRange } from '@/src/shared/charts/axis';
@@ -101,7 +101,7 @@ function drawTrace(values: TraceValues, { xScale, yScale }: Plot, color: string)
 
 /** The axis extends to the lowest reading, so a value below 70% stays visible. */
 export function buildSpo2Chart(options: OximetryChartOptions): PlotChart {
-  const values = options.samples.map((sample) => getReading(sample)?.spo2Percent ?? null);
+  const values = options.samples.map(getSpo2Percent);
   const range = findTraceRange(values);
   const { spo2Target } = options.context;
   const { minPercent, maxPercent } = SPO2_TARGET_RANGES[spo2Target];

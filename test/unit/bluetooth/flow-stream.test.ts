@@ -36,7 +36,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('commands', () => {
-  it('zeroes the sensor before each trial and gives each trial a new stream id', async () => {
+  it('zeroes the sensor before each trial and assigns each trial a new streamId', async () => {
     const { peripheral, startTrial } = await connectSpirometer();
 
     (await startTrial()).stopStream();
@@ -137,7 +137,7 @@ describe('packets', () => {
     ['invalid_sample', encodeFlowPacket({ flowSamplesMlps: [0, 0, -32768] })],
     ['malformed_packet', encodeFlowPacket({}).slice(0, 19)],
     ['packet_lost', encodeFlowPacket({ firstSampleIndex: 65_528 })],
-  ])('ends the stream with %s and passes on nothing more', async (expectedFailure, packet) => {
+  ])('ends the stream with %s and emits no further samples', async (expectedFailure, packet) => {
     const { sendPacket, startTrial } = await connectSpirometer();
     const trial = await startTrial();
 
@@ -174,7 +174,7 @@ describe('packets', () => {
     expect(trial.failures).toEqual(['timeout']);
   });
 
-  it('reports nothing after the stream is stopped', async () => {
+  it('calls no listener after the stream is stopped', async () => {
     const { dropConnection, sendPacket, startTrial } = await connectSpirometer();
     const trial = await startTrial();
 
@@ -186,7 +186,7 @@ describe('packets', () => {
     expect(trial).toMatchObject({ flowSamplesLps: [], failures: [] });
   });
 
-  it('turns any bytes into storable samples or one failure, without throwing', async () => {
+  it('decodes any bytes into storable samples or one failure, without throwing', async () => {
     const packetWithValidHeader = fc
       .uint8Array({ minLength: 16, maxLength: 16 })
       .map((sampleBytes) => Uint8Array.from([0, 0, 1, 0, ...sampleBytes]));

@@ -61,7 +61,7 @@ describe('device information', () => {
     expect(device).toMatchObject({ serial: null, firmware: null });
   });
 
-  it('shortens a serial to the 64 characters that a session can store', async () => {
+  it('truncates a serial to the 64 characters that a session can store', async () => {
     const peripheral = buildSpirometerPeripheral(
       {},
       { [UUIDS.informationService]: { [UUIDS.serial]: Array(200).fill(0x41) } },
@@ -103,15 +103,18 @@ describe('a failed connection', () => {
     ['pairing_failed', 'oximeter', { ...buildOximeterPeripheral(), pairingRefusal: 'disconnect' }],
     ['not_btps', 'spirometer', buildSpirometerPeripheral(ambientConfiguration)],
     ['pairing_failed', 'spirometer', buildSpirometerPeripheral({ [UUIDS.configuration]: null })],
-  ] as const)('rejects with %s and leaves nothing open', async (code, kind, peripheral) => {
-    const { bluetooth, connect } = createFixture(kind, peripheral);
+  ] as const)(
+    'rejects with %s and releases the connection, subscriptions and timers',
+    async (code, kind, peripheral) => {
+      const { bluetooth, connect } = createFixture(kind, peripheral);
 
-    await expect(connect()).rejects.toMatchObject({ code });
+      await expect(connect()).rejects.toMatchObject({ code });
 
-    expect(bluetooth.connectedIds.size).toBe(0);
-    expect(bluetooth.countSubscriptions()).toBe(0);
-    expect(jest.getTimerCount()).toBe(0);
-  });
+      expect(bluetooth.connectedIds.size).toBe(0);
+      expect(bluetooth.countSubscriptions()).toBe(0);
+      expect(jest.getTimerCount()).toBe(0);
+    },
+  );
 
   it('rejects an oximeter that sends no reading', async () => {
     const { connect } = createFixture('oximeter', {
@@ -125,7 +128,7 @@ describe('a failed connection', () => {
     expect(await result).toMatchObject({ code: 'no_readings' });
   });
 
-  it('times out when the device stops answering during setup', async () => {
+  it('times out when the device stops responding during setup', async () => {
     const { bluetooth, connect } = createFixture('spirometer', buildSpirometerPeripheral());
     bluetooth.manager.discoverAllServicesAndCharacteristicsForDevice = () =>
       new Promise(() => undefined);
@@ -180,7 +183,7 @@ describe('an oximetry stream', () => {
     expect(readings).toMatchObject([{ spo2Percent: 97, heartRateBpm: 72 }]);
   });
 
-  it('reports nothing after it is stopped', async () => {
+  it('emits no reading after it is stopped', async () => {
     const { connect, sendReading } = createFixture('oximeter', buildOximeterPeripheral());
     const { readings, stopStream } = recordOximetry(await connect());
 
@@ -203,7 +206,7 @@ describe('an oximetry stream', () => {
     expect(laterStream.onDisconnect).toHaveBeenCalledTimes(1);
   });
 
-  it('turns any bytes into finite or absent values, without throwing', async () => {
+  it('decodes any bytes into finite or absent values, without throwing', async () => {
     const { connect, sendReading } = createFixture('oximeter', buildOximeterPeripheral());
     const { readings } = recordOximetry(await connect());
 

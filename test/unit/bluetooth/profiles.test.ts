@@ -113,7 +113,7 @@ describe('parseConfiguration', () => {
     ['a sample rate of 200 Hz', '01 c8 01 ea07 03 09 6d01', 'unsupported_profile'],
     ['a short value', '01 64 01', 'unsupported_profile'],
     ['flow without the BTPS correction', '01 64 00 ea07 03 09 6d01', 'not_btps'],
-  ])('refuses %s', (_, hex, expectedFailure) => {
+  ])('rejects %s', (_, hex, expectedFailure) => {
     expect(() => parseConfiguration(createPacketView(hex))).toThrow(expectedFailure);
   });
 });

@@ -31,7 +31,7 @@ function expectWithinRange(statistics: Statistics | null, lowerLimit: number, up
 
 afterEach(() => jest.useRealTimers());
 
-it('turns any byte sequence into a complete recording with statistics in range', async () => {
+it('converts any byte sequence into a complete recording with statistics in range', async () => {
   const store = await createMemoryStore();
   jest.useFakeTimers();
   let validDurationS = 0;

@@ -36,7 +36,7 @@ describe('the countdown', () => {
     expect(getState().status).toBe(expectedStatus);
   });
 
-  it('ends on time after a manual start without any reading', () => {
+  it('ends at plannedDurationS after a manual start without any reading', () => {
     fixture.recorder.startCountdown();
     jest.advanceTimersByTime(30_000);
 

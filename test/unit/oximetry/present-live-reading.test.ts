@@ -45,3 +45,11 @@ it.each([
 ])('shows a perfusion index of %s as %s', (perfusionIndexPercent, expectedText) => {
   expect(presentReading({ perfusionIndexPercent }).perfusionIndex).toBe(expectedText);
 });
+
+it('presents a low SpO2 although the heart rate is out of range', () => {
+  expect(presentReading({ spo2Percent: 75, heartRateBpm: 20 })).toMatchObject({
+    spo2: '75%',
+    heartRate: null,
+    tone: 'danger',
+  });
+});

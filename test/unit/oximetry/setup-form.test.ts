@@ -8,7 +8,7 @@ function parseForm(changes: Partial<SetupFormValues>) {
   return setupFormSchema.safeParse({ ...getDefaultSetupValues('94-98', null), ...changes });
 }
 
-it.each(['29', '301', ''])('refuses the duration "%s" and names the range', (plannedDurationS) => {
+it.each(['29', '301', ''])('rejects the duration "%s" and names the range', (plannedDurationS) => {
   expect(parseForm({ plannedDurationS }).error?.issues).toMatchObject([
     { path: ['plannedDurationS'], message: 'Enter a value from 30 to 300 seconds.' },
   ]);
@@ -32,7 +32,7 @@ it.each(['1.5', '1,5', '1,5 l/min'])('reads the oxygen flow "%s"', (oxygenFlowLp
   expect(parseForm({ isOnOxygen: true, oxygenFlowLpm }).data?.oxygenFlowLpm).toBe(1.5);
 });
 
-it.each(['', '0', '61'])('refuses the oxygen flow "%s"', (oxygenFlowLpm) => {
+it.each(['', '0', '61'])('rejects the oxygen flow "%s"', (oxygenFlowLpm) => {
   expect(parseForm({ isOnOxygen: true, oxygenFlowLpm }).error?.issues).toMatchObject([
     { path: ['oxygenFlowLpm'], message: 'Enter a value from 0.1 to 60 L/min.' },
   ]);

@@ -67,6 +67,14 @@ describe.each([
     row: 'Low SpO2 85%, Below 90% for 1 min, High heart rate 140 bpm',
   },
   {
+    recording: '75% without a heart rate',
+    details: buildOximetryDetails({
+      samples: buildOximetrySamples(30, { spo2Percent: 75, heartRateBpm: null }),
+    }),
+    title: 'Low SpO2: 75%',
+    row: 'Low SpO2 75%, Below 90% for 30 s',
+  },
+  {
     recording: '40 s at 66% and 20 s at 96%',
     details: buildDetails('spot_check', [40, 66], [20, 96]),
     title: 'Severe hypoxaemia',

@@ -97,7 +97,7 @@ describe('a sit-to-stand test', () => {
   const context = { protocol: 'sit_to_stand', repetitionCount: 22 } as const;
   const model = buildModel(context, [80, 96], [30, 89], [100, 96]);
 
-  it('leads with the desaturation', () => {
+  it('states the desaturation in the headline', () => {
     expect(model.headline).toMatchObject({
       title: 'Desaturation on exertion',
       sentences: [

@@ -1,30 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isExerciseShortened } from '@/src/clinical/oximetry/sit-to-stand';
-import {
-  type Exercise,
-  EXERCISE_END_REASONS,
-  type ExerciseEndReason,
-} from '@/src/records/oximetry';
+import { EXERCISE_END_REASONS, type ExerciseEndReason } from '@/src/records/oximetry';
 import { Card } from '@/src/shared/ui/Card';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
 import { Field } from '@/src/shared/ui/Field';
 
 type EndReasonCardProps = {
-  exercise: Exercise | null;
+  endReason?: ExerciseEndReason | null;
   error?: string;
   onChange: (endReason: ExerciseEndReason) => void;
 };
 
-/** Renders nothing unless exercise ended early. */
 export function EndReasonCard({
-  exercise,
+  endReason = null,
   error,
   onChange,
-}: EndReasonCardProps): ReactElement | null {
+}: EndReasonCardProps): ReactElement {
   const { t } = useTranslation('oximetry');
-  if (!exercise || !isExerciseShortened(exercise)) return null;
 
   return (
     <Card padding="compact">
@@ -32,7 +25,7 @@ export function EndReasonCard({
         <ChipGroup
           label={t('live.endReasonQuestion')}
           options={EXERCISE_END_REASONS.map((value) => ({ value, label: t(`endReason.${value}`) }))}
-          value={exercise.endReason}
+          value={endReason}
           onChange={onChange}
         />
       </Field>

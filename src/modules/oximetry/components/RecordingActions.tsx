@@ -96,7 +96,13 @@ export function RecordingActions({ recording, stepName }: RecordingActionsProps)
 
   function renderPhaseButton(): ReactElement | null {
     if (status === 'confirming') {
-      return <Button label={t('live.startExercise')} onPress={() => recorder.confirmExercise()} />;
+      return (
+        <Button
+          label={t('live.startExercise')}
+          variant="secondary"
+          onPress={() => recorder.confirmExercise()}
+        />
+      );
     }
     if (getActiveExercise(recording)) {
       return (

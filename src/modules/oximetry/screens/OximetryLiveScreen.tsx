@@ -2,6 +2,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isExerciseEndedByClinician } from '@/src/clinical/oximetry/sit-to-stand';
 import { DeviceStatusRow } from '@/src/modules/devices/components/DeviceStatusRow';
 import { EndReasonCard } from '@/src/modules/oximetry/components/EndReasonCard';
 import { LiveReadingCard } from '@/src/modules/oximetry/components/LiveReadingCard';
@@ -57,10 +58,12 @@ function LiveRecording({ patient, plan }: { patient: Patient; plan: RecordingPla
           isExercising={getActiveExercise(recording) !== null}
         />
       )}
-      <EndReasonCard
-        exercise={context.exercise}
-        onChange={(endReason) => recording.recorder.setExerciseEndReason(endReason)}
-      />
+      {isExerciseEndedByClinician(context, samples.length) && (
+        <EndReasonCard
+          endReason={context.exercise?.endReason}
+          onChange={(endReason) => recording.recorder.setExerciseEndReason(endReason)}
+        />
+      )}
       <TraceCard samples={samples} context={context} hasHeartRate={hasEnded} />
     </ScreenLayout>
   );

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getOximetryContext, getOximetrySamples } from '@/src/clinical/oximetry/evaluate-oximetry';
-import { includesExercise } from '@/src/clinical/oximetry/sit-to-stand';
+import { includesExercise, isExerciseEndedByClinician } from '@/src/clinical/oximetry/sit-to-stand';
 import { EndReasonCard } from '@/src/modules/oximetry/components/EndReasonCard';
 import { RepetitionsDialog } from '@/src/modules/oximetry/components/RepetitionsDialog';
 import { TraceCard } from '@/src/modules/oximetry/components/TraceCard';
@@ -15,18 +15,22 @@ import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { presentOximetry } from '@/src/shared/presentation/oximetry/present-oximetry';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Button } from '@/src/shared/ui/Button';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
 import { NoticeList } from '@/src/shared/ui/results/NoticeList';
 import { TileRow } from '@/src/shared/ui/results/TileRow';
 import { Typography } from '@/src/shared/ui/Typography';
 
+type ExerciseControlsProps = { session: Session; durationS: number };
+
 /** What the clinician observed, which can be entered after the recording too. */
-function ExerciseControls({ session }: { session: Session }): ReactElement {
+function ExerciseControls({ session, durationS }: ExerciseControlsProps): ReactElement {
   const { t } = useTranslation('oximetry');
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const { commitWrite, writeError } = useLocalWrite();
-  const { repetitionCount, exercise } = getOximetryContext(session);
+  const context = getOximetryContext(session);
+  const { repetitionCount, exercise } = context;
 
   function saveEndReason(endReason: ExerciseEndReason): void {
     const changes = { exercise: exercise && { ...exercise, endReason } };
@@ -35,7 +39,13 @@ function ExerciseControls({ session }: { session: Session }): ReactElement {
 
   return (
     <>
-      <EndReasonCard exercise={exercise} error={writeError} onChange={saveEndReason} />
+      {isExerciseEndedByClinician(context, durationS) && (
+        <EndReasonCard
+          endReason={exercise?.endReason}
+          error={writeError}
+          onChange={saveEndReason}
+        />
+      )}
       <Button
         label={t(repetitionCount === null ? 'repetitions.enter' : 'repetitions.change')}
         variant="secondary"
@@ -63,12 +73,16 @@ function OximetrySections({ details }: { details: SessionDetails }): ReactElemen
       <HeadlineCard headline={model.headline} />
       <NoticeList notices={model.notices} />
       <TileRow tiles={model.tiles} />
-      <TraceCard samples={samples} context={context} hasHeartRate />
-      <KeyValueCard rows={model.summaryRows} />
-      <KeyValueCard title={t('section.sitToStand')} rows={model.sitToStandRows} />
-      {includesExercise(context, samples.length) && <ExerciseControls session={details.session} />}
-      <KeyValueCard title={t('section.recording')} rows={model.recordingRows} />
-      <Typography variant="caption">{model.footnote}</Typography>
+      <DeferredSections>
+        <TraceCard samples={samples} context={context} hasHeartRate />
+        <KeyValueCard rows={model.summaryRows} />
+        <KeyValueCard title={t('section.sitToStand')} rows={model.sitToStandRows} />
+        {includesExercise(context, samples.length) && (
+          <ExerciseControls session={details.session} durationS={samples.length} />
+        )}
+        <KeyValueCard title={t('section.recording')} rows={model.recordingRows} />
+        <Typography variant="caption">{model.footnote}</Typography>
+      </DeferredSections>
     </>
   );
 }

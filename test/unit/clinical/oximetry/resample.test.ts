@@ -36,13 +36,13 @@ it('counts each reading for 2 s at 0.5 Hz, once the rate is known', () => {
   expect(resampleSpo2(notifications, 6)).toEqual([95, null, 89, 89, 93, 93]);
 });
 
-it('leaves a gap for a lost notification at 1 Hz', () => {
+it('returns a missing second for a lost notification at 1 Hz', () => {
   const notifications = buildNotifications(1, [96, 95, 89, null, 94]);
 
   expect(resampleSpo2(notifications, 5)).toEqual([96, 95, 89, null, 94]);
 });
 
-it('leaves a gap of 2 s for a lost notification at 0.5 Hz', () => {
+it('returns 2 missing seconds for a lost notification at 0.5 Hz', () => {
   const notifications = buildNotifications(0.5, [96, 89, null, 94]);
 
   expect(resampleSpo2(notifications, 8).slice(2)).toEqual([89, 89, null, null, 94, 94]);
@@ -74,7 +74,7 @@ it('keeps every reading of a 1 Hz device with up to 450 ms of jitter exactly onc
   );
 });
 
-it('leaves no gap when a jittery 1 Hz device drifts across the boundary of a second', () => {
+it('returns no missing second when a jittery 1 Hz device drifts across the boundary of a second', () => {
   const jitters = fc.array(fc.integer({ min: -100, max: 100 }), { minLength: 300, maxLength: 300 });
 
   fc.assert(

@@ -105,7 +105,7 @@ describe('assessSignalQuality', () => {
     [15, 0, 'good'],
     [14, 0, 'insufficient'],
     [0, 0, 'insufficient'],
-  ])('rates %d s of signal and %d s without as %s', (validS, missingS, expected) => {
+  ])('classifies %d s of signal and %d s without as %s', (validS, missingS, expected) => {
     const summary = summarizeOximetry(buildSpo2Trace([validS, 96], [missingS, null]));
 
     expect(assessSignalQuality(summary).level).toBe(expected);
@@ -118,7 +118,7 @@ describe('hasStableSignal', () => {
     ['5 s of signal after a gap', buildSpo2Trace([3, null], [5, 96]), true],
     ['5 s below 70%', buildSpo2Trace([5, 66]), true],
     ['an interrupted signal', buildSpo2Trace([4, 96], [1, null], [4, 96]), false],
-  ])('judges %s', (_, samples, expected) => {
+  ])('evaluates %s', (_, samples, expected) => {
     expect(hasStableSignal(samples)).toBe(expected);
   });
 });
