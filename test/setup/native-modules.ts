@@ -35,6 +35,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// Every view is at the top of the window, so DeferredSections mounts all of its children.
+jest.requireActual('react-native').View.prototype.measureInWindow = (onMeasured) =>
+  onMeasured(0, 0, 0, 0);
+
 // The emulators of the server tests run at the same time, and no screen test may reach them.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));
 

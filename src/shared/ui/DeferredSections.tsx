@@ -1,13 +1,51 @@
-import { Children, startTransition, useEffect, useState, type ReactNode } from 'react';
+import {
+  Children,
+  startTransition,
+  use,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
-/** For content below the fold. Mounts one child for each commit, so that no task exceeds a frame. */
-export function DeferredSections({ children }: { children: ReactNode }): ReactNode {
+import { HasScrolledContext } from '@/src/shared/ui/KeyboardScrollView';
+
+/**
+ * For the lower part of a scrolling screen. Mounts one child for each commit, so that no task
+ * exceeds a frame, and stops at the bottom of the window until the screen has scrolled.
+ */
+export function DeferredSections({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { height: windowHeight } = useWindowDimensions();
+  const hasScrolled = use(HasScrolledContext);
+  const spacerRef = useRef<View>(null);
   const [mountedCount, setMountedCount] = useState(0);
   const isComplete = mountedCount >= Children.count(children);
 
   useEffect(() => {
-    if (!isComplete) startTransition(() => setMountedCount(mountedCount + 1));
-  }, [isComplete, mountedCount]);
+    if (isComplete) return;
+    spacerRef.current?.measureInWindow((_left, top) => {
+      if (hasScrolled || top < windowHeight)
+        startTransition(() => setMountedCount(mountedCount + 1));
+    });
+  }, [isComplete, mountedCount, hasScrolled, windowHeight]);
 
-  return Children.map(children, (child, index) => (index < mountedCount ? child : null));
+  return (
+    <>
+      {Children.map(children, (child, index) => (index < mountedCount ? child : null))}
+      {/* A screen reader scrolls to the spacer when it focuses it, which mounts the rest. */}
+      {!isComplete && (
+        <View
+          ref={spacerRef}
+          accessible
+          role="status"
+          aria-label={t('moreBelow')}
+          style={{ height: windowHeight }}
+        />
+      )}
+    </>
+  );
 }

@@ -1,4 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -13,6 +20,8 @@ import { spacing } from '@/src/shared/theme/tokens';
 
 /** Leaves room for the hint or error below the input. */
 const INPUT_MARGIN = spacing.extraLarge;
+
+export const HasScrolledContext = createContext(false);
 
 type KeyboardScrollViewProps = {
   contentStyle?: StyleProp<ViewStyle>;
@@ -32,6 +41,7 @@ export function KeyboardScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offsetY: 0, height: 0 });
+  const [hasScrolled, setHasScrolled] = useState(false);
 
   useEffect(() => {
     function scrollToInput(_left: number, top: number, _width: number, height: number): void {
@@ -59,6 +69,7 @@ export function KeyboardScrollView({
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offsetY = nativeEvent.contentOffset.y;
+        setHasScrolled(true);
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
@@ -66,7 +77,7 @@ export function KeyboardScrollView({
       contentContainerStyle={styles.content}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        {children}
+        <HasScrolledContext value={hasScrolled}>{children}</HasScrolledContext>
       </View>
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, colors, textStyles, type TextVariant } from '@/src/shared/theme/tokens';
 
@@ -21,11 +21,19 @@ export function Typography({
   return (
     <Text
       {...textProps}
-      style={[
-        textStyles[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1 },
-        style,
-      ]}
+      style={[styles.text, styles[variant], colorStyles[color], align && styles[align], style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...textStyles,
+  text: { flexShrink: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -4,6 +4,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, type Locator, type Page } from '@playwright/test';
 
 import { DOUBLE_TAP_INTERVAL_MS, isDoubleTap, type Tap } from '@/src/shared/ui/double-tap';
+import { mountDeferredSections } from '@/test/e2e/support/deferred-sections';
 
 export type Login = { email: string; password: string };
 
@@ -39,6 +40,7 @@ export async function openTab(page: Page, name: string) {
 }
 
 export async function confirmRegion(page: Page) {
+  await mountDeferredSections(page);
   await page.goto('/');
   await page.getByRole('checkbox', { name: /EEA\/EU/ }).click();
   await page.getByRole('checkbox', { name: /instructions for use/ }).click();
