@@ -59,7 +59,7 @@ function buildHomeTest(patient: Patient): SessionDetails {
     generateForcedFlow({ fev1L: 1.85, fvcL: 3.2, fault: 'NO_PLATEAU' }),
   ];
   const event = { ...buildHomeTestEvent(patient.id, recordings), startedAt: INSTANT };
-  return gradeHomeTest(event, patient, new Date(INSTANT));
+  return gradeHomeTest(event, patient, new Date(INSTANT), 'GLI');
 }
 
 /** One account with every record type and session type, and with its server-only fields set. */

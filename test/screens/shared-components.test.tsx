@@ -193,7 +193,11 @@ it('exposes a chart as an image named by its summary', async () => {
     { label: 'FVC', zScore: -0.5, postZScore: null, accessibilityLabel: 'FVC is normal.' },
   ];
 
-  await renderAsync(<ZScoreCard rows={rows} />);
+  await renderAsync(
+    <ContentWidthContext value={330}>
+      <ZScoreCard rows={rows} />
+    </ContentWidthContext>,
+  );
 
   expect(screen.getByRole('img', { name: 'FVC is normal.' })).toBeOnTheScreen();
 });

@@ -35,6 +35,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+// React Native's own Animated calls findNodeHandle, which logs an error under StrictMode.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: () => null,
+}));
+
 // Every view is at the top of the window, so DeferredSections mounts all of its children.
 jest.requireActual('react-native').View.prototype.measureInWindow = (onMeasured) =>
   onMeasured(0, 0, 0, 0);

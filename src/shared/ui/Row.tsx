@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Stack, type StackProps } from '@/src/shared/ui/Stack';
 
@@ -15,7 +16,9 @@ export function Row({
     <Stack
       {...stackProps}
       align={align}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
+      style={[styles.row, isWrapping && styles.wrapping, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });

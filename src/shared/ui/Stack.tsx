@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing, type SpacingName } from '@/src/shared/theme/tokens';
 
 export type StackProps = ViewProps & {
   gap?: SpacingName;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   flex?: number;
 };
 
@@ -22,7 +22,31 @@ export function Stack({
   return (
     <View
       {...viewProps}
-      style={[{ gap: spacing[gap], alignItems: align, justifyContent: justify, flex }, style]}
+      style={[
+        gapStyles[gap],
+        align && alignStyles[align],
+        justify && justifyStyles[justify],
+        flex !== undefined && { flex },
+        style,
+      ]}
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  center: { alignItems: 'center' },
+  'flex-end': { alignItems: 'flex-end' },
+  stretch: { alignItems: 'stretch' },
+});
+
+const justifyStyles = StyleSheet.create({
+  center: { justifyContent: 'center' },
+  'flex-end': { justifyContent: 'flex-end' },
+  'space-between': { justifyContent: 'space-between' },
+  'space-evenly': { justifyContent: 'space-evenly' },
+});

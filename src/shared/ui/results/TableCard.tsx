@@ -10,7 +10,7 @@ import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useContentWidth } from '@/src/shared/ui/use-content-width';
 
-export function TableCard({ title, table }: { title?: string; table: TableModel }): ReactElement {
+function TableGrid({ table }: { table: TableModel }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width = useContentWidth();
   const layout = calculateTableLayout(table, width, fontScale);
@@ -35,6 +35,15 @@ export function TableCard({ title, table }: { title?: string; table: TableModel 
     </View>
   );
 
+  if (layout.width <= width) return grid;
+  return (
+    <ScrollView horizontal persistentScrollbar>
+      {grid}
+    </ScrollView>
+  );
+}
+
+export function TableCard({ title, table }: { title?: string; table: TableModel }): ReactElement {
   return (
     <Card padding="compact" gap="tiny">
       {title ? (
@@ -42,15 +51,7 @@ export function TableCard({ title, table }: { title?: string; table: TableModel 
           {title}
         </Typography>
       ) : null}
-
-      {layout.width > width ? (
-        <ScrollView horizontal persistentScrollbar>
-          {grid}
-        </ScrollView>
-      ) : (
-        grid
-      )}
-
+      <TableGrid table={table} />
       {table.footnote ? <Typography variant="caption">{table.footnote}</Typography> : null}
     </Card>
   );
