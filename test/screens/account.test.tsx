@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
 
 import { App } from '@/app/App';
 import { saveStoredAccount } from '@/src/modules/auth/stored-account';
@@ -22,7 +23,7 @@ beforeEach(() => {
 });
 
 async function launchApp(expectedText: string) {
-  render(<App services={services} />);
+  render(<App services={services} />, { wrapper: StrictMode });
   await screen.findByText(expectedText);
 }
 
@@ -76,7 +77,7 @@ describe('signed in', () => {
   it('opens the tabs offline, without a Firebase user', async () => {
     services.network.setOnline(false);
 
-    render(<App services={services} />);
+    render(<App services={services} />, { wrapper: StrictMode });
 
     expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { StrictMode } from 'react';
 
 import { App } from '@/app/App';
 import { saveStoredAccount } from '@/src/modules/auth/stored-account';
@@ -96,7 +97,7 @@ describe('after a render error', () => {
     const networkSpy = jest.spyOn(services.network, 'isOnline').mockImplementation(() => {
       throw new Error('Simulated render error');
     });
-    render(<App services={services} />);
+    render(<App services={services} />, { wrapper: StrictMode });
     await screen.findByText('Something went wrong');
     networkSpy.mockRestore();
     consoleSpy.mockRestore();

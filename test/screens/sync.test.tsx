@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, render, screen } from '@testing-library/react-native';
 import { initializeApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { StrictMode } from 'react';
 
 import { App } from '@/app/App';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from '@/dev/emulators/connect-emulators';
@@ -135,7 +136,7 @@ describe('a phone with an unsynced test', () => {
   });
 
   async function launchApp(expectedText: string | RegExp) {
-    render(<App services={services} />);
+    render(<App services={services} />, { wrapper: StrictMode });
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   }
 

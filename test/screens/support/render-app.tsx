@@ -1,6 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
-import { Profiler } from 'react';
+import { Profiler, StrictMode } from 'react';
 
 import { ServiceProviders } from '@/app/ServiceProviders';
 import { SignedInApp } from '@/app/SignedInApp';
@@ -61,6 +61,7 @@ export async function renderApp({
         </StoreContext>
       </AccountContext>
     </ServiceProviders>,
+    { wrapper: StrictMode },
   );
   await advanceTime(0);
   return { store, services, navigation, unmount };
