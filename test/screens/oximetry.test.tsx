@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { EMPTY_SUMMARY } from '@/src/records/session';
 import {
   buildOximetryContext,
   buildOximetryTrial,
@@ -7,6 +8,8 @@ import {
 } from '@/test/builders/oximetry-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildSession } from '@/test/builders/session-builder';
+import { buildOximetryDetails } from '@/test/builders/session-details-builder';
+import { storeSessionDetails } from '@/test/builders/stored-session';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
 import {
   changeAppState,
@@ -178,6 +181,30 @@ describe('the result', () => {
     await pressButton('Back');
 
     expect(navigation.getRootState().routes).toMatchObject([{ name: 'Tabs' }]);
+  });
+
+  it('of release 1.0.0 concludes a low reading after a recalculation', async () => {
+    const { session, trials } = buildOximetryDetails({ samples: buildSpo2Trace([10, 75]) });
+    const storedFields = {
+      algorithmVersion: 1,
+      interpretation: 'insufficient_signal',
+      summary: EMPTY_SUMMARY,
+    };
+    await renderApp({
+      route: { name: 'OximetryResult', params: { sessionId: session.id } },
+      seed(writer) {
+        writer.saveRecord('patient', buildPatient());
+        storeSessionDetails(writer, {
+          session: { ...session, ...storedFields },
+          trials,
+          results: [],
+        });
+      },
+    });
+
+    await pressButton('Recalculate');
+
+    expect(screen.getByRole('heading', { name: 'Low SpO2: 75%' })).toBeVisible();
   });
 
   it('is partial after an early stop', async () => {

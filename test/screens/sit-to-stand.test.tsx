@@ -3,8 +3,8 @@ import * as Haptics from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 
-import { pressButton, pressControl, typeText } from '@/test/screens/support/actions';
-import { advanceSeconds, renderRecording } from '@/test/screens/support/oximetry';
+import { pressButton, pressControl, selectOption, typeText } from '@/test/screens/support/actions';
+import { advanceSeconds, renderRecording, renderSetup } from '@/test/screens/support/oximetry';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -61,6 +61,18 @@ describe('coaching', () => {
     for (const durationS of STEP_DURATIONS_S) await advanceSeconds(durationS);
 
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(6);
+  });
+
+  it('speaks in the selected language and shows the English', async () => {
+    await renderSetup();
+    await pressControl('radio', 'Sit-to-stand');
+    await selectOption('Patient’s language', 'Polish · Polski');
+
+    await pressButton('Start');
+    await advanceSeconds(7);
+
+    expect(listSpokenTexts()).toEqual(['Proszę siedzieć i spokojnie oddychać.']);
+    expect(screen.getByText('Sit still and breathe normally.')).toBeVisible();
   });
 
   it('counts down the current phase', async () => {
