@@ -70,14 +70,14 @@ test('a child reaches grade A after practice blows', async ({ page }) => {
 test('the widest prompt fits a window of 360 x 640', async ({ page }) => {
   await openTestTab(page);
   await startTest(page, 'Forced');
-  await page.getByRole('combobox', { name: 'Patient’s language' }).selectOption('de');
+  await page.getByRole('combobox', { name: 'Patient’s language' }).selectOption('nl');
   await page.getByRole('radio', { name: '1x', exact: true }).click();
   await page.setViewportSize({ width: 360, height: 640 });
 
   await pressButton(page, 'Start trial 1');
 
   const overflowPx = await page
-    .getByRole('heading', { name: 'Ganz tief einatmen' })
+    .getByRole('heading', { name: 'Helemaal inademen' })
     .evaluate(({ scrollWidth, clientWidth }) => scrollWidth - clientWidth);
   expect(overflowPx).toBe(0);
   await expect(page.getByText('Exhaled', { exact: true })).toBeInViewport({ ratio: 1 });

@@ -30,6 +30,10 @@ const LEAK_MAX_FLOW_MLPS = 300;
 const MIN_OFFSET_MLPS = 10;
 const OFFSET_SEARCH_STEP_SAMPLE_COUNT = toSampleCount(1);
 
+function getFlowMlps(flowSamples: readonly number[], index: number): number {
+  return toMillilitres(getSmoothedFlowLps(flowSamples, index));
+}
+
 /** The largest smoothed flow from firstIndex to lastIndex, both included. */
 function findLargestFlowMlps(
   flowSamples: readonly number[],
@@ -52,27 +56,27 @@ export function findCoughIndex(
   { expirationEndIndex, timeZeroS, pefLps }: ForcedMeasurement,
 ): number | null {
   const minRegainMlps = toMillilitres(Math.max(COUGH_MIN_REGAIN_LPS, 0.1 * pefLps));
-  const zeroIndex = Math.max(0, toSampleCount(timeZeroS));
-  const lastOffset = Math.min(toSampleCount(timeZeroS + 1), expirationEndIndex) - zeroIndex;
-  const endIndex = Math.min(zeroIndex + lastOffset + COUGH_WINDOW_SAMPLE_COUNT, expirationEndIndex);
-  const flowsMlps: number[] = [];
-  for (let index = zeroIndex; index <= endIndex; index++) {
-    flowsMlps.push(toMillilitres(getSmoothedFlowLps(flowSamples, index)));
-  }
+  const lastIndex = Math.min(toSampleCount(timeZeroS + 1), expirationEndIndex);
   // Noise before the blast also halves and is followed by a rise, so the search starts after it.
-  const firstOffset = flowsMlps.findIndex((flowMlps) => flowMlps >= minRegainMlps);
-  if (firstOffset === -1) return null;
+  let firstIndex = Math.max(0, toSampleCount(timeZeroS));
+  while (firstIndex < lastIndex && getFlowMlps(flowSamples, firstIndex) < minRegainMlps)
+    firstIndex++;
 
-  for (let offset = firstOffset + 1; offset <= lastOffset; offset++) {
-    const flowMlps = flowsMlps[offset];
-    const isFalling = offset < lastOffset && flowsMlps[offset + 1] < flowMlps;
-    if (isFalling) continue;
-    const startOffset = Math.max(firstOffset, offset - COUGH_WINDOW_SAMPLE_COUNT);
-    if (flowMlps > Math.max(...flowsMlps.slice(startOffset, offset)) / 2) continue;
-    const afterMlps = Math.max(...flowsMlps.slice(offset, offset + COUGH_WINDOW_SAMPLE_COUNT + 1));
-    if (afterMlps - flowMlps >= minRegainMlps) return zeroIndex + offset;
+  // The backward scan knows the largest later flow, which rules out most samples without a window.
+  let coughIndex: number | null = null;
+  let largestLaterMlps = 0;
+  const endIndex = Math.min(lastIndex + COUGH_WINDOW_SAMPLE_COUNT, expirationEndIndex);
+  for (let index = endIndex; index > firstIndex; index--) {
+    const flowMlps = getFlowMlps(flowSamples, index);
+    if (flowMlps > largestLaterMlps) largestLaterMlps = flowMlps;
+    if (index > lastIndex || largestLaterMlps - flowMlps < minRegainMlps) continue;
+    const windowStartIndex = Math.max(firstIndex, index - COUGH_WINDOW_SAMPLE_COUNT);
+    const windowEndIndex = Math.min(endIndex, index + COUGH_WINDOW_SAMPLE_COUNT);
+    const beforeMlps = findLargestFlowMlps(flowSamples, windowStartIndex, index - 1);
+    const afterMlps = findLargestFlowMlps(flowSamples, index, windowEndIndex);
+    if (flowMlps <= beforeMlps / 2 && afterMlps - flowMlps >= minRegainMlps) coughIndex = index;
   }
-  return null;
+  return coughIndex;
 }
 
 function isZeroFlow(flowSamples: readonly number[], firstIndex: number, count: number): boolean {

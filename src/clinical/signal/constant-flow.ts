@@ -1,31 +1,28 @@
-import { PLATEAU_LIMIT_L } from '@/src/clinical/signal/plateau';
-import { calculateRange } from '@/src/clinical/signal/samples';
 import { toMillilitres, toSampleCount } from '@/src/clinical/signal/units';
 
-// Heuristics. An obstructed blow with a time constant of 15 s loses 23% of its flow from the first
-// window to the third, and a fixed upper airway obstruction gives a flow above MAX_OFFSET_LPS.
-const WINDOW_DURATION_S = 2;
-const WINDOW_SAMPLE_COUNT = toSampleCount(WINDOW_DURATION_S);
-const VARIATION_LIMIT_FRACTION = 0.06;
-const VARIATION_LIMIT_FLOOR_L = 0.003;
+// Heuristics. The tail of an obstructed blow with a time constant of 15 s deviates from a straight
+// line by 5% of its volume, and a fixed upper airway obstruction gives a flow above MAX_OFFSET_LPS.
+const WINDOW_DURATION_S = 6;
+const STEP_SAMPLE_COUNT = toSampleCount(0.5);
+const DEVIATION_LIMIT_FRACTION = 0.007;
+const DEVIATION_LIMIT_FLOOR_L = 0.0015;
+
 export const MAX_OFFSET_LPS = 0.25;
+export const CONSTANT_FLOW_SAMPLE_COUNT = toSampleCount(WINDOW_DURATION_S);
 
-export const CONSTANT_FLOW_SAMPLE_COUNT = 3 * WINDOW_SAMPLE_COUNT;
-
-/** The flow of the 6 s that end at endIndex if it is small and does not decay; otherwise null. */
+/** The flow of the 6 s that end at endIndex, if it is small and volume follows a straight line. */
 export function findConstantFlowMlps(volumesL: readonly number[], endIndex: number): number | null {
   const startIndex = endIndex - CONSTANT_FLOW_SAMPLE_COUNT;
   if (startIndex < 0) return null;
-  const firstL = volumesL[startIndex + WINDOW_SAMPLE_COUNT] - volumesL[startIndex];
-  const thirdL = volumesL[endIndex] - volumesL[endIndex - WINDOW_SAMPLE_COUNT];
-  const secondL = volumesL[endIndex] - volumesL[startIndex] - firstL - thirdL;
-  const variationL = Math.max(firstL, secondL, thirdL) - Math.min(firstL, secondL, thirdL);
-  const limitL = Math.max(VARIATION_LIMIT_FLOOR_L, VARIATION_LIMIT_FRACTION * Math.abs(secondL));
-  const flowLps = secondL / WINDOW_DURATION_S;
-  if (variationL > limitL || Math.abs(flowLps) > MAX_OFFSET_LPS) return null;
-  // A whole breath inside one window also has no net volume.
-  const rangeL = calculateRange(volumesL.slice(startIndex, endIndex + 1));
-  return rangeL - Math.abs(firstL + secondL + thirdL) < PLATEAU_LIMIT_L
-    ? toMillilitres(flowLps)
-    : null;
+  const gainL = volumesL[endIndex] - volumesL[startIndex];
+  const flowLps = gainL / WINDOW_DURATION_S;
+  if (Math.abs(flowLps) > MAX_OFFSET_LPS) return null;
+
+  const limitL = Math.max(DEVIATION_LIMIT_FLOOR_L, DEVIATION_LIMIT_FRACTION * Math.abs(gainL));
+  for (let index = startIndex + STEP_SAMPLE_COUNT; index < endIndex; index += STEP_SAMPLE_COUNT) {
+    const linearL =
+      volumesL[startIndex] + (gainL * (index - startIndex)) / CONSTANT_FLOW_SAMPLE_COUNT;
+    if (Math.abs(volumesL[index] - linearL) > limitL) return null;
+  }
+  return toMillilitres(flowLps);
 }

@@ -4,10 +4,7 @@ import {
   getPhaseVolumeL,
 } from '@/src/clinical/signal/breath-phases';
 import { findPlateauIndex } from '@/src/clinical/signal/plateau';
-import { findOnsetIndex, integrateFlow } from '@/src/clinical/signal/samples';
-
-/** A smaller flow before the blast counts as zero, so that sensor noise does not move the onset. */
-const NOISE_FLOOR_LPS = 0.01;
+import { calculateMean, findOnsetIndex, integrateFlow } from '@/src/clinical/signal/samples';
 
 export type Blow = {
   /** The sample before the first one of the blow; -1 when the recording starts with flow. */
@@ -17,6 +14,23 @@ export type Blow = {
   previousInspiration: BreathPhase | undefined;
   nextInspiration: BreathPhase | undefined;
 };
+
+// Heuristics. Without them, sensor noise decides whether a flow that touches zero starts a new blow.
+const NOISE_LIMIT_LPS = 0.025;
+const MIN_CONTINUOUS_FLOW_LPS = 0.05;
+const CONTINUOUS_FLOW_SAMPLE_COUNT = 4;
+
+/** The last non-positive sample up to fromIndex, unless a continuous flow only touches zero there. */
+function findFlowStartIndex(flowSamples: readonly number[], fromIndex: number): number {
+  const index = findOnsetIndex(flowSamples, fromIndex, 0);
+  if (index < CONTINUOUS_FLOW_SAMPLE_COUNT || flowSamples[index] < -NOISE_LIMIT_LPS) return index;
+  const earlierFlowLps = calculateMean(
+    flowSamples.slice(index - CONTINUOUS_FLOW_SAMPLE_COUNT, index),
+  );
+  return earlierFlowLps > MIN_CONTINUOUS_FLOW_LPS
+    ? findFlowStartIndex(flowSamples, index - 1)
+    : index;
+}
 
 /**
  * A pause after more than 0.100 L does not restart a blow, so that BEV judges a hesitant start. The
@@ -30,13 +44,12 @@ export function findBlowOnsetIndex(
 ): number {
   const { detectedIndex, end } = phases[phaseIndex];
   const peakIndex = Math.min(phases[phaseIndex].peakIndex, end.index);
-  const noiseLps = Math.min(NOISE_FLOOR_LPS, flowSamples[peakIndex] / 100);
-  const onsetIndex = findOnsetIndex(flowSamples, Math.min(peakIndex, detectedIndex), noiseLps);
+  const onsetIndex = findFlowStartIndex(flowSamples, Math.min(peakIndex, detectedIndex));
   const volumesL = integrateFlow(flowSamples.slice(onsetIndex + 1, peakIndex));
   const pauseIndex = findPlateauIndex(volumesL, detectedIndex - onsetIndex, volumesL.length - 1);
   const inhaledL = phaseIndex > 0 ? getPhaseVolumeL(phases[phaseIndex - 1]) : 0;
   const isNewBreath = pauseIndex !== null && volumesL[pauseIndex] >= inhaledL / 2;
-  return isNewBreath ? findOnsetIndex(flowSamples, peakIndex, noiseLps) : onsetIndex;
+  return isNewBreath ? findFlowStartIndex(flowSamples, peakIndex) : onsetIndex;
 }
 
 /**

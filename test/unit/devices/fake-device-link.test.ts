@@ -79,7 +79,7 @@ describe('the simulated spirometer', () => {
   });
 
   it('performs a slow manoeuvre with a tidal baseline', async () => {
-    const trial = recordFlow(await connectSpirometer(), 'slow');
+    const trial = recordFlow(await connectSpirometer({ zeroOffsetLps: 0 }), 'slow');
 
     jest.advanceTimersByTime(40_000);
 
