@@ -90,7 +90,12 @@ function OximetrySections({ details }: { details: SessionDetails }): ReactElemen
 export function OximetryResultScreen({ route }: RootScreenProps<'OximetryResult'>): ReactElement {
   return (
     <ResultLayout sessionId={route.params.sessionId}>
-      {(details) => <OximetrySections details={details} />}
+      {({ details, commonSections }) => (
+        <>
+          <OximetrySections details={details} />
+          {commonSections}
+        </>
+      )}
     </ResultLayout>
   );
 }
