@@ -15,11 +15,12 @@ export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
 
   return (
     <ResultLayout sessionId={bdTest.preId} title={t('title')}>
-      {(pre, test) =>
+      {({ details: pre, test, commonSections }) =>
         test ? (
           <ComparisonSections
             bdTest={applyExpiry(bdTest, now)}
             pre={pre}
+            commonSections={commonSections}
             post={test.sessions.at(1) ?? null}
           />
         ) : (

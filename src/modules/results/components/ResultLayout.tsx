@@ -31,12 +31,20 @@ import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { getTestTitle } from '@/src/shared/presentation/labels';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
+
+export type ResultContent = {
+  details: SessionDetails;
+  /** Null while the other session of a bronchodilator test is not downloaded. */
+  test: TestDetails | null;
+  /** The test details, history, comment and actions. Render them last, so that they mount last. */
+  commonSections: ReactElement;
+};
 
 type ContentProps = {
   /** Defaults to the name of the session's test. */
   title?: string;
-  /** test is null while the other session of a bronchodilator test is not downloaded. */
-  children: (details: SessionDetails, test: TestDetails | null) => ReactNode;
+  children: (content: ResultContent) => ReactNode;
 };
 
 function EndedTestLayout({
@@ -59,6 +67,20 @@ function EndedTestLayout({
       </PatientScreenLayout>
     );
   }
+  const commonSections = (
+    <DeferredSections>
+      <TestDetailsCard session={session} />
+      <HistoryCard sessions={(test?.sessions ?? [details]).map((entry) => entry.session)} />
+      <CommentField ref={commentRef} session={session} />
+      {!hasActiveReport && <ReportSendList sessionId={sessionId} />}
+      <Button
+        label={t('form.title')}
+        variant="secondary"
+        onPress={() => navigation.navigate('CorrectDetails', { sessionId })}
+      />
+      <DeleteTestButton session={session} />
+    </DeferredSections>
+  );
   return (
     <PatientScreenLayout
       {...headerProps}
@@ -75,17 +97,7 @@ function EndedTestLayout({
       <DetailsMismatchBanner session={session} />
       <OutdatedCopyBanner sessionId={sessionId} />
       {hasActiveReport && <ReportSendList sessionId={sessionId} />}
-      {children(details, test)}
-      <TestDetailsCard session={session} />
-      <HistoryCard sessions={(test?.sessions ?? [details]).map((entry) => entry.session)} />
-      <CommentField ref={commentRef} session={session} />
-      {!hasActiveReport && <ReportSendList sessionId={sessionId} />}
-      <Button
-        label={t('form.title')}
-        variant="secondary"
-        onPress={() => navigation.navigate('CorrectDetails', { sessionId })}
-      />
-      <DeleteTestButton session={session} />
+      {children({ details, test, commonSections })}
     </PatientScreenLayout>
   );
 }

@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { getObstructionStatus } from '@/src/clinical/interpretation/patterns';
 import { BdTestLink } from '@/src/modules/results/components/BdTestLink';
 import { GiveBronchodilatorAction } from '@/src/modules/results/components/GiveBronchodilatorAction';
+import type { ResultContent } from '@/src/modules/results/components/ResultLayout';
 import { ReviewTrialsButton } from '@/src/modules/results/components/ReviewTrialsButton';
 import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { findResult } from '@/src/records/result';
-import type { SessionDetails } from '@/src/records/session-details';
 import { ChartView } from '@/src/shared/charts/ChartView';
 import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
 import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Card } from '@/src/shared/ui/Card';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
 import { HeadlineCard, ValueHeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
 import { KeyValueCard } from '@/src/shared/ui/results/KeyValueCard';
@@ -24,7 +25,7 @@ import { Typography } from '@/src/shared/ui/Typography';
 
 const SPIROGRAM_HEIGHT = 240;
 
-export function SpirometrySections({ details }: { details: SessionDetails }): ReactElement {
+export function SpirometrySections({ details, commonSections }: ResultContent): ReactElement {
   const { t } = useTranslation('results');
   const units = useUnits();
   const model = presentSpirometry(details, units);
@@ -39,32 +40,35 @@ export function SpirometrySections({ details }: { details: SessionDetails }): Re
       <NoticeList notices={model.notices} />
       {isObstructed && <GiveBronchodilatorAction details={details} isProminent />}
       {bdPairId !== null && <BdTestLink bdTestId={bdPairId} />}
-      {details.results.length > 0 && <TableCard table={model.parameterTable} />}
-      {!isObstructed && <GiveBronchodilatorAction details={details} />}
-      <ChangeCard sessions={[details.session]} />
-      <ZScoreCard rows={model.zScoreRows} />
-      <ForcedCurvesCard
-        hasInspiratoryLimb
-        series={buildSessionSeries(details)}
-        predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
-        units={units}
-      />
-      {volumeSamples && (
-        <Card padding="compact">
-          <ChartView
-            buildChart={(width) =>
-              buildSpirogramChart({ width, height: SPIROGRAM_HEIGHT, units, volumeSamples })
-            }
-          />
-        </Card>
-      )}
-      <KeyValueCard title={t('section.furtherParameters')} rows={model.furtherParameterRows} />
-      {details.trials.length > 0 && (
-        <TableCard title={t('section.trials')} table={model.trialTable} />
-      )}
-      {details.trials.length > 0 && <ReviewTrialsButton sessionId={sessionId} />}
-      <Typography variant="caption">{model.footnote}</Typography>
-      <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
+      <DeferredSections>
+        {details.results.length > 0 && <TableCard table={model.parameterTable} />}
+        {!isObstructed && <GiveBronchodilatorAction details={details} />}
+        <ChangeCard sessions={[details.session]} />
+        <ZScoreCard rows={model.zScoreRows} />
+        <ForcedCurvesCard
+          hasInspiratoryLimb
+          series={buildSessionSeries(details)}
+          predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
+          units={units}
+        />
+        {volumeSamples && (
+          <Card padding="compact">
+            <ChartView
+              buildChart={(width) =>
+                buildSpirogramChart({ width, height: SPIROGRAM_HEIGHT, units, volumeSamples })
+              }
+            />
+          </Card>
+        )}
+        <KeyValueCard title={t('section.furtherParameters')} rows={model.furtherParameterRows} />
+        {details.trials.length > 0 && (
+          <TableCard title={t('section.trials')} table={model.trialTable} />
+        )}
+        {details.trials.length > 0 && <ReviewTrialsButton sessionId={sessionId} />}
+        <Typography variant="caption">{model.footnote}</Typography>
+        <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
+        {commonSections}
+      </DeferredSections>
     </>
   );
 }

@@ -9,7 +9,7 @@ export function SpirometryResultScreen({
 }: RootScreenProps<'SpirometryResult'>): ReactElement {
   return (
     <ResultLayout sessionId={route.params.sessionId}>
-      {(details) => <SpirometrySections details={details} />}
+      {(content) => <SpirometrySections {...content} />}
     </ResultLayout>
   );
 }
