@@ -1,14 +1,7 @@
-import { expect, test as baseTest, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '@/dev/test-logins';
-import {
-  confirmRegion,
-  pressButton,
-  submitSignIn,
-  typeText,
-  type Login,
-  tapControl,
-} from '@/test/e2e/support/account';
+import { pressButton, typeText, tapControl } from '@/test/e2e/support/account';
 import {
   createAccountWithPatients,
   followLink,
@@ -16,23 +9,10 @@ import {
   signInToPanel,
 } from '@/test/e2e/support/panel';
 import { openPatient } from '@/test/e2e/support/patients';
+import { signInOnPhone, test } from '@/test/e2e/support/phone-and-panel';
 import { pairSpirometer, recordThreeTrials, startTest } from '@/test/e2e/support/spirometry';
 
-/** page is the phone. panelPage has its own browser context, so it stays online. */
-const test = baseTest.extend<{ panelPage: Page }>({
-  panelPage: async ({ browser }, runTest) => {
-    const panelPage = await browser.newPage();
-    await runTest(panelPage);
-    await panelPage.close();
-  },
-});
-
 const MARTA_NOWAK = { firstName: 'Marta', lastName: 'Nowak' };
-
-async function signInOnPhone(page: Page, login: Login) {
-  await confirmRegion(page);
-  await submitSignIn(page, login);
-}
 
 async function setAirplaneMode(page: Page, isEnabled: boolean) {
   await page.context().setOffline(isEnabled);

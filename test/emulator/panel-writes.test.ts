@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { firestore } from '@/functions/src/firebase-admin';
-import { writeSessionDetails } from '@/functions/src/server-writes';
 import type { Account } from '@/panel/src/data/account';
 import { saveTestCorrection } from '@/panel/src/patients/correction-writes';
 import { insertPatient, savePatientChanges } from '@/panel/src/patients/patient-writes';
@@ -21,6 +19,7 @@ import {
   readServerDocument,
   writeServerDocument,
 } from '@/test/emulator/support/server-data';
+import { writeServerTest } from '@/test/emulator/support/server-tests';
 
 let account: Account;
 
@@ -134,10 +133,7 @@ describe('saveTestCorrection', () => {
       preTrials: buildEqualTrials({ fev1L: 2 }),
       postTrials: buildEqualTrials({ fev1L: 2.4 }),
     });
-    const batch = firestore.batch();
-    [pre, post!].forEach((details) => writeSessionDetails(batch, details));
-    await batch.commit();
-    await writeServerDocument(getDocumentPath('bdTest', bdTest.id), bdTest);
+    await writeServerTest({ bdTest, sessions: [pre, post!] });
 
     await saveTestCorrection(
       account,
