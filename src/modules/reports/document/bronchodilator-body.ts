@@ -78,7 +78,7 @@ function buildSessionBlocks(details: SessionDetails, units: Units): (Block | nul
 export function buildBronchodilatorBody(
   comparison: Comparison,
   units: Units,
-  changes: ParameterChange[] = [],
+  changes: ParameterChange[],
 ): ReportBody {
   const { bdTest, pre, post } = comparison;
   const model = presentComparison(comparison, units);
