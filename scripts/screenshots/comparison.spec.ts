@@ -54,13 +54,13 @@ for (const { name, details, ...trials } of COMPARISONS) {
     await signInOnPhone(page, account);
     await openPatient(page);
     await pressButton(page, /Bronchodilator/);
-    await waitForText(page, 'Post % pred');
+    await waitForText(page, 'Post z');
     await captureScreen(page, `comparison-${name}`);
     await mkdir(PDF_DIRECTORY, { recursive: true });
     await writeFile(`${PDF_DIRECTORY}/comparison-${name}.pdf`, await exportPdf(page));
 
     await signInToPanel(page, account, `/sessions/${pair.sessions[0].session.id}`);
-    await waitForText(page, 'Post % pred');
+    await waitForText(page, 'Post z');
     await capturePanelPage(page, `panel-comparison-${name}`);
   });
 }

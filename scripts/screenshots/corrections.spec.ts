@@ -53,11 +53,11 @@ test('corrections on the phone', async ({ page }) => {
   await typeText(page, 'Height', '71');
   await typeText(page, /^Weight/, '173');
   await pressButton(page, 'Save');
-  await captureScreen(page, 'patient-form-same-patient');
-  await pressButton(page, 'No, save as entered');
   await captureScreen(page, 'patient-form-height-question');
   await pressButton(page, /^Swap/);
   await pressButton(page, 'Save');
+  await captureScreen(page, 'patient-form-same-patient');
+  await pressButton(page, 'No, save as entered');
   await waitForText(page, 'Correct 1 test');
   await captureScreen(page, 'correct-other-tests');
   await pressButton(page, 'Keep them as they are');

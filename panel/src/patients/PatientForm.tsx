@@ -61,13 +61,13 @@ export function PatientForm({ patientId, initialPatient, onSave }: PatientFormPr
     onSuccess: (similarPatient, fields) =>
       questions.askQuestions(
         [
-          similarPatient &&
-            buildSamePatientQuestion(similarPatient, () => setExistingPatientId(similarPatient.id)),
           buildHeightQuestion(
             { ...fields, measuredAt: new Date() },
             initialPatient && getRecordedHeight(initialPatient),
             setValue,
           ),
+          similarPatient &&
+            buildSamePatientQuestion(similarPatient, () => setExistingPatientId(similarPatient.id)),
         ],
         () => request.mutate(fields),
       ),

@@ -58,14 +58,21 @@ async function fetchTest(scope: Scope, session: Session): Promise<TestDetails> {
   const bdTest = bdPairId
     ? await fetchRecord(scope, getDocumentPath('bdTest', bdPairId), bdTestSchema)
     : null;
-  const post = bdTest?.postId
-    ? await fetchRecord(scope, getDocumentPath('session', bdTest.postId), sessionSchema)
-    : null;
-  const sessions = post ? [session, post] : [session];
-  return {
-    bdTest,
-    sessions: await Promise.all(sessions.map((entry) => fetchDetails(scope, entry))),
-  };
+  const sessionIds = bdTest
+    ? [bdTest.preId, bdTest.postId].filter((id) => id !== null)
+    : [session.id];
+  const sessions: SessionDetails[] = [];
+  for (const sessionId of sessionIds) {
+    const record = await fetchRecord(scope, getDocumentPath('session', sessionId), sessionSchema);
+    if (record) sessions.push(await fetchDetails(scope, record));
+  }
+  return { bdTest, sessions };
+}
+
+/** Phones detect a new revision by a later updatedAt, so it must increase whatever the clock says. */
+function getCorrectionTime({ sessions }: TestDetails): string {
+  const earliestMs = sessions.map(({ session }) => Date.parse(session.updatedAt) + 1);
+  return new Date(Math.max(Date.now(), ...earliestMs)).toISOString();
 }
 
 /** Writes only the changed fields: the rules refuse a schema default added to a fixed field. */
@@ -106,7 +113,7 @@ export function saveTestCorrection(
     const { bdTest, sessions } = correctTest(
       original,
       { kind: 'patient_record', details },
-      new Date().toISOString(),
+      getCorrectionTime(original),
     );
     sessions.forEach((corrected, index) =>
       writeSession(scope, original.sessions[index], corrected),

@@ -109,8 +109,8 @@ export function listCorrectionOffers(
   sessions: readonly Session[],
   change: DetailsChange,
 ): CorrectionOffer[] {
-  return sessions
-    .filter(({ status, type }) => status !== 'in_progress' && type !== 'bd_post')
+  const offers = sessions
+    .filter(({ status }) => status !== 'in_progress')
     .map((session) => {
       const details = selectOfferedDetails(session, change);
       const isCorrectable = !details.dob || isOnOrAfterDate(session.startedAt, details.dob);
@@ -118,6 +118,12 @@ export function listCorrectionOffers(
       return { session, details, isCorrectable, isPreselected: isCorrectable && isCertain };
     })
     .filter(({ details }) => hasDetails(details));
+  const offeredPairIds = offers.flatMap(({ session }) =>
+    session.type === 'bd_pre' ? [session.bdPairId] : [],
+  );
+  return offers.filter(
+    ({ session }) => session.type !== 'bd_post' || !offeredPairIds.includes(session.bdPairId),
+  );
 }
 
 /** The values of patient that held on the day of session, and that session does not use. */

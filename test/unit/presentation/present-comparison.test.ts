@@ -93,7 +93,15 @@ describe('the interpretation', () => {
       { fev1L: 2.1, fvcL: 2.74, errorCodes: ['EARLY_TERMINATION'] },
     ).headline;
 
-    expect(sentences.slice(1)).toEqual(['After salbutamol: Low FEV1, obstruction not ruled out.']);
+    expect(sentences.slice(1)).toEqual(['After salbutamol: low FEV1, obstruction not ruled out.']);
+  });
+
+  it("states the children's criterion when it is met despite a negative verdict", () => {
+    const patient = { ...MAN_AGED_60, dob: '2012-01-01' };
+
+    expect(buildModel({}, { fev1L: 2.25 }, { patient }).headline.sentences).toContain(
+      'The children’s criterion, 12% of baseline, is met.',
+    );
   });
 
   it('shows a stored verdict that the current rules would not give', () => {

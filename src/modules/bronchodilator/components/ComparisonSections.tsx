@@ -9,7 +9,6 @@ import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
 import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
-import { useUnits } from '@/src/shared/store/use-units';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
@@ -20,16 +19,16 @@ import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
 import { Typography } from '@/src/shared/ui/Typography';
 
 type ComparisonSectionsProps = Pick<Comparison, 'bdTest' | 'pre' | 'post'> &
-  Pick<ResultContent, 'commonSections'>;
+  Pick<ResultContent, 'units' | 'commonSections'>;
 
 export function ComparisonSections({
   bdTest,
   pre,
   post,
+  units,
   commonSections,
 }: ComparisonSectionsProps): ReactElement {
   const { t } = useTranslation('comparison');
-  const units = useUnits();
   const comparison = compareSessions(bdTest, pre, post);
   const model = presentComparison(comparison, units);
   const sessions = post ? [pre.session, post.session] : [pre.session];

@@ -15,12 +15,12 @@ export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
 
   return (
     <ResultLayout sessionId={bdTest.preId} title={t('title')}>
-      {({ details: pre, test, commonSections }) =>
+      {({ details: pre, test, ...content }) =>
         test ? (
           <ComparisonSections
             bdTest={applyExpiry(bdTest, now)}
             pre={pre}
-            commonSections={commonSections}
+            {...content}
             post={test.sessions.at(1) ?? null}
           />
         ) : (

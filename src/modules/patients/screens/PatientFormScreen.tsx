@@ -107,8 +107,8 @@ function PatientForm({ patient, selectFor }: PatientFormProps): ReactElement {
     const previousHeight = initialPatient && getRecordedHeight(initialPatient);
     questions.askQuestions(
       [
-        findSamePatientQuestion(fields),
         buildHeightQuestion({ ...fields, measuredAt: new Date() }, previousHeight, setValue),
+        findSamePatientQuestion(fields),
       ],
       () => (initialPatient ? editPatient(initialPatient, fields) : addPatient(fields)),
     );

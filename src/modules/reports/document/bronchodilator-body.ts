@@ -12,7 +12,11 @@ import {
   stackBlocks,
   type Block,
 } from '@/src/modules/reports/document/layout';
-import { BLOCK_GAP_PX, COLUMN_WIDTH_PX } from '@/src/modules/reports/document/page-metrics';
+import {
+  BLOCK_GAP_PX,
+  COLUMN_WIDTH_PX,
+  TEXT_STYLES,
+} from '@/src/modules/reports/document/page-metrics';
 import type { ReportBody } from '@/src/modules/reports/document/report-body';
 import {
   buildFields,
@@ -31,17 +35,24 @@ import { formatDateTime } from '@/src/shared/format/dates';
 import type { Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
+import type { TableModel } from '@/src/shared/presentation/display-models';
 import { getTestTitle, SEPARATOR } from '@/src/shared/presentation/labels';
 import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
 
 const translate = getTranslator('reports');
 const translateComparison = getTranslator('comparison');
 
+/** Its headings wrap to a second line. */
+function buildWideTable(table: TableModel): Block {
+  const { content, heightPx } = buildTable(table);
+  return { content, heightPx: heightPx + TEXT_STYLES.body.lineHeight };
+}
+
 function buildOverlaidCurves({ pre, post }: Comparison, units: Units): Block | null {
   const series = buildComparisonSeries({ pre, post });
   if (series.length === 0) return null;
   const options = { width: COLUMN_CHART_WIDTH, units, series };
-  const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 325, hasInspiratoryLimb: true });
+  const flowVolume = buildFlowVolumeChart({ ...options, maxHeight: 290, hasInspiratoryLimb: true });
   const predictedFvcL = findResult(pre.results, 'FVC')?.predicted;
   const volumeTime = buildVolumeTimeChart({ ...options, height: flowVolume.height, predictedFvcL });
   return buildColumns(buildChartBlock(flowVolume), buildChartBlock(volumeTime));
@@ -91,7 +102,7 @@ export function buildBronchodilatorBody(
     blocks: [
       buildHeadline(model.headline),
       ...model.notices.map(buildNotice),
-      buildSection(translate('document.comparison'), buildTable(model.table)),
+      buildSection(translate('document.comparison'), buildWideTable(model.table)),
       buildChangeBlock(changes, units),
       buildOverlaidCurves(comparison, units),
       buildColumns(dose, buildZScoreSection(model.zScoreRows)),

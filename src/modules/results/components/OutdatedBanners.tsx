@@ -6,6 +6,7 @@ import { findDetailsMismatch } from '@/src/clinical/session/correction-offers';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
 import type { Session } from '@/src/records/session';
 import type { TestDetails } from '@/src/records/test-details';
+import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import {
   describeDetailsMismatch,
@@ -13,15 +14,19 @@ import {
 } from '@/src/shared/presentation/session/outdated-notices';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
-import { useUnits } from '@/src/shared/store/use-units';
 import { Banner } from '@/src/shared/ui/Banner';
 import { FieldError } from '@/src/shared/ui/FieldError';
 
+type RecalculationBannerProps = { test: TestDetails; units: Units };
+
 /** Renders nothing when the current rules give the stored result. */
-export function RecalculationBanner({ test }: { test: TestDetails }): ReactElement | null {
+export function RecalculationBanner({
+  test,
+  units,
+}: RecalculationBannerProps): ReactElement | null {
   const { t } = useTranslation('corrections', { keyPrefix: 'outdated' });
   const { commitWrite, writeError } = useLocalWrite();
-  const message = describeOutdatedResult(test, useUnits());
+  const message = describeOutdatedResult(test, units);
   if (message === null) return null;
 
   function recalculateTest(): void {
@@ -45,9 +50,8 @@ export function RecalculationBanner({ test }: { test: TestDetails }): ReactEleme
 export function DetailsMismatchBanner({ session }: { session: Session }): ReactElement | null {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
-  const units = useUnits();
   const patient = useRecord('patient', session.patientId);
-  const message = patient && describeDetailsMismatch(session, patient, units);
+  const message = patient && describeDetailsMismatch(session, patient);
   if (patient === null || message === null) return null;
 
   const params = { patientId: patient.id, change: findDetailsMismatch(session, patient) };

@@ -22,14 +22,16 @@ import { TestDetailsCard } from '@/src/modules/results/components/TestDetailsCar
 import { UnfinishedTestView } from '@/src/modules/results/components/UnfinishedTestView';
 import { useHasActiveReport } from '@/src/modules/results/use-has-active-report';
 import { isResumable } from '@/src/modules/sessions/open-session';
-import { useTestDetails } from '@/src/modules/sessions/use-test-details';
+import { useTestDetails } from '@/src/modules/sessions/use-session-details';
 import { SyncStateIcon } from '@/src/modules/sync/components/SyncStateIcon';
 import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { TestDetails } from '@/src/records/test-details';
+import type { Units } from '@/src/shared/format/units';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { getTestTitle } from '@/src/shared/presentation/labels';
 import { useRecord } from '@/src/shared/store/use-local-query';
+import { useUnits } from '@/src/shared/store/use-units';
 import { Button } from '@/src/shared/ui/Button';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 
@@ -37,6 +39,7 @@ export type ResultContent = {
   details: SessionDetails;
   /** Null while the other session of a bronchodilator test is not downloaded. */
   test: TestDetails | null;
+  units: Units;
   /** The test details, history, comment and actions. Render them last, so that they mount last. */
   commonSections: ReactElement;
 };
@@ -57,6 +60,7 @@ function EndedTestLayout({
   const sessionId = session.id;
   const { details, test } = useTestDetails(session);
   const hasActiveReport = useHasActiveReport(sessionId);
+  const units = useUnits();
   const commentRef = useRef<CommentFieldHandle>(null);
 
   const headerProps = { title: title ?? getTestTitle(session), patientId: session.patientId };
@@ -93,11 +97,11 @@ function EndedTestLayout({
         />
       }
     >
-      {test && <RecalculationBanner test={test} />}
+      {test && <RecalculationBanner test={test} units={units} />}
       <DetailsMismatchBanner session={session} />
       <OutdatedCopyBanner sessionId={sessionId} />
       {hasActiveReport && <ReportSendList sessionId={sessionId} />}
-      {children({ details, test, commonSections })}
+      {children({ details, test, units, commonSections })}
     </PatientScreenLayout>
   );
 }

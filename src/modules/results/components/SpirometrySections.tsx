@@ -12,7 +12,6 @@ import { ChartView } from '@/src/shared/charts/ChartView';
 import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
 import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
-import { useUnits } from '@/src/shared/store/use-units';
 import { Card } from '@/src/shared/ui/Card';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
@@ -25,9 +24,12 @@ import { Typography } from '@/src/shared/ui/Typography';
 
 const SPIROGRAM_HEIGHT = 240;
 
-export function SpirometrySections({ details, commonSections }: ResultContent): ReactElement {
+export function SpirometrySections({
+  details,
+  units,
+  commonSections,
+}: ResultContent): ReactElement {
   const { t } = useTranslation('results');
-  const units = useUnits();
   const model = presentSpirometry(details, units);
   const { id: sessionId, bdPairId, interpretation } = details.session;
   const isObstructed = getObstructionStatus(interpretation) === 'present';

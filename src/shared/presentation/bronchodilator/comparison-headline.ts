@@ -18,7 +18,7 @@ const translate = getTranslator('comparison');
 
 const OUTCOME_TONES = {
   positive: 'primary',
-  negative: 'primary',
+  negative: 'neutral',
   incomplete: 'warning',
   open: 'info',
 } as const;
@@ -45,24 +45,31 @@ function formatLeadingPattern({ pre, post }: Comparison): string {
     : getPatternTitle(prePattern);
 }
 
-function describeResponse({ bdTest, decision }: Comparison): string[] {
+function describeResponse({ bdTest, decision, child }: Comparison): string[] {
   if (bdTest.closedAt === null) return [translate('inProgress')];
   // The figures of the current rules would contradict a stored verdict that differs from theirs.
   if (decision.verdict !== bdTest.verdict) return [];
   if (decision.verdict === 'incomplete') return [translate(`incomplete.${decision.reason}`)];
   const [first, second] = decision.figures.map(describeChange);
-  return [translate(second ? 'figures.both' : 'figures.single', { first, second })];
+  const figures = translate(second ? 'figures.both' : 'figures.single', { first, second });
+  return decision.verdict === 'negative' && child?.isMet
+    ? [figures, translate('childCriterionMet')]
+    : [figures];
 }
 
 function describePostPattern({ bdTest: { drug }, post, obstruction }: Comparison): string[] {
   if (!post?.session.interpretation) return [];
   const { interpretation } = post.session;
-  const values = { drug, pattern: getPatternTitle(interpretation) };
-  if (obstruction === null) return [translate('postPattern', values)];
-  const outcome = translate(`obstruction.${obstruction}`, values);
+  const pattern = getPatternTitle(interpretation);
+  const finding = translate('postPattern', {
+    drug,
+    pattern: pattern.charAt(0).toLowerCase() + pattern.slice(1),
+  });
+  if (obstruction === null) return [finding];
+  const outcome = translate(`obstruction.${obstruction}`, { drug, pattern });
   const hasOtherFinding =
     getObstructionStatus(interpretation) === 'absent' && interpretation !== 'normal';
-  return hasOtherFinding ? [outcome, translate('postPattern', values)] : [outcome];
+  return hasOtherFinding ? [outcome, finding] : [outcome];
 }
 
 function listAdvice({ pre, post }: Comparison): string[] {

@@ -5,7 +5,7 @@ import { reviseTest, type Revision } from '@/src/clinical/session/revise-test';
 import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { TestDetails } from '@/src/records/test-details';
-import type { Units } from '@/src/shared/format/units';
+import { DEFAULT_UNITS, type Units } from '@/src/shared/format/units';
 import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { NoticeModel } from '@/src/shared/presentation/display-models';
 import {
@@ -34,14 +34,10 @@ export function describeOutdatedResult(test: TestDetails, units: Units): string 
   return changes.length > 0 ? translate('outdated.message', { changes: changes.join('; ') }) : null;
 }
 
-export function describeDetailsMismatch(
-  session: Session,
-  patient: Patient,
-  units: Units,
-): string | null {
+export function describeDetailsMismatch(session: Session, patient: Patient): string | null {
   const differences = listValueChanges(
     { session, ...findDetailsMismatch(session, patient) },
-    units,
+    DEFAULT_UNITS,
   ).map(({ label, before, after }) =>
     translate('mismatch.difference', {
       label: label.toLowerCase(),
@@ -61,7 +57,7 @@ export function buildOutdatedNotices(
 ): NoticeModel[] {
   return [
     describeOutdatedResult(test, units),
-    describeDetailsMismatch(test.sessions[0].session, patient, units),
+    describeDetailsMismatch(test.sessions[0].session, patient),
   ]
     .filter((text) => text !== null)
     .map((text) => ({ text, tone: 'warning' }));

@@ -42,6 +42,20 @@ describe('listCorrectionOffers', () => {
     expect(listPreselections(patient, startedAt, edit)).toEqual(expected);
   });
 
+  it.each([
+    [['bd_post', 'bd_pre'], ['bd_pre']],
+    [['bd_post'], ['bd_post']],
+  ] as const)('for the sessions %j of one pair offers %j', (types, expected) => {
+    const sessions = types.map((type) => buildSession({ type, bdPairId: 'bd-test-1' }));
+
+    const offers = listCorrectionOffers(
+      sessions,
+      diffDetails(ADULT, { ...ADULT, sex: 'M' }, TODAY),
+    );
+
+    expect(offers.map(({ session }) => session.type)).toEqual(expected);
+  });
+
   it('omits a session with a height other than the old value', () => {
     const session = buildSession({}, { ...ADULT, heightCm: 165 });
 
