@@ -58,7 +58,7 @@ export function AccountGate({ children }: PropsWithChildren): ReactElement {
   useRemoteDeletionWatch(deletionsQuery.isSuccess && !deletion ? account : undefined);
 
   async function reloadStorage(): Promise<void> {
-    // In this order, or an erased account would open again without its deletion request.
+    // accountQuery is refetched first, so that an erased account cannot open a new database.
     await accountQuery.refetch();
     await deletionsQuery.refetch();
   }

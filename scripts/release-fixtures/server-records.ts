@@ -47,10 +47,10 @@ function buildCorrectedSession(formerPatient: Patient, patient: Patient): Sessio
   });
   const moved = correctTest(
     { bdTest: null, sessions: [recorded] },
-    { kind: 'move', patientId: patient.id, details: { ...patient, heightCm: 196 } },
+    { kind: 'move', patientId: patient.id, details: { heightCm: 196 } },
     '2026-06-01T12:00:00.000Z',
   );
-  return correctTest(moved, { kind: 'details', details: patient }, INSTANT).sessions[0];
+  return correctTest(moved, { kind: 'details', details: { heightCm: 166 } }, INSTANT).sessions[0];
 }
 
 function buildHomeTest(patient: Patient): SessionDetails {

@@ -33,7 +33,7 @@ export const PATIENT_RECORD_TYPES = ['session', 'bdTest', 'symptom', 'reminder']
 
 export type PatientRecordType = (typeof PATIENT_RECORD_TYPES)[number];
 
-/** What the deleting phone showed. A deletion by release 1.0.0 has neither field. */
+/** The state of the deleting phone. A deletion by release 1.0.0 has neither field. */
 export type DeletionScope = {
   /** For one of PATIENT_RECORD_TYPES: the patient that the record was deleted under. */
   formerPatientId?: string;

@@ -12,7 +12,7 @@ import { addServerTimestamp } from '@/functions/src/server-writes';
 import type { DeletionRequest } from '@/src/records/deletion-request';
 import { COLLECTIONS, getDocumentPath, SUBCOLLECTIONS } from '@/src/records/server-documents';
 
-/** These show what the companion service holds, so they stay until it has confirmed the deletion. */
+/** deleteCompanionData queries these collections, so they are deleted after it has run. */
 const COMPANION_COLLECTIONS: string[] = [
   COLLECTIONS.reminder,
   SUBCOLLECTIONS.message,

@@ -5,7 +5,7 @@ export const IDLE_TIMEOUT_MIN = 15;
 const CHECK_INTERVAL_MS = 5000;
 const ACTIVITY_EVENTS = ['pointerdown', 'keydown', 'wheel'];
 
-/** A reopened tab gets its sessionStorage back, so the deadline is stored beside the sign-in. */
+/** A browser restores the sessionStorage of a reopened tab, so it also holds the deadline. */
 const DEADLINE_KEY = 'spirolume.idleDeadlineMs';
 
 export function extendIdleDeadline(): void {

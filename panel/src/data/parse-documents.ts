@@ -3,7 +3,7 @@ import type { z } from 'zod';
 
 import { isTombstone } from '@/src/records/server-documents';
 
-/** Leaves out tombstones, and skips and counts the documents that schema rejects. */
+/** Omits tombstones, and skips and counts the documents that schema rejects. */
 export function parseDocuments<Item>(
   documents: readonly QueryDocumentSnapshot[],
   schema: z.ZodType<Item>,

@@ -1,4 +1,4 @@
-/** A hint only: on iOS a captive portal counts as online. */
+/** True does not imply a reachable server: iOS reports a captive portal as online. */
 export type NetworkMonitor = {
   isOnline: () => boolean;
   subscribe: (listener: () => void) => () => void;
@@ -6,7 +6,7 @@ export type NetworkMonitor = {
 
 export type SettableNetworkMonitor = NetworkMonitor & { setOnline: (isOnline: boolean) => void };
 
-/** Reports online until setOnline says otherwise. */
+/** isOnline returns true until setOnline(false) is called. */
 export function createNetworkMonitor(): SettableNetworkMonitor {
   const listeners = new Set<() => void>();
   let isCurrentlyOnline = true;

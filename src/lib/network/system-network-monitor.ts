@@ -1,6 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState } from 'react-native';
 
+import { logError } from '@/src/lib/error-log/error-log';
 import { createNetworkMonitor, type NetworkMonitor } from '@/src/lib/network/network-monitor';
 
 export function createSystemNetworkMonitor(): NetworkMonitor {
@@ -12,10 +13,10 @@ export function createSystemNetworkMonitor(): NetworkMonitor {
     monitor.setOnline(isConnected !== false);
   }
 
-  /** An update that arrives during the read wins: iOS answers "disconnected" after a 5 s timeout. */
+  /** An event during the read takes precedence: iOS returns isConnected false on a 5 s timeout. */
   async function readState(): Promise<void> {
     const initialUpdateCount = updateCount;
-    const state = await getNetworkStateAsync().catch(() => null);
+    const state = await getNetworkStateAsync().catch((error) => logError('network.read', error));
     if (state && updateCount === initialUpdateCount) applyState(state);
   }
 

@@ -66,7 +66,7 @@ export async function isReinstalled(
   return (await secureStorage.getItem(getKeyName(uid))) !== null;
 }
 
-/** The database must be closed. The key goes first, so an interruption leaves nothing readable. */
+/** The database must be closed. Removing the key first makes a remaining file unreadable. */
 export async function deleteAccountDatabase(
   { databaseDriver, secureStorage }: StorageServices,
   uid: string,

@@ -10,7 +10,7 @@ const ACCOUNT_KEY = 'signed-in-account';
 const storedAccountSchema = z.object({
   uid: idSchema,
   email: z.string(),
-  /** The profile entered at sign-up. Kept here so that a failed first launch cannot lose it. */
+  /** The profile entered at sign-up. The keychain retains it if the database fails to open. */
   signUpProfile: clinicianSchema.nullable(),
 });
 

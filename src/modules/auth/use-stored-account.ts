@@ -49,7 +49,7 @@ export function useAccountActions(): AccountActions {
       if (account) await addSignedOutAccount(secureStorage, account);
       await removeStoredAccount(secureStorage);
       queryClient.setQueryData(QUERY_KEY, null);
-      // Last, because it waits for Firebase Auth to initialise, which a stalled network delays.
+      // Runs last, because it waits for Firebase Auth to initialise, which a stalled network delays.
       await signOut(firebase.auth);
     },
   };

@@ -18,9 +18,9 @@ export function buildSymptomFormSchema(dob: string): z.ZodType<SymptomFields, Sy
   });
 }
 
-export function getSymptomFormValues(symptom: Symptom | null): SymptomFormValues {
+export function getSymptomFormValues(symptom: Symptom | null, now: Date): SymptomFormValues {
   return {
-    date: formatDateInput(symptom?.date ?? new Date()),
+    date: formatDateInput(symptom?.date ?? now),
     cough: symptom?.cough ?? 0,
     dyspnoea: symptom?.dyspnoea ?? 0,
     wheeze: symptom?.wheeze ?? 0,

@@ -12,7 +12,7 @@ import { throwIfAborted, type SyncClient } from '@/src/modules/sync/sync-client'
 import { isTombstone } from '@/src/records/server-documents';
 import type { Session } from '@/src/records/session';
 
-/** Half of a frame, which leaves time for a tap or a live curve. */
+/** Half of the 16 ms frame budget. */
 const SLICE_DURATION_MS = 8;
 const MAX_MALFORMED_PATH_COUNT = 100;
 

@@ -94,7 +94,7 @@ export function resetBackoff(writer: RecordWriter): void {
     .run();
 }
 
-/** A session of a bronchodilator test stands for the whole test. */
+/** For a session of a bronchodilator test, returns the keys of the test and both sessions. */
 function listLinkedKeys(database: Database, key: OutboxKey): OutboxKey[] {
   const session =
     key.recordType === 'session' ? findRecord(database, 'session', key.recordId) : null;

@@ -19,7 +19,7 @@ import { rebaseEdit } from '@/src/modules/sync/rebase-edit';
 import type { FieldValues } from '@/src/records/field-values';
 import { createTombstone, isTombstone, type Tombstone } from '@/src/records/server-documents';
 
-/** An entry with what the server holds for it. data is undefined for a missing document. */
+/** An entry with its server document. data is undefined for a missing document. */
 export type UploadItem = {
   entry: OutboxEntry;
   data: FieldValues | undefined;

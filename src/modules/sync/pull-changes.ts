@@ -43,7 +43,7 @@ async function applySnapshot(
   recordType: SyncedRecordType,
   snapshot: QuerySnapshot,
 ): Promise<void> {
-  // Only a tombstone deletes. A document that leaves the result deletes nothing.
+  // Only a tombstone deletes. A change of type 'removed' is ignored.
   const changes = snapshot.docChanges().filter(({ type }) => type !== 'removed');
   await applyDocuments(
     client,
@@ -71,7 +71,7 @@ export async function pullChanges(
     await applySnapshot(client, recordType, page);
     documentCount += page.size;
     if (page.size < PULL_PAGE_SIZE) break;
-    // A document as the bound includes its path, which orders equal timestamps.
+    // A snapshot cursor includes the document path, which orders equal timestamps.
     pageQuery = query(firstPageQuery, startAfter(page.docs.at(-1)));
   }
   finalizeCursor(client.store, recordType, nowMs);

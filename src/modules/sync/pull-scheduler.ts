@@ -12,7 +12,6 @@ export type PullState = 'pulling' | 'listening' | 'failed';
 function saveSyncTime(writer: RecordWriter): void {
   writer.savePreference(isRestoredPreference, true);
   writer.savePreference(lastSyncedAtPreference, new Date().toISOString());
-  eraseDeletedPatients(writer.database);
 }
 
 /** A listener reports no error for a lost connection. It falls back to the cache and reconnects. */
@@ -39,6 +38,7 @@ async function pullAndListen(
       onError,
     });
   }
+  client.store.runSilentTransaction((writer) => eraseDeletedPatients(writer.database));
 }
 
 /** Pulls each record type and then listens to it. After any error it starts again with backoff. */

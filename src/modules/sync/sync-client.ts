@@ -2,7 +2,7 @@ import type { Firestore } from 'firebase/firestore';
 
 import type { LocalStore } from '@/src/lib/database/local-store';
 
-/** What the upload and pull routines work on. Once signal is aborted, the store may be closed. */
+/** The dependencies of the upload and the pull. Once signal is aborted, the store may be closed. */
 export type SyncClient = { store: LocalStore; firestore: Firestore; signal: AbortSignal };
 
 /** React Native's AbortSignal has no throwIfAborted method. */

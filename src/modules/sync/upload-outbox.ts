@@ -61,7 +61,7 @@ export async function uploadOutbox(client: SyncClient): Promise<void> {
     const errorCode = await uploadBatch(client, batch);
     if (errorCode === null) continue;
     if (batch.entries.length > 1 && !NETWORK_ERROR_CODES.includes(errorCode)) {
-      // One refused write fails its whole commit. Sending the entries singly finds out which.
+      // One refused write fails its whole commit. Batches of one entry isolate it.
       isolatedEntryCount = batch.entries.length;
     } else {
       store.runTransaction((writer) => {

@@ -46,7 +46,7 @@ beforeEach(async () => {
   records = buildAccountRecords(account.uid);
   phone.store.runTransaction((writer) => {
     storeAccountRecords(writer, records);
-    // It would need the mail catcher.
+    // A support request requires a running mail catcher.
     writer.deleteLocalCopy('supportRequest', records.supportRequest.id);
   });
   await phone.upload();
@@ -120,7 +120,7 @@ describe('deleting a patient', () => {
     await deleteRecord('patient');
     await waitForSweep(`patients/${records.patient.id}`);
 
-    expect(await listCollectionsWithData()).toEqual(['clinicians']);
+    expect(await listCollectionsWithData()).toEqual(['calibrationChecks', 'clinicians']);
     expect(companion.hasReminder(records.reminder.id)).toBe(false);
   });
 
@@ -141,7 +141,7 @@ describe('deleting a patient', () => {
 
     await runScheduledRetry();
 
-    expect(await listCollectionsWithData()).toEqual(['clinicians']);
+    expect(await listCollectionsWithData()).toEqual(['calibrationChecks', 'clinicians']);
     expect(companion.hasReminder(records.reminder.id)).toBe(false);
   });
 
@@ -151,7 +151,7 @@ describe('deleting a patient', () => {
 
     await runScheduledRetry(21);
 
-    expect(await listCollectionsWithData()).toEqual(['clinicians']);
+    expect(await listCollectionsWithData()).toEqual(['calibrationChecks', 'clinicians']);
   });
 });
 

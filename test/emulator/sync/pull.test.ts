@@ -7,12 +7,13 @@ import { addServerTimestamp } from '@/functions/src/server-writes';
 import { getPreference } from '@/src/lib/database/preferences';
 import { patients } from '@/src/lib/database/tables';
 import { findSessionDetails, listTrials } from '@/src/modules/sessions/sessions-repository';
+import { downloadPatientSessions } from '@/src/modules/sync/download-patient-sessions';
 import { downloadSession } from '@/src/modules/sync/download-session';
 import { malformedPathsPreference } from '@/src/modules/sync/problems-repository';
 import { PULL_PAGE_SIZE } from '@/src/modules/sync/pull-changes';
 import { OVERLAP_MS } from '@/src/modules/sync/pull-cursor';
 import { buildPatient } from '@/test/builders/patient-builder';
-import { buildForcedDetails } from '@/test/builders/session-details-builder';
+import { buildEqualTrials, buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import {
   closeConnections,
@@ -58,6 +59,23 @@ it('loads the samples of a session only when it is downloaded', async () => {
   expect(findSessionDetails(store.database, sessionId)).toEqual(
     findSessionDetails(phone.store.database, sessionId),
   );
+});
+
+it('downloads only the latestCount newest sessions of a patient', async () => {
+  const patient = registerPatient(phone);
+  const sessionIds = ['01', '02', '03'].map((day) => {
+    const session = { id: randomUUID(), startedAt: `2026-06-${day}T09:00:00.000Z` };
+    const details = buildForcedDetails({ patient, session, trials: buildEqualTrials() });
+    phone.store.runTransaction((writer) => storeSessionDetails(writer, details));
+    return session.id;
+  });
+  await phone.upload();
+  const { client, findRecord, pull } = await createPhone(account);
+  await pull();
+
+  await downloadPatientSessions(client, patient.id, 2);
+
+  expect(sessionIds.filter((id) => findRecord('sessionResults', id))).toEqual(sessionIds.slice(1));
 });
 
 it('stores nothing of a session whose patient is deleted during its download', async () => {

@@ -22,7 +22,7 @@ const STATUS_TONES: Record<DeletionStatus, Tone> = {
   sent: 'success',
 };
 
-/** It has no exit while the request can still be sent: another sign-in would replace its user. */
+/** onContinue is unavailable until the request is sent: a sign-in would replace the Firebase user. */
 export function DeletionProgressScreen({
   deletion,
   databaseOwner,

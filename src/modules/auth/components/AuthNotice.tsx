@@ -5,7 +5,7 @@ import { getAuthFailure } from '@/src/lib/firebase/auth-failure';
 import { useIsOnline } from '@/src/shared/services/use-is-online';
 import { Banner } from '@/src/shared/ui/Banner';
 
-/** Shows why the last request failed, or else the offline notice. */
+/** Renders the message for error or, if error is null, the offline notice. */
 export function AuthNotice({ error }: { error: Error | null }): ReactElement | null {
   const { t } = useTranslation('auth');
   const isOnline = useIsOnline();

@@ -15,7 +15,6 @@ import type { Patient } from '@/src/records/patient';
 import type { Symptom } from '@/src/records/symptom';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
-import { getChangedFields } from '@/src/shared/forms/changed-fields';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
@@ -25,6 +24,7 @@ import { DestructiveButton } from '@/src/shared/ui/DestructiveButton';
 import { DiscardGuard } from '@/src/shared/ui/DiscardGuard';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { useNow } from '@/src/shared/ui/use-now';
 import { useSaveAndLeave } from '@/src/shared/ui/use-save-and-leave';
 
 type SymptomFormProps = { patient: Patient; symptom: Symptom | null };
@@ -33,10 +33,11 @@ function SymptomForm({ patient, symptom }: SymptomFormProps): ReactElement {
   const { t } = useTranslation('symptoms');
   const store = useStore();
   const navigation = useNavigation();
+  const now = useNow();
   const [initialSymptom] = useState(symptom);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(buildSymptomFormSchema(patient.dob)),
-    defaultValues: getSymptomFormValues(initialSymptom),
+    defaultValues: getSymptomFormValues(initialSymptom, now),
   });
   const { guard, saveAndLeave, writeError } = useSaveAndLeave(formState.isDirty);
 
@@ -48,7 +49,7 @@ function SymptomForm({ patient, symptom }: SymptomFormProps): ReactElement {
   function saveSymptom(fields: SymptomFields): void {
     saveAndLeave((writer) => {
       if (initialSymptom) {
-        writer.updateRecord('symptom', initialSymptom.id, getChangedFields(initialSymptom, fields));
+        writer.saveEdit('symptom', initialSymptom.id, { base: initialSymptom, edited: fields });
       } else {
         const identity = { id: store.createId(), ownerId: store.ownerId, patientId: patient.id };
         writer.saveRecord('symptom', { ...identity, ...fields });
