@@ -9,8 +9,8 @@ export const exportRequestSchema = z.object({
   /** Inclusive bounds of a session's startedAt. */
   startedFrom: instantSchema.nullable(),
   startedUntil: instantSchema.nullable(),
-  /** The nextCursor of the previous page. startedAt is any text, because it may be malformed. */
-  cursor: z.object({ startedAt: z.string().max(100), sessionId: idSchema }).nullable(),
+  /** The nextCursor of the previous page. */
+  cursor: idSchema.nullable(),
 });
 
 export type ExportRequest = z.infer<typeof exportRequestSchema>;
@@ -27,7 +27,7 @@ export type ExportTables = {
 };
 
 export type ExportPage = ExportTables & {
-  /** The sessions that the page read, before the studyCode filter. */
+  /** The sessions that the page read, before filtering. */
   scannedCount: number;
   nextCursor: ExportRequest['cursor'];
 };

@@ -1,5 +1,5 @@
 import type { Columns } from '@/functions/src/export/export-table';
-import type { ExportedSession } from '@/functions/src/export/read-exported-session';
+import type { ExportedSession } from '@/functions/src/export/exported-session';
 import {
   calculateParameterChange,
   type ParameterChange,

@@ -1,5 +1,5 @@
 import type { Columns } from '@/functions/src/export/export-table';
-import type { ExportedSession, ExportedTrial } from '@/functions/src/export/read-exported-session';
+import type { ExportedSession, ExportedTrial } from '@/functions/src/export/exported-session';
 import { KEY_COLUMNS } from '@/functions/src/export/session-columns';
 
 function getDecision({ accepted, isRepeated }: ExportedTrial): string {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@/panel/src/data/account-context';
 import { ExportFiles } from '@/panel/src/export/ExportFiles';
-import { fetchExport, type ExportProgress } from '@/panel/src/export/fetch-export';
+import { fetchExport } from '@/panel/src/export/fetch-export';
 import { Banner } from '@/panel/src/ui/Banner';
 import type { ExportFilter } from '@/src/records/export';
 
@@ -15,7 +15,7 @@ export function ExportRun({ filter, onCancel }: ExportRunProps): ReactElement {
   const { t } = useTranslation(['export', 'common']);
   const account = useAccount();
   const runId = useId();
-  const [progress, setProgress] = useState<ExportProgress>();
+  const [progress, setProgress] = useState<number>();
   const { data: tables, isError } = useQuery({
     queryKey: ['export', runId],
     queryFn: ({ signal }) => fetchExport(account, filter, { signal, onProgress: setProgress }),
@@ -27,14 +27,10 @@ export function ExportRun({ filter, onCancel }: ExportRunProps): ReactElement {
   return (
     <section className="card stack">
       <h2>{t('preparing')}</h2>
-      <progress
-        aria-label={t('preparing')}
-        value={progress?.scannedCount}
-        max={progress?.totalCount}
-      />
+      <progress aria-label={t('preparing')} value={progress} />
       <div className="row spread">
         <p role="status" className="secondary">
-          {progress && t('progress', progress)}
+          {t('progress', { percent: Math.floor((progress ?? 0) * 100) })}
         </p>
         <button type="button" className="button" onClick={onCancel}>
           {t('common:cancel')}

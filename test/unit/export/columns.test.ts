@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { buildTable } from '@/functions/src/export/export-table';
-import type { ExportedSession } from '@/functions/src/export/read-exported-session';
+import type { ExportedSession } from '@/functions/src/export/exported-session';
 import { SESSION_COLUMNS } from '@/functions/src/export/session-columns';
 import { TRIAL_COLUMNS } from '@/functions/src/export/trial-columns';
 import type { SessionDetails } from '@/src/records/session-details';
