@@ -205,7 +205,7 @@ describe('patient detail', () => {
 
     expect(
       screen.getByText(
-        'FEV1 −500 mL (−20.0%) from 1 Feb 2026 to 5 Jan 2027. Fall beyond expected variation.',
+        'FEV1 change −500 mL (−20.0%) from 1 Feb 2026 to 5 Jan 2027. Fall beyond expected variation.',
       ),
     ).toBeOnTheScreen();
   });

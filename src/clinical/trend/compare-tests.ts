@@ -14,7 +14,6 @@ import {
   selectCommonEquationSet,
   type Measurement,
 } from '@/src/clinical/trend/measurements';
-import { hasFibrosis, selectLeadingParameter } from '@/src/clinical/trend/trend-defaults';
 import type { Patient } from '@/src/records/patient';
 import type { Grade, RefSet, Session } from '@/src/records/session';
 
@@ -42,6 +41,15 @@ export type ParameterChange = {
   /** Null when no criterion applies. */
   criterion: ChangeCriterion | null;
 };
+
+function hasFibrosis(diagnoses: Patient['diagnoses']): boolean {
+  return diagnoses.includes('ipf') || diagnoses.includes('other_ild');
+}
+
+/** Restrictive diseases are monitored by FVC. */
+export function selectLeadingParameter(diagnoses: Patient['diagnoses']): 'FEV1' | 'FVC' {
+  return hasFibrosis(diagnoses) || diagnoses.includes('neuromuscular') ? 'FVC' : 'FEV1';
+}
 
 function listComparable(sessions: readonly Session[], parameter: ChangeParameter): Measurement[] {
   return listMeasurements(sessions, parameter).filter(

@@ -25,7 +25,7 @@ describe('presentChanges', () => {
     const [{ table }] = presentChanges([CURRENT], HISTORY, DEFAULT_UNITS).tables;
 
     expect(table.rows.map(({ note }) => note)).toEqual([
-      'Within expected variation: limit 2.10 L (15% plus ageing, ATS).',
+      'Within expected variation: lower limit 2.10 L (ATS: a 15% fall plus ageing).',
       'Fall beyond expected variation: −12.0 points of % predicted, fibrosis limit −5 within 15 months.',
     ]);
   });
@@ -33,7 +33,7 @@ describe('presentChanges', () => {
   it('reports an excessive fall as a warning', () => {
     expect(presentChanges([CURRENT], HISTORY, DEFAULT_UNITS).notice).toEqual({
       tone: 'warning',
-      text: 'FVC −380\u00a0mL (−12.3%) from 5 Jan 2026 to 5 Jan 2027. Fall beyond expected variation.',
+      text: 'FVC change −380\u00a0mL (−12.3%) from 5 Jan 2026 to 5 Jan 2027. Fall beyond expected variation.',
     });
   });
 

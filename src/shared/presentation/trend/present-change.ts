@@ -123,7 +123,7 @@ export function formatChangeLine(change: ParameterChange, units: Units): string 
   return [figures, formatAssessment(change, units)].filter(Boolean).join(' ');
 }
 
-/** "FVC −380 mL (−12.3%) from 28 Jan 2026 to 31 Dec 2026. Fall beyond expected variation." */
+/** "FVC change −380 mL (−12.3%) from 28 Jan 2026 to 31 Dec 2026.", followed by the outcome. */
 export function summarizeChange(change: ParameterChange): ChangeNoticeModel {
   const { earlier, current, criterion } = change;
   const figures = translate('change.summary', {

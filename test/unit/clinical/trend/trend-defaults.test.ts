@@ -1,6 +1,6 @@
 import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
 import type { Session } from '@/src/records/session';
-import { buildSummarySession } from '@/test/builders/summary-session-builder';
+import { buildGradedSession, buildSummarySession } from '@/test/builders/summary-session-builder';
 
 const NOW = new Date(2027, 0, 7, 12);
 
@@ -9,7 +9,7 @@ function buildTest(date: string, overrides: Partial<Session> = {}) {
 }
 
 function selectPeriod(sessions: Session[]) {
-  return selectInitialTrend({ sessions, diagnoses: [] }, NOW).period;
+  return selectInitialTrend({ sessions, diagnoses: [], refSet: 'GLI' }, NOW).period;
 }
 
 describe('selectInitialTrend', () => {
@@ -19,7 +19,9 @@ describe('selectInitialTrend', () => {
     ['neuromuscular', 'FVC'],
     ['cystic_fibrosis', 'FEV1'],
   ] as const)('selects for %s the parameter %s', (diagnosis, parameter) => {
-    expect(selectInitialTrend({ sessions: [], diagnoses: [diagnosis] }, NOW)).toMatchObject({
+    expect(
+      selectInitialTrend({ sessions: [], diagnoses: [diagnosis], refSet: 'GLI' }, NOW),
+    ).toMatchObject({
       parameter,
     });
   });
@@ -32,6 +34,16 @@ describe('selectInitialTrend', () => {
     [['2025-01-05'], 'all'],
   ])('selects for clinic tests on %j the period %s', (dates, expectedPeriod) => {
     expect(selectPeriod(dates.map((date) => buildTest(date)))).toBe(expectedPeriod);
+  });
+
+  it('extends the period to the baseline of an excessive fall', () => {
+    const sessions = [
+      buildGradedSession('2026-02-01', { fev1L: 3 }),
+      buildGradedSession('2026-10-01', { fev1L: 2.4 }),
+      buildGradedSession('2027-01-05', { fev1L: 2.3 }),
+    ];
+
+    expect(selectPeriod(sessions)).toBe('1y');
   });
 
   it.each<Partial<Session>>([{ isSupervised: false }, { type: 'bd_post' }])(
