@@ -1,6 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
 import { createSystemNetworkMonitor } from '@/src/lib/network/system-network-monitor';
+import { createSystemError } from '@/test/fakes/system-error';
 import { advanceTime, changeAppState } from '@/test/screens/support/actions';
 
 jest.mock('expo-network', () => ({
@@ -60,7 +61,7 @@ it('reads the state again when the app returns to the foreground', async () => {
 });
 
 it('reports online when the state cannot be read, so that sync still runs', async () => {
-  jest.mocked(getNetworkStateAsync).mockRejectedValue(new Error('ERR_NETWORK_ACCESS'));
+  jest.mocked(getNetworkStateAsync).mockRejectedValue(createSystemError('ERR_NETWORK_ACCESS'));
 
   expect((await startMonitor()).isOnline()).toBe(true);
 });

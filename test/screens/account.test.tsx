@@ -37,7 +37,7 @@ describe('first run', () => {
     expect(screen.getByText('Confirm this to continue.')).toBeOnTheScreen();
   });
 
-  it('leads to sign-in after the confirmation', async () => {
+  it('opens sign-in after the confirmation', async () => {
     await pressControl('checkbox', /EEA\/EU/);
     await pressControl('checkbox', /instructions for use/);
     await pressButton('Continue');

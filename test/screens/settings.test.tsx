@@ -80,7 +80,7 @@ describe('the support form', () => {
     return app;
   }
 
-  it('states the answer time', async () => {
+  it('shows the response time', async () => {
     await renderApp({ route });
 
     expect(screen.getByText(/We answer within 48 hours/)).toBeVisible();
@@ -115,7 +115,7 @@ describe('the support form', () => {
     expect(screen.getByDisplayValue('The spirometer is not listed.')).toBeVisible();
   });
 
-  it('allows no eleventh request in a day', async () => {
+  it('refuses an eleventh request in one day', async () => {
     await renderApp({
       route,
       seed(writer) {

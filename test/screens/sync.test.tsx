@@ -176,7 +176,7 @@ describe('a phone with an unsynced test', () => {
     expect(findRecord(store.database, 'session', 'session-1')).toEqual(details.session);
   });
 
-  it('shows nothing of it to another clinician', async () => {
+  it('opens an empty database for another clinician', async () => {
     await saveStoredAccount(services.secureStorage, OTHER_ACCOUNT);
 
     await launchApp('Patients not downloaded yet');

@@ -186,7 +186,7 @@ describe('getAccountStatus', () => {
 });
 
 describe('a deletion request', () => {
-  it('leaves nothing of the account but the finished request', async () => {
+  it('deletes the user and every document except the request', async () => {
     await firestore.doc(`mailQuotas/${account.uid}`).set({ ownerId: account.uid });
 
     await requestDeletion();
@@ -238,7 +238,7 @@ describe('a deletion request', () => {
     ]);
   });
 
-  it('counts as sent when the server already has it', async () => {
+  it('returns sent when the request document already exists', async () => {
     await writeServerDocument(
       `deletionRequests/${account.uid}`,
       createDeletionRequest(account.uid, CREATED_AT),

@@ -116,7 +116,7 @@ it.each([0, 5000])('receives a late commit stamped %d ms before the cursor', asy
   expect(phone.findRecord('patient', latePatient.id)).toEqual(latePatient);
 });
 
-it('reads no history when nothing has changed', async () => {
+it('reads no documents when nothing has changed', async () => {
   await createServerSession(await createServerPatient(account.uid));
   await phone.pull();
   await phone.pull(Date.now() + OVERLAP_MS);
