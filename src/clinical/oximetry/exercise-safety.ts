@@ -9,7 +9,7 @@ import type { Spo2Target } from '@/src/records/patient';
 const EXERCISE_STOP_SPO2_PERCENT = 80;
 const EXERCISE_STOP_MIN_DURATION_S = 3;
 
-export type RestWarning =
+type RestWarning =
   | { code: 'below_target' | 'low_reading'; spo2Percent: number }
   | { code: 'no_baseline'; spo2Percent: null };
 

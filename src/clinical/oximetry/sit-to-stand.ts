@@ -63,7 +63,7 @@ export function calculateBaselinePercent(restSamples: readonly OximetrySample[])
 }
 
 /** Rounds to 0.001 point, so that representation error cannot move a fall across a limit. */
-export function calculateFallPoints(baselinePercent: number, spo2Percent: number): number {
+function calculateFallPoints(baselinePercent: number, spo2Percent: number): number {
   return Math.max(0, Math.round((baselinePercent - spo2Percent) * 1000) / 1000);
 }
 

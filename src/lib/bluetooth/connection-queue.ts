@@ -10,7 +10,7 @@ const AUTOMATIC_TIMEOUT_MS = 5000;
 
 type Attempt = { deviceId: string; isAutomatic: boolean; isCancelled: boolean };
 
-export type ConnectionQueue = {
+type ConnectionQueue = {
   /** An attempt that is not automatic first cancels the automatic ones. */
   connectPeripheral: (deviceId: string, isAutomatic: boolean) => Promise<void>;
   cancelAutomaticAttempts: () => void;
