@@ -7,6 +7,7 @@ import { usePagedQuery } from '@/src/shared/store/use-paged-query';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useNow } from '@/src/shared/ui/use-now';
@@ -28,9 +29,11 @@ export function SessionHistory({ patientId }: { patientId: string }): ReactEleme
           <Typography variant="secondary">{t('sessions.empty')}</Typography>
         </Card>
       )}
-      {entries.map((entry) => (
-        <SessionCard key={entry.session.id} entry={entry} units={units} now={now} />
-      ))}
+      <DeferredSections>
+        {entries.map((entry) => (
+          <SessionCard key={entry.session.id} entry={entry} units={units} now={now} />
+        ))}
+      </DeferredSections>
       {hasNextPage && (
         <Button label={t('sessions.showMore')} variant="text" onPress={loadNextPage} />
       )}

@@ -49,6 +49,10 @@ export function PatientDetailScreen({
         <Banner
           tone="warning"
           message={t('detail.duplicateId', { patientIdNo: patient.patientIdNo })}
+          action={{
+            label: t('detail.reviewDuplicate'),
+            onPress: () => navigation.navigate('SyncProblems'),
+          }}
         />
       )}
       <DemographicsCard patient={patient} />
