@@ -11,6 +11,7 @@ import type { Patient } from '@/src/records/patient';
 import { MAN_AGED_60 } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildPreTestCheck } from '@/test/builders/pre-test-check-builder';
+import { buildSession } from '@/test/builders/session-builder';
 import { buildEqualTrials, buildForcedDetails } from '@/test/builders/session-details-builder';
 import { storeSessionDetails } from '@/test/builders/stored-session';
 import { buildForcedTrial } from '@/test/builders/trial-builder';
@@ -153,6 +154,28 @@ describe('Correct details', () => {
     expect(screen.getByLabelText(PREDICTED_3_L)).toBeVisible();
   });
 
+  it("moves a measured height with the test and restores the former patient's", async () => {
+    const patient = buildPatient({ heightCm: 177, heightConfirmedOn: '2026-06-01' });
+    const preTestCheck = buildPreTestCheck({
+      replacedHeight: { heightCm: 160, heightConfirmedOn: '2025-01-10' },
+    });
+    const { store, findSession } = await renderResult(
+      buildForcedDetails({ patient, session: { preTestCheck } }),
+      [patient, OTHER_PATIENT],
+    );
+
+    for (const name of [
+      'Correct details',
+      'Move to another patient',
+      /Luca Ferri/,
+      'Save correction',
+    ])
+      await pressButton(name);
+
+    expect(findSession()?.demographics.heightCm).toBe(177);
+    expect(getRecord(store.database, 'patient', patient.id).heightCm).toBe(160);
+  });
+
   it('moves a test to a patient who is added from the picker', async () => {
     await renderResult();
     for (const name of ['Correct details', 'Move to another patient', 'New patient'])
@@ -182,7 +205,7 @@ describe('a height of 194 cm that is corrected to 164 cm on the patient', () => 
     await pressButton('164 cm is correct');
   }
 
-  it('gives a positive response of 13.3% when it is corrected during the wait', async () => {
+  it('gives a positive response when it is corrected during the wait', async () => {
     const { store, getBdTest } = await renderOpenBdTest(15, {
       patient,
       preTrials: buildEqualTrials({ fev1L: 2 }),
@@ -196,6 +219,15 @@ describe('a height of 194 cm that is corrected to 164 cm on the patient', () => 
     });
 
     expect(getBdTest().verdict).toBe('positive');
+  });
+
+  it('reaches an unfinished session before it is resumed', async () => {
+    const session = buildSession({ status: 'in_progress' }, patient);
+    const { findSession } = await renderResult({ ...details, session }, [patient]);
+
+    await correctOnPatientForm();
+
+    expect(findSession()?.demographics.heightCm).toBe(164);
   });
 
   it('turns "Possible restriction" of the same day into a normal result', async () => {

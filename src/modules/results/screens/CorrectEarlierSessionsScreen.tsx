@@ -27,6 +27,7 @@ function OfferList({ patient, change }: { patient: Patient; change: DetailsChang
   const { mutate, isPending, data: failureCount = 0 } = useBatchCorrection(change);
   const offers = useLocalQuery(listPatientOffers, patient.id, change);
   const { selectedOffers, setOfferSelected } = useOfferSelection(offers);
+  const hasSelection = selectedOffers.length > 0;
 
   function correctSelected(): void {
     const sessions = selectedOffers.map(({ session }) => session);
@@ -48,13 +49,18 @@ function OfferList({ patient, change }: { patient: Patient; change: DetailsChang
       footer={
         <>
           {failureCount > 0 && <Banner tone="danger" message={t('failed')} />}
+          {hasSelection && (
+            <Button
+              label={t('submit', { count: selectedOffers.length })}
+              isBusy={isPending}
+              onPress={correctSelected}
+            />
+          )}
           <Button
-            label={t('submit', { count: selectedOffers.length })}
-            isDisabled={selectedOffers.length === 0}
-            isBusy={isPending}
-            onPress={correctSelected}
+            label={t('skip')}
+            variant={hasSelection ? 'secondary' : 'primary'}
+            onPress={navigation.goBack}
           />
-          <Button label={t('skip')} variant="secondary" onPress={navigation.goBack} />
         </>
       }
     >
