@@ -65,6 +65,13 @@ describe('an open test of another phone, dosed at 09:05', () => {
     expect(screen.queryByText('Start post test')).toBeNull();
   });
 
+  it('offers neither a review nor a correction', async () => {
+    await renderRemoteTest();
+
+    expect(screen.getByRole('button', { name: 'Delete test' })).toBeVisible();
+    expect(screen.queryByText(/^(Review trials|Correct details)$/)).toBeNull();
+  });
+
   it('schedules no notification', async () => {
     const { services } = await renderRemoteTest();
 

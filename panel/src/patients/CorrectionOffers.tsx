@@ -1,20 +1,24 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import { where, type Query } from 'firebase/firestore';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Link, useNavigate } from 'react-router';
 
+import { buildOwnedQuery } from '@/panel/src/data/account';
 import { useAccount } from '@/panel/src/data/account-context';
 import { useLiveRecords } from '@/panel/src/data/use-live-records';
 import { saveTestCorrection } from '@/panel/src/patients/correction-writes';
-import { buildSessionList } from '@/panel/src/sessions/session-queries';
 import { Banner } from '@/panel/src/ui/Banner';
 import { LiveContent } from '@/panel/src/ui/LiveContent';
 import {
+  excludeOpenTests,
   listCorrectionOffers,
   type CorrectionOffer,
   type DetailsChange,
 } from '@/src/clinical/session/correction-offers';
-import { sessionSchema } from '@/src/records/session';
+import { bdTestSchema, type BdTest } from '@/src/records/bd-test';
+import { COLLECTIONS } from '@/src/records/server-documents';
+import { sessionSchema, type Session } from '@/src/records/session';
 import { useOfferSelection } from '@/src/shared/forms/use-offer-selection';
 import { describeOffer } from '@/src/shared/presentation/session/offer-text';
 
@@ -78,20 +82,28 @@ export function CorrectionOffers({
   change,
   fallback,
 }: ChangeProps & { fallback: ReactNode }): ReactElement {
-  const sessionsState = useLiveRecords(
-    buildSessionList(useAccount(), patientId).filteredQuery,
-    sessionSchema,
-  );
+  const account = useAccount();
+  const [openedAt] = useState(() => new Date());
+  const buildQuery = (path: string): Query =>
+    buildOwnedQuery(account, path, where('patientId', '==', patientId));
+  const sessionsState = useLiveRecords(buildQuery(COLLECTIONS.session), sessionSchema);
+  const bdTestsState = useLiveRecords(buildQuery(COLLECTIONS.bdTest), bdTestSchema);
+
+  function renderOffers(sessions: Session[], bdTests: BdTest[]): ReactNode {
+    const offers = listCorrectionOffers(excludeOpenTests(sessions, bdTests, openedAt), change).sort(
+      (left, right) => Date.parse(right.session.startedAt) - Date.parse(left.session.startedAt),
+    );
+    if (offers.length === 0) return fallback;
+    return <OfferForm patientId={patientId} change={change} offers={offers} />;
+  }
+
   return (
     <LiveContent state={sessionsState}>
-      {(sessions) => {
-        const offers = listCorrectionOffers(sessions, change);
-        return offers.length > 0 ? (
-          <OfferForm patientId={patientId} change={change} offers={offers} />
-        ) : (
-          fallback
-        );
-      }}
+      {(sessions) => (
+        <LiveContent state={bdTestsState}>
+          {(bdTests) => renderOffers(sessions, bdTests)}
+        </LiveContent>
+      )}
     </LiveContent>
   );
 }

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 
+import { isBdTestInProgress } from '@/src/clinical/bronchodilator/wait';
 import { toLocalNoon } from '@/src/clinical/calendar-date';
 import {
   getRecordedHeight,
@@ -8,6 +9,7 @@ import {
   isHeightJump,
   type HeightMeasurement,
 } from '@/src/clinical/height';
+import type { BdTest } from '@/src/records/bd-test';
 import { patientDetailsSchema, type Patient, type PatientDetails } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 
@@ -104,13 +106,24 @@ export function selectOfferedDetails(
   });
 }
 
-/** One offer for each ended test that change applies to. A pre session represents its pair. */
+/** An open test is not offered, because the phone that runs it applies the patient's details. */
+export function excludeOpenTests(
+  sessions: readonly Session[],
+  bdTests: readonly BdTest[],
+  now: Date,
+): Session[] {
+  const openPreIds = bdTests
+    .filter((bdTest) => isBdTestInProgress(bdTest, now))
+    .map(({ preId }) => preId);
+  return sessions.filter(({ id, status }) => status !== 'in_progress' && !openPreIds.includes(id));
+}
+
+/** One offer for each test that change applies to. A pre session represents its pair. */
 export function listCorrectionOffers(
   sessions: readonly Session[],
   change: DetailsChange,
 ): CorrectionOffer[] {
   const offers = sessions
-    .filter(({ status }) => status !== 'in_progress')
     .map((session) => {
       const details = selectOfferedDetails(session, change);
       const isCorrectable = !details.dob || isOnOrAfterDate(session.startedAt, details.dob);

@@ -26,6 +26,6 @@ export function listOwnOpenBdTests(database: Database): BdTest[] {
     .sort((left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt));
 }
 
-export function isOwnOpenBdTest(database: Database, bdTestId: string | null): boolean {
+export function isOwnOpenBdTest(database: Database, bdTestId: string): boolean {
   return listOwnOpenBdTests(database).some(({ id }) => id === bdTestId);
 }

@@ -13,7 +13,7 @@ export function useCorrectionOffer(): (patientId: string, change: DetailsChange)
   const navigation = useNavigation<RootNavigation>();
   const { database } = useStore();
   return (patientId, change) => {
-    if (listPatientOffers(database, patientId, change).length === 0) return;
+    if (listPatientOffers(database, patientId, change, new Date()).length === 0) return;
     navigation.navigate('CorrectEarlierSessions', { patientId, change });
   };
 }

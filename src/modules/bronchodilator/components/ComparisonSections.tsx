@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLinks';
+import { CorrectionButton } from '@/src/modules/results/components/CorrectionButton';
 import type { ResultContent } from '@/src/modules/results/components/ResultLayout';
-import { ReviewTrialsButton } from '@/src/modules/results/components/ReviewTrialsButton';
 import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
 import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
@@ -49,7 +49,7 @@ export function ComparisonSections({
         <ZScoreCard rows={model.zScoreRows} />
         <TableCard title={t('section.flows')} table={tables.flows} />
         <KeyValueCard title={t('section.quality')} rows={model.qualityRows} layout="stacked" />
-        <ReviewTrialsButton sessionId={pre.session.id} />
+        <CorrectionButton session={pre.session} routeName="TrialReview" />
         <KeyValueCard title={t('section.guidelines')} rows={model.guidelineRows} layout="stacked" />
         <Typography variant="caption">{model.footnote}</Typography>
         <SessionLinks sessions={sessions} />

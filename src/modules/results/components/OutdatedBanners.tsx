@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { findDetailsMismatch } from '@/src/clinical/session/correction-offers';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
+import { useIsOpenElsewhere } from '@/src/modules/sessions/use-is-open-elsewhere';
+import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { TestDetails } from '@/src/records/test-details';
 import type { Units } from '@/src/shared/format/units';
@@ -15,6 +17,7 @@ import {
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Banner } from '@/src/shared/ui/Banner';
+import { Button } from '@/src/shared/ui/Button';
 import { FieldError } from '@/src/shared/ui/FieldError';
 
 type RecalculationBannerProps = { test: TestDetails; units: Units };
@@ -46,21 +49,35 @@ export function RecalculationBanner({
   );
 }
 
-/** Renders nothing when session has the details that its patient had on that day. */
-export function DetailsMismatchBanner({ session }: { session: Session }): ReactElement | null {
+function OpenOffersButton({
+  session,
+  patient,
+}: {
+  session: Session;
+  patient: Patient;
+}): ReactElement | null {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
+  if (useIsOpenElsewhere(session)) return null;
+
+  const params = { patientId: patient.id, change: findDetailsMismatch(session, patient) };
+  return (
+    <Button
+      label={t('mismatch.action')}
+      variant="secondary"
+      onPress={() => navigation.navigate('CorrectEarlierSessions', params)}
+    />
+  );
+}
+
+/** Renders nothing when session has the details that its patient had on that day. */
+export function DetailsMismatchBanner({ session }: { session: Session }): ReactElement | null {
   const patient = useRecord('patient', session.patientId);
   const message = patient && describeDetailsMismatch(session, patient);
   if (patient === null || message === null) return null;
-
-  const params = { patientId: patient.id, change: findDetailsMismatch(session, patient) };
-  const openOffers = (): void => navigation.navigate('CorrectEarlierSessions', params);
   return (
-    <Banner
-      tone="warning"
-      message={message}
-      action={{ label: t('mismatch.action'), onPress: openOffers }}
-    />
+    <Banner tone="warning" message={message}>
+      <OpenOffersButton session={session} patient={patient} />
+    </Banner>
   );
 }

@@ -1,6 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OutdatedCopyBanner } from '@/src/modules/reports/components/OutdatedCopyBanner';
 import { ReportActions } from '@/src/modules/reports/components/ReportActions';
@@ -9,6 +7,7 @@ import {
   CommentField,
   type CommentFieldHandle,
 } from '@/src/modules/results/components/CommentField';
+import { CorrectionButton } from '@/src/modules/results/components/CorrectionButton';
 import { DeletedTestView } from '@/src/modules/results/components/DeletedTestView';
 import { DeleteTestButton } from '@/src/modules/results/components/DeleteTestButton';
 import { HistoryCard } from '@/src/modules/results/components/HistoryCard';
@@ -28,11 +27,9 @@ import type { Session } from '@/src/records/session';
 import type { SessionDetails } from '@/src/records/session-details';
 import type { TestDetails } from '@/src/records/test-details';
 import type { Units } from '@/src/shared/format/units';
-import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { getTestTitle } from '@/src/shared/presentation/labels';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useUnits } from '@/src/shared/store/use-units';
-import { Button } from '@/src/shared/ui/Button';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 
 export type ResultContent = {
@@ -55,8 +52,6 @@ function EndedTestLayout({
   title,
   children,
 }: ContentProps & { session: Session }): ReactElement {
-  const { t } = useTranslation('corrections');
-  const navigation = useNavigation<RootNavigation>();
   const sessionId = session.id;
   const { details, test } = useTestDetails(session);
   const hasActiveReport = useHasActiveReport(sessionId);
@@ -77,11 +72,7 @@ function EndedTestLayout({
       <HistoryCard sessions={(test?.sessions ?? [details]).map((entry) => entry.session)} />
       <CommentField ref={commentRef} session={session} />
       {!hasActiveReport && <ReportSendList sessionId={sessionId} />}
-      <Button
-        label={t('form.title')}
-        variant="secondary"
-        onPress={() => navigation.navigate('CorrectDetails', { sessionId })}
-      />
+      <CorrectionButton session={session} routeName="CorrectDetails" />
       <DeleteTestButton session={session} />
     </DeferredSections>
   );

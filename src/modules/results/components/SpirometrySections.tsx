@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getObstructionStatus } from '@/src/clinical/interpretation/patterns';
 import { BdTestLink } from '@/src/modules/results/components/BdTestLink';
+import { CorrectionButton } from '@/src/modules/results/components/CorrectionButton';
 import { GiveBronchodilatorAction } from '@/src/modules/results/components/GiveBronchodilatorAction';
 import type { ResultContent } from '@/src/modules/results/components/ResultLayout';
-import { ReviewTrialsButton } from '@/src/modules/results/components/ReviewTrialsButton';
 import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import { findResult } from '@/src/records/result';
 import { ChartView } from '@/src/shared/charts/ChartView';
@@ -31,7 +31,7 @@ export function SpirometrySections({
 }: ResultContent): ReactElement {
   const { t } = useTranslation('results');
   const model = presentSpirometry(details, units);
-  const { id: sessionId, bdPairId, interpretation } = details.session;
+  const { bdPairId, interpretation } = details.session;
   const isObstructed = getObstructionStatus(interpretation) === 'present';
   const LeadingCard = model.headline.grade === null ? ValueHeadlineCard : HeadlineCard;
   const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
@@ -66,7 +66,9 @@ export function SpirometrySections({
         {details.trials.length > 0 && (
           <TableCard title={t('section.trials')} table={model.trialTable} />
         )}
-        {details.trials.length > 0 && <ReviewTrialsButton sessionId={sessionId} />}
+        {details.trials.length > 0 && (
+          <CorrectionButton session={details.session} routeName="TrialReview" />
+        )}
         <Typography variant="caption">{model.footnote}</Typography>
         <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
         {commonSections}

@@ -20,12 +20,13 @@ import { Button } from '@/src/shared/ui/Button';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
 import { ListSeparator } from '@/src/shared/ui/ListSeparator';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useNow } from '@/src/shared/ui/use-now';
 
 function OfferList({ patient, change }: { patient: Patient; change: DetailsChange }): ReactElement {
   const { t } = useTranslation('corrections', { keyPrefix: 'offers' });
   const navigation = useNavigation();
   const { mutate, isPending, data: failureCount = 0 } = useBatchCorrection(change);
-  const offers = useLocalQuery(listPatientOffers, patient.id, change);
+  const offers = useLocalQuery(listPatientOffers, patient.id, change, useNow());
   const { selectedOffers, setOfferSelected } = useOfferSelection(offers);
   const hasSelection = selectedOffers.length > 0;
 

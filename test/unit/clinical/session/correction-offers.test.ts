@@ -1,10 +1,12 @@
 import {
   diffDetails,
+  excludeOpenTests,
   findDetailsMismatch,
   listCorrectionOffers,
   selectSharedErrors,
 } from '@/src/clinical/session/correction-offers';
 import type { Patient } from '@/src/records/patient';
+import { buildBdTest } from '@/test/builders/bd-test-builder';
 import { buildPatient } from '@/test/builders/patient-builder';
 import { buildSession } from '@/test/builders/session-builder';
 
@@ -62,6 +64,19 @@ describe('listCorrectionOffers', () => {
     expect(
       listCorrectionOffers([session], diffDetails(ADULT, { ...ADULT, heightCm: 156 }, TODAY)),
     ).toEqual([]);
+  });
+});
+
+describe('excludeOpenTests', () => {
+  it('removes a session in progress and the pre session of a waiting test', () => {
+    const bdTest = buildBdTest();
+    const sessions = [
+      { id: 'ended' },
+      { status: 'in_progress' as const },
+      { id: bdTest.preId },
+    ].map((fields) => buildSession(fields));
+
+    expect(excludeOpenTests(sessions, [bdTest], new Date(TODAY))).toEqual([sessions[0]]);
   });
 });
 
