@@ -130,7 +130,7 @@ describe('Comparison', () => {
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Used a spacer');
   });
 
-  it('gives no verdict while the post session is not on the phone', async () => {
+  it('shows the stored verdict while the post trials are not on the phone', async () => {
     const { services } = await renderApp({
       route,
       seed: (writer) =>
@@ -139,7 +139,7 @@ describe('Comparison', () => {
 
     await act(async () => services.network.setOnline(false));
 
-    expect(screen.getByText('This result is not on this phone yet')).toBeVisible();
+    expect(screen.getByText('Positive')).toBeVisible();
     expect(screen.queryByText('Incomplete test')).toBeNull();
   });
 

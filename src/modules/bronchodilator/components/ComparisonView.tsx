@@ -5,8 +5,16 @@ import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import { ComparisonSections } from '@/src/modules/bronchodilator/components/ComparisonSections';
 import { DownloadState } from '@/src/modules/results/components/DownloadState';
 import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
+import { StoredResultSummary } from '@/src/modules/results/components/StoredResultSummary';
 import type { BdTest } from '@/src/records/bd-test';
+import { useRecord } from '@/src/shared/store/use-local-query';
 import { useNow } from '@/src/shared/ui/use-now';
+
+/** A post session that is not downloaded yet must not be shown as a missing one. */
+function PendingPostView({ postId }: { postId: string }): ReactElement {
+  const post = useRecord('session', postId);
+  return post ? <StoredResultSummary session={post} /> : <DownloadState sessionId={postId} />;
+}
 
 /** The outcome of a closed test, or the state of a test that is open on another phone. */
 export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
@@ -24,8 +32,7 @@ export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
             post={test.sessions.at(1) ?? null}
           />
         ) : (
-          // A post session that is not downloaded yet must not read as a missing one.
-          bdTest.postId && <DownloadState sessionId={bdTest.postId} />
+          bdTest.postId && <PendingPostView postId={bdTest.postId} />
         )
       }
     </ResultLayout>
