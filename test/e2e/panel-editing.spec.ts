@@ -71,7 +71,7 @@ test('reports the lost connection, not an empty list, while offline', async ({ p
 });
 
 test('skips and reports a malformed patient', async ({ page }) => {
-  const login = await createAccountWithPatients([{ lastName: 'Nowak' }, { dob: '1968-13-45' }]);
+  const login = await createAccountWithPatients([{ lastName: 'Nowak' }, { email: 'marta@clinic' }]);
 
   await signInToPanel(page, login);
 
