@@ -11,16 +11,16 @@ import {
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import { HasScrolledContext } from '@/src/shared/ui/KeyboardScrollView';
+import { FoldContext } from '@/src/shared/ui/KeyboardScrollView';
 
 /**
  * For the lower part of a scrolling screen. Mounts one child for each commit, so that no task
- * exceeds a frame, and stops at the bottom of the window until the screen has scrolled.
+ * exceeds a frame, and stops at the fold until the screen has scrolled.
  */
 export function DeferredSections({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { height: windowHeight } = useWindowDimensions();
-  const hasScrolled = use(HasScrolledContext);
+  const foldY = use(FoldContext);
   const spacerRef = useRef<View>(null);
   const [mountedCount, setMountedCount] = useState(0);
   const isComplete = mountedCount >= Children.count(children);
@@ -28,10 +28,9 @@ export function DeferredSections({ children }: { children: ReactNode }): ReactEl
   useEffect(() => {
     if (isComplete) return;
     spacerRef.current?.measureInWindow((_left, top) => {
-      if (hasScrolled || top < windowHeight)
-        startTransition(() => setMountedCount(mountedCount + 1));
+      if (top <= foldY) startTransition(() => setMountedCount(mountedCount + 1));
     });
-  }, [isComplete, mountedCount, hasScrolled, windowHeight]);
+  }, [isComplete, mountedCount, foldY]);
 
   return (
     <>

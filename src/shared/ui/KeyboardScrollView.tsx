@@ -21,7 +21,8 @@ import { spacing } from '@/src/shared/theme/tokens';
 /** Leaves room for the hint or error below the input. */
 const INPUT_MARGIN = spacing.extraLarge;
 
-export const HasScrolledContext = createContext(false);
+/** The window position below which nothing can be seen yet. Infinity after the first scroll. */
+export const FoldContext = createContext(0);
 
 type KeyboardScrollViewProps = {
   contentStyle?: StyleProp<ViewStyle>;
@@ -41,6 +42,7 @@ export function KeyboardScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offsetY: 0, height: 0 });
+  const [bottomY, setBottomY] = useState(0);
   const [hasScrolled, setHasScrolled] = useState(false);
 
   useEffect(() => {
@@ -73,11 +75,12 @@ export function KeyboardScrollView({
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
+        setBottomY(nativeEvent.layout.y + nativeEvent.layout.height);
       }}
       contentContainerStyle={styles.content}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        <HasScrolledContext value={hasScrolled}>{children}</HasScrolledContext>
+        <FoldContext value={hasScrolled ? Infinity : bottomY}>{children}</FoldContext>
       </View>
     </ScrollView>
   );

@@ -42,10 +42,6 @@ export async function openTab(page: Page, name: string) {
 export async function confirmRegion(page: Page) {
   await mountDeferredSections(page);
   await page.goto('/');
-  await submitRegionForm(page);
-}
-
-export async function submitRegionForm(page: Page) {
   await page.getByRole('checkbox', { name: /EEA\/EU/ }).click();
   await page.getByRole('checkbox', { name: /instructions for use/ }).click();
   await pressButton(page, 'Continue');
