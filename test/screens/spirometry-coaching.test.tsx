@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 
 import { getPreference } from '@/src/lib/database/preferences';
@@ -55,6 +55,18 @@ describe('sensor zero', () => {
     expect(screen.getByText(/could not be zeroed/)).toBeVisible();
     expect(deviceLink.isStreaming('spirometer')).toBe(false);
   });
+});
+
+it('shows the low battery warning on the trial review', async () => {
+  const { deviceLink } = await renderSpirometryTest({
+    trials: [buildForcedTrial({ accepted: null })],
+    simulator: { batteryPercent: 3 },
+  });
+
+  await act(async () => deviceLink.dropConnection('spirometer'));
+  await advanceTime(3000);
+
+  expect(screen.getByText(/battery is low/)).toBeVisible();
 });
 
 describe('practice blows', () => {

@@ -162,7 +162,7 @@ describe('a live trial', () => {
   });
 });
 
-describe('a trial that does not count', () => {
+describe('a discarded trial', () => {
   it.each(['forced', 'slow', 'peak'] as const)(
     'is not stored when a %s trial is ended during tidal breathing',
     async (type) => {
@@ -224,7 +224,7 @@ describe('a trial that does not count', () => {
     expect(getTrials()).toHaveLength(1);
   });
 
-  it('stops streaming when another screen covers the test', async () => {
+  it('stops the stream when the screen loses focus', async () => {
     const { navigation, deviceLink } = await renderSpirometryTest();
     await pressButton('Start trial 1');
 

@@ -66,7 +66,7 @@ describe('forced trial review', () => {
     expect(screen.getByText(/FVC is not repeatable/)).not.toHaveTextContent(/needs/);
   });
 
-  it('asks for another blow at grade A when FVCs up to 1.0 L differ by over 0.100 L', async () => {
+  it('shows repeatability guidance at grade A when FVCs up to 1.0 L differ by over 0.100 L', async () => {
     const trials = [1, 0.88, 0.87].map((fvcL) => buildForcedTrial({ fvcL, fev1L: 0.7 }));
     await renderSpirometryTest({ trials });
 

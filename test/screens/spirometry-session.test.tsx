@@ -19,7 +19,7 @@ import {
 const THREE_LITRE_BLOW = generateForcedFlow({ fvcL: 3, fev1L: 2.4 });
 const UNDECIDED_TRIAL = buildForcedTrial({ accepted: null });
 
-describe('keeping a session', () => {
+describe('session persistence', () => {
   it('keeps a trial on screen after a failed write, and stores it on retry', async () => {
     const { store, getTrials } = await renderSpirometryTest({
       simulator: { flowQueue: [THREE_LITRE_BLOW] },
@@ -34,7 +34,7 @@ describe('keeping a session', () => {
     expect(getTrials()).toMatchObject([{ fvcL: expect.closeTo(3, 2) }]);
   });
 
-  it('resumes after a restart at the trial that awaits its decision', async () => {
+  it('resumes at the undecided trial after a restart', async () => {
     const { store, unmount } = await renderSpirometryTest({
       simulator: { flowQueue: [THREE_LITRE_BLOW] },
     });
@@ -49,7 +49,7 @@ describe('keeping a session', () => {
     expect(screen.getByText('Accept and blow again')).toBeVisible();
   });
 
-  it('asks before going back, and stays on request', async () => {
+  it('keeps the route when the leave confirmation is cancelled', async () => {
     const { navigation } = await renderSpirometryTest({ trials: [buildForcedTrial()] });
 
     await act(async () => navigation.goBack());
@@ -128,7 +128,7 @@ describe('ending a test', () => {
     ['Accept trial 3', 'Finish', 'A'],
     ['Reject trial 3', 'Finish anyway', 'B'],
   ])(
-    'asks about an undecided trial: "%s" and "%s" give grade %s',
+    'requires a decision on an undecided trial: "%s" and "%s" give grade %s',
     async (decision, confirmation, grade) => {
       const { getSession } = await renderSpirometryTest({
         trials: [...buildEqualTrials({}, 2), UNDECIDED_TRIAL],
@@ -142,7 +142,7 @@ describe('ending a test', () => {
     },
   );
 
-  it('warns before it finishes at a poor grade', async () => {
+  it('requires a confirmation to finish below grade A', async () => {
     const { getSession } = await renderSpirometryTest({
       trials: [...buildEqualTrials({ accepted: false }, 7), UNDECIDED_TRIAL],
     });

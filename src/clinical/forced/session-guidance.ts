@@ -53,7 +53,7 @@ export function getNextBlowGuidance(
 }
 
 /**
- * Repeated blows can provoke bronchoconstriction. A trial that awaits its decision counts, so the
+ * Repeated blows can provoke bronchoconstriction. An undecided trial counts, so the
  * advice appears while the clinician reviews it.
  */
 function hasFev1Fallen(trials: readonly ForcedTrial[]): boolean {

@@ -14,7 +14,7 @@ import { SelectField } from '@/src/shared/ui/SelectField';
 export function PatientLanguageField(): ReactElement {
   const { t } = useTranslation('spirometry');
   const language = usePatientLanguage();
-  const { isVoiceMissing } = usePatientVoice();
+  const { isVoiceMissing } = usePatientVoice(language);
   const { commitWrite, writeError } = useLocalWrite();
 
   return (

@@ -29,9 +29,11 @@ export function usePatientLanguage(): PatientLanguage {
 }
 
 /** englishText is null when text is English. */
-export function usePatientPhrase(phrase: PhraseKey): { text: string; englishText: string | null } {
+export type PatientPhrase = { language: PatientLanguage; text: string; englishText: string | null };
+
+export function usePatientPhrase(phrase: PhraseKey): PatientPhrase {
   const { t } = useTranslation('coaching');
   const language = usePatientLanguage();
-  if (language === 'en') return { text: t(phrase), englishText: null };
-  return { text: t(phrase, { lng: language }), englishText: t(phrase) };
+  if (language === 'en') return { language, text: t(phrase), englishText: null };
+  return { language, text: t(phrase, { lng: language }), englishText: t(phrase) };
 }

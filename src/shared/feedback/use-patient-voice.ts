@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import * as Speech from 'expo-speech';
 
-import { type PatientLanguage, usePatientLanguage } from '@/src/shared/feedback/patient-language';
+import type { PatientLanguage } from '@/src/shared/feedback/patient-language';
 
 const PREFERRED_LOCALES: Record<PatientLanguage, string> = {
   en: 'en-GB',
@@ -30,8 +30,7 @@ async function listVoiceLocales(): Promise<string[]> {
 }
 
 /** On Android, listing the voices starts the speech engine and resolves once it is ready. */
-export function usePatientVoice(): PatientVoice {
-  const language = usePatientLanguage();
+export function usePatientVoice(language: PatientLanguage): PatientVoice {
   const { data: locales = [], isPending } = useQuery({
     queryKey: ['voiceLocales'],
     queryFn: listVoiceLocales,

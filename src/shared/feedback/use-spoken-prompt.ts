@@ -4,7 +4,11 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 
 import type { Preference } from '@/src/lib/database/preferences';
-import { type PhraseKey, usePatientPhrase } from '@/src/shared/feedback/patient-language';
+import {
+  type PatientPhrase,
+  type PhraseKey,
+  usePatientPhrase,
+} from '@/src/shared/feedback/patient-language';
 import { getLanguageCode, usePatientVoice } from '@/src/shared/feedback/use-patient-voice';
 import { usePreference } from '@/src/shared/store/use-preference';
 
@@ -19,9 +23,10 @@ export const mutePreference: Preference<boolean> = {
  * the previous one is stopped first. Nothing is queued without a voiceLocale, because on Android
  * Speech.stop does not clear the utterances that were queued before the engine started.
  */
-export function useSpokenPrompt(phrase: PhraseKey, isEnabled = true): void {
-  const { text } = usePatientPhrase(phrase);
-  const { voiceLocale } = usePatientVoice();
+export function useSpokenPrompt(phrase: PhraseKey, isEnabled = true): PatientPhrase {
+  const patientPhrase = usePatientPhrase(phrase);
+  const { text, language } = patientPhrase;
+  const { voiceLocale } = usePatientVoice(language);
   const isMuted = usePreference(mutePreference);
 
   useEffect(() => {
@@ -34,4 +39,6 @@ export function useSpokenPrompt(phrase: PhraseKey, isEnabled = true): void {
     });
     return () => void Speech.stop();
   }, [text, voiceLocale, isEnabled, isMuted]);
+
+  return patientPhrase;
 }

@@ -40,7 +40,9 @@ function takePlayback(settings: SettingsState, manoeuvre: Manoeuvre, seed: numbe
   }
   const isLinkFault = nextFault === 'disconnect' || nextFault === 'lost_packet';
   const fault = isLinkFault || nextFault === 'none' ? undefined : nextFault;
-  settings.updateState({ flowQueue: flowQueue.slice(1), nextFault: 'none' });
+  if (flowQueue.length > 0 || nextFault !== 'none') {
+    settings.updateState({ flowQueue: flowQueue.slice(1), nextFault: 'none' });
+  }
   const generateFlow = (): number[] =>
     manoeuvre === 'syringe'
       ? generateSyringeFlow(syringeScenario)

@@ -22,7 +22,7 @@ function getNoticeTexts(details: SessionDetails) {
 }
 
 describe('notices of a forced session', () => {
-  it('has none for a routine test', () => {
+  it('returns no notice for three acceptable trials', () => {
     expect(getNoticeTexts(buildForcedDetails())).toEqual([]);
   });
 
@@ -99,7 +99,7 @@ describe('notices of a slow session', () => {
     ]);
   });
 
-  it('explains a result with VC only', () => {
+  it('returns the VC-only notice without a tidal baseline', () => {
     const trials = [4, 4].map((vcL) => buildSlowTrial({ vcL, icL: null, vtL: null }));
 
     expect(getNoticeTexts(buildSlowDetails({ trials }))).toEqual([
@@ -107,7 +107,7 @@ describe('notices of a slow session', () => {
     ]);
   });
 
-  it('states the ancestry of GLI 2021 for a patient of another group', () => {
+  it('returns the GLI 2021 ancestry notice for ethnicity se_asian', () => {
     const patient = buildPatient({ ethnicity: 'se_asian' });
 
     expect(getNoticeTexts(buildSlowDetails({ patient }))).toEqual([
@@ -134,7 +134,7 @@ describe('notices of a peak flow session', () => {
       ['The highest blows, trials 1, 3 and 4, differ by 60 L/min, more than 40 L/min.'],
     ],
     [[400], ['Only 1 blow was accepted; the result should be the best of 3.']],
-  ])('judges blows of %j L/min', (flowsLpm, expected) => {
+  ])('returns the expected notices for PEFs of %j L/min', (flowsLpm, expected) => {
     const trials = flowsLpm.map((flowLpm, offset) =>
       buildPeakFlowTrial({ index: offset + 1, pefLps: flowLpm / 60 }),
     );

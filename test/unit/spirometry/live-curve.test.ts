@@ -67,7 +67,7 @@ describe('live curves', () => {
     expect(Math.min(...yValues)).toBeCloseTo(-1.2, 1);
   });
 
-  it('keeps a breath visible that is too weak to count as a blow', () => {
+  it('plots the latest expiration while no blow is recognised', () => {
     const { xValues } = drawLiveCurve('forced', 0, [
       ...generateHalfBreath(0.4, 2),
       ...generatePause(3),

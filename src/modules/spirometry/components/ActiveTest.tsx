@@ -15,6 +15,7 @@ import type { ManoeuvreDefinition } from '@/src/modules/spirometry/manoeuvres/ma
 import { useTestState } from '@/src/modules/spirometry/use-test-state';
 import { useTrialRecording } from '@/src/modules/spirometry/use-trial-recording';
 import type { Session } from '@/src/records/session';
+import { usePatientLanguage } from '@/src/shared/feedback/patient-language';
 import { usePatientVoice } from '@/src/shared/feedback/use-patient-voice';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
@@ -36,7 +37,7 @@ export function ActiveTest({
 }: ActiveTestProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   // A resumed test opens on a trial review, which has no language field to start the speech engine.
-  usePatientVoice();
+  usePatientVoice(usePatientLanguage());
   const guard = useDiscardGuard(true);
   const state = useTestState(session, useLocalQuery(listTrials, session.id), definition.kind);
   const trialRecording = useTrialRecording(definition, state);

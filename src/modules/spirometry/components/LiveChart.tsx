@@ -62,7 +62,7 @@ function LiveCurve({
   );
 }
 
-/** Fills its share of the parent's height. It renders again only when the curve outgrows an axis. */
+/** Fills its share of the parent's height. It renders again only when the curve exceeds an axis. */
 export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlot }): ReactElement {
   const minHeight = AXIS_LABELS_HEIGHT + plot.heightWeight * MIN_HEIGHT_PER_WEIGHT;
   const [height, setHeight] = useState(0);

@@ -44,20 +44,26 @@ function LiveCurves({
   );
 }
 
+/** Mounts its content in a later task than the tap that started the trial. */
+function DeferredDisplay(props: LiveTrialViewProps): ReactElement | null {
+  const isMounted = useDeferredValue(true, false);
+  const [expectedValues] = useState(() => estimateExpectedValues(props.state));
+  if (!isMounted) return null;
+  if (props.display === 'curves') return <LiveCurves {...props} />;
+  return <DandelionScene recorder={props.recording.recorder} expectedValues={expectedValues} />;
+}
+
 /** The spirometer streams for as long as this view is mounted. */
 export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
   const { definition, state, identityLine, trialRecording, recording, display, onDisplayChange } =
     props;
   const { t } = useTranslation('spirometry');
   const endTrial = useFlowStream(recording, trialRecording.endTrial);
-  const [expectedValues] = useState(() => estimateExpectedValues(state));
   const { recorder, isPractice } = recording;
   const { trialLimit } = definition.assessProgress(state);
   const index = state.trials.length + 1;
   const isDandelion = display === 'dandelion';
   const [hasDisplaySwitch] = useState(isDandelion);
-  // The display mounts in a later task than the tap that started the trial.
-  const isDisplayMounted = useDeferredValue(true, false);
 
   return (
     <ScreenLayout
@@ -86,10 +92,7 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
       }
     >
       <PromptCard recorder={recorder} hasPlateauMeter={definition.hasPlateauMeter} />
-      {isDisplayMounted && isDandelion && (
-        <DandelionScene recorder={recorder} expectedValues={expectedValues} />
-      )}
-      {isDisplayMounted && !isDandelion && <LiveCurves {...props} />}
+      <DeferredDisplay {...props} />
     </ScreenLayout>
   );
 }

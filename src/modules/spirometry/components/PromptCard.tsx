@@ -6,7 +6,6 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { CoachPrompt } from '@/src/clinical/signal/coach';
 import type { LiveFrame, TrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import { useFrameValue } from '@/src/modules/spirometry/live/use-frame-value';
-import { usePatientPhrase } from '@/src/shared/feedback/patient-language';
 import { useSpokenPrompt } from '@/src/shared/feedback/use-spoken-prompt';
 import { colors, radii, textStyles } from '@/src/shared/theme/tokens';
 import { Card } from '@/src/shared/ui/Card';
@@ -44,8 +43,7 @@ export function PromptCard({ recorder, hasPlateauMeter }: PromptCardProps): Reac
     recorder.subscribe,
     () => recorder.getState().baselineFault,
   );
-  const { text, englishText } = usePatientPhrase(`prompt.${prompt}`);
-  useSpokenPrompt(`prompt.${prompt}`);
+  const { text, englishText } = useSpokenPrompt(`prompt.${prompt}`);
   const isZeroingAgain = prompt === 'holdStill' && baselineFault !== null;
 
   return (

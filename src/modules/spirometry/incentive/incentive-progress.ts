@@ -4,7 +4,7 @@ import type { ExpectedValues } from '@/src/modules/spirometry/manoeuvres/expecte
 /** The shares sum to less than 1, so no amount of flow or volume completes the animation. */
 const SHARES = { blast: 0.3, volume: 0.45, plateau: 0.15 };
 
-/** From 0 to 1. It is 1 only after a tapered plateau or 15 s, so stopping early earns nothing. */
+/** From 0 to 1. It is 1 only after a tapered plateau or 15 s, never after an early termination. */
 export function calculateIncentiveProgress(
   blow: LiveExpiration | null,
   { expectedVolumeL, expectedFlowLps }: ExpectedValues,

@@ -48,7 +48,7 @@ export function useFlowStream(
   );
 
   useBackgroundListener(() => endTrial('interrupted'));
-  // A stream that ran on under another screen could record another patient's blow.
+  // A stream that continued without screen focus could record another patient's blow.
   useEffect(() => navigation.addListener('blur', () => handleOutcome('interrupted')), [navigation]);
 
   return endTrial;

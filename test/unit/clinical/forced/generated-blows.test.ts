@@ -18,7 +18,7 @@ describe.each([
   const flowOptions = { ...lungs, noiseLps: 0.02, tidalBreathCount: 2 };
   const faultlessTrial = buildMeasuredTrial(flowOptions);
 
-  it.each(['fvcL', 'fev1L'] as const)('measures back to the requested %s', (field) => {
+  it.each(['fvcL', 'fev1L'] as const)('has a measured %s equal to the generated one', (field) => {
     expect(faultlessTrial[field]).toBeCloseTo(lungs[field], 2);
   });
 

@@ -57,7 +57,7 @@ describe('selectReportedValues', () => {
     });
   });
 
-  it('reports nothing at grade F', () => {
+  it('returns null values at grade F', () => {
     const { isFvcWaived, ...values } = selectReportedValues(
       [buildForcedTrial({ errorCodes: ['BEV'] })],
       ADULT_AGE_YEARS,

@@ -9,7 +9,7 @@ function buildTrials(...trialOverrides: Partial<ForcedTrial>[]): ForcedTrial[] {
 }
 
 describe('getNextBlowGuidance', () => {
-  it('counts the trials that the weaker parameter lacks', () => {
+  it('counts the missing trials of the parameter with fewer acceptable values', () => {
     const trials = buildTrials({}, { errorCodes: ['NO_PLATEAU'] });
 
     expect(getNextBlowGuidance(trials, ADULT_AGE_YEARS)).toEqual([
@@ -25,7 +25,7 @@ describe('getNextBlowGuidance', () => {
     ]);
   });
 
-  it('asks for another blow at grade A when a small FVC is not repeatable', () => {
+  it('returns FVC_NOT_REPEATABLE at grade A when a small FVC is not repeatable', () => {
     const trials = buildTrials(...[1, 0.88, 0.88].map((fvcL) => ({ fvcL, fev1L: 0.7 })));
 
     expect(getNextBlowGuidance(trials, ADULT_AGE_YEARS)).toMatchObject([

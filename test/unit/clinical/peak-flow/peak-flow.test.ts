@@ -27,7 +27,7 @@ describe('analyzePeakFlowTrial', () => {
 });
 
 describe('summarizePeakFlowTrials', () => {
-  it('keeps the best blow', () => {
+  it('reports the highest PEF', () => {
     expect(summarizeBlows([450, 480, 460])?.pefLps).toBe(8);
   });
 
