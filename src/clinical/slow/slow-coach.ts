@@ -84,7 +84,7 @@ function coachExpiration(recording: LiveRecording, state: CoachState): Partial<C
   const isEmptying =
     hasEmptiedAfter && (isSlow || !isDeep) && tidalBreaths.length >= STABLE_BREATH_COUNT;
   const isAtRest = Math.abs(recording.volumeL - resting.endVolumeL) < resting.vtL / 2;
-  const hasStopped = isDeep && !isAtRest && hasZeroFlow(recording, 1);
+  const hasStopped = (isDeep ? !isAtRest : hasEmptiedAfter) && hasZeroFlow(recording, 1);
   if (state.prompt !== 'exhaleSlowly' && !state.expiration && !isEmptying && !hasStopped) return {};
 
   const expiration = state.expiration ?? startExpiration(recording);

@@ -17,7 +17,7 @@ it.each<[Partial<ForcedTrial>[], number | null, number]>([
   [[], null, PREDICTED_FVC_L],
 ])('with trials %j and lastFvcL %s expects an FVC of %s L', (overrides, lastFvcL, expected) => {
   const state = {
-    session: buildSession(),
+    session: buildSession({ demographics: { ...buildSession().demographics, ageYears: 58.4 } }),
     trials: overrides.map(buildForcedTrial),
     baselineTrial: null,
     lastFvcL,

@@ -117,7 +117,7 @@ export function LaughingFace(): ReactElement {
   );
 }
 
-export function Petals({ radius, color }: { radius: number; color: string }): ReactElement[] {
+function Petals({ radius, color }: { radius: number; color: string }): ReactElement[] {
   return PETAL_ANGLES_DEG.map((angleDeg) => (
     <Ellipse
       key={angleDeg}

@@ -3,7 +3,7 @@
 export const SCENE_SIZE = 320;
 export const HEAD = { x: 132, y: 132, radius: 30 };
 
-export type SeedLayout = {
+type SeedLayout = {
   /** Clockwise from straight up. */
   angleDeg: number;
   /** From the centre of the head to the middle of the seed. */

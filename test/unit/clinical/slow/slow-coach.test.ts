@@ -103,6 +103,14 @@ describe('out then in', () => {
     ]);
   });
 
+  it('finishes after a single tidal breath', () => {
+    const lastBreathIndex = (3 / 4) * TIDAL_BREATHS.length;
+
+    const { prompts } = runCoach([...flowSamples.slice(lastBreathIndex), ...generatePause(5)]);
+
+    expect(prompts.at(-1)).toBe('done');
+  });
+
   it('measures the same volumes', () => {
     expect(runCoach(flowSamples).trial).toMatchObject(EXPECTED_TRIAL);
   });
