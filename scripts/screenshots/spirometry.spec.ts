@@ -129,6 +129,6 @@ test('a peak flow test, then a correction of the patient', async ({ page }) => {
   await pressButton(page, 'Edit patient');
   await typeText(page, 'Date of birth', '12/08/1958');
   await pressButton(page, 'Save');
-  await waitForText(page, 'Correct earlier tests');
+  await waitForText(page, 'Correct other tests');
   await captureScreen(page, 'correct-earlier-tests');
 });

@@ -18,8 +18,7 @@ import type { Plot } from '@/src/shared/charts/plot';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const EndMarker = Animated.createAnimatedComponent(Circle);
 
-const AXIS_LABELS_HEIGHT = 52;
-const MIN_HEIGHT_PER_WEIGHT = 12;
+const MIN_HEIGHT = 84;
 const END_MARKER_RADIUS = 5;
 
 type CommonProps = { recorder: TrialRecorder; paint: Paint };
@@ -64,7 +63,6 @@ function LiveCurve({
 
 /** Fills its share of the parent's height. It renders again only when the curve exceeds an axis. */
 export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlot }): ReactElement {
-  const minHeight = AXIS_LABELS_HEIGHT + plot.heightWeight * MIN_HEIGHT_PER_WEIGHT;
   const [height, setHeight] = useState(0);
   const [extent, setExtent] = useState(plot.initialExtent);
   const buildChart = useCallback(
@@ -74,7 +72,7 @@ export function LiveChart({ plot, ...curveProps }: CommonProps & { plot: LivePlo
 
   return (
     <View
-      style={{ flexGrow: plot.heightWeight, flexBasis: minHeight }}
+      style={{ flexGrow: plot.heightWeight, flexBasis: MIN_HEIGHT }}
       testID="live-display"
       onLayout={({ nativeEvent }) => setHeight(Math.floor(nativeEvent.layout.height))}
     >

@@ -10,7 +10,7 @@ import type { Units } from '@/src/shared/format/units';
 const INITIAL_BLOW_DURATION_S = 8;
 const INITIAL_SPIROGRAM_DURATION_S = 30;
 /** The initial axes fit a blow this much larger than expected. */
-const HEADROOM_FACTOR = 1.1;
+const HEADROOM_FACTOR = 1.05;
 
 /** A chart without its live curve, and the projection that draws that curve. */
 export type LivePlot = Projection & {
@@ -59,7 +59,7 @@ export function createVolumeTimePlot({
   ...chartOptions
 }: ForcedPlotOptions & { predictedFvcL: number | null }): LivePlot {
   return {
-    heightWeight: 3,
+    heightWeight: 2,
     initialExtent: {
       x: { min: 0, max: INITIAL_BLOW_DURATION_S },
       y: { min: 0, max: HEADROOM_FACTOR * expectedVolumeL },
