@@ -100,8 +100,11 @@ describe('a forced report', () => {
   it('draws each accepted trial, and no rejected one, in both charts', () => {
     const [trial, ...acceptedTrials] = buildMeasuredTrials(1.78, 3.12, 5);
     const trials = [{ ...trial, accepted: false }, ...acceptedTrials];
+    const gridPathCount = 2;
 
-    expect(buildHtml({ details: buildForcedDetails({ trials }) }).match(/<path/g)).toHaveLength(8);
+    expect(buildHtml({ details: buildForcedDetails({ trials }) }).match(/<path/g)).toHaveLength(
+      8 + gridPathCount,
+    );
   });
 });
 
