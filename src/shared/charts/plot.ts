@@ -1,13 +1,7 @@
 import type { Axis } from '@/src/shared/charts/axis';
 import type { Bounds, Chart, Primitive } from '@/src/shared/charts/chart';
 import { applyScale, createScale, type Scale } from '@/src/shared/charts/scale';
-import {
-  createHorizontalLine,
-  createRect,
-  createStroke,
-  createText,
-  createVerticalLine,
-} from '@/src/shared/charts/shapes';
+import { createHorizontalLine, createStroke, createText } from '@/src/shared/charts/shapes';
 import { colors } from '@/src/shared/theme/tokens';
 
 const MARGINS_PX = { left: 36, right: 16, top: 24, bottom: 22 };
@@ -56,24 +50,24 @@ export function createPlot(plotSize: Size, xAxis: Axis, yAxis: Axis, extraLeftMa
 }
 
 function drawAxes({ bounds, xAxis, yAxis, xScale, yScale }: Plot): Primitive[] {
-  const xTicks = xAxis.ticks.flatMap(({ value, label }) => {
-    const x = applyScale(xScale, value);
-    return [
-      createVerticalLine(x, bounds, GRID_PAINT),
-      createText(label, { x, y: bounds.bottom + 13 }, { textAnchor: 'middle' }),
-    ];
-  });
-  const yTicks = yAxis.ticks.flatMap(({ value, label }) => {
-    const y = applyScale(yScale, value);
-    return [
-      createHorizontalLine(y, bounds, value === 0 ? ZERO_LINE_PAINT : GRID_PAINT),
-      createText(label, { x: bounds.left - 4, y }, { textAnchor: 'end' }),
-    ];
-  });
+  const { left, right, top, bottom } = bounds;
+  const xTicks = xAxis.ticks.map(({ value, label }) => ({ label, x: applyScale(xScale, value) }));
+  const yTicks = yAxis.ticks.map((tick) => ({ ...tick, y: applyScale(yScale, tick.value) }));
+  // The frame and grid are one path, because each primitive becomes a native view.
+  const gridPathData = [
+    `M${left},${top}H${right}V${bottom}H${left}Z`,
+    ...xTicks.map(({ x }) => `M${x.toFixed(1)},${top}V${bottom}`),
+    ...yTicks.map(({ y }) => `M${left},${y.toFixed(1)}H${right}`),
+  ].join('');
   return [
-    createRect(bounds, GRID_PAINT),
-    ...xTicks,
-    ...yTicks,
+    { kind: 'path', d: gridPathData, ...GRID_PAINT },
+    ...yTicks
+      .filter(({ value }) => value === 0)
+      .map(({ y }) => createHorizontalLine(y, bounds, ZERO_LINE_PAINT)),
+    ...xTicks.map(({ label, x }) =>
+      createText(label, { x, y: bottom + 13 }, { textAnchor: 'middle' }),
+    ),
+    ...yTicks.map(({ label, y }) => createText(label, { x: left - 4, y }, { textAnchor: 'end' })),
     createText(yAxis.title, { x: 0, y: TITLE_Y_PX }, { fontWeight: 600 }),
     createText(xAxis.title, { x: bounds.right, y: TITLE_Y_PX }, { textAnchor: 'end' }),
   ];

@@ -1,10 +1,14 @@
 import type { Chart, Position, Primitive } from '@/src/shared/charts/chart';
 import type { PlotChart } from '@/src/shared/charts/plot';
+import { colors } from '@/src/shared/theme/tokens';
 
+/** Omits the grid. */
 export function getPrimitives<Kind extends Primitive['kind']>(chart: Chart, kind: Kind) {
-  return chart.primitives.filter(
-    (primitive): primitive is Extract<Primitive, { kind: Kind }> => primitive.kind === kind,
-  );
+  return chart.primitives
+    .filter((primitive) => primitive.kind !== 'path' || primitive.stroke !== colors.border)
+    .filter(
+      (primitive): primitive is Extract<Primitive, { kind: Kind }> => primitive.kind === kind,
+    );
 }
 
 export function getTexts(chart: Chart): string[] {
