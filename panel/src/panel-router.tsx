@@ -14,7 +14,7 @@ import { RecentSessionsPage } from '@/panel/src/sessions/RecentSessionsPage';
 import { SessionPage } from '@/panel/src/sessions/SessionPage';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 
-/** Paths hold record ids only, so the browser's history names no patient. */
+/** Paths contain record ids only, so the browser's history contains no patient name. */
 const PAGE_ROUTES = [
   { index: true, element: <Navigate to="/patients" replace /> },
   { path: 'patients', Component: PatientsPage },

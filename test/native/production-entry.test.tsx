@@ -105,7 +105,7 @@ describe('with every setting', () => {
     expect(await screen.findByText(/Novak/)).toBeOnTheScreen();
   });
 
-  it('asks for sign-in when the keychain has outlived an uninstall', async () => {
+  it('shows sign-in when the keychain has an account but no database exists', async () => {
     await storeAccountWithPatient();
     resetNativeSqlite();
 

@@ -103,13 +103,13 @@ it('cancels a notification that was still being scheduled', async () => {
   expect(scheduledIds.size).toBe(0);
 });
 
-it('does not ask for permission before the first notification', async () => {
+it('does not request permission before the first notification', async () => {
   await createSystemNotifications('Wait').replaceAll([]);
 
   expect(library.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
-it('does not ask again after a denial', async () => {
+it('does not repeat the permission request after a denial', async () => {
   const { replaceAll } = createSystemNotifications('Wait');
 
   await replaceAll([buildNotification('first')]);
@@ -118,7 +118,7 @@ it('does not ask again after a denial', async () => {
   expect(library.requestPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
-it('resolves when the system refuses to schedule', async () => {
+it('resolves when scheduling rejects', async () => {
   library.scheduleNotificationAsync.mockRejectedValue(createSystemError());
 
   const replacement = createSystemNotifications('Wait').replaceAll([buildNotification('first')]);

@@ -62,7 +62,7 @@ describe('the trend', () => {
     ]);
   });
 
-  it('follows the parameter and period controls', async () => {
+  it('applies the selected parameter and period', async () => {
     await openDetail(MONTHLY_SESSIONS);
 
     await pressControl('radio', 'FVC');
@@ -82,7 +82,7 @@ describe('the trend', () => {
     expect(screen.getByLabelText(/^FEV1 trend with 3 results/)).toBeOnTheScreen();
   });
 
-  it('follows the units setting', async () => {
+  it('applies the units setting', async () => {
     await openDetail(MONTHLY_SESSIONS, (writer) =>
       writer.savePreference(unitsPreference, { ...DEFAULT_UNITS, volume: 'mL' }),
     );
@@ -197,7 +197,7 @@ describe('the symptom log', () => {
 });
 
 describe('patient detail', () => {
-  it('states the latest change', async () => {
+  it('shows the latest change', async () => {
     await openDetail([
       buildGradedSession('2026-02-01', { fev1L: 2.5 }),
       buildGradedSession('2027-01-05', { fev1L: 2 }),

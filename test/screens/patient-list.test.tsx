@@ -69,7 +69,7 @@ describe('the patient list', () => {
     expect(screen.getByText('Unsupervised')).toBeOnTheScreen();
   });
 
-  it('dates an FEV1 that is older than the last test', async () => {
+  it('shows the date of an FEV1 that is older than the last test', async () => {
     await renderList([MARTA], [SESSION, buildSummarySession('2026-09-01', {}, { type: 'peak' })]);
 
     expect(screen.getByText('FEV1: 1 Jun 2026')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 export type LiveState<Data> = {
-  /** undefined until the server has answered, and after a failure. */
+  /** undefined until the first server snapshot, and after a failure. */
   data: Data | undefined;
-  /** The number of malformed documents that data leaves out. */
+  /** The number of malformed documents omitted from data. */
   skippedCount: number;
   isOffline: boolean;
   /** Set when the listener has failed. */

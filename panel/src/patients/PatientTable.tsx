@@ -44,7 +44,7 @@ function PatientRow({ patient }: { patient: Patient }): ReactElement {
   );
 }
 
-/** A whole ID number can be the prefix of many others, so its matches lead the first page. */
+/** A whole ID number can be the prefix of many others, so wholeIdMatches are prepended to page 1. */
 function orderPatients(
   patients: Patient[],
   wholeIdMatches: Patient[],

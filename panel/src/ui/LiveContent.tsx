@@ -8,7 +8,7 @@ import { Placeholder } from '@/panel/src/ui/Placeholder';
 
 type LiveContentProps<Data> = { state: LiveState<Data>; children: (data: Data) => ReactNode };
 
-/** Shows the loading, offline or error state until the data has arrived. */
+/** Shows the loading, offline or error state while state.data is undefined. */
 export function LiveContent<Data>({ state, children }: LiveContentProps<Data>): ReactElement {
   const { t } = useTranslation(['panel', 'ui']);
   const { data, skippedCount, isOffline, retry } = state;

@@ -6,7 +6,7 @@ const SEARCH_DEBOUNCE_MS = 200;
 type PatientSearch = {
   /** The text in the field. */
   text: string;
-  /** The text to search for, which follows text after a pause in typing. */
+  /** text, debounced by SEARCH_DEBOUNCE_MS. */
   query: string;
   changeText: (text: string) => void;
 };

@@ -67,11 +67,11 @@ describe('optional fields', () => {
   });
 });
 
-it('refuses required text that holds only spaces', () => {
+it('refuses required text that contains only spaces', () => {
   expect(getMessages(buildTextSchema({ maxLength: 5 }), '  ')).toEqual(['Fill in this field.']);
 });
 
-it('refuses required text that holds only invisible characters', () => {
+it('refuses required text that contains only invisible characters', () => {
   const schema = buildTextSchema({ maxLength: 5, requiredMessage: 'Enter an ID.' });
 
   expect(getMessages(schema, '\u200b\u00ad')).toEqual(['Enter an ID.']);
@@ -98,6 +98,6 @@ it('refuses oversized text before parsing it', () => {
   ]);
 });
 
-it('asks for a choice that is still null', () => {
+it('rejects a null choice', () => {
   expect(getMessages(buildChoiceSchema(['M', 'F']), null)).toEqual(['Choose an option.']);
 });

@@ -25,7 +25,7 @@ export function PatientListScreen({
   const { text, query, changeText } = usePatientSearch();
   const studyCodes = useLocalQuery(listStudyCodes);
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
-  // The selected code disappears with the last patient who has it.
+  // selectedCode is ignored once studyCodes no longer contains it.
   const studyCode = studyCodes.find((code) => code === selectedCode) ?? null;
   const studyOptions = [
     { value: null, label: t('list.allStudies') },

@@ -12,7 +12,7 @@ type PatientCardProps = {
   patient: Patient;
   onPress: () => void;
   trailing?: ReactNode;
-  /** What a screen reader says for trailing. */
+  /** The accessibility labels of trailing. */
   trailingLabels?: string[];
 };
 
