@@ -124,6 +124,17 @@ describe('reminder form', () => {
     expect(listStoredReminders()).toMatchObject([{ timeLocal: '09:00', active: false }]);
   });
 
+  it('merges the days as a set with a change that arrived while the form was open', async () => {
+    const { store, listStoredReminders } = await openReminder({ days: [1] });
+    const serverCopy = { ...listStoredReminders()[0], days: [1, 3] };
+    await writeRecords(store, (writer) => writer.saveLocalCopy('reminder', serverCopy));
+
+    await pressControl('checkbox', 'Fri');
+    await pressButton('Save');
+
+    expect(listStoredReminders()[0].days.sort()).toEqual([1, 3, 5]);
+  });
+
   it('deactivates a reminder', async () => {
     await openReminder();
 
@@ -150,7 +161,7 @@ describe('delivery state', () => {
     expect(screen.getByText('Not delivered, retrying')).toBeOnTheScreen();
   });
 
-  it('says that an offline edit of a delivered reminder will send when online', async () => {
+  it('shows the offline status after an offline edit of a delivered reminder', async () => {
     const { services } = await openReminder({
       deliveryState: 'delivered',
       deliveryUpdatedAt: UPDATED_AT,

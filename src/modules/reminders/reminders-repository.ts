@@ -32,10 +32,11 @@ export function insertReminder(
 }
 
 /** The new updatedAt makes the reminder's delivery pending. */
-export function saveReminderChanges(
+export function saveReminderEdit(
   writer: RecordWriter,
-  reminderId: string,
-  changes: Partial<ReminderFormValues>,
+  base: Reminder,
+  values: ReminderFormValues,
 ): void {
-  writer.updateRecord('reminder', reminderId, { ...changes, updatedAt: new Date().toISOString() });
+  writer.saveEdit('reminder', base.id, { base, edited: values });
+  writer.updateRecord('reminder', base.id, { updatedAt: new Date().toISOString() });
 }

@@ -11,11 +11,10 @@ import {
   getInitialValues,
   type ReminderFormValues,
 } from '@/src/modules/reminders/reminder-form';
-import { insertReminder, saveReminderChanges } from '@/src/modules/reminders/reminders-repository';
+import { insertReminder, saveReminderEdit } from '@/src/modules/reminders/reminders-repository';
 import type { Patient } from '@/src/records/patient';
 import type { Reminder } from '@/src/records/reminder';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
-import { getChangedFields } from '@/src/shared/forms/changed-fields';
 import type { RootScreenProps } from '@/src/shared/navigation/routes';
 import { useStore } from '@/src/shared/store/store-context';
 import { useRecord } from '@/src/shared/store/use-local-query';
@@ -44,7 +43,7 @@ function ReminderForm({ patient, reminder }: ReminderFormProps): ReactElement {
   function saveReminder(values: ReminderFormValues): void {
     saveAndLeave((writer) => {
       if (initialReminder) {
-        saveReminderChanges(writer, initialReminder.id, getChangedFields(initialReminder, values));
+        saveReminderEdit(writer, initialReminder, values);
       } else {
         insertReminder(writer, { ...values, id: createId(), patientId: patient.id, timeZone });
       }
