@@ -32,7 +32,10 @@ export function useMarkConversationRead(patientId: string): void {
 
   useEffect(() => {
     if (unreadCount === 0 || !isFocused || !isAppVisible) return;
-    // With a full disk the thread must stay readable; its messages remain unread.
-    store.tryTransaction((writer) => markConversationRead(writer, patientId));
+    // Each batch lowers unreadCount, which schedules the next one. A failed write ends the sequence.
+    const timer = setTimeout(() =>
+      store.tryTransaction((writer) => markConversationRead(writer, patientId)),
+    );
+    return () => clearTimeout(timer);
   }, [store, patientId, unreadCount, isFocused, isAppVisible]);
 }
