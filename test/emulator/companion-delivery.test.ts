@@ -122,7 +122,7 @@ describe('pushReminder', () => {
 });
 
 describe('pushMessage', () => {
-  it("does not send a patient's message back", async () => {
+  it("sends no request for a patient's message", async () => {
     const message = buildMessage({ patientId: randomUUID(), sender: 'patient' });
     const document = `conversations/${message.patientId}/messages/${message.id}`;
     await writeServerDocument(document, message);
@@ -157,7 +157,7 @@ describe('while the companion service fails', () => {
     expect((await readServerDocument(`reminders/${id}`))?.deliveryState).toBe('delivered');
   });
 
-  it('does not let a slow retry replace an edit that was delivered meanwhile', async () => {
+  it('does not overwrite a concurrent edit with the outcome of a slow retry', async () => {
     const reminder = await createReminder();
     const sendRequest = global.fetch;
     jest.spyOn(global, 'fetch').mockImplementation(async (url, options) => {

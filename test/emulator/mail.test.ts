@@ -10,7 +10,10 @@ import { runScheduledFunction } from '@/dev/scheduler/run-scheduled-function';
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { sendQueuedMail } from '@/functions/src/mail/send-queued-mail';
 import { insertSupportRequest } from '@/src/modules/support/support-repository';
+import { downloadSession } from '@/src/modules/sync/download-session';
+import { storeBdTest } from '@/test/builders/stored-bd-test';
 import { closeConnections } from '@/test/emulator/support/accounts';
+import { correctDetails, editRecord } from '@/test/emulator/support/phone-actions';
 import { createReportSender, RECIPIENT } from '@/test/emulator/support/report-sender';
 import { createServerPatient, readServerDocument } from '@/test/emulator/support/server-data';
 import { waitUntil } from '@/test/emulator/support/wait-until';
@@ -77,6 +80,26 @@ describe('sendReport', () => {
     expect(listMessages().map(({ mail }) => mail.attachments[0].content.equals(pdf))).toEqual([
       true,
     ]);
+  });
+
+  it('sends a PDF that was made after offline edits', async () => {
+    const { phone, session } = sender;
+    await downloadSession(phone.client, session.id);
+    editRecord(phone, 'patient', session.patientId, { lastName: 'Żółć' });
+    editRecord(phone, 'session', session.id, { comment: 'Good effort 👍 ' });
+    correctDetails(phone, session.id, { heightCm: 168 });
+
+    expect(await emailReport()).toMatchObject({ sendState: 'sent' });
+  });
+
+  it('sends the PDF of a bronchodilator test', async () => {
+    const { phone, session } = sender;
+    const patient = phone.findRecord('patient', session.patientId)!;
+    const { bdTest } = phone.store.runTransaction((writer) =>
+      storeBdTest(writer, { patient, bdTest: { id: randomUUID() } }),
+    );
+
+    expect(await emailReport({ sessionId: bdTest.preId })).toMatchObject({ sendState: 'sent' });
   });
 
   it('sends one message for concurrent and repeated calls', async () => {

@@ -103,7 +103,7 @@ describe('composer', () => {
     expect(screen.getByLabelText('Message')).toHaveDisplayValue('Hello');
   });
 
-  it('asks before discarding an unsent message', async () => {
+  it('requires confirmation to discard an unsent message', async () => {
     await openThread();
     await typeText('Message', 'Hello');
 

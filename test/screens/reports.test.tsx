@@ -4,10 +4,13 @@ import type { LocalStore } from '@/src/lib/database/local-store';
 import { listReportSends } from '@/src/modules/reports/report-sends';
 import { listReports } from '@/src/modules/reports/reports-repository';
 import type { Report, ReportFailureReason } from '@/src/records/report';
+import { buildPatient } from '@/test/builders/patient-builder';
+import { buildReport } from '@/test/builders/report-builder';
 import { buildPeakFlowDetails } from '@/test/builders/session-details-builder';
 import { FAKE_LOGO_URI } from '@/test/fakes/fake-report-files';
 import { createSystemError } from '@/test/fakes/system-error';
 import { advanceTime, pressButton, typeText, writeRecords } from '@/test/screens/support/actions';
+import { renderApp } from '@/test/screens/support/render-app';
 import { renderResult } from '@/test/screens/support/results';
 
 const RECIPIENT = 'gp@surgery.example';
@@ -165,6 +168,34 @@ describe('Email report', () => {
     await pressButton(RECIPIENT);
 
     expect(screen.getByLabelText('Recipient’s email')).toHaveDisplayValue(RECIPIENT);
+  });
+});
+
+describe('a failed email', () => {
+  function openPatientList() {
+    return renderApp({
+      seed(writer) {
+        writer.saveLocalCopy('patient', buildPatient());
+        writer.saveLocalCopy('session', details.session);
+        writer.saveLocalCopy('report', buildReport({ sentTo: RECIPIENT, sendState: 'failed' }));
+      },
+    });
+  }
+
+  it('is marked on its session row', async () => {
+    await openPatientList();
+
+    await pressButton(/Marta Nowak/);
+
+    expect(screen.getByRole('button', { name: /Peak flow/ })).toHaveTextContent(/Email failed/);
+  });
+
+  it('is listed under Sync problems', async () => {
+    await openPatientList();
+
+    await pressButton('Review');
+
+    expect(screen.getByRole('button', { name: /gp@surgery.example/ })).toBeVisible();
   });
 });
 

@@ -6,7 +6,13 @@ import {
 } from '@/src/clinical/bronchodilator/parameter-change';
 import { DOSE_PRESETS } from '@/src/clinical/bronchodilator/presets';
 import type { BdTest } from '@/src/records/bd-test';
-import { findResult, RESULT_UNITS, type Result, type ResultParam } from '@/src/records/result';
+import {
+  findResult,
+  RESULT_PARAMS,
+  RESULT_UNITS,
+  type Result,
+  type ResultParam,
+} from '@/src/records/result';
 
 // docs/export.md is the data dictionary of these columns.
 
@@ -18,19 +24,8 @@ const UNIT_SUFFIXES: Record<Result['unit'], string> = {
   bpm: 'bpm',
 };
 
-const SPIROMETRY_PARAMS: ResultParam[] = [
-  'FVC',
-  'FEV1',
-  'FEV075',
-  'FEV1FVC',
-  'PEF',
-  'FEF2575',
-  'VC',
-  'IC',
-  'ERV',
-  'IRV',
-  'VT',
-];
+const OXIMETRY_PARAMS: ResultParam[] = ['SPO2_MIN', 'SPO2_MEAN', 'HR_MEAN'];
+const SPIROMETRY_PARAMS = RESULT_PARAMS.filter((param) => !OXIMETRY_PARAMS.includes(param));
 
 function buildResultColumns(param: ResultParam): Columns<ExportedSession> {
   const name = param.toLowerCase();

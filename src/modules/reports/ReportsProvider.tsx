@@ -20,7 +20,7 @@ export function usePdfCache(): PdfCache {
   return useRequiredContext(PdfCacheContext, 'PdfCacheContext');
 }
 
-/** Sends queued reports and cleans up stored PDFs, whichever screen is open. */
+/** Runs the report dispatcher and the PDF cleanup while an account is signed in. */
 export function ReportsProvider({
   files,
   children,

@@ -29,9 +29,10 @@ export async function createReportSender({ emailVerified = true } = {}) {
     async queueReport({
       sentTo = RECIPIENT,
       pdf = Buffer.from('%PDF-1.7'),
-      sourceHash = findSourceHash(phone.store.database, session.id),
+      sessionId = session.id,
+      sourceHash = findSourceHash(phone.store.database, sessionId),
     } = {}) {
-      const fields = { id: randomUUID(), sessionId: session.id, sentTo, sourceHash };
+      const fields = { id: randomUUID(), sessionId, sentTo, sourceHash };
       phone.store.runTransaction((writer) =>
         insertReport(writer, { ...fields, pdfBase64: pdf.toString('base64') }),
       );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { SendStateBadge } from '@/src/modules/reports/components/SendStateBadge';
 import { listFailedReports } from '@/src/modules/reports/failed-reports';
 import { openSession } from '@/src/modules/sessions/open-session';
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
@@ -25,11 +24,6 @@ export function FailedReportList(): ReactElement | null {
           key={report.id}
           title={report.sentTo}
           subtitle={formatIdentityLine(patient)}
-          trailing={
-            <SendStateBadge
-              sendState={report.failureReason === 'interrupted' ? 'unconfirmed' : 'failed'}
-            />
-          }
           hasChevron
           onPress={() => openSession(navigation, session)}
         />

@@ -50,22 +50,22 @@ export function ReportSendCard({ send }: { send: ReportSend }): ReactElement {
 
   return (
     <Card gap="small">
-      <Row>
-        <Stack gap="none" flex={1}>
-          <Typography variant="bodyStrong">{email}</Typography>
+      <Stack gap="tiny">
+        <Typography variant="bodyStrong">{email}</Typography>
+        <Row justify="space-between">
           <Typography variant="secondary">
             {status === 'queued'
               ? t(isOnline ? progressKey : 'sends.offline')
               : formatDateTime(report.sentAt ?? report.requestedAt)}
           </Typography>
-          {isOutdated && status !== 'blocked' && (
-            <Typography variant="secondary" color="warning">
-              {t('sends.earlierVersion')}
-            </Typography>
-          )}
-        </Stack>
-        <SendStateBadge sendState={status} />
-      </Row>
+          <SendStateBadge sendState={status} />
+        </Row>
+        {isOutdated && status !== 'blocked' && (
+          <Typography variant="secondary" color="warning">
+            {t('sends.earlierVersion')}
+          </Typography>
+        )}
+      </Stack>
       {failureKey && (
         <Banner
           tone={mayBeDelivered ? 'warning' : 'danger'}

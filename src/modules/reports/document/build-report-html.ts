@@ -79,7 +79,7 @@ function listBlocks(snapshot: ReportSnapshot, body: ReportBody, title: string): 
     ...(history === null ? [] : [buildText(history)]),
     ...buildCommentBlocks(body.comment),
   ];
-  // The signature joins the last block, so that it is never alone on a page.
+  // The signature is part of the last block, so that no page contains only the signature.
   const signedBlock = stackBlocks(
     [...blocks.slice(-1), buildSignatureBlock(snapshot)],
     BLOCK_GAP_PX,

@@ -31,6 +31,7 @@ import { IconSquare } from '@/src/shared/ui/IconSquare';
 import { EMAIL_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 import { ListRow } from '@/src/shared/ui/ListRow';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useDiscardGuard } from '@/src/shared/ui/use-discard-guard';
 
@@ -43,13 +44,15 @@ function AttachmentCard({ session }: { session: Session }): ReactElement {
   const { t } = useTranslation('reports');
   const testTitle = session.bdPairId ? t('document.bronchodilatorTest') : getTestTitle(session);
   return (
-    <DividedCard>
-      <ListRow
-        leading={<IconSquare icon="picture-as-pdf" />}
-        title={t('document.title', { testTitle })}
-        subtitle={formatDateTime(session.startedAt)}
-      />
-    </DividedCard>
+    <Section title={t('email.attachment')} variant="overline">
+      <DividedCard>
+        <ListRow
+          leading={<IconSquare icon="picture-as-pdf" />}
+          title={t('document.title', { testTitle })}
+          subtitle={formatDateTime(session.startedAt)}
+        />
+      </DividedCard>
+    </Section>
   );
 }
 
