@@ -6,7 +6,7 @@ import type { Grade } from '@/src/records/session';
 export const MODERATE_LIMIT_Z = -2.5;
 export const SEVERE_LIMIT_Z = -4;
 /** Heuristic: a larger z-score comes from wrong demographics or a faulty spirometer. */
-export const PLAUSIBLE_LIMIT_Z = 5;
+const PLAUSIBLE_LIMIT_Z = 5;
 
 const LOW_GRADES: readonly (Grade | null)[] = ['D', 'E', 'U', 'F'];
 const ACCEPTABLE_GRADES: readonly (Grade | null)[] = ['A', 'B', 'C', 'D', 'E'];

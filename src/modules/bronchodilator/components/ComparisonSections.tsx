@@ -38,8 +38,8 @@ export function ComparisonSections({
     <>
       <HeadlineCard headline={model.headline} />
       <NoticeList notices={model.notices} />
+      <TableCard table={tables.main} />
       <DeferredSections>
-        <TableCard table={tables.main} />
         <ChangeCard sessions={sessions} />
         <ForcedCurvesCard
           series={buildComparisonSeries(comparison)}

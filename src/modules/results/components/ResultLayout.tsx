@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import { OutdatedCopyBanner } from '@/src/modules/reports/components/OutdatedCopyBanner';
 import { ReportActions } from '@/src/modules/reports/components/ReportActions';
@@ -47,25 +47,18 @@ type ContentProps = {
   children: (content: ResultContent) => ReactNode;
 };
 
-function EndedTestLayout({
-  session,
-  title,
-  children,
-}: ContentProps & { session: Session }): ReactElement {
+type ResultBodyProps = Pick<ContentProps, 'children'> & {
+  session: Session;
+  commentRef: Ref<CommentFieldHandle>;
+};
+
+function ResultBody({ session, commentRef, children }: ResultBodyProps): ReactElement {
   const sessionId = session.id;
   const { details, test } = useTestDetails(session);
   const hasActiveReport = useHasActiveReport(sessionId);
   const units = useUnits();
-  const commentRef = useRef<CommentFieldHandle>(null);
+  if (details === null) return <StoredResultSummary session={session} />;
 
-  const headerProps = { title: title ?? getTestTitle(session), patientId: session.patientId };
-  if (details === null) {
-    return (
-      <PatientScreenLayout {...headerProps}>
-        <StoredResultSummary session={session} />
-      </PatientScreenLayout>
-    );
-  }
   const commonSections = (
     <DeferredSections>
       <TestDetailsCard session={session} />
@@ -77,22 +70,47 @@ function EndedTestLayout({
     </DeferredSections>
   );
   return (
-    <PatientScreenLayout
-      {...headerProps}
-      scrollResetKey={session.corrections.at(-1)?.correctedAt}
-      action={<SyncStateIcon sessionId={sessionId} />}
-      footer={
-        <ReportActions
-          sessionId={sessionId}
-          onBeforeAction={() => commentRef.current?.flushComment()}
-        />
-      }
-    >
+    <>
       {test && <RecalculationBanner test={test} units={units} />}
       <DetailsMismatchBanner session={session} />
       <OutdatedCopyBanner sessionId={sessionId} />
       {hasActiveReport && <ReportSendList sessionId={sessionId} />}
       {children({ details, test, units, commonSections })}
+    </>
+  );
+}
+
+function EndedTestLayout({
+  session,
+  title,
+  children,
+}: ContentProps & { session: Session }): ReactElement {
+  const sessionId = session.id;
+  const isDownloaded = useRecord('sessionResults', sessionId) !== null;
+  const commentRef = useRef<CommentFieldHandle>(null);
+  // The first render of a screen is synchronous. React splits a deferred one into short tasks.
+  const isBodyMounted = useDeferredValue(true, false);
+
+  return (
+    <PatientScreenLayout
+      title={title ?? getTestTitle(session)}
+      patientId={session.patientId}
+      scrollResetKey={session.corrections.at(-1)?.correctedAt}
+      action={<SyncStateIcon sessionId={sessionId} />}
+      footer={
+        isDownloaded && (
+          <ReportActions
+            sessionId={sessionId}
+            onBeforeAction={() => commentRef.current?.flushComment()}
+          />
+        )
+      }
+    >
+      {isBodyMounted && (
+        <ResultBody session={session} commentRef={commentRef}>
+          {children}
+        </ResultBody>
+      )}
     </PatientScreenLayout>
   );
 }

@@ -42,9 +42,9 @@ export function SpirometrySections({
       <NoticeList notices={model.notices} />
       {isObstructed && <GiveBronchodilatorAction details={details} isProminent />}
       {bdPairId !== null && <BdTestLink bdTestId={bdPairId} />}
+      {details.results.length > 0 && <TableCard table={model.parameterTable} />}
+      {!isObstructed && <GiveBronchodilatorAction details={details} />}
       <DeferredSections>
-        {details.results.length > 0 && <TableCard table={model.parameterTable} />}
-        {!isObstructed && <GiveBronchodilatorAction details={details} />}
         <ChangeCard sessions={[details.session]} />
         <ZScoreCard rows={model.zScoreRows} />
         <ForcedCurvesCard
