@@ -6,7 +6,7 @@ import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 
 /** The records that one report describes. sessions follows listReportedSessionIds. */
-export type ReportSource = { patient: Patient; bdTest: BdTest | null; sessions: Session[] };
+type ReportSource = { patient: Patient; bdTest: BdTest | null; sessions: Session[] };
 
 const PATIENT_FIELDS = ['id', 'firstName', 'lastName', 'patientIdNo', 'dob', 'studyCode'] as const;
 const BD_TEST_FIELDS = [

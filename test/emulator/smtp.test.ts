@@ -1,5 +1,3 @@
-import type { SMTPServerOptions } from 'smtp-server';
-
 import { FUNCTION_PARAMETERS, FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
 import { generateCertificate } from '@/dev/mail/certificate';
 import { DISCONNECTING_DOMAIN, startMailCatcher } from '@/dev/mail/mail-catcher';
@@ -12,7 +10,7 @@ const MAIL = {
   text: '',
 };
 
-async function sendToLocalServer(serverOptions: SMTPServerOptions = {}, mail = MAIL) {
+async function sendToLocalServer(serverOptions = {}, mail = MAIL) {
   const logins: { isEncrypted: boolean }[] = [];
   const catcher = await startMailCatcher({
     allowInsecureAuth: true,

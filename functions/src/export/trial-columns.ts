@@ -33,4 +33,6 @@ export const TRIAL_COLUMNS: Columns<ExportedSession & { trial: ExportedTrial }> 
   vc_l: ({ trial }) => trial.vcL,
   ic_l: ({ trial }) => trial.icL,
   vt_l: ({ trial }) => trial.vtL,
+  passed_resting_level: ({ trial }) =>
+    trial.vcL === undefined ? null : trial.hasPassedRestingLevel,
 };
