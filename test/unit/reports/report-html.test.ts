@@ -87,13 +87,13 @@ describe('a forced report', () => {
     ).toContain('Leak in trial 2');
   });
 
-  it('lists a rejected trial with its error code', () => {
+  it('lists a rejected trial with its fault in words', () => {
     const [trial, ...otherTrials] = buildMeasuredTrials(1.78, 3.12);
     const coughFields = assessFindings([createSignalFinding('COUGH', 0.5)]);
     const trials = [{ ...trial, ...coughFields, accepted: false }, ...otherTrials];
 
     expect(buildReportText({ details: buildForcedDetails({ trials }) })).toMatch(
-      /Trial 1 .* Rejected .*\(COUGH\) Trial 2/,
+      /Trial 1 .* Rejected .* Cough in the first second Trial 2/,
     );
   });
 
