@@ -3,9 +3,9 @@ import { eq, sql } from 'drizzle-orm';
 import { findLatestChange, type ParameterChange } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
 import { patients, sessions } from '@/src/lib/database/tables';
-import { readTestHistory } from '@/src/modules/trends/trends-repository';
+import { listSupervisedSessions } from '@/src/modules/trends/trends-repository';
 import type { Patient } from '@/src/records/patient';
-import type { Session } from '@/src/records/session';
+import type { RefSet, Session } from '@/src/records/session';
 
 export type PatientOverview = {
   patient: Patient;
@@ -28,7 +28,11 @@ const hasDuplicateId = sql`exists (
   select 1 from ${patients} other
   where other.patientIdKey = ${patients.patientIdKey} and other.id != ${patients.id})`;
 
-export function findPatientOverview(database: Database, patientId: string): PatientOverview | null {
+export function findPatientOverview(
+  database: Database,
+  patientId: string,
+  refSet: RefSet,
+): PatientOverview | null {
   const overview = database
     .select({
       patient: patients.record,
@@ -41,5 +45,10 @@ export function findPatientOverview(database: Database, patientId: string): Pati
     .where(eq(patients.id, patientId))
     .get();
   if (overview === undefined) return null;
-  return { ...overview, latestChange: findLatestChange(readTestHistory(database, patientId)) };
+  const latestChange = findLatestChange({
+    sessions: listSupervisedSessions(database, patientId),
+    diagnoses: overview.patient.diagnoses,
+    refSet,
+  });
+  return { ...overview, latestChange };
 }

@@ -1,4 +1,4 @@
-import { and, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, not, sql, type SQL } from 'drizzle-orm';
 
 import {
   compareWithEarlierTests,
@@ -13,27 +13,40 @@ import { getRefSet } from '@/src/shared/store/account-settings';
 
 const isSupervised = sql`json_extract(${sessions.record}, '$.isSupervised')`;
 
-function listCompletedSessions(database: Database, patientId: string, condition: SQL): Session[] {
+function listCompletedSessions(
+  database: Database,
+  patientId: string,
+  ...conditions: SQL[]
+): Session[] {
   return database
     .select({ record: sessions.record })
     .from(sessions)
-    .where(and(eq(sessions.status, 'completed'), eq(sessions.patientId, patientId), condition))
+    .where(and(eq(sessions.status, 'completed'), eq(sessions.patientId, patientId), ...conditions))
     .all()
     .map((row) => row.record);
 }
 
-export function listTrendSessions(
+export function listHomeSessions(
   database: Database,
   patientId: string,
   periodStart: string,
 ): Session[] {
-  return listCompletedSessions(database, patientId, gte(sessions.startedAt, periodStart));
+  return listCompletedSessions(
+    database,
+    patientId,
+    not(isSupervised),
+    gte(sessions.startedAt, periodStart),
+  );
+}
+
+export function listSupervisedSessions(database: Database, patientId: string): Session[] {
+  return listCompletedSessions(database, patientId, isSupervised);
 }
 
 /** Omits home tests, which are numerous and never compared. */
 export function readTestHistory(database: Database, patientId: string): TestHistory {
   return {
-    sessions: listCompletedSessions(database, patientId, isSupervised),
+    sessions: listSupervisedSessions(database, patientId),
     diagnoses: findRecord(database, 'patient', patientId)?.diagnoses ?? [],
     refSet: getRefSet(database),
   };

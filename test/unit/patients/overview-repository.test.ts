@@ -27,7 +27,7 @@ describe('findPatientOverview', () => {
     const earlier = buildSummarySession('2026-02-01', { fev1PctPred: 80 });
     const database = await createDatabase([forced, peakFlow, earlier]);
 
-    expect(findPatientOverview(database, PATIENT.id)).toMatchObject({
+    expect(findPatientOverview(database, PATIENT.id, 'GLI')).toMatchObject({
       lastTestAt: peakFlow.startedAt,
       fev1Session: forced,
     });
@@ -39,7 +39,7 @@ describe('findPatientOverview', () => {
       buildSummarySession('2026-04-01', { fev1PctPred: 40 }, { status }),
     ]);
 
-    expect(findPatientOverview(database, PATIENT.id)).toMatchObject({
+    expect(findPatientOverview(database, PATIENT.id, 'GLI')).toMatchObject({
       lastTestAt: forced.startedAt,
       fev1Session: forced,
     });

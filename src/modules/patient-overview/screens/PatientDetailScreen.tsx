@@ -11,9 +11,7 @@ import { hasDuplicateIdNo } from '@/src/modules/patients/patients-repository';
 import { ReminderSection } from '@/src/modules/reminders/components/ReminderSection';
 import { SymptomLog } from '@/src/modules/symptoms/components/SymptomLog';
 import { LatestSessionsDownload } from '@/src/modules/sync/components/LatestSessionsDownload';
-import { LatestChange } from '@/src/modules/trends/components/LatestChange';
-import { TrendCard } from '@/src/modules/trends/components/TrendCard';
-import { readTestHistory } from '@/src/modules/trends/trends-repository';
+import { TrendSection } from '@/src/modules/trends/components/TrendSection';
 import { formatFullName } from '@/src/shared/format/patient-text';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { Banner } from '@/src/shared/ui/Banner';
@@ -29,7 +27,6 @@ export function PatientDetailScreen({
   const { patientId } = route.params;
   const patient = useRecord('patient', patientId);
   const hasDuplicateId = useLocalQuery(hasDuplicateIdNo, patient?.patientIdNo ?? '', patientId);
-  const history = useLocalQuery(readTestHistory, patientId);
   if (patient === null) return <DeletedPatient />;
 
   return (
@@ -57,9 +54,8 @@ export function PatientDetailScreen({
       )}
       <DemographicsCard patient={patient} />
       <OpenBdTestList patientId={patientId} />
-      <LatestChange history={history} />
       <DeferredSections>
-        <TrendCard patientId={patientId} history={history} />
+        <TrendSection patientId={patientId} />
         <SessionHistory patientId={patientId} />
         <SymptomLog patientId={patientId} />
         <ReminderSection patient={patient} />

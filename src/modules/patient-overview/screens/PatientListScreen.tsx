@@ -8,6 +8,7 @@ import { listStudyCodes } from '@/src/modules/patients/patients-repository';
 import { usePatientSearch } from '@/src/modules/patients/use-patient-search';
 import { SyncBanner } from '@/src/modules/sync/components/SyncBanner';
 import { SyncStatus } from '@/src/modules/sync/components/SyncStatus';
+import { getRefSet } from '@/src/shared/store/account-settings';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
 import { ChipGroup } from '@/src/shared/ui/ChipGroup';
@@ -22,6 +23,7 @@ export function PatientListScreen({
 }: OverviewScreenProps<'PatientList'>): ReactElement {
   const { t } = useTranslation('patients');
   const now = useNow();
+  const refSet = useLocalQuery(getRefSet);
   const { text, query, changeText } = usePatientSearch();
   const studyCodes = useLocalQuery(listStudyCodes);
   const [selectedCode, setSelectedCode] = useState<string | null>(null);
@@ -68,6 +70,7 @@ export function PatientListScreen({
         renderRow={(patientId) => (
           <PatientOverviewRow
             patientId={patientId}
+            refSet={refSet}
             now={now}
             onPress={() => navigation.navigate('PatientDetail', { patientId })}
           />

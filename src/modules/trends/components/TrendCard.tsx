@@ -6,7 +6,7 @@ import type { TestHistory } from '@/src/clinical/trend/compare-tests';
 import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
 import { getPeriodStart } from '@/src/clinical/trend/trend-period';
 import { TrendPlot } from '@/src/modules/trends/components/TrendPlot';
-import { listTrendSessions } from '@/src/modules/trends/trends-repository';
+import { listHomeSessions } from '@/src/modules/trends/trends-repository';
 import {
   listParameterOptions,
   listPeriodOptions,
@@ -32,14 +32,19 @@ export function TrendCard({ patientId, history }: TrendCardProps): ReactElement 
     () => userSelection ?? selectInitialTrend(history, now),
     [userSelection, history, now],
   );
-  const sessions = useLocalQuery(
-    listTrendSessions,
+  const homeSessions = useLocalQuery(
+    listHomeSessions,
     patientId,
     getPeriodStart(selection.period, now),
   );
   const model = useMemo(
-    () => presentTrend(sessions, { ...selection, refSet: history.refSet, now }, units),
-    [sessions, selection, history.refSet, now, units],
+    () =>
+      presentTrend(
+        [...history.sessions, ...homeSessions],
+        { ...selection, refSet: history.refSet, now },
+        units,
+      ),
+    [history, homeSessions, selection, now, units],
   );
 
   return (
