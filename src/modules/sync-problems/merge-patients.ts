@@ -9,7 +9,7 @@ import { PATIENT_RECORD_TYPES } from '@/src/records/server-documents';
 
 const ID_MAX_LENGTH = 128;
 
-export type MergePair = { kept: Patient; duplicate: Patient };
+type MergePair = { kept: Patient; duplicate: Patient };
 
 /**
  * The companion service treats a deleted reminder id as final, so a reminder moves as a copy. Two

@@ -12,7 +12,11 @@ import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { outbox } from '@/src/lib/database/tables';
 import { listPairedSessionIds } from '@/src/modules/sessions/session-pairs';
 import { getBackoffDelayMs } from '@/src/modules/sync/backoff';
-import { isEntryHeld, isUploadable, LOCAL_ONLY_CODE } from '@/src/modules/sync/outbox-conditions';
+import {
+  buildUploadableCondition,
+  isEntryHeld,
+  LOCAL_ONLY_CODE,
+} from '@/src/modules/sync/outbox-conditions';
 
 export type SyncState = 'local' | 'synced' | 'error';
 
@@ -24,6 +28,7 @@ export type OutboxSummary = {
   unsyncedSessionCount: number;
 };
 
+/** The upload conditions are slow to compile and run after every save, so only these are queried. */
 function listQueuedTypes(database: Database): SyncedRecordType[] {
   const rows = database.selectDistinct({ recordType: outbox.recordType }).from(outbox).all();
   return SYNCED_RECORD_TYPES.filter((recordType) =>
@@ -33,14 +38,12 @@ function listQueuedTypes(database: Database): SyncedRecordType[] {
 
 /** Returns at most maxCount entries, parents before their children. */
 export function listDueEntries(database: Database, nowMs: number, maxCount: number): OutboxEntry[] {
-  const isDue = and(lte(outbox.nextAttemptAtMs, nowMs), isUploadable);
-  // This statement is slow to compile and runs after every save, so empty types are skipped.
   return listQueuedTypes(database)
     .flatMap((recordType) =>
       database
         .select()
         .from(outbox)
-        .where(and(eq(outbox.recordType, recordType), isDue))
+        .where(and(lte(outbox.nextAttemptAtMs, nowMs), buildUploadableCondition(recordType)))
         .orderBy(outbox.revision)
         .limit(maxCount)
         .all(),
@@ -50,12 +53,11 @@ export function listDueEntries(database: Database, nowMs: number, maxCount: numb
 
 /** Returns null when there is nothing to upload. */
 export function findNextAttemptMs(database: Database): number | null {
-  const [{ nextAttemptMs }] = database
-    .select({ nextAttemptMs: min(outbox.nextAttemptAtMs) })
-    .from(outbox)
-    .where(isUploadable)
-    .all();
-  return nextAttemptMs;
+  const attemptTimesMs = listQueuedTypes(database).flatMap((recordType) => {
+    const query = database.select({ nextAttemptMs: min(outbox.nextAttemptAtMs) }).from(outbox);
+    return query.where(buildUploadableCondition(recordType)).get()?.nextAttemptMs ?? [];
+  });
+  return attemptTimesMs.length > 0 ? Math.min(...attemptTimesMs) : null;
 }
 
 /** False once the record has been edited again, deleted or acknowledged. */

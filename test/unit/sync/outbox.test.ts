@@ -63,6 +63,17 @@ it("uploads a session's move before the deletion of its former patient", () => {
   expect(listDueTypes()).toEqual(['patient']);
 });
 
+it("does not delay a patient's deletion for a queued move off another patient", () => {
+  store.runTransaction((writer) => {
+    writer.saveLocalCopy('patient', patient);
+    writer.saveLocalCopy('session', buildSession({ patientId: 'patient-2' }));
+    writer.updateRecord('session', 'session-1', { patientId: 'patient-3' });
+    writer.deleteRecord('patient', patient.id);
+  });
+
+  expect(listDueTypes()).toEqual(['patient', 'session']);
+});
+
 it('keeps a session in progress on the phone, and counts it as unsynced but not as waiting', () => {
   store.runTransaction((writer) =>
     writer.saveRecord('session', buildSession({ status: 'in_progress' })),
