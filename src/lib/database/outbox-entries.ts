@@ -4,8 +4,7 @@ import type { Database } from '@/src/lib/database/database-driver';
 import type { RecordKey } from '@/src/lib/database/record-rows';
 import type { OutboxKey, SyncedRecordType } from '@/src/lib/database/record-types';
 import { outbox } from '@/src/lib/database/tables';
-import { omitFields, pickFields, type FieldValues } from '@/src/records/field-values';
-import type { DeletionScope } from '@/src/records/server-documents';
+import { omitFields, type FieldValues } from '@/src/records/field-values';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 
@@ -41,21 +40,4 @@ export function queueSave(database: Database, key: OutboxKey, previousValues: Fi
     baseFields: { ...baseFields, ...addedBaseFields },
     sentFields,
   });
-}
-
-/** Of an unacknowledged move, the entry keeps the patients that the server may still have. */
-export function buildDeletionEntry(
-  database: Database,
-  key: OutboxKey,
-  deletionScope: DeletionScope,
-): typeof outbox.$inferInsert {
-  const { baseFields = {}, sentFields = {} } = findOutboxEntry(database, key) ?? {};
-  return {
-    ...key,
-    operation: 'delete',
-    changedFields: [],
-    baseFields: { patientId: baseFields.patientId ?? deletionScope.formerPatientId },
-    sentFields: pickFields(sentFields, ['patientId']),
-    deletionScope,
-  };
 }

@@ -1,15 +1,14 @@
 import isEqual from 'fast-deep-equal';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import { deleteLocalRecords, deleteRecordTree } from '@/src/lib/database/delete-records';
+import {
+  deleteLocalRecords,
+  deleteRecordTree,
+  listRecordTree,
+} from '@/src/lib/database/delete-records';
 import { queueSave } from '@/src/lib/database/outbox-entries';
 import { upsertPreference, type Preference } from '@/src/lib/database/preferences';
-import {
-  findRecord,
-  getRecord,
-  listRecordTree,
-  upsertRecordRow,
-} from '@/src/lib/database/record-rows';
+import { findRecord, getRecord, upsertRecordRow } from '@/src/lib/database/record-rows';
 import { RECORD_TABLES } from '@/src/lib/database/record-tables';
 import type { RecordType, StoredRecords, SyncedRecordType } from '@/src/lib/database/record-types';
 import { insertOverwrittenValues } from '@/src/lib/database/sync-notices';
@@ -76,7 +75,8 @@ export class RecordWriter {
 
   /** Deletes the record and its descendants on this phone only. */
   deleteLocalCopy(recordType: RecordType, recordId: string): void {
-    deleteLocalRecords(this.database, listRecordTree(this.database, { recordType, recordId }));
+    const tree = listRecordTree(this.database, { recordType, recordIds: [recordId] });
+    deleteLocalRecords(this.database, tree);
   }
 
   /** Stores record without an upload. For data that came from the server. */

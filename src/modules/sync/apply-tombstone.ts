@@ -1,8 +1,12 @@
 import type { Database } from '@/src/lib/database/database-driver';
-import { deleteLocalRecords } from '@/src/lib/database/delete-records';
+import {
+  deleteLocalRecords,
+  listChildGroups,
+  listRecordTree,
+} from '@/src/lib/database/delete-records';
 import { markPatientDeleted } from '@/src/lib/database/deleted-patients';
 import { findOutboxEntry } from '@/src/lib/database/outbox-entries';
-import { getRecord, listChildKeys, type RecordKey } from '@/src/lib/database/record-rows';
+import { getRecord, type RecordKey } from '@/src/lib/database/record-rows';
 import type { SyncedRecordType } from '@/src/lib/database/record-types';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { eraseDeletedPatients } from '@/src/modules/sync/orphans-repository';
@@ -20,16 +24,16 @@ function hasUnsyncedContent(database: Database, key: RecordKey): boolean {
  * The patient's records stay until isSwept confirms that the server holds none under this patient.
  * Unsynced records stay even then.
  */
-function applyPatientTombstone(writer: RecordWriter, { id, isSwept }: Tombstone): void {
-  const { database } = writer;
-  const key = { recordType: 'patient', recordId: id } as const;
+function applyPatientTombstone(database: Database, { id, isSwept }: Tombstone): void {
+  const patientGroup = { recordType: 'patient' as const, recordIds: [id] };
   markPatientDeleted(database, id, isSwept === true);
-  deleteLocalRecords(database, [key]);
+  deleteLocalRecords(database, [patientGroup]);
   if (!isSwept) return;
-  for (const childKey of listChildKeys(database, key)) {
-    if (!hasUnsyncedContent(database, childKey)) {
-      writer.deleteLocalCopy(childKey.recordType, childKey.recordId);
-    }
+  for (const { recordType, recordIds } of listChildGroups(database, patientGroup)) {
+    const syncedIds = recordIds.filter(
+      (recordId) => !hasUnsyncedContent(database, { recordType, recordId }),
+    );
+    deleteLocalRecords(database, listRecordTree(database, { recordType, recordIds: syncedIds }));
   }
   eraseDeletedPatients(database);
 }
@@ -40,7 +44,7 @@ export function applyTombstone(
   recordType: SyncedRecordType,
   tombstone: Tombstone,
 ): void {
-  if (recordType === 'patient') return applyPatientTombstone(writer, tombstone);
+  if (recordType === 'patient') return applyPatientTombstone(writer.database, tombstone);
   const entry = findOutboxEntry(writer.database, { recordType, recordId: tombstone.id });
   if (entry && hasPendingMove(writer.database, entry, tombstone)) return;
   writer.deleteLocalCopy(recordType, tombstone.id);

@@ -14,6 +14,7 @@ import { Card } from '@/src/shared/ui/Card';
 import { Row } from '@/src/shared/ui/Row';
 import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
+import { useNow } from '@/src/shared/ui/use-now';
 
 /** Indexed by severity. */
 const SEVERITY_TONES: Tone[] = ['neutral', 'primary', 'warning', 'danger'];
@@ -26,9 +27,10 @@ function SymptomCard({
   onPress: () => void;
 }): ReactElement {
   const { t } = useTranslation('symptoms');
+  const now = useNow();
   return (
     <Card onPress={onPress}>
-      <Typography variant="bodyStrong">{formatRelativeDate(symptom.date)}</Typography>
+      <Typography variant="bodyStrong">{formatRelativeDate(symptom.date, now)}</Typography>
       <Row isWrapping gap="tiny">
         {SYMPTOM_NAMES.map((name) => (
           <Badge
