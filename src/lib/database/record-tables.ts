@@ -44,7 +44,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<StoredRecords[Ty
   },
   session: {
     table: tables.sessions,
-    getColumns: ({ patientId, type, status, startedAt, grade, summary }) => ({
+    getColumns: ({ patientId, type, status, startedAt, grade, summary, isSupervised }) => ({
       patientId,
       type,
       status,
@@ -52,6 +52,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<StoredRecords[Ty
       grade,
       fev1PctPred: summary.fev1PctPred,
       fev1Z: summary.fev1Z,
+      isSupervised,
     }),
     getOutboxKey: ({ id }) => ({ recordType: 'session', recordId: id }),
     children: [

@@ -42,6 +42,7 @@ export const sessions = sqliteTable(
     grade: text().$type<Grade>(),
     fev1PctPred: real(),
     fev1Z: real(),
+    isSupervised: integer({ mode: 'boolean' }).notNull().default(true),
     record: text({ mode: 'json' }).$type<StoredRecords['session']>().notNull(),
   },
   (table) => [

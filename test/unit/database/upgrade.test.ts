@@ -7,7 +7,7 @@ import { findRecord } from '@/src/lib/database/record-rows';
 import { RECORD_SCHEMAS } from '@/src/lib/database/record-schemas';
 import { RECORD_TABLES } from '@/src/lib/database/record-tables';
 import { SYNCED_RECORD_TYPES, type RecordType } from '@/src/lib/database/record-types';
-import { outbox, patients } from '@/src/lib/database/tables';
+import { bdTests, outbox, patients } from '@/src/lib/database/tables';
 import { listInProgressSessions, listTrials } from '@/src/modules/sessions/sessions-repository';
 import { getPullStartMs } from '@/src/modules/sync/pull-cursor';
 import { resultSchema } from '@/src/records/result';
@@ -151,6 +151,17 @@ describe('upgrading a database of version 1.0.0', () => {
       clinicianName: 'Dr Ewa Lis',
       logoUri: 'data:image/png;base64,iVBORw0KGgo=',
     });
+  });
+
+  it('marks an open bronchodilator test as started on this phone', async () => {
+    const database = await openFixtureDatabase('1.0.0', 'synced-phone');
+    database.run(
+      sql`update bd_tests set closedAt = null, record = json_set(record, '$.closedAt', null)`,
+    );
+
+    await migrateDatabase(database);
+
+    expect(database.select().from(bdTests).all()).toMatchObject([{ isStartedHere: true }]);
   });
 
   it('restarts the pull of every record type from timestamp 0', async () => {

@@ -2,7 +2,7 @@
 
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial_schema.sql';
-import m0001 from './0001_merge_and_calibration.sql';
+import m0001 from './0001_release_1_1.sql';
 
   export default {
     journal,

@@ -41,6 +41,7 @@ ALTER TABLE `bd_tests` ADD `isStartedHere` integer DEFAULT false NOT NULL;--> st
 ALTER TABLE `outbox` ADD `baseFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `outbox` ADD `sentFields` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE `outbox` ADD `deletionScope` text DEFAULT '{}' NOT NULL;--> statement-breakpoint
+ALTER TABLE `sessions` ADD `isSupervised` integer DEFAULT true NOT NULL;--> statement-breakpoint
 UPDATE `bd_tests` SET `isStartedHere` = true WHERE `closedAt` IS NULL;--> statement-breakpoint
 INSERT INTO `deleted_patients` (`id`, `isSwept`) SELECT `recordId`, false FROM `tombstones` WHERE `recordType` = 'patient';--> statement-breakpoint
 DROP TABLE `tombstones`;
