@@ -12,6 +12,7 @@ import { openSqlJsDatabase } from '@/test/fakes/sql-js';
 import { advanceTime, pressButton } from '@/test/screens/support/actions';
 import { renderApp } from '@/test/screens/support/render-app';
 import { createPairedStore, renderSpirometryTest } from '@/test/screens/support/spirometry';
+import { takeLoggedDefects } from '@/test/setup/fail-on-logged-defect';
 
 // WebAssembly compiles in real time, which fake timers do not wait for.
 beforeAll(() => openSqlJsDatabase());
@@ -99,6 +100,7 @@ describe('after a render error', () => {
     });
     render(<App services={services} />, { wrapper: StrictMode });
     await screen.findByText('Something went wrong');
+    expect(takeLoggedDefects()).not.toEqual([]);
     networkSpy.mockRestore();
     consoleSpy.mockRestore();
   }

@@ -1,5 +1,5 @@
 import { classifySample } from '@/src/clinical/oximetry/classify-sample';
-import { calculateMedian } from '@/src/clinical/oximetry/median';
+import { calculateMedian } from '@/src/clinical/signal/samples';
 import type { OximetrySample } from '@/src/records/oximetry';
 
 const SAMPLE_INTERVAL_MS = 1000;

@@ -1,5 +1,5 @@
 import { listReadings } from '@/src/clinical/oximetry/classify-sample';
-import { calculateMedian } from '@/src/clinical/oximetry/median';
+import { calculateMedian } from '@/src/clinical/signal/samples';
 import type { OximetrySample } from '@/src/records/oximetry';
 
 // The limits of the highest pulse score in NEWS2, which applies from age 16.

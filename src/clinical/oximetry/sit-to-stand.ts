@@ -4,8 +4,8 @@ import {
   listReadings,
   listSpo2Percents,
 } from '@/src/clinical/oximetry/classify-sample';
-import { calculateMedian } from '@/src/clinical/oximetry/median';
 import { calculateStatistics } from '@/src/clinical/oximetry/summarize-oximetry';
+import { calculateMedian } from '@/src/clinical/signal/samples';
 import {
   type Exercise,
   FULL_EXERCISE,

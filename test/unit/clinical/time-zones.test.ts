@@ -4,7 +4,7 @@ import { execFileSync } from 'node:child_process';
 function evaluateInTimeZone(timeZone: string, expression: string): number {
   const script = `
     const { calculateAgeYears } = require('./src/clinical/age.ts');
-    const { getRemainingWaitMs, getExpiryDeadline } = require('./src/clinical/bronchodilator/wait.ts');
+    const { getRemainingWaitMs, applyExpiry } = require('./src/clinical/bronchodilator/wait.ts');
     process.stdout.write(String(${expression}));`;
   const output = execFileSync(process.execPath, ['--require', 'tsx/cjs', '--eval', script], {
     env: { ...process.env, TZ: timeZone },
@@ -35,7 +35,8 @@ describe('bronchodilator deadlines across a daylight saving change', () => {
   });
 
   it('expires after 12 elapsed hours', () => {
-    const expression = `getExpiryDeadline({ dosedAt: '2026-10-24T20:00:00.000Z' }).getTime()`;
+    const bdTest = `{ dosedAt: '2026-10-24T20:00:00.000Z', closedAt: null }`;
+    const expression = `Date.parse(applyExpiry(${bdTest}, new Date('2026-10-26')).closedAt)`;
 
     expect(evaluateInTimeZone('Europe/Warsaw', expression)).toBe(Date.parse('2026-10-25T08:00Z'));
   });

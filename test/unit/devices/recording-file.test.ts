@@ -29,7 +29,7 @@ it('keeps missing oximetry values', () => {
 it.each([
   ['broken JSON', `${FLOW_LINE}\n\n{"id":`, 'Line 3 is not valid JSON'],
   ['the other kind of recording', '{"spo2Samples":[97]}', 'Line 1, flowSamples:'],
-  ['flow in mL/s', '{"flowSamples":[0,8500]}', 'Line 1, flowSamples.1: Too big'],
+  ['flow in mL/s', '{"flowSamples":[0,8500]}', 'a magnitude of at most 32.767'],
   ['a recording over 90 s', JSON.stringify({ flowSamples: Array(9001).fill(0) }), '9000'],
   ['an empty file', '\r\n', 'has 0 recordings'],
   ['201 recordings', `${FLOW_LINE}\n`.repeat(201), 'has 201 recordings'],
