@@ -8,8 +8,8 @@ const REACT_NATIVE_PACKAGES =
 const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output/'],
-  // A global look-up is slow in Jest's sandbox, and the signal code calls Math in tight loops.
-  sandboxInjectedGlobals: ['Math'],
+  // A global look-up is slow in Jest's sandbox. React, Drizzle and the signal code make millions.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/fail-on-logged-defect.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
 };
