@@ -56,7 +56,7 @@ function completePostSession() {
   });
 }
 
-it('gives the second phone the open test and its pre session, but no wait', () => {
+it('syncs the open test and its pre session to the second phone, without the wait', () => {
   const { database } = second.store;
 
   expect(findComparison(database, ids.bdTestId)).toMatchObject({

@@ -57,7 +57,7 @@ describe('sendReport', () => {
     expect(listMessages()).toMatchObject([{ recipients: [RECIPIENT] }]);
   });
 
-  it('takes neither the subject nor the file name from pdfPath', async () => {
+  it('derives neither the subject nor the file name from pdfPath', async () => {
     const reportId = await sender.queueReport();
     await firestore.doc(`reports/${reportId}`).update({ pdfPath: 'Marta-Nowak.pdf' });
 

@@ -103,7 +103,7 @@ describe('Correct details', () => {
     expect(getRecord(store.database, 'patient', 'patient-1').heightCm).toBe(164);
   });
 
-  it("leaves the patient's record when that offer is declined", async () => {
+  it("preserves the patient's record when that offer is declined", async () => {
     const { store } = await enterCorrectHeight();
 
     await pressControl('checkbox', 'Also correct the patient’s record');
@@ -205,7 +205,7 @@ describe('a height of 194 cm that is corrected to 164 cm on the patient', () => 
     await pressButton('164 cm is correct');
   }
 
-  it('gives a positive response when it is corrected during the wait', async () => {
+  it('shows a positive response when it is corrected during the wait', async () => {
     const { store, getBdTest } = await renderOpenBdTest(15, {
       patient,
       preTrials: buildEqualTrials({ fev1L: 2 }),
@@ -221,7 +221,7 @@ describe('a height of 194 cm that is corrected to 164 cm on the patient', () => 
     expect(getBdTest().verdict).toBe('positive');
   });
 
-  it('reaches an unfinished session before it is resumed', async () => {
+  it('updates an unfinished session before it is resumed', async () => {
     const session = buildSession({ status: 'in_progress' }, patient);
     const { findSession } = await renderResult({ ...details, session }, [patient]);
 

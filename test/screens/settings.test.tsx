@@ -40,7 +40,7 @@ async function recordOneTrialTest() {
 }
 
 describe('the Settings tab', () => {
-  it('gives a new result the predicted value of the chosen reference set', async () => {
+  it('calculates a new result with the chosen reference set', async () => {
     await openSettings();
 
     await pressControl('radio', 'ERS/ECSC');

@@ -19,7 +19,7 @@ type DestructiveButtonProps = {
   children?: ReactNode;
 };
 
-/** Commits operation after a confirmation. If the write fails, the dialog stays and says so. */
+/** Commits operation after a confirmation. If the write fails, the dialog shows the error. */
 export function DestructiveButton({
   label,
   'aria-label': ariaLabel,

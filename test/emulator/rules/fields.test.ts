@@ -184,7 +184,7 @@ it('accepts a study code only with the investigator role', async () => {
   await assertSucceeds(createDocument('owner', 'patient', { studyCode: 'AIRE-2' }));
 });
 
-describe('what the schemas allow', () => {
+describe('the set of valid documents', () => {
   it.each([
     ['forced', buildForcedDetails],
     ['slow', buildSlowDetails],

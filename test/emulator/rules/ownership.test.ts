@@ -78,7 +78,7 @@ describe.each(KINDS)('%s', (kind) => {
 
     it('can be listed by its owner', () => assertSucceeds(listDocuments('owner', kind)));
 
-    it('cannot be removed outright by its owner', () =>
+    it('cannot be hard-deleted by its owner', () =>
       assertFails(deleteDoc(getReference('owner', kind))));
 
     it.each(['other', 'signedOut'] as const)(
@@ -140,14 +140,14 @@ describe('a tombstone', () => {
     await assertFails(writeDocument('owner', kind, EDITS[kind]));
   });
 
-  it.each(DELETABLE_KINDS)("cannot take over another clinician's %s", (kind) =>
+  it.each(DELETABLE_KINDS)("cannot overwrite another clinician's %s", (kind) =>
     assertFails(writeTombstone('other', kind, { ownerId: OTHER_ID })),
   );
 
   it('cannot hold personal data', () =>
     assertFails(writeTombstone('owner', 'patient', { lastName: 'Nowak' })));
 
-  it('cannot claim to be swept', () =>
+  it('cannot set isSwept', () =>
     assertFails(writeTombstone('owner', 'patient', { isSwept: true })));
 
   it.each(PATIENT_CHILD_KINDS)('cannot be the parent of a %s', async (kind) => {

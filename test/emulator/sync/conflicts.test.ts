@@ -204,7 +204,7 @@ describe('concurrent corrections of a session', () => {
     },
   );
 
-  it('give a bronchodilator test the verdict of the merged sessions', async () => {
+  it('recalculate a bronchodilator verdict from the merged sessions', async () => {
     // A rise of 0.29 L exceeds 10% of predicted only with both the new height and the new sex.
     const { bdTest, pre, post } = buildBdPair({
       patient: { ...MAN_AGED_60, id: patient.id, ownerId: patient.ownerId, heightCm: 185 },

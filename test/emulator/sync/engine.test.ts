@@ -110,7 +110,7 @@ it('pulls again after the server was unreachable', async () => {
 it.each([
   ['investigator', 'investigator'],
   ['nurse', 'clinician'],
-] as const)('gives a new %s the role %s', async (profession, expectedRole) => {
+] as const)('assigns a new %s the role %s', async (profession, expectedRole) => {
   const clinician = buildClinician({ id: account.uid, profession, role: null });
   phone.store.runTransaction((writer) => writer.saveRecord('clinician', clinician));
 

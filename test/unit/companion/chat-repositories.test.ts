@@ -98,7 +98,7 @@ describe('unread messages', () => {
     expect(countUnreadConversations(store.database)).toBe(1);
   });
 
-  it("gives each listed conversation its own patient's unread count", () => {
+  it('returns the unread count of each listed conversation', () => {
     storeMessages({ sender: 'patient', sentAt: '2026-06-02T09:00:00.000Z' });
     markRead('patient-1');
 

@@ -98,7 +98,7 @@ describe('with every record type synced', () => {
     expect(listEntries()[0].baseFields).toEqual({ heightCm: 166 });
   });
 
-  it('gives each edit a later revision', () => {
+  it('assigns each edit a later revision', () => {
     editPatient({ heightCm: 170 });
     const [{ revision }] = listEntries();
 

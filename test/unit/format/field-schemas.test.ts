@@ -29,7 +29,7 @@ describe('number fields', () => {
     expect(getMessages(heightSchema, text)).toEqual(['Enter a value from 50 to 250 cm.']);
   });
 
-  it('gives only the parse error for text that is not a number', () => {
+  it('returns only the parse error for text that is not a number', () => {
     expect(getMessages(heightSchema, 'tall')).toEqual(['Enter the value in cm, in digits.']);
   });
 

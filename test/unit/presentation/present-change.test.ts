@@ -56,7 +56,7 @@ describe('presentChanges', () => {
 });
 
 describe('formatChangeLine', () => {
-  it("gives only the figures of an adult's rise", () => {
+  it("returns only the figures of an adult's rise", () => {
     const [change] = compareWithEarlierTests(
       [buildGradedSession('2026-06-01', { fev1L: 3 })],
       HISTORY,

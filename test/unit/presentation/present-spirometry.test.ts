@@ -89,7 +89,7 @@ describe('the headline', () => {
     });
   });
 
-  it('gives a peak flow in L/min', () => {
+  it('formats a peak flow in L/min', () => {
     expect(presentSpirometry(buildPeakFlowDetails(), DEFAULT_UNITS).headline.title).toBe(
       'PEF 390 L/min',
     );
@@ -183,7 +183,7 @@ describe('trials', () => {
     ]);
   });
 
-  it('takes the further parameters from the best trial', () => {
+  it('selects the further parameters from the best trial', () => {
     const trials = [
       buildForcedTrial({ fvcL: 3.4, fetS: 5 }),
       buildForcedTrial({ fvcL: 3.5, fetS: 7 }),

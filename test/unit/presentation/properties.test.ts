@@ -72,7 +72,7 @@ function expectValidRecords({ session, results }: SessionDetails) {
 }
 
 describe('any pair of forced sessions', () => {
-  it('gives valid records and complete text', () => {
+  it('returns valid records and complete text', () => {
     const optionsArbitrary = fc.record({
       patient: patientArbitrary,
       refSet: fc.constantFrom(...REF_SETS),
@@ -94,7 +94,7 @@ describe('any pair of forced sessions', () => {
 });
 
 describe('any oximetry recording', () => {
-  it('gives valid records and complete text', () => {
+  it('returns valid records and complete text', () => {
     const property = fc.property(recordingArbitrary, (recording) => {
       const details = buildOximetryDetails(recording);
 
@@ -104,7 +104,7 @@ describe('any oximetry recording', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('gives only results inside the valid ranges', () => {
+  it('returns only results inside the valid ranges', () => {
     const property = fc.property(recordingArbitrary, (recording) => {
       const outOfRangeResults = buildOximetryDetails(recording).results.filter(({ unit, value }) =>
         unit === 'bpm' ? value < 25 || value > 250 : value < 70 || value > 100,

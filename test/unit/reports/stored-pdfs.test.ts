@@ -56,7 +56,7 @@ describe('printing', () => {
     expect(files.storedPdfs.size).toBe(1);
   });
 
-  it('gives both sessions of a bronchodilator test the same PDF', async () => {
+  it('returns one PDF for both sessions of a bronchodilator test', async () => {
     const { storePdf, preId, postId } = await createBdFixture();
 
     expect(await storePdf(postId)).toEqual(await storePdf(preId));

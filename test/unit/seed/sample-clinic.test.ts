@@ -35,7 +35,7 @@ describe('buildSampleClinic', () => {
     expect(clinicSchema.safeParse(clinic).error).toBeUndefined();
   });
 
-  it('gives each session its own id', () => {
+  it('assigns each session its own id', () => {
     expect(new Set(sessions.map(({ id }) => id)).size).toBe(sessions.length);
   });
 

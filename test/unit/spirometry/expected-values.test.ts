@@ -27,7 +27,7 @@ it.each<[Partial<ForcedTrial>[], number | null, number]>([
   expect(estimateExpectedValues(state).expectedVolumeL).toBeCloseTo(expected, 2);
 });
 
-it('takes lastFvcL from the latest supervised session that has an FVC', async () => {
+it('selects lastFvcL from the latest supervised session that has an FVC', async () => {
   const store = await createMemoryStore();
   const history = [{ fvcL: 3 }, { fvcL: 2.8 }, { fvcL: 1, isSupervised: false }, { fvcL: null }];
   store.runTransaction((writer) =>

@@ -25,7 +25,7 @@ describe('bronchodilator cautions', () => {
     [14, [{ code: 'short_wait', overrideReason: 'Transport waiting' }]],
     [15, []],
   ])(
-    'judges an overridden 15 min wait whose first blow came at %d min',
+    'evaluates an overridden 15 min wait whose first blow came at %d min',
     (firstPostTrialMin, expected) => {
       const bdTest = { overrideReason: 'Transport waiting' };
 
@@ -38,7 +38,7 @@ describe('bronchodilator cautions', () => {
   it.each([
     [58, []],
     [59, [{ code: 'long_wait', waitMin: 61 }]],
-  ])('judges the last of three blows that start at %d min', (firstPostTrialMin, expected) => {
+  ])('evaluates the last of three blows that start at %d min', (firstPostTrialMin, expected) => {
     expect(buildExactComparison({}, {}, { firstPostTrialMin }).cautions).toEqual(expected);
   });
 
@@ -63,7 +63,7 @@ describe('bronchodilator cautions', () => {
   it.each([
     [8.3, []],
     [8.31, [{ code: 'longer_fet', changeS: 2.01 }]],
-  ])('judges an FVC-only response with FET from 6.3 s to %d s', (fetS, expected) => {
+  ])('evaluates an FVC-only response with FET from 6.3 s to %d s', (fetS, expected) => {
     expect(buildExactComparison({ fetS: 6.3 }, { fvcL: 4, fetS }).cautions).toEqual(expected);
   });
 
@@ -74,7 +74,10 @@ describe('bronchodilator cautions', () => {
   it.each([
     [1.701, []],
     [1.699, [{ code: 'fall', param: 'FEV1' }]],
-  ])('judges a fall in FEV1 from 2.00 L to %d L against a predicted 3.00 L', (fev1L, expected) => {
-    expect(buildExactComparison({}, { fev1L }).cautions).toMatchObject(expected);
-  });
+  ])(
+    'evaluates a fall in FEV1 from 2.00 L to %d L against a predicted 3.00 L',
+    (fev1L, expected) => {
+      expect(buildExactComparison({}, { fev1L }).cautions).toMatchObject(expected);
+    },
+  );
 });

@@ -112,11 +112,11 @@ describe('post blows of 2.10 L and 2.74 L that stop early, after obstruction at 
     { fev1L: 2.1, fvcL: 2.74, errorCodes: ['EARLY_TERMINATION'] },
   );
 
-  it('give neither an obstruction outcome nor a GOLD criterion', () => {
+  it('produce neither an obstruction outcome nor a GOLD criterion', () => {
     expect(comparison).toMatchObject({ obstruction: null, gold: null });
   });
 
-  it('give neither for the pattern that algorithm version 1 stored', () => {
+  it('produce neither for the pattern that algorithm version 1 stored', () => {
     const { bdTest, pre, post } = comparison;
     const session = { ...post!.session, interpretation: 'possible_restriction' };
 

@@ -88,7 +88,7 @@ describe.each<[string, Lungs]>([
     expect(Math.max(...runs.map(({ fvcErrorL }) => fvcErrorL))).toBeLessThanOrEqual(0.05);
   });
 
-  it('gives a trial without an error code', () => {
+  it('returns a trial without an error code', () => {
     expect(runs.flatMap(({ errorCodes }) => errorCodes)).toEqual([]);
   });
 });

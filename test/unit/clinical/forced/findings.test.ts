@@ -26,7 +26,7 @@ describe('assessFindings', () => {
     });
   });
 
-  it('takes the worst status of each value', () => {
+  it('selects the worst status of each value', () => {
     const findings = [createSignalFinding('COUGH', 0.5), createSignalFinding('NO_PLATEAU', 4)];
 
     expect(assessFindings(findings)).toMatchObject({ fev1Status: 'unusable', fvcStatus: 'usable' });

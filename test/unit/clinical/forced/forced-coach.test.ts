@@ -133,7 +133,7 @@ describe('recognition of the blow', () => {
     );
   });
 
-  it('leaves a tidal expiration out of a blow that was inhaled away from the mouthpiece', () => {
+  it('excludes a tidal expiration from a blow that was inhaled away from the mouthpiece', () => {
     const { trial } = runCoach([
       ...TIDAL_BREATHS,
       ...generatePause(3),

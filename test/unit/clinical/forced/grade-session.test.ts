@@ -40,7 +40,7 @@ describe('gradeSession', () => {
   it.each([
     ['NO_PLATEAU', { grade: 'U', fev1Grade: 'A', fvcGrade: 'U' }],
     ['COUGH', { grade: 'F', fev1Grade: 'F', fvcGrade: 'A' }],
-  ] as const)('takes the worse grade when every trial has %s', (code, expected) => {
+  ] as const)('selects the worse grade when every trial has %s', (code, expected) => {
     expect(gradeSession(buildTrials([3, 3, 3], { errorCodes: [code] }), ADULT_AGE_YEARS)).toEqual(
       expected,
     );
@@ -116,7 +116,7 @@ describe('the plateau waiver', () => {
     expect(statuses).toEqual(['acceptable', 'acceptable', 'usable']);
   });
 
-  it('gives grade A to three repeatable trials without a plateau', () => {
+  it('returns grade A for three repeatable trials without a plateau', () => {
     const trials = buildTrials([3, 3, 3], { errorCodes: ['NO_PLATEAU'] });
 
     expect(gradeSession(trials, ADULT_AGE_YEARS, true).grade).toBe('A');

@@ -56,7 +56,7 @@ describe('measureForcedTrial', () => {
   it.each([
     { leadL: 0.1, expectedFvcL: 3.2 },
     { leadL: 0.101, expectedFvcL: 3.301 },
-  ])('gives FVC $expectedFvcL L when $leadL L precedes a pause', ({ leadL, expectedFvcL }) => {
+  ])('returns FVC $expectedFvcL L when $leadL L precedes a pause', ({ leadL, expectedFvcL }) => {
     const flowSamples = [...generateHalfBreath(leadL, 0.3), ...generatePause(0.3), ...RAMPED_BLOW];
 
     expect(measureForcedTrial(flowSamples)?.fvcL).toBeCloseTo(expectedFvcL, 3);
@@ -66,7 +66,7 @@ describe('measureForcedTrial', () => {
     { inhaledL: 0.1, expectedFvcL: 3.6 },
     { inhaledL: 0.101, expectedFvcL: 3.2 },
   ])(
-    'gives FVC $expectedFvcL L when $inhaledL L is inhaled mid-blow',
+    'returns FVC $expectedFvcL L when $inhaledL L is inhaled mid-blow',
     ({ inhaledL, expectedFvcL }) => {
       const flowSamples = [
         ...RAMPED_BLOW,

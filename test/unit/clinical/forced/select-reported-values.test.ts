@@ -10,7 +10,7 @@ describe('selectReportedValues', () => {
     errorCodes: ['LEAK'],
   });
 
-  it('takes the ratio from the largest FEV1 and FVC of different trials', () => {
+  it('calculates the ratio from the largest FEV1 and FVC of different trials', () => {
     const trials = [acceptableTrial, buildForcedTrial({ fev1L: 2.9, fvcL: 4 })];
 
     expect(selectReportedValues(trials, ADULT_AGE_YEARS)).toMatchObject({
@@ -31,7 +31,7 @@ describe('selectReportedValues', () => {
     expect(fev1FvcRatio).toBe(expected);
   });
 
-  it('takes FET from the trial with the largest FVC', () => {
+  it('selects FET from the trial with the largest FVC', () => {
     const trials = [acceptableTrial, buildForcedTrial({ fev1L: 2, fvcL: 4, fetS: 5 })];
 
     expect(selectReportedValues(trials, ADULT_AGE_YEARS).fetS).toBe(5);
@@ -44,7 +44,7 @@ describe('selectReportedValues', () => {
     });
   });
 
-  it('takes FEF25-75 from a usable trial with the largest FEV1 + FVC', () => {
+  it('selects FEF25-75 from a usable trial with the largest FEV1 + FVC', () => {
     expect(selectReportedValues([acceptableTrial, usableTrial], ADULT_AGE_YEARS).fef2575Lps).toBe(
       3.3,
     );
@@ -66,7 +66,7 @@ describe('selectReportedValues', () => {
     expect(new Set(Object.values(values))).toEqual(new Set([null]));
   });
 
-  it('takes FVC but not FEV1 or PEF from a trial with a cough', () => {
+  it('selects FVC but not FEV1 or PEF from a trial with a cough', () => {
     const coughTrial = buildForcedTrial({ fev1L: 3.4, fvcL: 4, pefLps: 11, errorCodes: ['COUGH'] });
 
     expect(selectReportedValues([acceptableTrial, coughTrial], ADULT_AGE_YEARS)).toMatchObject({

@@ -17,7 +17,7 @@ describe('getNextBlowGuidance', () => {
     ]);
   });
 
-  it('gives the minimum FVC that would repeat the largest', () => {
+  it('returns the minimum FVC that would repeat the largest', () => {
     const trials = buildTrials({ fvcL: 4 }, { fvcL: 3.7 }, { fvcL: 3.6 });
 
     expect(getNextBlowGuidance(trials, ADULT_AGE_YEARS)).toEqual([

@@ -17,7 +17,7 @@ function summarizeBlows(pefsLpm: number[]) {
 }
 
 describe('analyzePeakFlowTrial', () => {
-  it('takes the largest sample as PEF', () => {
+  it('selects the largest sample as PEF', () => {
     expect(analyzePeakFlowTrial(generatePeakFlow({ pefLps: 8.25 }))?.pefLps).toBe(8.25);
   });
 

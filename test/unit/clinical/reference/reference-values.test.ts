@@ -59,7 +59,7 @@ describe('GLI equations', () => {
   });
 
   it.each([undefined, null, -0.1])(
-    'gives no z-score for a measured value of %s',
+    'returns no z-score for a measured value of %s',
     (measuredValue) => {
       expect(calculateValues({ measuredValue })).toMatchObject({ z: null, pctPred: null });
     },

@@ -87,7 +87,7 @@ describe('a review that rejects the best of three trials', () => {
     ]);
   });
 
-  it('gives a session that its schema parses unchanged', () => {
+  it('returns a session that its schema parses unchanged', () => {
     expect(sessionSchema.parse(session)).toEqual(session);
   });
 });

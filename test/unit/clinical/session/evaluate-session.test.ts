@@ -48,7 +48,7 @@ describe('a forced session', () => {
     });
   });
 
-  it('takes predicted PEF from ECSC under GLI', () => {
+  it('calculates predicted PEF from ECSC under GLI', () => {
     expect(findResult(details.results, 'PEF')?.predicted).toBeCloseTo(
       6.14 * 1.64 - 0.043 * 60 + 0.15,
       6,

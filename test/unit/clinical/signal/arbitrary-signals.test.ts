@@ -49,7 +49,7 @@ describe('any signal that a device can send', () => {
     ['forced', analyzeForcedTrial],
     ['slow', analyzeSlowTrial],
     ['peak flow', analyzePeakFlowTrial],
-  ])('gives no %s trial or one that passes the record schema', (_, analyzeTrial) => {
+  ])('returns no %s trial or one that passes the record schema', (_, analyzeTrial) => {
     fc.assert(
       fc.property(signalArbitrary, fc.integer({ min: 3, max: 95 }), (flowSamples, ageYears) => {
         const analysis = analyzeTrial(flowSamples, ageYears);

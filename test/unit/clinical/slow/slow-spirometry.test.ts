@@ -24,7 +24,7 @@ describe('analyzeSlowTrial', () => {
     );
   });
 
-  it('leaves a sigh out of VT', () => {
+  it('excludes a sigh from VT', () => {
     const flowSamples = generatePhases(-0.5, 0.5, -0.5, 0.5, -1.5, 1.5, -0.5, 0.5, -2.8, 4);
 
     expect(analyzeSlowTrial(flowSamples)).toMatchObject(EXPECTED_VOLUMES);
@@ -97,7 +97,7 @@ describe('summarizeSlowTrials', () => {
     expect(summarizeSlowTrials([buildSlowTrial(overrides)])?.[field]).toBeNull();
   });
 
-  it('leaves an unacceptable trial out of the mean IC', () => {
+  it('excludes an unacceptable trial from the mean IC', () => {
     const trials = [buildSlowTrial({ vcL: 4, icL: 2.5 }), buildSlowTrial({ vcL: 1.7, icL: 1.44 })];
 
     expect(summarizeSlowTrials(trials)?.icL).toBe(2.5);
