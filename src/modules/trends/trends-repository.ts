@@ -1,4 +1,4 @@
-import { and, eq, gte, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, not, type SQL } from 'drizzle-orm';
 
 import {
   compareWithEarlierTests,
@@ -11,7 +11,7 @@ import { sessions } from '@/src/lib/database/tables';
 import type { Session } from '@/src/records/session';
 import { getRefSet } from '@/src/shared/store/account-settings';
 
-const isSupervised = sql`json_extract(${sessions.record}, '$.isSupervised')`;
+const isSupervised = eq(sessions.isSupervised, true);
 
 function listCompletedSessions(
   database: Database,

@@ -39,7 +39,7 @@ export function formatTime(value: DateValue): string {
 }
 
 /** "Today" on the local day of now, otherwise "5 Jan 2027". */
-export function formatRelativeDate(value: DateValue, now: DateValue = Date.now()): string {
+export function formatRelativeDate(value: DateValue, now: DateValue): string {
   return isSameDay(toLocalDate(value), toLocalDate(now)) ? t('today') : formatCalendarDate(value);
 }
 
