@@ -22,10 +22,12 @@ export function startUploads(client: SyncClient): void {
     try {
       if (isFirstRun) store.runSilentTransaction(resetBackoff);
       isFirstRun = false;
-      await uploadOutbox(client);
-      storeFailureCount = 0;
       const nextAttemptMs = findNextAttemptMs(store.database);
-      if (nextAttemptMs !== null) scheduleUpload(nextAttemptMs - Date.now());
+      if (nextAttemptMs !== null) {
+        if (nextAttemptMs <= Date.now()) await uploadOutbox(client);
+        scheduleUpload(nextAttemptMs - Date.now());
+      }
+      storeFailureCount = 0;
     } catch (error) {
       if (!signal.aborted) logError('sync.outbox', error);
       // The store could not record the outcome, as on a full disk, so the entries are still queued.
