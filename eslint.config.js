@@ -3,11 +3,12 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const PRODUCTION_FILES = ['index.ts', 'app/**', 'src/**', 'functions/src/**', 'panel/src/**'];
 
-/** Imports run one way: app -> modules -> shared, lib -> clinical -> records. */
+/** Imports run one way: app -> modules -> shared -> lib -> clinical -> records. */
 const IMPORT_ZONES = [
   { target: ['index.ts', 'app', 'src', 'functions', 'panel'], from: ['dev', 'test', 'scripts'] },
   { target: ['src'], from: ['app', 'functions', 'panel'] },
   { target: ['src/shared', 'src/lib', 'functions', 'panel'], from: ['app', 'src/modules'] },
+  { target: ['src/lib'], from: ['src/shared'] },
   { target: ['src/clinical'], from: 'src', except: ['./clinical', './records'] },
   { target: ['src/records'], from: 'src', except: ['./records'] },
 ];
@@ -66,6 +67,10 @@ module.exports = defineConfig([
     files: PRODUCTION_FILES,
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CatchClause[param=null]', message: 'Pass the error to logError.' },
+      ],
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
