@@ -42,6 +42,7 @@ export function KeyboardScrollView({
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offsetY: 0, height: 0 });
+  const previousResetKeyRef = useRef(scrollResetKey);
   const [bottomY, setBottomY] = useState(0);
   const [hasScrolled, setHasScrolled] = useState(false);
 
@@ -61,7 +62,9 @@ export function KeyboardScrollView({
   }, []);
 
   useEffect(() => {
-    if (viewportRef.current.offsetY > 0) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    if (previousResetKeyRef.current === scrollResetKey) return;
+    previousResetKeyRef.current = scrollResetKey;
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [scrollResetKey]);
 
   return (
