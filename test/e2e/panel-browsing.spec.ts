@@ -68,7 +68,7 @@ test('opens the session of an FVC trend point with the keyboard', async () => {
     .last()
     .press('Enter');
 
-  await expect(page.getByRole('row', { name: /^FVC L 3\.12/ })).toBeVisible();
+  await expect(page.getByRole('row', { name: /^FVC L 3\.12 3\.37/ })).toBeVisible();
 });
 
 for (const [linkName, heading] of [

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useIsOpenElsewhere } from '@/src/modules/sessions/use-is-open-elsewhere';
+import { useIsOpenOnOtherDevice } from '@/src/modules/sessions/use-is-open-on-other-device';
 import type { Session } from '@/src/records/session';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { Button } from '@/src/shared/ui/Button';
@@ -18,7 +18,7 @@ export function CorrectionButton({
 }: CorrectionButtonProps): ReactElement | null {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
-  if (useIsOpenElsewhere(session)) return null;
+  if (useIsOpenOnOtherDevice(session)) return null;
   return (
     <Button
       label={t(LABEL_KEYS[routeName])}

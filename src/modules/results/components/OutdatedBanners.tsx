@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { findDetailsMismatch } from '@/src/clinical/session/correction-offers';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
-import { useIsOpenElsewhere } from '@/src/modules/sessions/use-is-open-elsewhere';
+import { useIsOpenOnOtherDevice } from '@/src/modules/sessions/use-is-open-on-other-device';
 import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { TestDetails } from '@/src/records/test-details';
@@ -58,7 +58,7 @@ function OpenOffersButton({
 }): ReactElement | null {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
-  if (useIsOpenElsewhere(session)) return null;
+  if (useIsOpenOnOtherDevice(session)) return null;
 
   const params = { patientId: patient.id, change: findDetailsMismatch(session, patient) };
   return (

@@ -6,7 +6,7 @@ import type { Session } from '@/src/records/session';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useNow } from '@/src/shared/ui/use-now';
 
-function isOpenElsewhere(database: Database, bdTestId: string | null, now: Date): boolean {
+function isOpenOnOtherDevice(database: Database, bdTestId: string | null, now: Date): boolean {
   const bdTest = bdTestId === null ? null : findRecord(database, 'bdTest', bdTestId);
   return (
     bdTest !== null && isBdTestInProgress(bdTest, now) && !isOwnOpenBdTest(database, bdTest.id)
@@ -17,6 +17,6 @@ function isOpenElsewhere(database: Database, bdTestId: string | null, now: Date)
  * Whether session belongs to a bronchodilator test in progress on another phone. Such a test is not
  * corrected here, because its post session may not have uploaded yet.
  */
-export function useIsOpenElsewhere({ bdPairId }: Session): boolean {
-  return useLocalQuery(isOpenElsewhere, bdPairId, useNow());
+export function useIsOpenOnOtherDevice({ bdPairId }: Session): boolean {
+  return useLocalQuery(isOpenOnOtherDevice, bdPairId, useNow());
 }
