@@ -8,7 +8,7 @@ export const ALGORITHM_VERSION = 2;
 type SessionOptions = Pick<Session, 'id' | 'type' | 'location' | 'refSet' | 'startedAt'> &
   Partial<Session>;
 
-export function getDemographics(
+function getDemographics(
   patient: Omit<Demographics, 'ageYears'>,
   testDate: Date,
 ): Demographics {
