@@ -3,7 +3,6 @@ import { eq, sql } from 'drizzle-orm';
 import { findLatestChange, type ParameterChange } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
 import { patients, sessions } from '@/src/lib/database/tables';
-import { listSupervisedSessions } from '@/src/modules/trends/trends-repository';
 import type { Patient } from '@/src/records/patient';
 import type { RefSet, Session } from '@/src/records/session';
 
@@ -17,38 +16,35 @@ export type PatientOverview = {
   latestChange: ParameterChange | null;
 };
 
-const completedSessions = sql`${sessions}
-  where ${sessions.status} = 'completed' and ${sessions.patientId} = ${patients.id}`;
+// Every row of the list builds and prepares its statement, which costs more than running it. So it
+// is one statement, and its subqueries name their columns as text.
 
-const lastFev1SessionId = sql`(
-  select ${sessions.id} from ${completedSessions} and ${sessions.fev1PctPred} is not null
-  order by ${sessions.startedAt} desc limit 1)`;
+const completedSessions = sql`${sessions} s
+  where s.status = 'completed' and s.patientId = patients.id`;
 
-const hasDuplicateId = sql`exists (
-  select 1 from ${patients} other
-  where other.patientIdKey = ${patients.patientIdKey} and other.id != ${patients.id})`;
+const OVERVIEW_COLUMNS = {
+  patient: patients.record,
+  hasDuplicateId: sql`exists (select 1 from ${patients} other
+    where other.patientIdKey = patients.patientIdKey and other.id != patients.id)`.mapWith(Boolean),
+  lastTestAt: sql<string | null>`(select max(s.startedAt) from ${completedSessions})`,
+  fev1Session: sql`(select s.record from ${completedSessions} and s.fev1PctPred is not null
+    order by s.startedAt desc limit 1)`.mapWith((json): Session | null => JSON.parse(json)),
+  supervisedSessions: sql`(select '[' || coalesce(group_concat(s.record), '') || ']'
+    from ${completedSessions} and s.isSupervised)`.mapWith((json): Session[] => JSON.parse(json)),
+};
 
 export function findPatientOverview(
   database: Database,
   patientId: string,
   refSet: RefSet,
 ): PatientOverview | null {
-  const overview = database
-    .select({
-      patient: patients.record,
-      hasDuplicateId: hasDuplicateId.mapWith(Boolean),
-      lastTestAt: sql<string | null>`(select max(${sessions.startedAt}) from ${completedSessions})`,
-      fev1Session: sessions.record,
-    })
+  const row = database
+    .select(OVERVIEW_COLUMNS)
     .from(patients)
-    .leftJoin(sessions, eq(sessions.id, lastFev1SessionId))
     .where(eq(patients.id, patientId))
     .get();
-  if (overview === undefined) return null;
-  const latestChange = findLatestChange({
-    sessions: listSupervisedSessions(database, patientId),
-    diagnoses: overview.patient.diagnoses,
-    refSet,
-  });
-  return { ...overview, latestChange };
+  if (row === undefined) return null;
+  const { supervisedSessions, ...overview } = row;
+  const history = { sessions: supervisedSessions, diagnoses: row.patient.diagnoses, refSet };
+  return { ...overview, latestChange: findLatestChange(history) };
 }

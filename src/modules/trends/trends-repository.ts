@@ -39,14 +39,10 @@ export function listHomeSessions(
   );
 }
 
-export function listSupervisedSessions(database: Database, patientId: string): Session[] {
-  return listCompletedSessions(database, patientId, isSupervised);
-}
-
 /** Omits home tests, which are numerous and never compared. */
 export function readTestHistory(database: Database, patientId: string): TestHistory {
   return {
-    sessions: listSupervisedSessions(database, patientId),
+    sessions: listCompletedSessions(database, patientId, isSupervised),
     diagnoses: findRecord(database, 'patient', patientId)?.diagnoses ?? [],
     refSet: getRefSet(database),
   };
