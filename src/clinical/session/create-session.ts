@@ -8,10 +8,7 @@ export const ALGORITHM_VERSION = 2;
 type SessionOptions = Pick<Session, 'id' | 'type' | 'location' | 'refSet' | 'startedAt'> &
   Partial<Session>;
 
-function getDemographics(
-  patient: Omit<Demographics, 'ageYears'>,
-  testDate: Date,
-): Demographics {
+function getDemographics(patient: Omit<Demographics, 'ageYears'>, testDate: Date): Demographics {
   const { sex, dob, heightCm, weightKg, ethnicity } = patient;
   return { sex, dob, heightCm, weightKg, ethnicity, ageYears: calculateAgeYears(dob, testDate) };
 }
