@@ -83,7 +83,9 @@ test('recovers from a render error', async ({ page }) => {
   await signInWithOnePatient(page);
   await expect(getListRows(page)).toHaveCount(1);
   // The patient's page formats a date of birth while it renders.
-  await page.evaluate('Date.prototype.getFullYear = undefined');
+  await page.evaluate(
+    "addEventListener('click', () => (Date.prototype.getFullYear = undefined), { capture: true })",
+  );
   await followLink(page, 'Marta Nowak');
   await expect(page.getByText('Something went wrong')).toBeVisible();
 
