@@ -15,13 +15,15 @@ export const browserDatabaseDriver: DatabaseDriver = {
 
   async openDatabase(name) {
     const client = await openSqlJsDatabase(await get<Uint8Array>(name));
-    client.run(EXCLUSIVE_LOCKING);
     const saveFile = debounce(() => {
       // export() reopens the connection, which resets its pragmas.
       const fileBytes = client.export();
       client.run(EXCLUSIVE_LOCKING);
       return set(name, fileBytes);
     }, 0);
+    // The file must exist once it is open, or a reload would be taken for a reinstallation.
+    void saveFile();
+    await saveFile.flush();
 
     function logQuery(query: string, parameters: unknown[]): void {
       statementLogger.logQuery(query, parameters);
