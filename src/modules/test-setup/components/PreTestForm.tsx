@@ -109,8 +109,9 @@ export function PreTestForm({ patient, newTest }: PreTestFormProps): ReactElemen
       }
     >
       <HeightFields control={control} patient={patient} />
-      <MedicationFields control={control} patientId={patient.id} />
+      {/* The main button attests to this list, so it must start above the fold. */}
       <ContraindicationFields control={control} />
+      <MedicationFields control={control} patientId={patient.id} />
       <EntryQuestionDialog questions={questions} />
       <DiscardGuard guard={guard} />
     </ScreenLayout>
