@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 
@@ -13,14 +14,17 @@ async function renderPatientQuery() {
   const account = { store: await createMemoryStore() };
   account.store.runTransaction((writer) => writer.saveRecord('patient', buildPatient()));
   const listPatients = jest.fn((database: Database) => database.select().from(patients).all());
+  const navigation = { isFocused: jest.fn(() => true), addListener: jest.fn() };
   const hook = renderHook(() => useLocalQuery(listPatients), {
     wrapper: ({ children }: PropsWithChildren) => (
-      <StoreContext value={account.store}>{children}</StoreContext>
+      <StoreContext value={account.store}>
+        <NavigationContext value={navigation}>{children}</NavigationContext>
+      </StoreContext>
     ),
   });
   const saveRecord = (recordType, record) =>
     act(() => account.store.runTransaction((writer) => writer.saveRecord(recordType, record)));
-  return { ...hook, account, listPatients, saveRecord };
+  return { ...hook, account, navigation, listPatients, saveRecord };
 }
 
 it('returns the new value after a write to a table that it reads', async () => {
@@ -46,4 +50,29 @@ it("returns none of the previous store's records after the account changes", asy
   rerender({});
 
   expect(result.current).toEqual([]);
+});
+
+describe('a write while the screen has no focus', () => {
+  async function writeWithoutFocus() {
+    const query = await renderPatientQuery();
+    query.navigation.isFocused.mockReturnValue(false);
+    query.saveRecord('patient', buildPatient({ id: 'patient-2' }));
+    return query;
+  }
+
+  it('causes no read', async () => {
+    const { listPatients } = await writeWithoutFocus();
+
+    expect(listPatients).toHaveBeenCalledTimes(1);
+  });
+
+  it('is read at the next focus event', async () => {
+    const { result, navigation } = await writeWithoutFocus();
+    const [[, onFocus]] = navigation.addListener.mock.calls;
+
+    navigation.isFocused.mockReturnValue(true);
+    act(onFocus);
+
+    expect(result.current).toHaveLength(2);
+  });
 });

@@ -5,6 +5,7 @@ import {
   listRecentSupportRequests,
 } from '@/src/modules/support/support-repository';
 import { buildPatient, OWNER_ID } from '@/test/builders/patient-builder';
+import { createFakeServices } from '@/test/fakes/fake-services';
 import { setStoreReadOnly } from '@/test/fakes/memory-store';
 import {
   advanceTime,
@@ -73,8 +74,8 @@ describe('the Settings tab', () => {
 describe('the support form', () => {
   const route = { name: 'Support' } as const;
 
-  async function renderFilledForm() {
-    const app = await renderApp({ route });
+  async function renderFilledForm(services = createFakeServices()) {
+    const app = await renderApp({ route, services });
     await typeText('Subject', 'Pairing');
     await typeText('Message', 'The spirometer is not listed.');
     return app;
@@ -94,6 +95,20 @@ describe('the support form', () => {
     expect(listRecentSupportRequests(store.database)).toMatchObject([
       { subject: 'Pairing', sendState: 'queued' },
     ]);
+  });
+
+  it.each([
+    [true, 'sync.pull | FirebaseError'],
+    [false, null],
+  ])('with the error log selected: %s stores errorLog %j', async (isSelected, errorLog) => {
+    const services = createFakeServices();
+    await services.secureStorage.setItem('error-log', 'sync.pull | FirebaseError');
+    const { store } = await renderFilledForm(services);
+    if (isSelected) await pressControl('checkbox', /error log/);
+
+    await pressButton('Send message');
+
+    expect(listRecentSupportRequests(store.database)).toMatchObject([{ errorLog }]);
   });
 
   it('refuses a blank message', async () => {

@@ -17,7 +17,9 @@ const lastTaps = new WeakMap<Page, Tap>();
 /** Clicks control, after a pause if the app would otherwise ignore the click as a double tap. */
 export async function tapControl(control: Locator) {
   await control.hover();
-  const { x, y, width, height } = (await control.boundingBox())!;
+  const { x, y, width, height } = await control.evaluate((element) =>
+    element.getBoundingClientRect().toJSON(),
+  );
   const position = { pageX: x + width / 2, pageY: y + height / 2 };
   const lastTap = lastTaps.get(control.page());
   if (lastTap && isDoubleTap(lastTap, { ...position, timestampMs: Date.now() })) {
