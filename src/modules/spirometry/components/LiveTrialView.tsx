@@ -49,8 +49,17 @@ function DeferredDisplay(props: LiveTrialViewProps): ReactElement | null {
   const isMounted = useDeferredValue(true, false);
   const [expectedValues] = useState(() => estimateExpectedValues(props.state));
   if (!isMounted) return null;
-  if (props.display === 'curves') return <LiveCurves {...props} />;
-  return <DandelionScene recorder={props.recording.recorder} expectedValues={expectedValues} />;
+  const { recorder } = props.recording;
+  return (
+    <>
+      <PromptCard recorder={recorder} hasPlateauMeter={props.definition.hasPlateauMeter} />
+      {props.display === 'curves' ? (
+        <LiveCurves {...props} />
+      ) : (
+        <DandelionScene recorder={recorder} expectedValues={expectedValues} />
+      )}
+    </>
+  );
 }
 
 /** The spirometer streams for as long as this view is mounted. */
@@ -59,7 +68,7 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
     props;
   const { t } = useTranslation('spirometry');
   const endTrial = useFlowStream(recording, trialRecording.endTrial);
-  const { recorder, isPractice } = recording;
+  const { isPractice } = recording;
   const { trialLimit } = definition.assessProgress(state);
   const index = state.trials.length + 1;
   const isDandelion = display === 'dandelion';
@@ -91,7 +100,6 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
         </Columns>
       }
     >
-      <PromptCard recorder={recorder} hasPlateauMeter={definition.hasPlateauMeter} />
       <DeferredDisplay {...props} />
     </ScreenLayout>
   );
