@@ -6,6 +6,8 @@ import {
   buildMessageEvent,
   postEvent,
 } from '@/dev/companion/patient-events';
+import { FUNCTION_SECRETS } from '@/dev/emulators/function-settings';
+import { receiveCompanionEvent } from '@/functions/src/companion/receive-companion-event';
 import { firestore } from '@/functions/src/firebase-admin';
 import { createTombstone } from '@/src/records/server-documents';
 import { sessionSchema } from '@/src/records/session';
@@ -202,9 +204,22 @@ describe('refused events', () => {
     expect(response.message).toContain(expectedField);
   });
 
+  // Calls the handler directly: forwarding this body can crash the Functions emulator with EPIPE.
   it('refuses a body over 2 MiB', async () => {
-    const response = await postEvent(buildMessageEvent('p1', 'a'.repeat(2 * 1024 * 1024)));
+    Object.assign(process.env, FUNCTION_SECRETS);
+    const request = {
+      method: 'POST',
+      headers: {},
+      get: () => `Bearer ${FUNCTION_SECRETS.COMPANION_SECRET}`,
+      rawBody: Buffer.alloc(2 * 1024 * 1024 + 1),
+    };
+    const response = { status: jest.fn().mockReturnThis(), json: jest.fn() };
 
-    expect(response).toMatchObject({ httpStatus: 413, error: 'body_too_large' });
+    await receiveCompanionEvent(request, response);
+
+    expect(response.status).toHaveBeenCalledWith(413);
+    expect(response.json).toHaveBeenCalledWith(
+      expect.objectContaining({ error: 'body_too_large' }),
+    );
   });
 });
