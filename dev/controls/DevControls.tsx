@@ -8,13 +8,14 @@ import { OximeterControls } from '@/dev/controls/OximeterControls';
 import type { PickTextFile } from '@/dev/controls/ReplayControl';
 import { SpirometerControls } from '@/dev/controls/SpirometerControls';
 import { fontSources } from '@/src/shared/theme/fonts';
-import { colors, PRESSED_OPACITY, spacing } from '@/src/shared/theme/tokens';
+import { colors, PRESSED_OPACITY, sizes, spacing } from '@/src/shared/theme/tokens';
 import { Icon } from '@/src/shared/ui/Icon';
 import { Typography } from '@/src/shared/ui/Typography';
 import type { FakeDeviceLink } from '@/test/fakes/device/fake-device-link';
 
 const SIDE_PANEL_WIDTH = 360;
-const WIDE_WINDOW_MIN_WIDTH = 760;
+/** The app takes its width from the window, so the panel may use only what exceeds its maximum. */
+const WIDE_WINDOW_MIN_WIDTH = sizes.contentMaxWidth + SIDE_PANEL_WIDTH;
 
 type DevControlsProps = {
   /** Null hides the device sections. */
