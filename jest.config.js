@@ -4,12 +4,24 @@ const ESBUILD_TRANSFORMER = '<rootDir>/test/setup/esbuild-transformer.js';
 const ES_MODULE_PACKAGES = 'firebase/|@firebase/|d3-|internmap';
 const REACT_NATIVE_PACKAGES =
   '@?react-native|@react-navigation|@?expo|jest-expo|@shopify/flash-list|standard-navigation';
+// These use Flow types or inlined constants, so the jest-expo preset transforms them.
+const PRESET_PACKAGES = 'react-native(-ble-plx)?/|@react-native|@?expo|jest-expo';
 
 const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/output/'],
   // A global look-up is slow in Jest's sandbox. React, Drizzle and the signal code make millions.
-  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Number', 'Object'],
+  sandboxInjectedGlobals: [
+    'Array',
+    'Boolean',
+    'Error',
+    'Math',
+    'Number',
+    'Object',
+    'Reflect',
+    'RegExp',
+    'String',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/fail-on-logged-defect.ts'],
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES}|${REACT_NATIVE_PACKAGES})`],
 };
@@ -21,7 +33,13 @@ function getPhoneOptions(platform) {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    transform: { [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER },
+    transform: {
+      [`/node_modules/(${ES_MODULE_PACKAGES}).*\\.m?js$`]: ESBUILD_TRANSFORMER,
+      [`^(?!.*/node_modules/(${PRESET_PACKAGES})).*\\.([jt]sx?|sql)$`]: [
+        '<rootDir>/test/setup/phone-transformer.js',
+        { caller: { name: 'metro', bundler: 'jest', platform } },
+      ],
+    },
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: [
       ...commonOptions.setupFilesAfterEnv,

@@ -8,7 +8,6 @@ const APP_URL = `http://${LOOPBACK_HOST}:${PORTS.metro}`;
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: 'output/e2e',
-  globalSetup: './test/e2e/support/build-bundle.ts',
   reporter: 'list',
   workers: 2,
   timeout: 180_000,
@@ -23,10 +22,9 @@ export default defineConfig({
     viewport: { width: 1100, height: 844 },
   },
   webServer: {
-    // A production build of React loads and renders several times faster.
-    command: 'tsx dev/serve.ts --no-dev',
-    url: `${APP_URL}/status`,
-    timeout: 180_000,
+    command: 'tsx dev/serve.ts --production',
+    url: APP_URL,
+    timeout: 480_000,
     reuseExistingServer: true,
   },
 });

@@ -12,5 +12,5 @@ export function getChromiumOptions(): LaunchOptions {
       '"chromium" is not on PATH. Install it, or set CHROMIUM_PATH to Chrome or Chromium.',
     );
   }
-  return { executablePath, args: ['--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

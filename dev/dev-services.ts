@@ -24,10 +24,12 @@ async function createPlatformServices(
   if (Platform.OS === 'web') {
     const { createBrowserServices } = await import('@/dev/browser/browser-services');
     return { ...createBrowserServices(EMULATOR_FIREBASE_OPTIONS), deviceLink };
+  } else {
+    // A web export omits this branch, whose modules it cannot bundle.
+    const { createNativeServices } = await import('@/app/native-services');
+    const services = createNativeServices(EMULATOR_FIREBASE_OPTIONS);
+    return HAS_REAL_DEVICES ? services : { ...services, deviceLink };
   }
-  const { createNativeServices } = await import('@/app/native-services');
-  const services = createNativeServices(EMULATOR_FIREBASE_OPTIONS);
-  return HAS_REAL_DEVICES ? services : { ...services, deviceLink };
 }
 
 export async function createDevServices(): Promise<DevServices> {

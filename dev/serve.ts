@@ -1,25 +1,41 @@
+// Usage: tsx serve.ts [--production]
 // Starts the servers of the dev entry. The emulators must already be running.
-// Arguments are passed to `expo start`.
+import { parseArgs } from 'node:util';
+
 import concurrently from 'concurrently';
 
 import { DEV_HOST, LOOPBACK_HOST, PORTS } from '@/dev/addresses';
 
-const metroOptions = process.argv.slice(2).join(' ');
-const metroHost = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
+const METRO_HOST = DEV_HOST === LOOPBACK_HOST ? 'localhost' : 'lan';
+const PANEL_ARGUMENTS = `dev/panel --host ${LOOPBACK_HOST} --port ${PORTS.panel}`;
+
+const DEVELOPMENT_COMMANDS = {
+  app: `expo start dev --dev-client --host ${METRO_HOST} --port ${PORTS.metro}`,
+  panel: `vite ${PANEL_ARGUMENTS}`,
+};
+
+/** Static bundles with production React, for tests and benchmarks. */
+const PRODUCTION_COMMANDS = {
+  app: 'npm run export --workspace dev && tsx dev/preview/main.ts',
+  panel: `vite build dev/panel --logLevel error && vite preview ${PANEL_ARGUMENTS}`,
+};
+
+const { values } = parseArgs({ options: { production: { type: 'boolean' } } });
+const commands = values.production ? PRODUCTION_COMMANDS : DEVELOPMENT_COMMANDS;
 
 const { result } = concurrently(
   [
     {
-      name: 'metro',
+      name: 'app',
       // The seed comes first, so the test logins exist once the app is served.
-      command: `tsx dev/seed/main.ts && expo start dev --dev-client --host ${metroHost} --port ${PORTS.metro} ${metroOptions}`,
+      command: `tsx dev/seed/main.ts && ${commands.app}`,
       env: { REACT_NATIVE_PACKAGER_HOSTNAME: DEV_HOST },
     },
     { name: 'mail', command: 'tsx dev/mail/main.ts' },
     { name: 'pdf', command: 'tsx dev/pdf/main.ts' },
     { name: 'companion', command: 'tsx dev/companion/main.ts' },
     { name: 'scheduler', command: 'tsx dev/scheduler/main.ts' },
-    { name: 'panel', command: `vite dev/panel --host ${LOOPBACK_HOST} --port ${PORTS.panel}` },
+    { name: 'panel', command: commands.panel },
   ],
   { killOthersOn: ['failure', 'success'] },
 );

@@ -5,10 +5,13 @@ import { sizes } from '@/src/shared/theme/tokens';
 
 const CONTROL_SELECTOR = '[role=button], [role=radio], [role=checkbox], [role=tab]';
 
-export async function expectNoSeriousViolations(page: Page, screenName: string): Promise<void> {
-  // A phone scrolls by touch, so its scroll views take no keyboard focus.
+export async function expectNoSeriousViolations(
+  page: Page,
+  screenName: string,
+  disabledRules: string[] = [],
+): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
-    .disableRules('scrollable-region-focusable')
+    .disableRules(disabledRules)
     .setLegacyMode()
     .analyze();
   const descriptions = violations

@@ -7,7 +7,7 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   outputDir: '../../output/screenshot-failures',
-  globalSetup: '../../test/e2e/support/build-bundle.ts',
+  globalSetup: './build-bundle.ts',
   fullyParallel: true,
   timeout: 300_000,
   // The development build, because only it logs React's warnings.

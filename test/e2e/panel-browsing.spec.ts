@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { TEST_LOGINS } from '@/dev/test-logins';
 import { pressButton } from '@/test/e2e/support/account';
-import { followLink, getListRows, signInToPanel } from '@/test/e2e/support/panel';
+import { followLink, getListRows, PANEL_URL, signInToPanel } from '@/test/e2e/support/panel';
 
 // These tests only read the seeded clinic, so they share one signed-in page.
 let page: Page;
@@ -16,7 +16,7 @@ test.beforeAll(async ({ browser }) => {
 test.afterAll(() => page.context().close());
 
 async function filterPatients({ searchText = '', studyCode = 'All patients' }) {
-  await followLink(page, 'Patients');
+  await page.goto(PANEL_URL);
   await page.getByRole('combobox', { name: 'Study code' }).selectOption({ label: studyCode });
   await page.getByRole('searchbox').fill(searchText);
 }

@@ -14,7 +14,7 @@ import { buildSession } from '@/test/builders/session-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import {
   closeConnections,
-  connectAccount,
+  connectPanel,
   createTestAccount,
 } from '@/test/emulator/support/accounts';
 import { createServerPatient, createServerSession } from '@/test/emulator/support/server-data';
@@ -45,7 +45,7 @@ function listCells({ columns, rows }: ExportTable, column: string) {
 
 beforeEach(async () => {
   const login = await createTestAccount();
-  account = { ...(await connectAccount(login)), ownerId: login.uid };
+  account = await connectPanel(login);
   patient = await createServerPatient(login.uid, { studyCode: 'AIRE-2' });
 });
 

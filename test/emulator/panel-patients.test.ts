@@ -17,7 +17,7 @@ import { getDocumentPath } from '@/src/records/server-documents';
 import { buildPatient } from '@/test/builders/patient-builder';
 import {
   closeConnections,
-  connectAccount,
+  connectPanel,
   createTestAccount,
 } from '@/test/emulator/support/accounts';
 import {
@@ -31,8 +31,7 @@ import { PUNCTUATION_CASES } from '@/test/fixtures/search-cases';
 afterAll(closeConnections);
 
 async function createPanelAccount(): Promise<Account> {
-  const testAccount = await createTestAccount();
-  return { ...(await connectAccount(testAccount)), ownerId: testAccount.uid };
+  return connectPanel(await createTestAccount());
 }
 
 async function searchPatients(account: Account, searchText: string, studyCode = '') {

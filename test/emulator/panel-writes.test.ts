@@ -11,7 +11,7 @@ import { buildPatient } from '@/test/builders/patient-builder';
 import { buildEqualTrials } from '@/test/builders/session-details-builder';
 import {
   closeConnections,
-  connectAccount,
+  connectPanel,
   createTestAccount,
 } from '@/test/emulator/support/accounts';
 import {
@@ -24,8 +24,7 @@ import { writeServerTest } from '@/test/emulator/support/server-tests';
 let account: Account;
 
 beforeEach(async () => {
-  const testAccount = await createTestAccount();
-  account = { ...(await connectAccount(testAccount)), ownerId: testAccount.uid };
+  account = await connectPanel(await createTestAccount());
 });
 afterAll(closeConnections);
 

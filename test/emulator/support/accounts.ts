@@ -5,6 +5,7 @@ import { signInWithEmailAndPassword } from 'firebase/auth';
 
 import { auth, firestore } from '@/functions/src/firebase-admin';
 import { addServerTimestamp } from '@/functions/src/server-writes';
+import type { Account } from '@/panel/src/data/account';
 import type { FirebaseConnection } from '@/src/lib/firebase/firebase-connection';
 import type { Clinician } from '@/src/records/clinician';
 import { getDocumentPath } from '@/src/records/server-documents';
@@ -44,6 +45,10 @@ export async function connectAccount({
   const connection = createEmulatorConnection();
   await signInWithEmailAndPassword(connection.auth, email, password);
   return connection;
+}
+
+export async function connectPanel(account: TestAccount): Promise<Account> {
+  return { ...(await connectAccount(account)), ownerId: account.uid };
 }
 
 /** Call this after the tests: an open client keeps the process alive. */

@@ -4,6 +4,7 @@ import { httpsCallable } from 'firebase/functions';
 
 import { insertReport, requeueReport } from '@/src/modules/reports/reports-repository';
 import { findSourceHash } from '@/src/modules/reports/source-hash';
+import { pullChanges } from '@/src/modules/sync/pull-changes';
 import { createTestAccount } from '@/test/emulator/support/accounts';
 import { createPhone } from '@/test/emulator/support/phone';
 import { createServerPatient, createServerSession } from '@/test/emulator/support/server-data';
@@ -41,14 +42,14 @@ export async function createReportSender({ emailVerified = true } = {}) {
     },
 
     async retryReport(reportId: string) {
-      await phone.pull();
+      await pullChanges(phone.client, 'report');
       phone.store.runTransaction((writer) => requeueReport(writer, reportId));
       await phone.upload();
       await sendReport(reportId);
     },
 
     async pullReport(reportId: string) {
-      await phone.pull();
+      await pullChanges(phone.client, 'report');
       return phone.findRecord('report', reportId);
     },
   };

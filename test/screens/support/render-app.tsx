@@ -33,7 +33,7 @@ export async function renderApp({
   route,
   services = createFakeServices(),
   store: earlierStore,
-  onRender = () => {},
+  onRender,
 }: RenderOptions = {}) {
   const clinician = buildClinician();
   const store = earlierStore ?? (await createMemoryStore());
@@ -54,9 +54,13 @@ export async function renderApp({
             ref={navigation}
             initialState={route && { routes: [{ name: 'Tabs' }, route] }}
           >
-            <Profiler id="app" onRender={onRender}>
+            {onRender ? (
+              <Profiler id="app" onRender={onRender}>
+                <SignedInApp />
+              </Profiler>
+            ) : (
               <SignedInApp />
-            </Profiler>
+            )}
           </NavigationContainer>
         </StoreContext>
       </AccountContext>
