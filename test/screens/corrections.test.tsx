@@ -150,7 +150,7 @@ describe('Correct details', () => {
     await pressButton(/Luca Ferri/);
     await pressButton('Save correction');
 
-    expect(screen.getByLabelText('Luca Ferri · 1 Jun 1966 · ID 39105')).toBeVisible();
+    expect(screen.getByText('Luca Ferri · 1 Jun 1966 · ID 39105')).toBeVisible();
     expect(screen.getByLabelText(PREDICTED_3_L)).toBeVisible();
   });
 
@@ -185,7 +185,7 @@ describe('Correct details', () => {
     await pressButton('Save');
     await pressButton('Save correction');
 
-    expect(screen.getByLabelText('Inês Sousa · 3 Apr 1981 · ID 40260')).toBeVisible();
+    expect(screen.getByText('Inês Sousa · 3 Apr 1981 · ID 40260')).toBeVisible();
   });
 });
 

@@ -13,18 +13,21 @@ import { createMemoryStore } from '@/test/fakes/memory-store';
 async function renderPatientQuery() {
   const account = { store: await createMemoryStore() };
   account.store.runTransaction((writer) => writer.saveRecord('patient', buildPatient()));
-  const listPatients = jest.fn((database: Database) => database.select().from(patients).all());
+  const listPatients = jest.fn((database: Database, limit = 10) =>
+    database.select().from(patients).limit(limit).all(),
+  );
   const navigation = { isFocused: jest.fn(() => true), addListener: jest.fn() };
-  const hook = renderHook(() => useLocalQuery(listPatients), {
-    wrapper: ({ children }: PropsWithChildren) => (
-      <StoreContext value={account.store}>
-        <NavigationContext value={navigation}>{children}</NavigationContext>
-      </StoreContext>
-    ),
-  });
+  const renderQuery = (...args) =>
+    renderHook(() => useLocalQuery(listPatients, ...args), {
+      wrapper: ({ children }: PropsWithChildren) => (
+        <StoreContext value={account.store}>
+          <NavigationContext value={navigation}>{children}</NavigationContext>
+        </StoreContext>
+      ),
+    });
   const saveRecord = (recordType, record) =>
     act(() => account.store.runTransaction((writer) => writer.saveRecord(recordType, record)));
-  return { ...hook, account, navigation, listPatients, saveRecord };
+  return { ...renderQuery(), renderQuery, account, navigation, listPatients, saveRecord };
 }
 
 it('returns the new value after a write to a table that it reads', async () => {
@@ -52,6 +55,32 @@ it("returns none of the previous store's records after the account changes", asy
   expect(result.current).toEqual([]);
 });
 
+describe('a second component', () => {
+  it('shares the value of a mounted one', async () => {
+    const { listPatients, renderQuery } = await renderPatientQuery();
+
+    expect(renderQuery().result.current).toHaveLength(1);
+    expect(listPatients).toHaveBeenCalledTimes(1);
+  });
+
+  it('reads its own value for other arguments', async () => {
+    const { renderQuery } = await renderPatientQuery();
+
+    expect(renderQuery(0).result.current).toEqual([]);
+  });
+
+  it('reads its own value from another store', async () => {
+    const { account, renderQuery } = await renderPatientQuery();
+
+    account.store = await createMemoryStore();
+    account.store.runTransaction((writer) =>
+      writer.saveRecord('patient', buildPatient({ id: 'patient-2' })),
+    );
+
+    expect(renderQuery().result.current).toMatchObject([{ id: 'patient-2' }]);
+  });
+});
+
 describe('a write while the screen has no focus', () => {
   async function writeWithoutFocus() {
     const query = await renderPatientQuery();
@@ -64,6 +93,12 @@ describe('a write while the screen has no focus', () => {
     const { listPatients } = await writeWithoutFocus();
 
     expect(listPatients).toHaveBeenCalledTimes(1);
+  });
+
+  it('is read by a component that mounts later', async () => {
+    const { renderQuery } = await writeWithoutFocus();
+
+    expect(renderQuery().result.current).toHaveLength(2);
   });
 
   it('is read at the next focus event', async () => {

@@ -25,7 +25,7 @@ describe('a result', () => {
   it("shows the interpretation under the patient's identity", async () => {
     await renderResult();
 
-    expect(screen.getByLabelText('Marta Nowak · 12 Aug 1968 · ID 40217')).toBeVisible();
+    expect(screen.getByText('Marta Nowak · 12 Aug 1968 · ID 40217')).toBeVisible();
     expect(screen.getByText('Mild obstruction')).toBeVisible();
   });
 

@@ -1,23 +1,31 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import type { RecordKey } from '@/src/lib/database/record-rows';
-import type { OutboxKey, SyncedRecordType } from '@/src/lib/database/record-types';
+import type { OutboxKey } from '@/src/lib/database/record-types';
 import { outbox } from '@/src/lib/database/tables';
 import { omitFields, type FieldValues } from '@/src/records/field-values';
 
 export type OutboxEntry = typeof outbox.$inferSelect;
 
-function matchKey({ recordType, recordId }: RecordKey): SQL | undefined {
-  return and(eq(outbox.recordType, recordType as SyncedRecordType), eq(outbox.recordId, recordId));
-}
+const getEntryQueries = definePreparedQuery((database) => {
+  const hasKey = and(
+    eq(outbox.recordType, sql.placeholder('recordType')),
+    eq(outbox.recordId, sql.placeholder('recordId')),
+  );
+  return {
+    select: database.select().from(outbox).where(hasKey).prepare(),
+    delete: database.delete(outbox).where(hasKey).prepare(),
+  };
+});
 
 export function findOutboxEntry(database: Database, key: RecordKey): OutboxEntry | null {
-  return database.select().from(outbox).where(matchKey(key)).get() ?? null;
+  return getEntryQueries(database).select.get(key) ?? null;
 }
 
 export function deleteOutboxEntry(database: Database, key: RecordKey): void {
-  database.delete(outbox).where(matchKey(key)).run();
+  getEntryQueries(database).delete.run(key);
 }
 
 /** Stores entry as a new revision, which the acknowledgement of an earlier upload does not remove. */

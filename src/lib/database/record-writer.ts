@@ -22,11 +22,10 @@ import type { Trial } from '@/src/records/trial';
  * if the server lacks it.
  */
 function getPreviousValues(
-  database: Database,
   recordType: RecordType,
-  record: FieldValues & { id: string },
+  previous: FieldValues | null,
+  record: FieldValues,
 ): FieldValues {
-  const previous: FieldValues | null = findRecord(database, recordType, record.id);
   if (recordType === 'trial') {
     return { [getTrialField(record as Trial)]: previous && getTrialValue(previous as Trial) };
   }
@@ -41,9 +40,7 @@ export class RecordWriter {
 
   /** Stores record and queues its upload. */
   saveRecord<Type extends RecordType>(recordType: Type, record: StoredRecords[Type]): void {
-    const key = RECORD_TABLES[recordType].getOutboxKey(record);
-    queueSave(this.database, key, getPreviousValues(this.database, recordType, record));
-    this.saveLocalCopy(recordType, record);
+    this.replaceRecord(recordType, findRecord(this.database, recordType, record.id), record);
   }
 
   /** Applies changes to the current copy. Throws if the record has been deleted. */
@@ -52,7 +49,8 @@ export class RecordWriter {
     recordId: string,
     changes: Partial<StoredRecords[Type]>,
   ): void {
-    this.saveRecord(recordType, { ...getRecord(this.database, recordType, recordId), ...changes });
+    const current = getRecord(this.database, recordType, recordId);
+    this.replaceRecord(recordType, current, { ...current, ...changes });
   }
 
   /** Saves a form that opened with the values in base, and merges any edit that arrived since. */
@@ -63,7 +61,7 @@ export class RecordWriter {
   ): StoredRecords[Type] {
     const current = getRecord(this.database, recordType, recordId);
     const { merged, overwrittenValues } = mergeEdits({ ...versions, current });
-    this.saveRecord(recordType, merged);
+    this.replaceRecord(recordType, current, merged);
     insertOverwrittenValues(this.database, { recordType, recordId }, overwrittenValues);
     return merged;
   }
@@ -86,5 +84,15 @@ export class RecordWriter {
 
   savePreference<Value>(preference: Preference<Value>, value: Value): void {
     upsertPreference(this.database, preference, value);
+  }
+
+  private replaceRecord<Type extends RecordType>(
+    recordType: Type,
+    previous: StoredRecords[Type] | null,
+    record: StoredRecords[Type],
+  ): void {
+    const key = RECORD_TABLES[recordType].getOutboxKey(record);
+    queueSave(this.database, key, getPreviousValues(recordType, previous, record));
+    this.saveLocalCopy(recordType, record);
   }
 }

@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { findLatestChange, type ParameterChange } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { patients, sessions } from '@/src/lib/database/tables';
 import type { Patient } from '@/src/records/patient';
 import type { RefSet, Session } from '@/src/records/session';
@@ -16,9 +17,7 @@ export type PatientOverview = {
   latestChange: ParameterChange | null;
 };
 
-// Every row of the list builds and prepares its statement, which costs more than running it. So it
-// is one statement, and its subqueries name their columns as text.
-
+// The subqueries name their columns as text, because Drizzle omits table names in a selection.
 const completedSessions = sql`${sessions} s
   where s.status = 'completed' and s.patientId = patients.id`;
 
@@ -33,16 +32,20 @@ const OVERVIEW_COLUMNS = {
     from ${completedSessions} and s.isSupervised)`.mapWith((json): Session[] => JSON.parse(json)),
 };
 
+const getOverviewQuery = definePreparedQuery((database) =>
+  database
+    .select(OVERVIEW_COLUMNS)
+    .from(patients)
+    .where(eq(patients.id, sql.placeholder('patientId')))
+    .prepare(),
+);
+
 export function findPatientOverview(
   database: Database,
   patientId: string,
   refSet: RefSet,
 ): PatientOverview | null {
-  const row = database
-    .select(OVERVIEW_COLUMNS)
-    .from(patients)
-    .where(eq(patients.id, patientId))
-    .get();
+  const row = getOverviewQuery(database).get({ patientId });
   if (row === undefined) return null;
   const { supervisedSessions, ...overview } = row;
   const history = { sessions: supervisedSessions, diagnoses: row.patient.diagnoses, refSet };

@@ -1,6 +1,7 @@
-import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { patients } from '@/src/lib/database/tables';
 import { getPatientIdKey, getSearchTerms } from '@/src/records/patient-keys';
 
@@ -40,18 +41,21 @@ export function listStudyCodes(database: Database): string[] {
     .flatMap((row) => row.studyCode ?? []);
 }
 
+const getPatientsByIdKeyQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: patients.id })
+    .from(patients)
+    .where(eq(patients.patientIdKey, sql.placeholder('patientIdKey')))
+    .prepare(),
+);
+
 /** Whether a patient other than ownPatientId has an equivalent patientIdNo. */
 export function hasDuplicateIdNo(
   database: Database,
   patientIdNo: string,
   ownPatientId: string | undefined,
 ): boolean {
-  const isOtherPatient = ownPatientId === undefined ? undefined : ne(patients.id, ownPatientId);
-  const duplicate = database
-    .select({ id: patients.id })
-    .from(patients)
-    .where(and(eq(patients.patientIdKey, getPatientIdKey(patientIdNo)), isOtherPatient))
-    .limit(1)
-    .get();
-  return duplicate !== undefined;
+  return getPatientsByIdKeyQuery(database)
+    .all({ patientIdKey: getPatientIdKey(patientIdNo) })
+    .some(({ id }) => id !== ownPatientId);
 }

@@ -1,6 +1,7 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { outbox, reports } from '@/src/lib/database/tables';
@@ -14,6 +15,20 @@ import {
 
 type NewReport = Pick<Report, 'id' | 'sessionId' | 'sourceHash' | 'sentTo'> & { pdfBase64: string };
 type Replacement = Pick<Report, 'sessionId' | 'sentTo'> & { replacedReportId?: string };
+
+const getReportQueries = definePreparedQuery((database) => ({
+  bySession: database
+    .select({ record: reports.record })
+    .from(reports)
+    .where(eq(reports.sessionId, sql.placeholder('sessionId')))
+    .prepare(),
+  uploadedAndQueued: database
+    .select({ record: reports.record })
+    .from(reports)
+    .leftJoin(outbox, and(eq(outbox.recordType, 'report'), eq(outbox.recordId, reports.id)))
+    .where(and(eq(reports.sendState, 'queued'), isNull(outbox.revision)))
+    .prepare(),
+}));
 
 export class ReportSizeError extends RangeError {
   readonly code = 'report-too-large';
@@ -64,22 +79,15 @@ export function requeueReport(writer: RecordWriter, reportId: string): void {
 export function listReports(database: Database, sessionId: string): Report[] {
   const session = findRecord(database, 'session', sessionId);
   if (session === null) return [];
-  return database
-    .select({ record: reports.record })
-    .from(reports)
-    .where(inArray(reports.sessionId, listPairedSessionIds(database, session)))
-    .all()
+  return listPairedSessionIds(database, session)
+    .flatMap((id) => getReportQueries(database).bySession.all({ sessionId: id }))
     .map((row) => row.record)
     .sort((left, right) => Date.parse(right.requestedAt) - Date.parse(left.requestedAt));
 }
 
 export function listUploadedQueuedReports(database: Database): Report[] {
-  return database
-    .select({ record: reports.record })
-    .from(reports)
-    .leftJoin(outbox, and(eq(outbox.recordType, 'report'), eq(outbox.recordId, reports.id)))
-    .where(and(eq(reports.sendState, 'queued'), isNull(outbox.revision)))
-    .all()
+  return getReportQueries(database)
+    .uploadedAndQueued.all()
     .map((row) => row.record);
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { bdTests } from '@/src/lib/database/tables';
 import type { BdTest } from '@/src/records/bd-test';
@@ -15,12 +16,17 @@ export function insertOwnBdTest(writer: RecordWriter, bdTest: BdTest): void {
     .run();
 }
 
-/** Oldest first. */
-export function listOwnOpenBdTests(database: Database): BdTest[] {
-  return database
+const getOwnOpenTestsQuery = definePreparedQuery((database) =>
+  database
     .select({ record: bdTests.record })
     .from(bdTests)
     .where(and(isNull(bdTests.closedAt), eq(bdTests.isStartedHere, true)))
+    .prepare(),
+);
+
+/** Oldest first. */
+export function listOwnOpenBdTests(database: Database): BdTest[] {
+  return getOwnOpenTestsQuery(database)
     .all()
     .map((row) => row.record)
     .sort((left, right) => Date.parse(left.startedAt) - Date.parse(right.startedAt));

@@ -1,7 +1,8 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, sql } from 'drizzle-orm';
 
 import { isBdTestInProgress } from '@/src/clinical/bronchodilator/wait';
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { bdTests, sessions } from '@/src/lib/database/tables';
 import type { BdTest } from '@/src/records/bd-test';
 import type { Session } from '@/src/records/session';
@@ -17,12 +18,17 @@ export function listPatientSessions(database: Database, patientId: string, since
     .map((row) => row.record);
 }
 
-export function listPatientBdTests(database: Database, patientId: string): BdTest[] {
-  return database
+const getPatientBdTestsQuery = definePreparedQuery((database) =>
+  database
     .select({ record: bdTests.record })
     .from(bdTests)
-    .where(eq(bdTests.patientId, patientId))
-    .all()
+    .where(eq(bdTests.patientId, sql.placeholder('patientId')))
+    .prepare(),
+);
+
+export function listPatientBdTests(database: Database, patientId: string): BdTest[] {
+  return getPatientBdTestsQuery(database)
+    .all({ patientId })
     .map((row) => row.record);
 }
 

@@ -1,10 +1,11 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import isEqual from 'fast-deep-equal';
 
 import { findPriorDose } from '@/src/clinical/bronchodilator/withholding';
 import { createEmptySession } from '@/src/clinical/session/create-session';
 import { evaluateSession } from '@/src/clinical/session/evaluate-session';
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { findRecord, getRecord } from '@/src/lib/database/record-rows';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
 import { sessions, trials } from '@/src/lib/database/tables';
@@ -19,13 +20,18 @@ import { getRefSet } from '@/src/shared/store/account-settings';
 
 type NewSessionFields = Pick<Session, 'id' | 'patientId' | 'type' | 'location'> & Partial<Session>;
 
-export function listTrials(database: Database, sessionId: string): Trial[] {
-  return database
+const getTrialsQuery = definePreparedQuery((database) =>
+  database
     .select({ record: trials.record })
     .from(trials)
-    .where(eq(trials.sessionId, sessionId))
+    .where(eq(trials.sessionId, sql.placeholder('sessionId')))
     .orderBy(trials.index)
-    .all()
+    .prepare(),
+);
+
+export function listTrials(database: Database, sessionId: string): Trial[] {
+  return getTrialsQuery(database)
+    .all({ sessionId })
     .map((row) => row.record);
 }
 

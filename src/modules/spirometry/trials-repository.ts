@@ -26,7 +26,7 @@ export function countTrials(database: Database, sessionId: string): number {
   return trialCount;
 }
 
-export function findLastTrialTime(database: Database, sessionId: string): string | null {
+export function findLastTrialTime(database: Database, sessionId: string): string | undefined {
   const row = database
     .select({ recordedAt: sql<string>`json_extract(${trials.record}, '$.recordedAt')` })
     .from(trials)
@@ -34,7 +34,7 @@ export function findLastTrialTime(database: Database, sessionId: string): string
     .orderBy(desc(trials.index))
     .limit(1)
     .get();
-  return row?.recordedAt ?? null;
+  return row?.recordedAt;
 }
 
 /** Leaves out home tests, in which nobody checked the effort. */

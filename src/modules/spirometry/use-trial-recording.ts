@@ -53,7 +53,8 @@ export function useTrialRecording(
 
   function startRecording(isPractice: boolean): void {
     const now = new Date();
-    if (isSessionExpired(store.database, session, now)) return closeExpiredSessions(store, now);
+    if (isSessionExpired(session, trials.at(-1)?.recordedAt, now))
+      return closeExpiredSessions(store, now);
     if (!connection) return setStatus({ name: 'idle' });
     const coach = definition.createCoach({
       expectedFvcL: estimateExpectedValues(state).expectedVolumeL,

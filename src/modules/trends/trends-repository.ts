@@ -1,4 +1,4 @@
-import { and, eq, gte, not, type SQL } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 
 import {
   compareWithEarlierTests,
@@ -6,43 +6,43 @@ import {
   type TestHistory,
 } from '@/src/clinical/trend/compare-tests';
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { findRecord } from '@/src/lib/database/record-rows';
 import { sessions } from '@/src/lib/database/tables';
 import type { Session } from '@/src/records/session';
 import { getRefSet } from '@/src/shared/store/account-settings';
 
-const isSupervised = eq(sessions.isSupervised, true);
-
-function listCompletedSessions(
-  database: Database,
-  patientId: string,
-  ...conditions: SQL[]
-): Session[] {
-  return database
+const getCompletedSessionsQuery = definePreparedQuery((database) =>
+  database
     .select({ record: sessions.record })
     .from(sessions)
-    .where(and(eq(sessions.status, 'completed'), eq(sessions.patientId, patientId), ...conditions))
-    .all()
-    .map((row) => row.record);
-}
+    .where(
+      and(
+        eq(sessions.status, 'completed'),
+        eq(sessions.patientId, sql.placeholder('patientId')),
+        eq(sessions.isSupervised, sql.placeholder('isSupervised')),
+        gte(sessions.startedAt, sql.placeholder('since')),
+      ),
+    )
+    .prepare(),
+);
 
 export function listHomeSessions(
   database: Database,
   patientId: string,
   periodStart: string,
 ): Session[] {
-  return listCompletedSessions(
-    database,
-    patientId,
-    not(isSupervised),
-    gte(sessions.startedAt, periodStart),
-  );
+  return getCompletedSessionsQuery(database)
+    .all({ patientId, isSupervised: 0, since: periodStart })
+    .map((row) => row.record);
 }
 
 /** Omits home tests, which are numerous and never compared. */
 export function readTestHistory(database: Database, patientId: string): TestHistory {
   return {
-    sessions: listCompletedSessions(database, patientId, isSupervised),
+    sessions: getCompletedSessionsQuery(database)
+      .all({ patientId, isSupervised: 1, since: '' })
+      .map((row) => row.record),
     diagnoses: findRecord(database, 'patient', patientId)?.diagnoses ?? [],
     refSet: getRefSet(database),
   };

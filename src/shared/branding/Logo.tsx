@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { LOGO_GEOMETRY } from '@/src/shared/branding/logo-geometry';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors } from '@/src/shared/theme/tokens';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('ui');
 
 const MARK_SIZE = 48;
 
 /** The mark and the wordmark. */
 export function Logo(): ReactElement {
-  const { t } = useTranslation('ui');
   const { size, cornerRadius, strokeWidth, loopPath } = LOGO_GEOMETRY;
 
   return (

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
 
 import type { Chart, Position, Primitive } from '@/src/shared/charts/chart';
 import { fontFamilies } from '@/src/shared/theme/tokens';
@@ -34,10 +34,8 @@ function renderPrimitive(primitive: Primitive, index: number): ReactElement {
 function ChartLayer({ chart, children }: { chart: Chart; children: ReactNode }): ReactElement {
   return (
     <View aria-hidden style={styles.layer}>
-      <Svg width={chart.width} height={chart.height}>
-        <G strokeLinecap="round" strokeLinejoin="round">
-          {children}
-        </G>
+      <Svg width={chart.width} height={chart.height} strokeLinecap="round" strokeLinejoin="round">
+        {children}
       </Svg>
     </View>
   );

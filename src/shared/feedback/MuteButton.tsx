@@ -1,16 +1,17 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { mutePreference } from '@/src/shared/feedback/use-spoken-prompt';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { usePreference } from '@/src/shared/store/use-preference';
 import { Icon } from '@/src/shared/ui/Icon';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';
 
+const t = getTranslator('ui');
+
 /** A header action that switches spoken prompts off and on for every test. */
 export function MuteButton(): ReactElement {
-  const { t } = useTranslation('ui');
   const isMuted = usePreference(mutePreference);
   const { commitWrite, writeError } = useLocalWrite();
 

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import {
   PATIENT_LANGUAGES,
@@ -7,12 +6,14 @@ import {
   usePatientLanguage,
 } from '@/src/shared/feedback/patient-language';
 import { usePatientVoice } from '@/src/shared/feedback/use-patient-voice';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { SelectField } from '@/src/shared/ui/SelectField';
 
+const t = getTranslator('spirometry');
+
 /** Mounting it also starts the speech engine, before the first prompt. */
 export function PatientLanguageField(): ReactElement {
-  const { t } = useTranslation('spirometry');
   const language = usePatientLanguage();
   const { isVoiceMissing } = usePatientVoice(language);
   const { commitWrite, writeError } = useLocalWrite();

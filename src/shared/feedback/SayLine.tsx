@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { type PhraseKey, usePatientPhrase } from '@/src/shared/feedback/patient-language';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
+const t = getTranslator('spirometry');
+
 /** What the clinician tells the patient, in the patient's language above the English. */
 export function SayLine({ phrase }: { phrase: PhraseKey }): ReactElement {
-  const { t } = useTranslation('spirometry');
   const { text, englishText } = usePatientPhrase(phrase);
 
   return (

@@ -14,6 +14,8 @@ declare module 'i18next' {
   }
 }
 
+type Translate = (key: string, values?: object) => string;
+
 export const i18n = createInstance();
 
 void i18n.use(initReactI18next).init({
@@ -21,13 +23,23 @@ void i18n.use(initReactI18next).init({
   defaultNS: 'common',
   resources: { 'en-GB': catalogue, ...coachingTranslations },
   initAsync: false,
+  // Explicit separators stop i18next from testing whether each key is natural language.
+  nsSeparator: ':',
+  keySeparator: '.',
   // React and the html tag escape markup, so this only isolates the direction of each value.
   interpolation: { escapeValue: true, escape: isolateDirection },
 });
 
-/** For text that is built outside a component. Components call useTranslation. */
+/**
+ * For text that is built outside a component, and for shared components, because useTranslation
+ * copies the instance at every mount. The language is fixed, so a text without values is cached.
+ */
 export function getTranslator<Namespace extends keyof typeof catalogue>(
   namespace: Namespace,
 ): TFunction<Namespace> {
-  return i18n.getFixedT(null, namespace);
+  const translate = i18n.getFixedT(null, namespace) as Translate;
+  const fixedTexts: Record<string, string> = {};
+  const translateWithCache: Translate = (key, values) =>
+    values ? translate(key, values) : (fixedTexts[key] ??= translate(key));
+  return translateWithCache as TFunction<Namespace>;
 }

@@ -1,38 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import isEqual from 'fast-deep-equal';
 import { use, useCallback, useMemo, useSyncExternalStore } from 'react';
 
 import type { Database } from '@/src/lib/database/database-driver';
-import type { LocalStore } from '@/src/lib/database/local-store';
 import { findRecord } from '@/src/lib/database/record-rows';
 import type { RecordType, StoredRecords } from '@/src/lib/database/record-types';
-import { trackTables, type TableName } from '@/src/lib/database/table-tracker';
+import { LocalQuery, type Read } from '@/src/shared/store/local-query';
 import { useStore } from '@/src/shared/store/store-context';
-
-type Read<Args extends unknown[], Value> = (database: Database, ...args: Args) => Value;
-
-type Snapshot<Args, Value> = { args: Args; value: Value; tables: TableName[]; version: number };
-
-/** The returned function repeats read only for other args, or after a write to a table it used. */
-function memoizeRead<Args extends unknown[], Value>(
-  store: LocalStore,
-  read: Read<Args, Value>,
-): (args: Args, isVisible: boolean) => Value {
-  let snapshot: Snapshot<Args, Value> | undefined;
-
-  return (args, isVisible) => {
-    if (snapshot && isEqual(args, snapshot.args)) {
-      if (!isVisible || snapshot.version === store.getVersion(snapshot.tables))
-        return snapshot.value;
-    }
-    const { value, readTables } = trackTables(() => read(store.database, ...args));
-    const tables = [...readTables];
-    const version = store.getVersion(tables);
-    snapshot = { args, tables, version, value: replaceEqualDeep(snapshot?.value, value) };
-    return snapshot.value;
-  };
-}
 
 /**
  * Calls read(database, ...args) during render, and again after a write, so local data has no
@@ -45,21 +18,21 @@ export function useLocalQuery<Args extends unknown[], Value>(
 ): Value {
   const store = useStore();
   const screen = use(NavigationContext);
-  const getValue = useMemo(() => memoizeRead(store, read), [store, read]);
+  const query = useMemo(() => new LocalQuery(store, read), [store, read]);
 
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const unsubscribeStore = store.subscribe(onChange);
+      const unsubscribeQuery = query.subscribe(onChange);
       const unsubscribeFocus = screen?.addListener('focus', onChange);
       return () => {
-        unsubscribeStore();
+        unsubscribeQuery();
         unsubscribeFocus?.();
       };
     },
-    [store, screen],
+    [query, screen],
   );
 
-  return useSyncExternalStore(subscribe, () => getValue(args, screen?.isFocused() ?? true));
+  return useSyncExternalStore(subscribe, () => query.getValue(args, screen?.isFocused() ?? true));
 }
 
 function findOptionalRecord<Type extends RecordType>(

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { WriteFailure } from '@/src/lib/database/local-store';
 import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useStore } from '@/src/shared/store/store-context';
+
+const t = getTranslator('common');
 
 /** Runs operation in one transaction, and calls onSaved with its result only if it committed. */
 export type CommitWrite = <Value>(
@@ -18,7 +20,6 @@ type LocalWrite = {
 };
 
 export function useLocalWrite(): LocalWrite {
-  const { t } = useTranslation();
   const store = useStore();
   const [failure, setFailure] = useState<WriteFailure | null>(null);
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing, type Tone, tones } from '@/src/shared/theme/tokens';
+import { radii, spacing, type Tone, tones } from '@/src/shared/theme/tokens';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { backgroundStyles, toneStyles } from '@/src/shared/ui/token-styles';
 import { Typography } from '@/src/shared/ui/Typography';
 
 type BadgeProps = {
@@ -14,11 +15,11 @@ type BadgeProps = {
 };
 
 export function Badge({ label, tone = 'neutral', icon, isOnTint }: BadgeProps): ReactElement {
-  const { foreground, background } = tones[tone];
+  const { foreground } = tones[tone];
 
   return (
     <View style={styles.container}>
-      <View style={[styles.pill, { backgroundColor: isOnTint ? colors.card : background }]}>
+      <View style={[styles.pill, isOnTint ? backgroundStyles.card : toneStyles[tone]]}>
         {icon && <Icon name={icon} size="small" color={foreground} />}
         <Typography variant="badge" color={foreground}>
           {label}

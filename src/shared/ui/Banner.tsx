@@ -6,6 +6,7 @@ import { Button } from '@/src/shared/ui/Button';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
+import { toneStyles } from '@/src/shared/ui/token-styles';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useAnnouncement } from '@/src/shared/ui/use-announcement';
 
@@ -35,12 +36,12 @@ export function Banner({
   action,
   children,
 }: BannerProps): ReactElement {
-  const { foreground, background } = tones[tone];
+  const { foreground } = tones[tone];
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
 
   return (
-    <Stack style={[styles.banner, { backgroundColor: background }]}>
+    <Stack style={[styles.banner, toneStyles[tone]]}>
       <Stack accessible role={isAlert ? 'alert' : 'status'} gap="tiny">
         <Row align={title ? 'center' : 'flex-start'}>
           <Icon name={icon} color={foreground} />

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { cardShadow, colors, radii, spacing, type SpacingName } from '@/src/shared/theme/tokens';
 import { ActionPressable } from '@/src/shared/ui/ActionPressable';
+import { gapStyles, paddingStyles } from '@/src/shared/ui/token-styles';
 import { ContentWidthContext } from '@/src/shared/ui/use-content-width';
 
 export type CardVariant = 'default' | 'leading' | 'highlighted' | 'tinted';
@@ -30,8 +31,8 @@ export function Card({
   const cardStyle = [
     styles.default,
     styles[variant],
-    { gap: spacing[gap] },
-    padding && { padding: spacing[padding] },
+    gapStyles[gap],
+    padding && paddingStyles[padding],
     style,
   ];
   const outerWidth = use(ContentWidthContext);

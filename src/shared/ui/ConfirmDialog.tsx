@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors, sizes, spacing } from '@/src/shared/theme/tokens';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
@@ -9,6 +9,8 @@ import { Card } from '@/src/shared/ui/Card';
 import { KeyboardScrollView } from '@/src/shared/ui/KeyboardScrollView';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('ui');
 
 type ConfirmDialogProps = {
   isVisible: boolean;
@@ -41,7 +43,6 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactElement | null {
-  const { t } = useTranslation('ui');
   if (!isVisible) return null;
 
   function requestClose(): void {

@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatLongCalendarDate } from '@/src/shared/format/dates';
 import { parseDate } from '@/src/shared/format/parse-date';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { DATE_TIME_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 import { PickerButton } from '@/src/shared/ui/PickerButton';
 import { TextField, type TextFieldProps } from '@/src/shared/ui/TextField';
+
+const t = getTranslator('ui');
 
 export type DateFieldProps = TextFieldProps & {
   /** The text as typed. buildDateSchema converts it to YYYY-MM-DD. */
@@ -15,7 +17,6 @@ export type DateFieldProps = TextFieldProps & {
 
 /** Shows the date in words below the input, so that a swapped day and month is noticed. */
 export function DateField({ hint, ...fieldProps }: DateFieldProps): ReactElement {
-  const { t } = useTranslation('ui');
   const result = parseDate(fieldProps.value);
 
   return (

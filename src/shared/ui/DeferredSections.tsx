@@ -8,18 +8,18 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { FoldContext } from '@/src/shared/ui/KeyboardScrollView';
+
+const t = getTranslator('common');
 
 /**
  * For the lower part of a scrolling screen. Mounts one child for each commit, so that no task
  * exceeds a frame, and stops at the fold until the screen has scrolled.
  */
 export function DeferredSections({ children }: { children: ReactNode }): ReactElement {
-  const { t } = useTranslation();
-  const { height: windowHeight } = useWindowDimensions();
   const foldY = use(FoldContext);
   const spacerRef = useRef<View>(null);
   const [mountedCount, setMountedCount] = useState(0);
@@ -42,9 +42,11 @@ export function DeferredSections({ children }: { children: ReactNode }): ReactEl
           accessible
           role="status"
           aria-label={t('moreBelow')}
-          style={{ height: windowHeight }}
+          style={styles.spacer}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ spacer: { height: 600 } });

@@ -1,10 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { RecordWriter } from '@/src/lib/database/record-writer';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useLocalWrite } from '@/src/shared/store/use-local-write';
 import { Button } from '@/src/shared/ui/Button';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
+
+const t = getTranslator('common');
 
 type DestructiveButtonProps = {
   label: string;
@@ -28,7 +30,6 @@ export function DestructiveButton({
   onSaved,
   ...dialogProps
 }: DestructiveButtonProps): ReactElement {
-  const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const { commitWrite, writeError } = useLocalWrite();
 

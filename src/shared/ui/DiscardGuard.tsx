@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { ConfirmDialog } from '@/src/shared/ui/ConfirmDialog';
 import type { DiscardGuardState } from '@/src/shared/ui/use-discard-guard';
+
+const t = getTranslator('ui');
 
 type DiscardGuardProps = {
   guard: DiscardGuardState;
@@ -20,8 +22,6 @@ export function DiscardGuard({
   confirmLabel,
   cancelLabel,
 }: DiscardGuardProps): ReactElement {
-  const { t } = useTranslation('ui');
-
   return (
     <ConfirmDialog
       isVisible={guard.isConfirming}

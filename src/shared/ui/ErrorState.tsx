@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { Button } from '@/src/shared/ui/Button';
 import { EmptyState } from '@/src/shared/ui/EmptyState';
+
+const t = getTranslator('ui');
 
 type ErrorStateProps = { title?: string; message?: string; onRetry: () => void };
 
 /** Replaces content that failed to load. */
 export function ErrorState({ title, message, onRetry }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation('ui');
-
   return (
     <EmptyState
       icon="error-outline"

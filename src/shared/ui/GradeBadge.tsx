@@ -1,26 +1,31 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Grade } from '@/src/records/session';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { GRADE_TONES } from '@/src/shared/presentation/labels';
 import { radii, tones } from '@/src/shared/theme/tokens';
+import { toneStyles } from '@/src/shared/ui/token-styles';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('ui');
 
 type GradeBadgeProps = { grade: Grade; size?: 'small' | 'large' };
 
 export function GradeBadge({ grade, size = 'small' }: GradeBadgeProps): ReactElement {
-  const { t } = useTranslation('ui');
-  const { foreground, background } = tones[GRADE_TONES[grade]];
+  const tone = GRADE_TONES[grade];
 
   return (
     <View
       accessible
       role="img"
       aria-label={t('grade', { grade })}
-      style={[styles.square, styles[size], { backgroundColor: background }]}
+      style={[styles.square, styles[size], toneStyles[tone]]}
     >
-      <Typography variant={size === 'large' ? 'largeValue' : 'section'} color={foreground}>
+      <Typography
+        variant={size === 'large' ? 'largeValue' : 'section'}
+        color={tones[tone].foreground}
+      >
         {grade}
       </Typography>
     </View>

@@ -4,12 +4,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@/src/shared/theme/tokens';
 import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { backgroundStyles } from '@/src/shared/ui/token-styles';
 
 const VARIANT_COLORS = {
-  plain: { icon: 'primary', background: colors.transparent, pressed: colors.tintStrong },
-  outlined: { icon: 'primary', background: colors.card, pressed: colors.tintStrong },
-  filled: { icon: 'onPrimary', background: colors.primary, pressed: colors.primaryPressed },
-  disabled: { icon: 'outline', background: colors.disabled, pressed: colors.disabled },
+  plain: { icon: 'primary', background: 'transparent', pressed: 'tintStrong' },
+  outlined: { icon: 'primary', background: 'card', pressed: 'tintStrong' },
+  filled: { icon: 'onPrimary', background: 'primary', pressed: 'primaryPressed' },
+  disabled: { icon: 'outline', background: 'disabled', pressed: 'disabled' },
 } as const;
 
 type IconButtonProps = {
@@ -47,7 +48,7 @@ export function IconButton({
           style={[
             styles.circle,
             variant === 'outlined' && styles.outlined,
-            { backgroundColor: pressed ? buttonColors.pressed : buttonColors.background },
+            backgroundStyles[pressed ? buttonColors.pressed : buttonColors.background],
           ]}
         >
           <Icon name={icon} size="large" color={buttonColors.icon} />

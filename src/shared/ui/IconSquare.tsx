@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, type Tone, tones } from '@/src/shared/theme/tokens';
 import { Icon, type IconName } from '@/src/shared/ui/Icon';
+import { toneStyles } from '@/src/shared/ui/token-styles';
 
 type IconSquareProps = { icon: IconName; tone?: Tone; size?: 'medium' | 'large' | 'extraLarge' };
 
@@ -12,7 +13,7 @@ export function IconSquare({
   size = 'medium',
 }: IconSquareProps): ReactElement {
   return (
-    <View style={[styles.square, styles[size], { backgroundColor: tones[tone].background }]}>
+    <View style={[styles.square, styles[size], toneStyles[tone]]}>
       <Icon name={icon} size={size} color={tones[tone].foreground} />
     </View>
   );

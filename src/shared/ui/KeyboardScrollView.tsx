@@ -2,6 +2,7 @@ import {
   createContext,
   type ReactElement,
   type ReactNode,
+  type RefObject,
   useEffect,
   useRef,
   useState,
@@ -12,7 +13,7 @@ import {
   type StyleProp,
   StyleSheet,
   TextInput,
-  View,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
@@ -70,6 +71,7 @@ export function KeyboardScrollView({
   return (
     <ScrollView
       ref={scrollViewRef}
+      innerViewRef={contentRef as RefObject<View>}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
@@ -80,11 +82,9 @@ export function KeyboardScrollView({
         viewportRef.current.height = nativeEvent.layout.height;
         setBottomY(nativeEvent.layout.y + nativeEvent.layout.height);
       }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, contentStyle]}
     >
-      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
-        <FoldContext value={hasScrolled ? Infinity : bottomY}>{children}</FoldContext>
-      </View>
+      <FoldContext value={hasScrolled ? Infinity : bottomY}>{children}</FoldContext>
     </ScrollView>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors, spacing } from '@/src/shared/theme/tokens';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
-export function LoadingState({ message }: { message?: string }): ReactElement {
-  const { t } = useTranslation('ui');
+const t = getTranslator('ui');
 
+export function LoadingState({ message }: { message?: string }): ReactElement {
   return (
     <Stack
       accessible

@@ -1,13 +1,15 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { parseISO } from 'date-fns/parseISO';
 import { createElement, type ReactElement, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { toLocalNoon } from '@/src/clinical/calendar-date';
 import { formatDateInput, formatTime, toCalendarDate } from '@/src/shared/format/dates';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { DatePickerContext, type DatePickerProps } from '@/src/shared/ui/date-picker-context';
 import { IconButton } from '@/src/shared/ui/IconButton';
+
+const t = getTranslator('ui');
 
 type PickerOptions = Pick<DatePickerProps, 'initialValue' | 'maximumDate'>;
 
@@ -38,7 +40,6 @@ const MODES = {
 
 /** Opens the date picker of DatePickerContext. */
 export function PickerButton({ mode, title, value, onConfirm }: PickerButtonProps): ReactElement {
-  const { t } = useTranslation('ui');
   const datePicker = useContext(DatePickerContext);
   const [options, setOptions] = useState<PickerOptions | null>(null);
   const { icon, getOptions, formatValue } = MODES[mode];

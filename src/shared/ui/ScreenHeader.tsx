@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { colors, sizes, spacing } from '@/src/shared/theme/tokens';
 import { IconButton } from '@/src/shared/ui/IconButton';
@@ -10,7 +10,10 @@ import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
+const t = getTranslator('ui');
+
 const BACK_ICONS = { back: 'chevron-left', close: 'close' } as const;
+const NO_BREAK_SPACE = '\u00a0';
 
 export type ScreenHeaderProps = {
   title: string;
@@ -30,7 +33,6 @@ function BackButton({
   kind: 'back' | 'close';
   onPress?: () => void;
 }): ReactElement {
-  const { t } = useTranslation('ui');
   const navigation = useNavigation();
 
   return (
@@ -43,18 +45,11 @@ function BackButton({
   );
 }
 
-/** Wraps between fields, so that a date of birth or an ID stays on one line. */
-function Subtitle({ text }: { text: string }): ReactElement {
-  const fields = text.split(SEPARATOR);
-
-  return (
-    <Row accessible role="group" aria-label={text} gap="none" isWrapping>
-      {fields.map((field, index) => (
-        <Typography key={index} variant="caption">
-          {index < fields.length - 1 ? field + SEPARATOR : field}
-        </Typography>
-      ))}
-    </Row>
+/** Joins the words of each field after the first, so that a date of birth or an ID stays on one line. */
+function preventFieldBreaks(subtitle: string): string {
+  const [firstField, ...otherFields] = subtitle.split(SEPARATOR);
+  return [firstField, ...otherFields.map((field) => field.replaceAll(' ', NO_BREAK_SPACE))].join(
+    SEPARATOR,
   );
 }
 
@@ -77,7 +72,9 @@ export function ScreenHeader({
           <Typography role="heading" variant={isLarge ? 'title' : 'cardTitle'} numberOfLines={3}>
             {title}
           </Typography>
-          {subtitle ? <Subtitle text={subtitle} /> : null}
+          {subtitle ? (
+            <Typography variant="caption">{preventFieldBreaks(subtitle)}</Typography>
+          ) : null}
         </Stack>
         {action}
       </Row>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { FramedInput } from '@/src/shared/ui/FramedInput';
 import { Icon } from '@/src/shared/ui/Icon';
 import { IconButton } from '@/src/shared/ui/IconButton';
+
+const t = getTranslator('ui');
 
 type SearchFieldProps = {
   /** The placeholder and the accessible name. */
@@ -13,8 +15,6 @@ type SearchFieldProps = {
 };
 
 export function SearchField({ label, value, onChangeText }: SearchFieldProps): ReactElement {
-  const { t } = useTranslation('ui');
-
   return (
     <FramedInput
       role="searchbox"

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors, PRESSED_OPACITY, sizes, spacing, textStyles } from '@/src/shared/theme/tokens';
 import { ActionPressable } from '@/src/shared/ui/ActionPressable';
 import { Field, type FieldProps } from '@/src/shared/ui/Field';
@@ -10,6 +10,8 @@ import { Icon } from '@/src/shared/ui/Icon';
 import { InputFrame } from '@/src/shared/ui/InputFrame';
 import type { Option } from '@/src/shared/ui/option';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('ui');
 
 const PLACEHOLDER_VALUE = '';
 
@@ -118,7 +120,6 @@ export function SelectField<Value extends string>({
   onChange,
   placeholder,
 }: SelectFieldProps<Value>): ReactElement {
-  const { t } = useTranslation('ui');
   const Control = Platform.OS === 'ios' ? OptionRows : Dropdown;
 
   return (

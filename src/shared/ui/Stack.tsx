@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { spacing, type SpacingName } from '@/src/shared/theme/tokens';
+import type { SpacingName } from '@/src/shared/theme/tokens';
+import { gapStyles } from '@/src/shared/ui/token-styles';
 
 export type StackProps = ViewProps & {
   gap?: SpacingName;
   align?: keyof typeof alignStyles;
   justify?: keyof typeof justifyStyles;
-  flex?: number;
+  flex?: keyof typeof flexStyles;
 };
 
 /** Lays its children out vertically. */
@@ -26,16 +27,14 @@ export function Stack({
         gapStyles[gap],
         align && alignStyles[align],
         justify && justifyStyles[justify],
-        flex !== undefined && { flex },
+        flex && flexStyles[flex],
         style,
       ]}
     />
   );
 }
 
-const gapStyles = StyleSheet.create(
-  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
-);
+const flexStyles = StyleSheet.create({ 1: { flex: 1 }, 2: { flex: 2 } });
 
 const alignStyles = StyleSheet.create({
   'flex-start': { alignItems: 'flex-start' },

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { Field, type FieldProps } from '@/src/shared/ui/Field';
 import { FramedInput, type FramedInputProps } from '@/src/shared/ui/FramedInput';
 import { IconButton } from '@/src/shared/ui/IconButton';
+
+const t = getTranslator('ui');
 
 export type TextFieldProps = FieldProps & FramedInputProps;
 
@@ -16,7 +18,6 @@ export function TextField({
   trailing,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const { t } = useTranslation('ui');
   const [isRevealed, setIsRevealed] = useState(false);
   const revealButton = secureTextEntry && (
     <IconButton

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { parseTime } from '@/src/shared/format/parse-time';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { DATE_TIME_KEYBOARD_PROPS } from '@/src/shared/ui/keyboard-props';
 import { PickerButton } from '@/src/shared/ui/PickerButton';
 import { TextField, type TextFieldProps } from '@/src/shared/ui/TextField';
+
+const t = getTranslator('ui');
 
 export type TimeOfDayFieldProps = TextFieldProps & {
   /** The text as typed. buildTimeSchema converts it to HH:mm. */
@@ -13,7 +15,6 @@ export type TimeOfDayFieldProps = TextFieldProps & {
 };
 
 export function TimeOfDayField({ hint, ...fieldProps }: TimeOfDayFieldProps): ReactElement {
-  const { t } = useTranslation('ui');
   const result = parseTime(fieldProps.value);
   const isReformatted = result.isValid && result.value !== fieldProps.value;
 

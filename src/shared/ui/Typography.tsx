@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, colors, textStyles, type TextVariant } from '@/src/shared/theme/tokens';
+import { type ColorName, textStyles, type TextVariant } from '@/src/shared/theme/tokens';
+import { colorStyles } from '@/src/shared/ui/token-styles';
 
 type TypographyProps = TextProps & {
   variant?: TextVariant;
@@ -33,7 +34,3 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 });
-
-const colorStyles = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);

@@ -1,5 +1,5 @@
 import { DEFAULT_UNITS } from '@/src/shared/format/units';
-import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
+import { buildPhoneComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { calculateTableLayout } from '@/src/shared/ui/results/table-layout';
 import { buildExactComparison, MAN_AGED_60 } from '@/test/builders/bd-test-builder';
@@ -121,18 +121,29 @@ describe('the phone tables', () => {
   ] as const)(
     'fit the 302 pt card of a 360 pt window in %s at font scale %d',
     (volume, fontScale) => {
-      const { table } = presentComparison(buildExactComparison({}, { fev1L: 2.4 }), {
-        ...DEFAULT_UNITS,
-        volume,
-      });
-
-      const widths = Object.values(splitComparisonTable(table)).map(
-        (part) => calculateTableLayout(part, 302, fontScale).width,
+      const comparison = buildExactComparison({}, { fev1L: 2.4 });
+      const tables = (['main', 'flows'] as const).map((group) =>
+        buildPhoneComparisonTable(comparison, { ...DEFAULT_UNITS, volume }, group),
       );
+
+      const widths = tables.map((table) => calculateTableLayout(table, 302, fontScale).width);
 
       expect(widths).toEqual([302, 302]);
     },
   );
+
+  it.each([
+    ['main', false],
+    ['flows', true],
+  ] as const)('cites the PEF equations under the %s table: %p', (group, isCited) => {
+    const { footnote } = buildPhoneComparisonTable(
+      buildExactComparison({}, {}),
+      DEFAULT_UNITS,
+      group,
+    );
+
+    expect(footnote?.includes('*ECSC 1993')).toBe(isCited);
+  });
 });
 
 describe('other comparisons', () => {

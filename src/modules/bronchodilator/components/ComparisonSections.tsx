@@ -6,9 +6,13 @@ import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLin
 import { CorrectionButton } from '@/src/modules/results/components/CorrectionButton';
 import type { ResultContent } from '@/src/modules/results/components/ResultLayout';
 import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
+import type { Session } from '@/src/records/session';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
-import { splitComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
-import { presentComparison } from '@/src/shared/presentation/bronchodilator/present-comparison';
+import { buildPhoneComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
+import {
+  presentComparisonDetails,
+  presentComparisonSummary,
+} from '@/src/shared/presentation/bronchodilator/present-comparison';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
 import { HeadlineCard } from '@/src/shared/ui/results/HeadlineCard';
@@ -18,43 +22,59 @@ import { TableCard } from '@/src/shared/ui/results/TableCard';
 import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
 import { Typography } from '@/src/shared/ui/Typography';
 
-type ComparisonSectionsProps = Pick<Comparison, 'bdTest' | 'pre' | 'post'> &
-  Pick<ResultContent, 'units' | 'commonSections'>;
+type CommonProps = Pick<ResultContent, 'units' | 'commonSections'>;
+
+function DetailSections({
+  comparison,
+  sessions,
+  units,
+  commonSections,
+}: CommonProps & { comparison: Comparison; sessions: Session[] }): ReactElement {
+  const { t } = useTranslation('comparison');
+  const model = presentComparisonDetails(comparison, units);
+
+  return (
+    <DeferredSections>
+      <ForcedCurvesCard
+        series={buildComparisonSeries(comparison)}
+        predictedFvcL={comparison.changes.FVC.predicted}
+        units={units}
+      />
+      <ZScoreCard rows={model.zScoreRows} />
+      <TableCard
+        title={t('section.flows')}
+        table={buildPhoneComparisonTable(comparison, units, 'flows')}
+      />
+      <KeyValueCard title={t('section.quality')} rows={model.qualityRows} layout="stacked" />
+      <CorrectionButton session={comparison.pre.session} routeName="TrialReview" />
+      <KeyValueCard title={t('section.guidelines')} rows={model.guidelineRows} layout="stacked" />
+      <Typography variant="caption">{model.footnote}</Typography>
+      <SessionLinks sessions={sessions} />
+      <KeyValueCard title={t('section.dose')} rows={model.doseRows} />
+      {commonSections}
+    </DeferredSections>
+  );
+}
 
 export function ComparisonSections({
   bdTest,
   pre,
   post,
-  units,
-  commonSections,
-}: ComparisonSectionsProps): ReactElement {
-  const { t } = useTranslation('comparison');
+  ...commonProps
+}: CommonProps & Pick<Comparison, 'bdTest' | 'pre' | 'post'>): ReactElement {
+  const { units } = commonProps;
   const comparison = compareSessions(bdTest, pre, post);
-  const model = presentComparison(comparison, units);
+  const { headline, notices } = presentComparisonSummary(comparison, units);
   const sessions = post ? [pre.session, post.session] : [pre.session];
-  const tables = splitComparisonTable(model.table);
 
   return (
     <>
-      <HeadlineCard headline={model.headline} />
-      <NoticeList notices={model.notices} />
-      <TableCard table={tables.main} />
+      <HeadlineCard headline={headline} />
+      <NoticeList notices={notices} />
+      <TableCard table={buildPhoneComparisonTable(comparison, units, 'main')} />
       <DeferredSections>
         <ChangeCard sessions={sessions} />
-        <ForcedCurvesCard
-          series={buildComparisonSeries(comparison)}
-          predictedFvcL={comparison.changes.FVC.predicted}
-          units={units}
-        />
-        <ZScoreCard rows={model.zScoreRows} />
-        <TableCard title={t('section.flows')} table={tables.flows} />
-        <KeyValueCard title={t('section.quality')} rows={model.qualityRows} layout="stacked" />
-        <CorrectionButton session={pre.session} routeName="TrialReview" />
-        <KeyValueCard title={t('section.guidelines')} rows={model.guidelineRows} layout="stacked" />
-        <Typography variant="caption">{model.footnote}</Typography>
-        <SessionLinks sessions={sessions} />
-        <KeyValueCard title={t('section.dose')} rows={model.doseRows} />
-        {commonSections}
+        <DetailSections comparison={comparison} sessions={sessions} {...commonProps} />
       </DeferredSections>
     </>
   );

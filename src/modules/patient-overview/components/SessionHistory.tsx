@@ -12,7 +12,7 @@ import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useNow } from '@/src/shared/ui/use-now';
 
-export function SessionHistory({ patientId }: { patientId: string }): ReactElement {
+function SessionCards({ patientId }: { patientId: string }): ReactElement {
   const { t } = useTranslation('patients');
   const units = useUnits();
   const now = useNow();
@@ -23,7 +23,7 @@ export function SessionHistory({ patientId }: { patientId: string }): ReactEleme
   } = usePagedQuery({ firstPageSize: 5, pageSize: 20 }, listHistoryEntries, patientId);
 
   return (
-    <Section title={t('sessions.title')}>
+    <>
       {entries.length === 0 && (
         <Card>
           <Typography variant="secondary">{t('sessions.empty')}</Typography>
@@ -37,6 +37,17 @@ export function SessionHistory({ patientId }: { patientId: string }): ReactEleme
       {hasNextPage && (
         <Button label={t('sessions.showMore')} variant="text" onPress={loadNextPage} />
       )}
+    </>
+  );
+}
+
+export function SessionHistory({ patientId }: { patientId: string }): ReactElement {
+  const { t } = useTranslation('patients');
+  return (
+    <Section title={t('sessions.title')}>
+      <DeferredSections>
+        <SessionCards patientId={patientId} />
+      </DeferredSections>
     </Section>
   );
 }

@@ -12,7 +12,6 @@ import { useStore } from '@/src/shared/store/store-context';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Columns } from '@/src/shared/ui/Columns';
-import { Stack } from '@/src/shared/ui/Stack';
 
 type ReportActionsProps = {
   sessionId: string;
@@ -42,7 +41,7 @@ export function ReportActions({ sessionId, onBeforeAction }: ReportActionsProps)
   }
 
   return (
-    <Stack gap="small">
+    <>
       {hasUnsavedEdits && <Banner tone="danger" message={t('unsavedComment')} />}
       {error && (
         <Banner
@@ -62,6 +61,6 @@ export function ReportActions({ sessionId, onBeforeAction }: ReportActionsProps)
           onPress={() => runAfterSave(() => navigation.navigate('EmailReport', { sessionId }))}
         />
       </Columns>
-    </Stack>
+    </>
   );
 }

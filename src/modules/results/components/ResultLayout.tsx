@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 
 import { OutdatedCopyBanner } from '@/src/modules/reports/components/OutdatedCopyBanner';
 import { ReportActions } from '@/src/modules/reports/components/ReportActions';
@@ -88,8 +88,6 @@ function EndedTestLayout({
   const sessionId = session.id;
   const isDownloaded = useRecord('sessionResults', sessionId) !== null;
   const commentRef = useRef<CommentFieldHandle>(null);
-  // The first render of a screen is synchronous. React splits a deferred one into short tasks.
-  const isBodyMounted = useDeferredValue(true, false);
 
   return (
     <PatientScreenLayout
@@ -106,11 +104,11 @@ function EndedTestLayout({
         )
       }
     >
-      {isBodyMounted && (
+      <DeferredSections>
         <ResultBody session={session} commentRef={commentRef}>
           {children}
         </ResultBody>
-      )}
+      </DeferredSections>
     </PatientScreenLayout>
   );
 }

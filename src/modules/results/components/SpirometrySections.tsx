@@ -11,7 +11,10 @@ import { findResult } from '@/src/records/result';
 import { ChartView } from '@/src/shared/charts/ChartView';
 import { buildSessionSeries, findBestSlowTrial } from '@/src/shared/charts/session-series';
 import { buildSpirogramChart } from '@/src/shared/charts/volume-time-chart';
-import { presentSpirometry } from '@/src/shared/presentation/spirometry/present-spirometry';
+import {
+  presentSpirometryDetails,
+  presentSpirometrySummary,
+} from '@/src/shared/presentation/spirometry/present-spirometry';
 import { Card } from '@/src/shared/ui/Card';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { ForcedCurvesCard } from '@/src/shared/ui/results/ForcedCurvesCard';
@@ -24,17 +27,49 @@ import { Typography } from '@/src/shared/ui/Typography';
 
 const SPIROGRAM_HEIGHT = 240;
 
-export function SpirometrySections({
-  details,
-  units,
-  commonSections,
-}: ResultContent): ReactElement {
+function DetailSections({ details, units, commonSections }: ResultContent): ReactElement {
   const { t } = useTranslation('results');
-  const model = presentSpirometry(details, units);
+  const model = presentSpirometryDetails(details, units);
+  const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
+
+  return (
+    <DeferredSections>
+      <ZScoreCard rows={model.zScoreRows} />
+      <ForcedCurvesCard
+        hasInspiratoryLimb
+        series={buildSessionSeries(details)}
+        predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
+        units={units}
+      />
+      {volumeSamples && (
+        <Card padding="compact">
+          <ChartView
+            buildChart={(width) =>
+              buildSpirogramChart({ width, height: SPIROGRAM_HEIGHT, units, volumeSamples })
+            }
+          />
+        </Card>
+      )}
+      <KeyValueCard title={t('section.furtherParameters')} rows={model.furtherParameterRows} />
+      {details.trials.length > 0 && (
+        <TableCard title={t('section.trials')} table={model.trialTable} />
+      )}
+      {details.trials.length > 0 && (
+        <CorrectionButton session={details.session} routeName="TrialReview" />
+      )}
+      <Typography variant="caption">{model.footnote}</Typography>
+      <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
+      {commonSections}
+    </DeferredSections>
+  );
+}
+
+export function SpirometrySections(content: ResultContent): ReactElement {
+  const { details, units } = content;
+  const model = presentSpirometrySummary(details, units);
   const { bdPairId, interpretation } = details.session;
   const isObstructed = getObstructionStatus(interpretation) === 'present';
   const LeadingCard = model.headline.grade === null ? ValueHeadlineCard : HeadlineCard;
-  const volumeSamples = findBestSlowTrial(details)?.volumeSamples;
 
   return (
     <>
@@ -46,32 +81,7 @@ export function SpirometrySections({
       {!isObstructed && <GiveBronchodilatorAction details={details} />}
       <DeferredSections>
         <ChangeCard sessions={[details.session]} />
-        <ZScoreCard rows={model.zScoreRows} />
-        <ForcedCurvesCard
-          hasInspiratoryLimb
-          series={buildSessionSeries(details)}
-          predictedFvcL={findResult(details.results, 'FVC')?.predicted ?? null}
-          units={units}
-        />
-        {volumeSamples && (
-          <Card padding="compact">
-            <ChartView
-              buildChart={(width) =>
-                buildSpirogramChart({ width, height: SPIROGRAM_HEIGHT, units, volumeSamples })
-              }
-            />
-          </Card>
-        )}
-        <KeyValueCard title={t('section.furtherParameters')} rows={model.furtherParameterRows} />
-        {details.trials.length > 0 && (
-          <TableCard title={t('section.trials')} table={model.trialTable} />
-        )}
-        {details.trials.length > 0 && (
-          <CorrectionButton session={details.session} routeName="TrialReview" />
-        )}
-        <Typography variant="caption">{model.footnote}</Typography>
-        <KeyValueCard title={t('section.preTest')} rows={model.preTestRows} />
-        {commonSections}
+        <DetailSections {...content} />
       </DeferredSections>
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,6 +14,7 @@ import { MuteButton } from '@/src/shared/feedback/MuteButton';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Columns } from '@/src/shared/ui/Columns';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
@@ -44,11 +45,8 @@ function LiveCurves({
   );
 }
 
-/** Mounts its content in a later task than the tap that started the trial. */
-function DeferredDisplay(props: LiveTrialViewProps): ReactElement | null {
-  const isMounted = useDeferredValue(true, false);
+function TrialDisplay(props: LiveTrialViewProps): ReactElement {
   const [expectedValues] = useState(() => estimateExpectedValues(props.state));
-  if (!isMounted) return null;
   const { recorder } = props.recording;
   return (
     <>
@@ -100,7 +98,9 @@ export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
         </Columns>
       }
     >
-      <DeferredDisplay {...props} />
+      <DeferredSections>
+        <TrialDisplay {...props} />
+      </DeferredSections>
     </ScreenLayout>
   );
 }

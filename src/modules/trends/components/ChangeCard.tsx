@@ -6,6 +6,7 @@ import { presentChanges } from '@/src/shared/presentation/trend/present-change';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Banner } from '@/src/shared/ui/Banner';
+import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { TableCard } from '@/src/shared/ui/results/TableCard';
 
 /** sessions are those of one test: a single session, or a pre and a post session. */
@@ -16,9 +17,11 @@ export function ChangeCard({ sessions }: { sessions: readonly Session[] }): Reac
   return (
     <>
       {notice && <Banner tone={notice.tone} message={notice.text} />}
-      {tables.map((model, index) => (
-        <TableCard key={index} {...model} />
-      ))}
+      <DeferredSections>
+        {tables.map((model, index) => (
+          <TableCard key={index} {...model} />
+        ))}
+      </DeferredSections>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TrendSelection } from '@/src/clinical/trend/build-trend';
-import type { TestHistory } from '@/src/clinical/trend/compare-tests';
+import type { ParameterChange, TestHistory } from '@/src/clinical/trend/compare-tests';
 import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
 import { getPeriodStart } from '@/src/clinical/trend/trend-period';
 import { TrendPlot } from '@/src/modules/trends/components/TrendPlot';
@@ -20,17 +20,21 @@ import { Checkbox } from '@/src/shared/ui/Checkbox';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
 import { useNow } from '@/src/shared/ui/use-now';
 
-type TrendCardProps = { patientId: string; history: TestHistory };
+type TrendCardProps = {
+  patientId: string;
+  history: TestHistory;
+  latestChange: ParameterChange | null;
+};
 
-export function TrendCard({ patientId, history }: TrendCardProps): ReactElement {
+export function TrendCard({ patientId, history, latestChange }: TrendCardProps): ReactElement {
   const { t } = useTranslation('trends');
   const units = useUnits();
   const now = useNow();
   // Until the clinician changes a control, the selection follows the sessions that sync adds.
   const [userSelection, setSelection] = useState<TrendSelection | null>(null);
   const selection = useMemo(
-    () => userSelection ?? selectInitialTrend(history, now),
-    [userSelection, history, now],
+    () => userSelection ?? selectInitialTrend(history, now, latestChange),
+    [userSelection, history, now, latestChange],
   );
   const homeSessions = useLocalQuery(
     listHomeSessions,

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { findLatestChange } from '@/src/clinical/trend/compare-tests';
 import { TrendCard } from '@/src/modules/trends/components/TrendCard';
@@ -12,7 +12,7 @@ const CHANGE_ICONS = { warning: 'trending-down', neutral: 'timeline' } as const;
 /** The latest change, above the trend. */
 export function TrendSection({ patientId }: { patientId: string }): ReactElement {
   const history = useLocalQuery(readTestHistory, patientId);
-  const change = findLatestChange(history);
+  const change = useMemo(() => findLatestChange(history), [history]);
   const notice = change && summarizeChange(change);
 
   return (
@@ -20,7 +20,7 @@ export function TrendSection({ patientId }: { patientId: string }): ReactElement
       {notice && (
         <Banner tone={notice.tone} icon={CHANGE_ICONS[notice.tone]} message={notice.text} />
       )}
-      <TrendCard patientId={patientId} history={history} />
+      <TrendCard patientId={patientId} history={history} latestChange={change} />
     </>
   );
 }

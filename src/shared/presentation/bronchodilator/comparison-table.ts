@@ -35,8 +35,8 @@ const COLUMNS = [
   'change',
   'changePctPred',
 ] as const;
-const MAIN_PARAMS = ['FEV1', 'FVC', 'FEV1FVC'] as const;
-const ROW_PARAMS = [...MAIN_PARAMS, 'PEF', 'FEF2575'] as const;
+const PARAM_GROUPS = { main: ['FEV1', 'FVC', 'FEV1FVC'], flows: ['PEF', 'FEF2575'] } as const;
+const ROW_PARAMS = [...PARAM_GROUPS.main, ...PARAM_GROUPS.flows];
 
 type RowParam = (typeof ROW_PARAMS)[number];
 
@@ -84,11 +84,19 @@ function buildRow(param: RowParam, comparison: Comparison, units: Units): TableR
   };
 }
 
-export function buildComparisonTable(comparison: Comparison, units: Units): TableModel {
+export function buildComparisonTable(
+  comparison: Comparison,
+  units: Units,
+  params: readonly RowParam[] = ROW_PARAMS,
+): TableModel {
+  const { pre } = comparison;
+  const results = params.flatMap((param) => findResult(pre.results, param) ?? []);
   return {
     columns: COLUMNS.map((column) => translate(`table.${column}`)),
-    rows: ROW_PARAMS.map((param) => buildRow(param, comparison, units)),
-    footnote: [formatReferenceFootnote(comparison.pre), translate('table.lowKey')].join(SEPARATOR),
+    rows: params.map((param) => buildRow(param, comparison, units)),
+    footnote: [formatReferenceFootnote({ ...pre, results }), translate('table.lowKey')].join(
+      SEPARATOR,
+    ),
   };
 }
 
@@ -105,9 +113,10 @@ function transposeTable({ columns, rows, footnote }: TableModel): TableModel {
 }
 
 /** Ten columns do not fit a phone, so it shows one column for each parameter. */
-export function splitComparisonTable(table: TableModel): Record<'main' | 'flows', TableModel> {
-  return {
-    main: transposeTable({ ...table, rows: table.rows.slice(0, MAIN_PARAMS.length) }),
-    flows: transposeTable({ ...table, rows: table.rows.slice(MAIN_PARAMS.length) }),
-  };
+export function buildPhoneComparisonTable(
+  comparison: Comparison,
+  units: Units,
+  group: keyof typeof PARAM_GROUPS,
+): TableModel {
+  return transposeTable(buildComparisonTable(comparison, units, PARAM_GROUPS[group]));
 }

@@ -29,18 +29,22 @@ import { buildZScoreRows } from '@/src/shared/presentation/spirometry/z-score-ro
 
 const translate = getTranslator('comparison');
 
-type ComparisonModel = {
+type SummaryModel = {
   headline: HeadlineModel;
-  table: TableModel;
+  /** The cautions of the comparison, then the notices of its two sessions. */
+  notices: NoticeModel[];
+};
+
+type DetailsModel = {
   zScoreRows: ZScoreRowModel[];
   qualityRows: KeyValueModel[];
   /** Their values are sentences, which need the full width. */
   guidelineRows: KeyValueModel[];
   doseRows: KeyValueModel[];
-  /** The cautions of the comparison, then the notices of its two sessions. */
-  notices: NoticeModel[];
   footnote: string;
 };
+
+type ComparisonModel = SummaryModel & DetailsModel & { table: TableModel };
 
 function describeShortWait(reason: string | null): string {
   const text = translate('caution.short_wait');
@@ -84,19 +88,31 @@ function mergeSessionNotices({ pre, post }: Comparison, units: Units): NoticeMod
   return [...notices.pre.filter(isShared), ...prefixOwnNotices('pre'), ...prefixOwnNotices('post')];
 }
 
-export function presentComparison(comparison: Comparison, units: Units): ComparisonModel {
+export function presentComparisonSummary(comparison: Comparison, units: Units): SummaryModel {
   const cautions = comparison.cautions.map((caution): NoticeModel => ({
     text: describeCaution(caution),
     tone: caution.code === 'fall' ? 'danger' : 'warning',
   }));
   return {
     headline: buildComparisonHeadline(comparison),
-    table: buildComparisonTable(comparison, units),
+    notices: [...cautions, ...mergeSessionNotices(comparison, units)],
+  };
+}
+
+export function presentComparisonDetails(comparison: Comparison, units: Units): DetailsModel {
+  return {
     zScoreRows: buildZScoreRows(comparison.pre.results, comparison.post?.results),
     qualityRows: buildQualityRows(comparison),
     guidelineRows: buildGuidelineRows(comparison, units),
     doseRows: buildDoseRows(comparison),
-    notices: [...cautions, ...mergeSessionNotices(comparison, units)],
     footnote: translate('footnote'),
+  };
+}
+
+export function presentComparison(comparison: Comparison, units: Units): ComparisonModel {
+  return {
+    ...presentComparisonSummary(comparison, units),
+    ...presentComparisonDetails(comparison, units),
+    table: buildComparisonTable(comparison, units),
   };
 }

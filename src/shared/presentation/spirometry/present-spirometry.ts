@@ -24,11 +24,10 @@ import { buildZScoreRows } from '@/src/shared/presentation/spirometry/z-score-ro
 
 const translate = getTranslator('results');
 
+type SummaryModel = { headline: HeadlineModel; notices: NoticeModel[]; parameterTable: TableModel };
+
 /** A list of rows is empty when its section does not apply. */
-type SpirometryModel = {
-  headline: HeadlineModel;
-  notices: NoticeModel[];
-  parameterTable: TableModel;
+type DetailsModel = {
   zScoreRows: ZScoreRowModel[];
   trialTable: TableModel;
   furtherParameterRows: KeyValueModel[];
@@ -59,20 +58,38 @@ const TYPE_DISPLAYS: Record<Exclude<SessionType, 'oximetry'>, TypeDisplay> = {
   },
 };
 
-/** For an evaluated session of any type but oximetry. */
-export function presentSpirometry(details: SessionDetails, units: Units): SpirometryModel {
-  const { type, preTestCheck } = details.session;
+function getTypeDisplay({ session: { type } }: SessionDetails): TypeDisplay {
   if (type === 'oximetry') throw new TypeError('session.type must not be oximetry');
-  const { buildHeadline, footnoteKey } = TYPE_DISPLAYS[type];
-  const { bestTrial } = selectSessionValues(details);
+  return TYPE_DISPLAYS[type];
+}
+
+export function presentSpirometrySummary(details: SessionDetails, units: Units): SummaryModel {
   return {
-    headline: buildHeadline(details, units),
+    headline: getTypeDisplay(details).buildHeadline(details, units),
     notices: buildSpirometryNotices(details, units),
     parameterTable: buildParameterTable(details, units),
+  };
+}
+
+export function presentSpirometryDetails(details: SessionDetails, units: Units): DetailsModel {
+  const { preTestCheck } = details.session;
+  const { bestTrial } = selectSessionValues(details);
+  return {
     zScoreRows: buildZScoreRows(details.results),
     trialTable: buildTrialTable(details, units),
     furtherParameterRows: bestTrial ? buildFurtherParameterRows(bestTrial, units) : [],
     preTestRows: preTestCheck ? buildPreTestRows(preTestCheck) : [],
-    footnote: translate(`footnote.${footnoteKey}`),
+    footnote: translate(`footnote.${getTypeDisplay(details).footnoteKey}`),
+  };
+}
+
+/** For an evaluated session of any type but oximetry. */
+export function presentSpirometry(
+  details: SessionDetails,
+  units: Units,
+): SummaryModel & DetailsModel {
+  return {
+    ...presentSpirometrySummary(details, units),
+    ...presentSpirometryDetails(details, units),
   };
 }

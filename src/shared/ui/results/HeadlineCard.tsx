@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { HeadlineModel } from '@/src/shared/presentation/display-models';
 import { Badge } from '@/src/shared/ui/Badge';
 import { Card } from '@/src/shared/ui/Card';
@@ -8,6 +8,8 @@ import { GradeBadge } from '@/src/shared/ui/GradeBadge';
 import { Row } from '@/src/shared/ui/Row';
 import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('results');
 
 /** The leading card of a result whose title is one measured value. */
 export function ValueHeadlineCard({ headline }: { headline: HeadlineModel }): ReactElement {
@@ -25,7 +27,6 @@ export function ValueHeadlineCard({ headline }: { headline: HeadlineModel }): Re
 
 /** The leading card of a result screen. */
 export function HeadlineCard({ headline }: { headline: HeadlineModel }): ReactElement {
-  const { t } = useTranslation('results');
   const { title, sentences, badges, grade } = headline;
 
   return (

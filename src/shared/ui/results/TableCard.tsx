@@ -14,6 +14,11 @@ function TableGrid({ table }: { table: TableModel }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const width = useContentWidth();
   const layout = calculateTableLayout(table, width, fontScale);
+  const columnStyles = StyleSheet.create(
+    Object.fromEntries(
+      layout.columnWidths.map((columnWidth, index) => [index, { width: columnWidth }]),
+    ),
+  );
 
   const grid = (
     <View style={{ width: layout.width }}>
@@ -23,14 +28,20 @@ function TableGrid({ table }: { table: TableModel }): ReactElement {
             key={columnIndex}
             variant="captionStrong"
             align="right"
-            style={{ width: layout.columnWidths[columnIndex], paddingLeft: MIN_COLUMN_GAP }}
+            style={[styles.heading, columnStyles[columnIndex]]}
           >
             {heading}
           </Typography>
         ))}
       </Row>
       {table.rows.map((row) => (
-        <TableRow key={row.label} row={row} columns={table.columns} layout={layout} />
+        <TableRow
+          key={row.label}
+          row={row}
+          columns={table.columns}
+          labelWidth={layout.labelWidth}
+          columnStyles={columnStyles}
+        />
       ))}
     </View>
   );
@@ -57,4 +68,7 @@ export function TableCard({ title, table }: { title?: string; table: TableModel 
   );
 }
 
-const styles = StyleSheet.create({ headings: { paddingBottom: spacing.tiny } });
+const styles = StyleSheet.create({
+  headings: { paddingBottom: spacing.tiny },
+  heading: { paddingLeft: MIN_COLUMN_GAP },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import type { TableRowModel } from '@/src/shared/presentation/display-models';
 import { colors, radii, spacing } from '@/src/shared/theme/tokens';
@@ -10,7 +10,12 @@ import { Typography } from '@/src/shared/ui/Typography';
 
 const EMPHASIS_COLORS = { strong: 'text', warning: 'warning', highlight: 'primary' } as const;
 
-type TableRowProps = { row: TableRowModel; columns: string[]; layout: TableLayout };
+type TableRowProps = {
+  row: TableRowModel;
+  columns: string[];
+  labelWidth: TableLayout['labelWidth'];
+  columnStyles: Record<number, TextStyle>;
+};
 
 /** Phones have no table semantics, so a row is read as one item that names each column. */
 function describeRow({ label, unit, cells, note }: TableRowModel, columns: string[]): string {
@@ -20,8 +25,7 @@ function describeRow({ label, unit, cells, note }: TableRowModel, columns: strin
   return [unit ? `${label} (${unit})` : label, ...cellTexts, note].filter(Boolean).join(', ');
 }
 
-export function TableRow({ row, columns, layout }: TableRowProps): ReactElement {
-  const { labelWidth, columnWidths } = layout;
+export function TableRow({ row, columns, labelWidth, columnStyles }: TableRowProps): ReactElement {
   const isHighlighted = row.cells.every(({ emphasis }) => emphasis === 'highlight');
   const label = (
     <Typography variant="badge" style={{ width: labelWidth }}>
@@ -48,7 +52,7 @@ export function TableRow({ row, columns, layout }: TableRowProps): ReactElement 
             variant={emphasis ? 'cellStrong' : 'cell'}
             color={emphasis && EMPHASIS_COLORS[emphasis]}
             align="right"
-            style={{ width: columnWidths[columnIndex] }}
+            style={columnStyles[columnIndex]}
           >
             {text}
           </Typography>
