@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Stack, type StackProps } from '@/src/shared/ui/Stack';
+import { toViewProps, type StackProps } from '@/src/shared/ui/Stack';
 
 type RowProps = StackProps & { isWrapping?: boolean };
 
@@ -12,13 +12,8 @@ export function Row({
   style,
   ...stackProps
 }: RowProps): ReactElement {
-  return (
-    <Stack
-      {...stackProps}
-      align={align}
-      style={[styles.row, isWrapping && styles.wrapping, style]}
-    />
-  );
+  const rowStyle = [styles.row, isWrapping && styles.wrapping, style];
+  return <View {...toViewProps({ ...stackProps, align, style: rowStyle })} />;
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrapping: { flexWrap: 'wrap' } });

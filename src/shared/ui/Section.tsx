@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/src/shared/theme/tokens';
 import { Row } from '@/src/shared/ui/Row';
@@ -21,18 +22,28 @@ export function Section({
   action,
   children,
 }: SectionProps): ReactElement {
+  const heading = (
+    <Typography role="heading" variant={variant}>
+      {title}
+    </Typography>
+  );
+
   return (
-    <Stack style={{ marginTop: spacing.tiny }}>
-      <Row gap="medium">
-        <Stack gap="none" flex={1}>
-          <Typography role="heading" variant={variant}>
-            {title}
-          </Typography>
-          {description ? <Typography variant="secondary">{description}</Typography> : null}
-        </Stack>
-        {action}
-      </Row>
+    <Stack style={styles.section}>
+      {description || action ? (
+        <Row gap="medium">
+          <Stack gap="none" flex={1}>
+            {heading}
+            {description ? <Typography variant="secondary">{description}</Typography> : null}
+          </Stack>
+          {action}
+        </Row>
+      ) : (
+        heading
+      )}
       {children}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ section: { marginTop: spacing.tiny } });

@@ -35,17 +35,14 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             {({ pressed }) => (
-              <View
+              <Typography
+                variant="smallLabel"
+                color={isSelected ? 'primary' : 'textSecondary'}
+                align="center"
                 style={[styles.segment, isSelected && styles.selected, pressed && styles.pressed]}
               >
-                <Typography
-                  variant="smallLabel"
-                  color={isSelected ? 'primary' : 'textSecondary'}
-                  align="center"
-                >
-                  {option.label}
-                </Typography>
-              </View>
+                {option.label}
+              </Typography>
             )}
           </ActionPressable>
         );
@@ -59,14 +56,14 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
+    justifyContent: 'center',
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     padding: SEGMENT_INSET,
   },
   segment: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    padding: spacing.tiny,
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: 11,
     borderRadius: radii.control - SEGMENT_INSET,
     borderWidth: 1,
     borderColor: colors.transparent,

@@ -11,27 +11,29 @@ export type StackProps = ViewProps & {
   flex?: keyof typeof flexStyles;
 };
 
-/** Lays its children out vertically. */
-export function Stack({
+export function toViewProps({
   gap = 'small',
   align,
   justify,
   flex,
   style,
   ...viewProps
-}: StackProps): ReactElement {
-  return (
-    <View
-      {...viewProps}
-      style={[
-        gapStyles[gap],
-        align && alignStyles[align],
-        justify && justifyStyles[justify],
-        flex && flexStyles[flex],
-        style,
-      ]}
-    />
-  );
+}: StackProps): ViewProps {
+  return {
+    ...viewProps,
+    style: [
+      gapStyles[gap],
+      align && alignStyles[align],
+      justify && justifyStyles[justify],
+      flex && flexStyles[flex],
+      style,
+    ],
+  };
+}
+
+/** Lays its children out vertically. */
+export function Stack(props: StackProps): ReactElement {
+  return <View {...toViewProps(props)} />;
 }
 
 const flexStyles = StyleSheet.create({ 1: { flex: 1 }, 2: { flex: 2 } });

@@ -5,7 +5,7 @@ import type { TableRowModel } from '@/src/shared/presentation/display-models';
 import { colors, radii, spacing } from '@/src/shared/theme/tokens';
 import type { TableLayout } from '@/src/shared/ui/results/table-layout';
 import { Row } from '@/src/shared/ui/Row';
-import { Stack } from '@/src/shared/ui/Stack';
+import { Stack, type StackProps } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 
 const EMPHASIS_COLORS = { strong: 'text', warning: 'warning', highlight: 'primary' } as const;
@@ -27,36 +27,47 @@ function describeRow({ label, unit, cells, note }: TableRowModel, columns: strin
 
 export function TableRow({ row, columns, labelWidth, columnStyles }: TableRowProps): ReactElement {
   const isHighlighted = row.cells.every(({ emphasis }) => emphasis === 'highlight');
+  const groupProps = {
+    accessible: true,
+    role: 'group',
+    'aria-label': describeRow(row, columns),
+    gap: 'none',
+    style: styles.row,
+  } satisfies StackProps;
   const label = (
     <Typography variant="badge" style={{ width: labelWidth }}>
       {row.label}
       {row.unit ? <Typography variant="caption"> {row.unit}</Typography> : null}
     </Typography>
   );
-
-  return (
-    <Stack
-      accessible
-      role="group"
-      aria-label={describeRow(row, columns)}
-      gap="none"
-      style={styles.row}
+  const cells = row.cells.map(({ text, emphasis }, columnIndex) => (
+    <Typography
+      key={columnIndex}
+      variant={emphasis ? 'cellStrong' : 'cell'}
+      color={emphasis && EMPHASIS_COLORS[emphasis]}
+      align="right"
+      style={columnStyles[columnIndex]}
     >
-      {isHighlighted && <View style={styles.highlight} />}
+      {text}
+    </Typography>
+  ));
+  const highlight = isHighlighted && <View style={styles.highlight} />;
+
+  if (labelWidth !== null && !row.note)
+    return (
+      <Row {...groupProps}>
+        {highlight}
+        {label}
+        {cells}
+      </Row>
+    );
+  return (
+    <Stack {...groupProps}>
+      {highlight}
       {labelWidth === null && label}
       <Row gap="none">
         {labelWidth !== null && label}
-        {row.cells.map(({ text, emphasis }, columnIndex) => (
-          <Typography
-            key={columnIndex}
-            variant={emphasis ? 'cellStrong' : 'cell'}
-            color={emphasis && EMPHASIS_COLORS[emphasis]}
-            align="right"
-            style={columnStyles[columnIndex]}
-          >
-            {text}
-          </Typography>
-        ))}
+        {cells}
       </Row>
       {row.note ? <Typography variant="caption">{row.note}</Typography> : null}
     </Stack>
