@@ -14,6 +14,7 @@ const t = getTranslator('ui');
 
 const BACK_ICONS = { back: 'chevron-left', close: 'close' } as const;
 const NO_BREAK_SPACE = '\u00a0';
+const NO_BREAK_HYPHEN = '\u2011';
 
 export type ScreenHeaderProps = {
   title: string;
@@ -48,9 +49,10 @@ function BackButton({
 /** Joins the words of each field after the first, so that a date of birth or an ID stays on one line. */
 function preventFieldBreaks(subtitle: string): string {
   const [firstField, ...otherFields] = subtitle.split(SEPARATOR);
-  return [firstField, ...otherFields.map((field) => field.replaceAll(' ', NO_BREAK_SPACE))].join(
-    SEPARATOR,
+  const unbrokenFields = otherFields.map((field) =>
+    field.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', NO_BREAK_HYPHEN),
   );
+  return [firstField, ...unbrokenFields].join(SEPARATOR);
 }
 
 export function ScreenHeader({

@@ -29,7 +29,7 @@ describe('the list entry of a session', () => {
     ],
     [
       'Oximetry',
-      { 'Severe hypoxaemia': '< 70%', 'Below 90% for': '1 min' },
+      { 'Severe hypoxaemia': '< 70%', 'Below 90% for': '1\u00a0min' },
       buildOximetryDetails({ samples: buildSpo2Trace([60, 66]) }),
     ],
   ])('shows %s with %j', (expectedTitle, expectedValues, { session }) => {

@@ -26,25 +26,25 @@ describe.each([
     recording: '28 s at 75%, then no signal',
     details: buildDetails('spot_check', [28, 75], [32, null]),
     title: 'Low SpO2: 75%',
-    row: 'Low SpO2 75%, Below 90% for 28 s',
+    row: 'Low SpO2 75%, Below 90% for 28\u00a0s',
   },
   {
     recording: '10 s at 75%, then a stop',
     details: buildDetails('spot_check', [10, 75]),
     title: 'Low SpO2: 75%',
-    row: 'Low SpO2 75%, Below 90% for 10 s',
+    row: 'Low SpO2 75%, Below 90% for 10\u00a0s',
   },
   {
     recording: '8 s at 72% in a normal check',
     details: buildDetails('spot_check', [60, 97], [8, 72], [52, 97]),
     title: 'Low SpO2: 72%',
-    row: 'Low SpO2 72%, Below 90% for 8 s',
+    row: 'Low SpO2 72%, Below 90% for 8\u00a0s',
   },
   {
     recording: 'a fall to 80% with no signal after 5 s of recovery',
     details: buildDetails('sit_to_stand', [60, 96], [35, 80], [115, null]),
     title: 'Desaturation on exertion',
-    row: 'Desaturation 96% to 80%, Below 90% for 35 s',
+    row: 'Desaturation 96% to 80%, Below 90% for 35\u00a0s',
   },
   {
     recording: 'no signal for 29 s of exercise and 59 s of recovery',
@@ -64,7 +64,7 @@ describe.each([
       samples: buildOximetrySamples(60, { spo2Percent: 85, heartRateBpm: 140 }),
     }),
     title: 'Low SpO2: 85%',
-    row: 'Low SpO2 85%, Below 90% for 1 min, High heart rate 140 bpm',
+    row: 'Low SpO2 85%, Below 90% for 1\u00a0min, High heart rate 140 bpm',
   },
   {
     recording: '75% without a heart rate',
@@ -72,13 +72,13 @@ describe.each([
       samples: buildOximetrySamples(30, { spo2Percent: 75, heartRateBpm: null }),
     }),
     title: 'Low SpO2: 75%',
-    row: 'Low SpO2 75%, Below 90% for 30 s',
+    row: 'Low SpO2 75%, Below 90% for 30\u00a0s',
   },
   {
     recording: '40 s at 66% and 20 s at 96%',
     details: buildDetails('spot_check', [40, 66], [20, 96]),
     title: 'Severe hypoxaemia',
-    row: 'Severe hypoxaemia < 70%, Below 90% for 40 s',
+    row: 'Severe hypoxaemia < 70%, Below 90% for 40\u00a0s',
   },
 ])('$recording', ({ details, title, row }) => {
   it('has its finding as the title', () => {
@@ -94,7 +94,7 @@ it('does not advise warming the hand after a low reading', () => {
   const { headline } = presentOximetry(buildDetails('spot_check', [28, 75], [32, null]));
 
   expect(headline.sentences).toEqual([
-    'SpO2 was below 90% with a good signal for 28 s; the lowest value was 75%.',
+    'SpO2 was below 90% with a good signal for 28\u00a0s; the lowest value was 75%.',
     'Too little was recorded for a mean.',
   ]);
 });

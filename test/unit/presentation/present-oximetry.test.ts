@@ -22,7 +22,7 @@ describe('a spot check', () => {
 
   it('states the time below target when the mean meets it', () => {
     expect(buildModel({}, [55, 97], [5, 91]).headline.sentences).toContain(
-      'SpO2 was below the target for 5 s; the lowest value was 91%.',
+      'SpO2 was below the target for 5\u00a0s; the lowest value was 91%.',
     );
   });
 
@@ -44,7 +44,7 @@ describe('a spot check', () => {
   it('presents a steady 66% as severe hypoxaemia with a good signal', () => {
     expect(buildModel({ oxygenFlowLpm: 2 }, [45, 66]).headline).toMatchObject({
       title: 'Severe hypoxaemia',
-      sentences: ['SpO2 was below 70% with a good signal for 45 s.'],
+      sentences: ['SpO2 was below 70% with a good signal for 45\u00a0s.'],
       badges: [{ label: 'Signal good · 100% valid' }, { label: 'Oxygen 2 L/min' }],
     });
   });
@@ -74,8 +74,8 @@ describe('a spot check', () => {
     const { recordingRows } = buildModel({}, [50, 96], [7, null], [3, 101]);
 
     expect(getValuesByLabel(recordingRows)).toMatchObject({
-      'Excluded: no reading': '7 s',
-      'Excluded: out of range': '3 s',
+      'Excluded: no reading': '7\u00a0s',
+      'Excluded: out of range': '3\u00a0s',
     });
   });
 
@@ -88,7 +88,7 @@ describe('a spot check', () => {
 
   it('explains a partial recording', () => {
     expect(buildModel({ partialReason: 'disconnected' }, [40, 96]).notices).toMatchObject([
-      { text: 'Partial recording: 40 s of 1 min. The oximeter disconnected.' },
+      { text: 'Partial recording: 40\u00a0s of 1\u00a0min. The oximeter disconnected.' },
     ]);
   });
 });
@@ -101,7 +101,7 @@ describe('a sit-to-stand test', () => {
     expect(model.headline).toMatchObject({
       title: 'Desaturation on exertion',
       sentences: [
-        'SpO2 was below 90% with a good signal for 30 s; the lowest value was 89%.',
+        'SpO2 was below 90% with a good signal for 30\u00a0s; the lowest value was 89%.',
         'SpO2 fell 7 points, from 96% to 89%.',
       ],
     });
@@ -126,16 +126,16 @@ describe('a sit-to-stand test', () => {
     const exercise = { startS: 30, endS: 52, endReason: 'chest_pain' } as const;
 
     expect(buildModel({ ...context, exercise }, [172, 96]).headline.sentences[0]).toBe(
-      'The exercise ended after 22 s because of chest pain.',
+      'The exercise ended after 22\u00a0s because of chest pain.',
     );
   });
 
   it('lists its figures', () => {
     expect(getValuesByLabel(model.sitToStandRows)).toEqual({
-      'Exercise time': '1 min',
+      'Exercise time': '1\u00a0min',
       'Peak heart rate': '72 bpm',
       Repetitions: '22',
-      'Return to baseline': '20 s',
+      'Return to baseline': '20\u00a0s',
     });
   });
 

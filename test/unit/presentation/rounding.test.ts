@@ -54,9 +54,9 @@ describe('rounding next to a limit', () => {
 
 describe('formatDuration', () => {
   it.each([
-    [59, '59 s'],
-    [60, '1 min'],
-    [116, '1 min 56 s'],
+    [59, '59\u00a0s'],
+    [60, '1\u00a0min'],
+    [116, '1\u00a0min 56\u00a0s'],
   ])('shows %d s as %s', (durationS, expected) => {
     expect(formatDuration(durationS)).toBe(expected);
   });

@@ -30,6 +30,7 @@ export function LiveReadingCard({
   const { t } = useTranslation('oximetry');
   const { isShort } = useWindowSizeClass();
   const { spo2, heartRate, perfusionIndex, message, tone } = presentLiveReading(reading, context);
+  const isLongValue = spo2 !== null && spo2.length > '100%'.length;
   const spo2Label = t('live.spo2Label', { value: spo2 ?? t('live.noValue') });
   const heartRateLabel = t('live.heartRateLabel', {
     value: heartRate ? t('heartRate', { value: heartRate }) : t('live.noValue'),
@@ -46,7 +47,7 @@ export function LiveReadingCard({
           <Stack accessible role="group" aria-label={spo2Label} gap="none" align="center">
             <Typography variant="label">{t('live.spo2')}</Typography>
             <Typography
-              variant={isShort ? 'largeValue' : 'display'}
+              variant={isShort || isLongValue ? 'largeValue' : 'display'}
               color={tone === 'warning' || tone === 'danger' ? tone : 'primary'}
             >
               {spo2 ?? MISSING_VALUE}
