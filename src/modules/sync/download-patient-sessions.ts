@@ -1,11 +1,25 @@
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/src/lib/database/database-driver';
+import { definePreparedQuery } from '@/src/lib/database/prepared-query';
 import { sessionResults, sessions } from '@/src/lib/database/tables';
 import { downloadSession } from '@/src/modules/sync/download-session';
 import type { SyncClient } from '@/src/modules/sync/sync-client';
 
 const NO_LIMIT = -1;
+
+const getLatestSessionsQuery = definePreparedQuery((database) =>
+  database
+    .select({ id: sessions.id, resultsId: sessionResults.id })
+    .from(sessions)
+    .leftJoin(sessionResults, eq(sessionResults.id, sessions.id))
+    .where(
+      and(eq(sessions.patientId, sql.placeholder('patientId')), ne(sessions.status, 'in_progress')),
+    )
+    .orderBy(desc(sessions.startedAt))
+    .limit(sql.placeholder('latestCount'))
+    .prepare(),
+);
 
 /** Those of the latestCount newest ended sessions of patientId whose trials are not on this phone. */
 export function listUndownloadedSessionIds(
@@ -13,14 +27,8 @@ export function listUndownloadedSessionIds(
   patientId: string,
   latestCount = NO_LIMIT,
 ): string[] {
-  return database
-    .select({ id: sessions.id, resultsId: sessionResults.id })
-    .from(sessions)
-    .leftJoin(sessionResults, eq(sessionResults.id, sessions.id))
-    .where(and(eq(sessions.patientId, patientId), ne(sessions.status, 'in_progress')))
-    .orderBy(desc(sessions.startedAt))
-    .limit(latestCount)
-    .all()
+  return getLatestSessionsQuery(database)
+    .all({ patientId, latestCount })
     .filter((row) => row.resultsId === null)
     .map((row) => row.id);
 }

@@ -31,8 +31,9 @@ void i18n.use(initReactI18next).init({
 });
 
 /**
- * For text that is built outside a component, and for shared components, because useTranslation
- * copies the instance at every mount. The language is fixed, so a text without values is cached.
+ * For text that is built outside a component, and for components whose mount time matters, because
+ * useTranslation copies the instance at every mount. The language is fixed, so a text without values
+ * is cached.
  */
 export function getTranslator<Namespace extends keyof typeof catalogue>(
   namespace: Namespace,

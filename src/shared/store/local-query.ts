@@ -47,10 +47,7 @@ export class LocalQuery<Args extends unknown[], Value> {
   private findSharedSnapshot(args: Args): Snapshot<Args, Value> | undefined {
     for (const { store, read, snapshot } of subscribedQueries as Set<LocalQuery<Args, Value>>) {
       if (store !== this.store || read !== this.read || !snapshot) continue;
-      const hasSameArgs =
-        args.length === snapshot.args.length &&
-        args.every((arg, index) => arg === snapshot.args[index]);
-      if (hasSameArgs && this.isCurrent(snapshot)) return snapshot;
+      if (isEqual(args, snapshot.args) && this.isCurrent(snapshot)) return snapshot;
     }
     return undefined;
   }

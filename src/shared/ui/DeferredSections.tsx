@@ -11,7 +11,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { getTranslator } from '@/src/shared/i18n/i18n';
-import { FoldContext } from '@/src/shared/ui/KeyboardScrollView';
+import { FoldContext } from '@/src/shared/ui/fold';
 
 const t = getTranslator('common');
 
@@ -20,17 +20,23 @@ const t = getTranslator('common');
  * exceeds a frame, and stops at the fold until the screen has scrolled.
  */
 export function DeferredSections({ children }: { children: ReactNode }): ReactElement {
-  const foldY = use(FoldContext);
+  const fold = use(FoldContext);
   const spacerRef = useRef<View>(null);
   const [mountedCount, setMountedCount] = useState(0);
   const isComplete = mountedCount >= Children.count(children);
 
   useEffect(() => {
     if (isComplete) return;
-    spacerRef.current?.measureInWindow((_left, top) => {
-      if (top <= foldY) startTransition(() => setMountedCount(mountedCount + 1));
-    });
-  }, [isComplete, mountedCount, foldY]);
+
+    function mountNextVisibleChild(): void {
+      spacerRef.current?.measureInWindow((_left, top) => {
+        if (fold.isVisible(top)) startTransition(() => setMountedCount(mountedCount + 1));
+      });
+    }
+
+    mountNextVisibleChild();
+    return fold.subscribe(mountNextVisibleChild);
+  }, [isComplete, mountedCount, fold]);
 
   return (
     <>

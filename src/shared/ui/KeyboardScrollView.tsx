@@ -1,5 +1,4 @@
 import {
-  createContext,
   type ReactElement,
   type ReactNode,
   type RefObject,
@@ -18,12 +17,10 @@ import {
 } from 'react-native';
 
 import { spacing } from '@/src/shared/theme/tokens';
+import { Fold, FoldContext } from '@/src/shared/ui/fold';
 
 /** Leaves room for the hint or error below the input. */
 const INPUT_MARGIN = spacing.extraLarge;
-
-/** The window position below which nothing can be seen yet. Infinity after the first scroll. */
-export const FoldContext = createContext(0);
 
 type KeyboardScrollViewProps = {
   contentStyle?: StyleProp<ViewStyle>;
@@ -44,8 +41,7 @@ export function KeyboardScrollView({
   const contentRef = useRef<View>(null);
   const viewportRef = useRef({ offsetY: 0, height: 0 });
   const previousResetKeyRef = useRef(scrollResetKey);
-  const [bottomY, setBottomY] = useState(0);
-  const [hasScrolled, setHasScrolled] = useState(false);
+  const [fold] = useState(() => new Fold());
 
   useEffect(() => {
     function scrollToInput(_left: number, top: number, _width: number, height: number): void {
@@ -76,15 +72,15 @@ export function KeyboardScrollView({
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => {
         viewportRef.current.offsetY = nativeEvent.contentOffset.y;
-        setHasScrolled(true);
+        fold.lowerTo(Infinity);
       }}
       onLayout={({ nativeEvent }) => {
         viewportRef.current.height = nativeEvent.layout.height;
-        setBottomY(nativeEvent.layout.y + nativeEvent.layout.height);
+        fold.lowerTo(nativeEvent.layout.y + nativeEvent.layout.height);
       }}
       contentContainerStyle={[styles.content, contentStyle]}
     >
-      <FoldContext value={hasScrolled ? Infinity : bottomY}>{children}</FoldContext>
+      <FoldContext value={fold}>{children}</FoldContext>
     </ScrollView>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { compareSessions, type Comparison } from '@/src/clinical/bronchodilator/compare-sessions';
 import { SessionLinks } from '@/src/modules/bronchodilator/components/SessionLinks';
@@ -8,6 +7,7 @@ import type { ResultContent } from '@/src/modules/results/components/ResultLayou
 import { ChangeCard } from '@/src/modules/trends/components/ChangeCard';
 import type { Session } from '@/src/records/session';
 import { buildComparisonSeries } from '@/src/shared/charts/session-series';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { buildPhoneComparisonTable } from '@/src/shared/presentation/bronchodilator/comparison-table';
 import {
   presentComparisonDetails,
@@ -22,6 +22,8 @@ import { TableCard } from '@/src/shared/ui/results/TableCard';
 import { ZScoreCard } from '@/src/shared/ui/results/ZScoreCard';
 import { Typography } from '@/src/shared/ui/Typography';
 
+const t = getTranslator('comparison');
+
 type CommonProps = Pick<ResultContent, 'units' | 'commonSections'>;
 
 function DetailSections({
@@ -30,7 +32,6 @@ function DetailSections({
   units,
   commonSections,
 }: CommonProps & { comparison: Comparison; sessions: Session[] }): ReactElement {
-  const { t } = useTranslation('comparison');
   const model = presentComparisonDetails(comparison, units);
 
   return (

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { applyExpiry } from '@/src/clinical/bronchodilator/wait';
 import { ComparisonSections } from '@/src/modules/bronchodilator/components/ComparisonSections';
@@ -7,8 +6,11 @@ import { DownloadState } from '@/src/modules/results/components/DownloadState';
 import { ResultLayout } from '@/src/modules/results/components/ResultLayout';
 import { StoredResultSummary } from '@/src/modules/results/components/StoredResultSummary';
 import type { BdTest } from '@/src/records/bd-test';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { useNow } from '@/src/shared/ui/use-now';
+
+const t = getTranslator('comparison');
 
 /** A post session that is not downloaded yet must not be shown as a missing one. */
 function PendingPostView({ postId }: { postId: string }): ReactElement {
@@ -18,7 +20,6 @@ function PendingPostView({ postId }: { postId: string }): ReactElement {
 
 /** The outcome of a closed test, or the state of a test that is open on another phone. */
 export function ComparisonView({ bdTest }: { bdTest: BdTest }): ReactElement {
-  const { t } = useTranslation('comparison');
   const now = useNow();
 
   return (

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatCurrentAge } from '@/src/modules/patients/patient-labels';
 import type { Patient } from '@/src/records/patient';
 import { formatCalendarDate } from '@/src/shared/format/dates';
 import { formatInitials } from '@/src/shared/format/patient-text';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { SEPARATOR } from '@/src/shared/presentation/labels';
 import { Avatar } from '@/src/shared/ui/Avatar';
@@ -18,8 +18,10 @@ import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useNow } from '@/src/shared/ui/use-now';
 
+const t = getTranslator('patients');
+const translateResults = getTranslator('results');
+
 export function DemographicsCard({ patient }: { patient: Patient }): ReactElement {
-  const { t } = useTranslation(['patients', 'results']);
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
   const { id: patientId, heightCm, weightKg, diagnoses, studyCode, email } = patient;
@@ -31,7 +33,7 @@ export function DemographicsCard({ patient }: { patient: Patient }): ReactElemen
   if (weightKg !== null) measurements.push(t('weight', { weightKg }));
   const birthDetails = [
     t('detail.born', { date: formatCalendarDate(patient.dob) }),
-    t(`results:ethnicity.${patient.ethnicity}`),
+    translateResults(`ethnicity.${patient.ethnicity}`),
   ];
 
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SessionCard } from '@/src/modules/patient-overview/components/SessionCard';
 import { listHistoryEntries } from '@/src/modules/patient-overview/history-repository';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { usePagedQuery } from '@/src/shared/store/use-paged-query';
 import { useUnits } from '@/src/shared/store/use-units';
 import { Button } from '@/src/shared/ui/Button';
@@ -12,8 +12,9 @@ import { Section } from '@/src/shared/ui/Section';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useNow } from '@/src/shared/ui/use-now';
 
+const t = getTranslator('patients');
+
 function SessionCards({ patientId }: { patientId: string }): ReactElement {
-  const { t } = useTranslation('patients');
   const units = useUnits();
   const now = useNow();
   const {
@@ -42,7 +43,6 @@ function SessionCards({ patientId }: { patientId: string }): ReactElement {
 }
 
 export function SessionHistory({ patientId }: { patientId: string }): ReactElement {
-  const { t } = useTranslation('patients');
   return (
     <Section title={t('sessions.title')}>
       <DeferredSections>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { OpenBdTestList } from '@/src/modules/bronchodilator/components/OpenBdTestList';
 import { DemographicsCard } from '@/src/modules/patient-overview/components/DemographicsCard';
@@ -13,17 +12,19 @@ import { SymptomLog } from '@/src/modules/symptoms/components/SymptomLog';
 import { LatestSessionsDownload } from '@/src/modules/sync/components/LatestSessionsDownload';
 import { TrendSection } from '@/src/modules/trends/components/TrendSection';
 import { formatFullName } from '@/src/shared/format/patient-text';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useLocalQuery, useRecord } from '@/src/shared/store/use-local-query';
 import { Banner } from '@/src/shared/ui/Banner';
 import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
 
+const t = getTranslator('patients');
+
 export function PatientDetailScreen({
   navigation,
   route,
 }: OverviewScreenProps<'PatientDetail'>): ReactElement {
-  const { t } = useTranslation('patients');
   const { patientId } = route.params;
   const patient = useRecord('patient', patientId);
   const hasDuplicateId = useLocalQuery(hasDuplicateIdNo, patient?.patientIdNo ?? '', patientId);
@@ -52,10 +53,12 @@ export function PatientDetailScreen({
           }}
         />
       )}
-      <DemographicsCard patient={patient} />
-      <OpenBdTestList patientId={patientId} />
       <DeferredSections>
-        <TrendSection patientId={patientId} />
+        <>
+          <DemographicsCard patient={patient} />
+          <OpenBdTestList patientId={patientId} />
+          <TrendSection patientId={patientId} />
+        </>
         <SessionHistory patientId={patientId} />
         <SymptomLog patientId={patientId} />
         <ReminderSection patient={patient} />

@@ -1,17 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MissingReportDataError } from '@/src/modules/reports/report-snapshot';
 import { usePdfCache } from '@/src/modules/reports/ReportsProvider';
 import { storeReportPdf } from '@/src/modules/reports/store-report-pdf';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useServices } from '@/src/shared/services/services';
 import { useStore } from '@/src/shared/store/store-context';
 import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { Columns } from '@/src/shared/ui/Columns';
+
+const t = getTranslator('reports');
 
 type ReportActionsProps = {
   sessionId: string;
@@ -21,7 +23,6 @@ type ReportActionsProps = {
 
 /** The footer of a result screen. Either session of a bronchodilator test gives the combined report. */
 export function ReportActions({ sessionId, onBeforeAction }: ReportActionsProps): ReactElement {
-  const { t } = useTranslation('reports');
   const navigation = useNavigation<RootNavigation>();
   const { reportFiles } = useServices();
   const { database } = useStore();

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { isUsableBaseline } from '@/src/clinical/bronchodilator/create-bd-test';
 import { findBdTestInProgress } from '@/src/modules/sessions/patient-tests-repository';
 import type { SessionDetails } from '@/src/records/session-details';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import { useLocalQuery } from '@/src/shared/store/use-local-query';
 import { Button } from '@/src/shared/ui/Button';
@@ -15,6 +15,8 @@ import { Stack } from '@/src/shared/ui/Stack';
 import { Typography } from '@/src/shared/ui/Typography';
 import { useNow } from '@/src/shared/ui/use-now';
 
+const t = getTranslator('results');
+
 type GiveBronchodilatorActionProps = { details: SessionDetails; isProminent?: boolean };
 
 /** Renders nothing unless details can become the pre session of a new bronchodilator test. */
@@ -22,14 +24,13 @@ export function GiveBronchodilatorAction({
   details,
   isProminent,
 }: GiveBronchodilatorActionProps): ReactElement | null {
-  const { t } = useTranslation('results', { keyPrefix: 'screen' });
   const navigation = useNavigation<RootNavigation>();
   const now = useNow();
   const { id: sessionId, patientId } = details.session;
   const openTest = useLocalQuery(findBdTestInProgress, patientId, now);
   if (openTest !== null || !isUsableBaseline(details, now)) return null;
 
-  const label = t('giveBronchodilator');
+  const label = t('screen.giveBronchodilator');
   const openDoseStep = (): void => navigation.navigate('GiveBronchodilator', { sessionId });
   if (!isProminent) return <Button label={label} variant="secondary" onPress={openDoseStep} />;
   return (
@@ -41,7 +42,7 @@ export function GiveBronchodilatorAction({
             {label}
           </Typography>
           <Typography variant="secondary" color="text">
-            {t('giveBronchodilatorHint')}
+            {t('screen.giveBronchodilatorHint')}
           </Typography>
         </Stack>
         <Icon name="chevron-right" color="primary" />

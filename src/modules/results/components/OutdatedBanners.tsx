@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { findDetailsMismatch } from '@/src/clinical/session/correction-offers';
 import { saveCorrection } from '@/src/modules/results/corrections-repository';
@@ -9,6 +8,7 @@ import type { Patient } from '@/src/records/patient';
 import type { Session } from '@/src/records/session';
 import type { TestDetails } from '@/src/records/test-details';
 import type { Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import type { RootNavigation } from '@/src/shared/navigation/routes';
 import {
   describeDetailsMismatch,
@@ -20,6 +20,8 @@ import { Banner } from '@/src/shared/ui/Banner';
 import { Button } from '@/src/shared/ui/Button';
 import { FieldError } from '@/src/shared/ui/FieldError';
 
+const t = getTranslator('corrections');
+
 type RecalculationBannerProps = { test: TestDetails; units: Units };
 
 /** Renders nothing when the current rules give the stored result. */
@@ -27,7 +29,6 @@ export function RecalculationBanner({
   test,
   units,
 }: RecalculationBannerProps): ReactElement | null {
-  const { t } = useTranslation('corrections', { keyPrefix: 'outdated' });
   const { commitWrite, writeError } = useLocalWrite();
   const message = describeOutdatedResult(test, units);
   if (message === null) return null;
@@ -40,9 +41,9 @@ export function RecalculationBanner({
   return (
     <Banner
       tone="warning"
-      title={t('title')}
+      title={t('outdated.title')}
       message={message}
-      action={{ label: t('action'), onPress: recalculateTest }}
+      action={{ label: t('outdated.action'), onPress: recalculateTest }}
     >
       {writeError && <FieldError message={writeError} />}
     </Banner>
@@ -56,7 +57,6 @@ function OpenOffersButton({
   session: Session;
   patient: Patient;
 }): ReactElement | null {
-  const { t } = useTranslation('corrections');
   const navigation = useNavigation<RootNavigation>();
   if (useIsOpenOnOtherDevice(session)) return null;
 

@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatIdentityLine } from '@/src/shared/format/patient-text';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { useRecord } from '@/src/shared/store/use-local-query';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+
+const t = getTranslator('results');
 
 type PatientScreenLayoutProps = ComponentProps<typeof ScreenLayout> & { patientId: string };
 
@@ -12,7 +14,6 @@ export function PatientScreenLayout({
   patientId,
   ...layoutProps
 }: PatientScreenLayoutProps): ReactElement {
-  const { t } = useTranslation('results');
   const patient = useRecord('patient', patientId);
   const subtitle = patient ? formatIdentityLine(patient) : t('screen.deletedPatient');
 

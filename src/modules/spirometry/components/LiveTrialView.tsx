@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { LiveChart } from '@/src/modules/spirometry/components/LiveChart';
@@ -11,6 +10,7 @@ import { type ActiveRecording, useFlowStream } from '@/src/modules/spirometry/li
 import { estimateExpectedValues } from '@/src/modules/spirometry/manoeuvres/expected-values';
 import { SERIES_PAINTS } from '@/src/shared/charts/forced-series';
 import { MuteButton } from '@/src/shared/feedback/MuteButton';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { Button } from '@/src/shared/ui/Button';
 import { Card } from '@/src/shared/ui/Card';
 import { Columns } from '@/src/shared/ui/Columns';
@@ -18,6 +18,8 @@ import { DeferredSections } from '@/src/shared/ui/DeferredSections';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';
 import { ScreenLayout } from '@/src/shared/ui/ScreenLayout';
+
+const t = getTranslator('spirometry');
 
 type LiveTrialViewProps = TestViewProps & { recording: ActiveRecording };
 
@@ -64,7 +66,6 @@ function TrialDisplay(props: LiveTrialViewProps): ReactElement {
 export function LiveTrialView(props: LiveTrialViewProps): ReactElement {
   const { definition, state, identityLine, trialRecording, recording, display, onDisplayChange } =
     props;
-  const { t } = useTranslation('spirometry');
   const endTrial = useFlowStream(recording, trialRecording.endTrial);
   const { isPractice } = recording;
   const { trialLimit } = definition.assessProgress(state);

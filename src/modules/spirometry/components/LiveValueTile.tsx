@@ -1,5 +1,4 @@
 import { type ReactElement, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 
@@ -7,8 +6,11 @@ import { type LiveReadout, READOUT_FORMATTERS } from '@/src/modules/spirometry/l
 import type { LiveFrame, TrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import { useFrameValue } from '@/src/modules/spirometry/live/use-frame-value';
 import type { Units } from '@/src/shared/format/units';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors, textStyles } from '@/src/shared/theme/tokens';
 import { ValueTile } from '@/src/shared/ui/ValueTile';
+
+const t = getTranslator('spirometry');
 
 // The content of a TextInput is a native prop, which Reanimated can set. That of a Text is not.
 const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
@@ -16,7 +18,6 @@ const AnimatedTextInput = Animated.createAnimatedComponent(TextInput);
 type LiveValueTileProps = { recorder: TrialRecorder; readout: LiveReadout; units: Units };
 
 export function LiveValueTile({ recorder, readout, units }: LiveValueTileProps): ReactElement {
-  const { t } = useTranslation('spirometry');
   const formatValue = useCallback(
     (frame: LiveFrame) => READOUT_FORMATTERS[readout](frame, units),
     [readout, units],

@@ -1,5 +1,4 @@
 import { type ReactElement, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -7,10 +6,13 @@ import type { CoachPrompt } from '@/src/clinical/signal/coach';
 import type { LiveFrame, TrialRecorder } from '@/src/modules/spirometry/live/trial-recorder';
 import { useFrameValue } from '@/src/modules/spirometry/live/use-frame-value';
 import { useSpokenPrompt } from '@/src/shared/feedback/use-spoken-prompt';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { colors, radii, textStyles } from '@/src/shared/theme/tokens';
 import { Card } from '@/src/shared/ui/Card';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('spirometry');
 
 /** A longer prompt needs smaller text to fit on one line of a window 360 wide. */
 const MAX_LARGE_PROMPT_LENGTH = 17;
@@ -37,7 +39,6 @@ function PlateauMeter({ recorder }: { recorder: TrialRecorder }): ReactElement {
 }
 
 export function PromptCard({ recorder, hasPlateauMeter }: PromptCardProps): ReactElement {
-  const { t } = useTranslation('spirometry');
   const prompt = useSyncExternalStore(recorder.subscribe, () => selectPrompt(recorder.getState()));
   const baselineFault = useSyncExternalStore(
     recorder.subscribe,

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { TrendSelection } from '@/src/clinical/trend/build-trend';
 import type { ParameterChange, TestHistory } from '@/src/clinical/trend/compare-tests';
@@ -7,6 +6,7 @@ import { selectInitialTrend } from '@/src/clinical/trend/trend-defaults';
 import { getPeriodStart } from '@/src/clinical/trend/trend-period';
 import { TrendPlot } from '@/src/modules/trends/components/TrendPlot';
 import { listHomeSessions } from '@/src/modules/trends/trends-repository';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import {
   listParameterOptions,
   listPeriodOptions,
@@ -20,6 +20,8 @@ import { Checkbox } from '@/src/shared/ui/Checkbox';
 import { SegmentedControl } from '@/src/shared/ui/SegmentedControl';
 import { useNow } from '@/src/shared/ui/use-now';
 
+const t = getTranslator('trends');
+
 type TrendCardProps = {
   patientId: string;
   history: TestHistory;
@@ -27,7 +29,6 @@ type TrendCardProps = {
 };
 
 export function TrendCard({ patientId, history, latestChange }: TrendCardProps): ReactElement {
-  const { t } = useTranslation('trends');
   const units = useUnits();
   const now = useNow();
   // Until the clinician changes a control, the selection follows the sessions that sync adds.

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 
 import type { TrendResult } from '@/src/clinical/trend/build-trend';
+import { getTranslator } from '@/src/shared/i18n/i18n';
 import { describeTrendPoint, type TrendModel } from '@/src/shared/presentation/trend/present-trend';
 import { colors, radii, sizes, spacing } from '@/src/shared/theme/tokens';
 import { IconButton } from '@/src/shared/ui/IconButton';
 import { Row } from '@/src/shared/ui/Row';
 import { Typography } from '@/src/shared/ui/Typography';
+
+const t = getTranslator('trends');
 
 type TrendPointStepperProps = {
   model: TrendModel;
@@ -23,7 +25,6 @@ export function TrendPointStepper({
   onSelect,
   onOpen,
 }: TrendPointStepperProps): ReactElement {
-  const { t } = useTranslation('trends');
   const index = points.indexOf(point);
   const description = describeTrendPoint(point, unit);
 

@@ -1,0 +1,25 @@
+import { createContext } from 'react';
+
+/** The window position below which a scroll view shows nothing yet. Moving it renders nothing. */
+export class Fold {
+  private foldY = 0;
+  private readonly listeners = new Set<() => void>();
+
+  isVisible(windowY: number): boolean {
+    return windowY <= this.foldY;
+  }
+
+  /** The fold never moves up, because mounted sections stay mounted. */
+  lowerTo(windowY: number): void {
+    if (windowY <= this.foldY) return;
+    this.foldY = windowY;
+    this.listeners.forEach((listener) => listener());
+  }
+
+  subscribe(listener: () => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+}
+
+export const FoldContext = createContext(new Fold());
