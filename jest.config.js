@@ -13,7 +13,6 @@ const commonOptions = {
   // A global look-up is slow in Jest's sandbox. React, Drizzle and the signal code make millions.
   sandboxInjectedGlobals: [
     'Array',
-    'Boolean',
     'Error',
     'Math',
     'Number',
