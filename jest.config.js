@@ -62,6 +62,10 @@ module.exports = {
       displayName: 'emulator',
       testMatch: ['<rootDir>/test/emulator/**/*.test.ts'],
       setupFiles: ['<rootDir>/test/setup/webchannel-transport.ts'],
+      setupFilesAfterEnv: [
+        ...commonOptions.setupFilesAfterEnv,
+        '<rootDir>/test/setup/clear-firestore.ts',
+      ],
       moduleNameMapper: {
         ...commonOptions.moduleNameMapper,
         // Phones use WebChannel. The Node build uses gRPC, whose listen stream the emulator

@@ -48,8 +48,7 @@ jest.requireActual('react-native').View.prototype.measureInWindow = (onMeasured)
 // The emulators of the server tests run at the same time, and no screen test may reach them.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));
 
-// The preset's jest.fn records every call, and React calls it for each component that it renders.
-performance.now = Date.now;
-
-// React captures a stack for each element. At Jest's limit of 100 frames, that dominates a render.
+// React captures a stack for the first 10,000 elements of each second of this clock, which would
+// dominate a render. Fake timers replace the clock for all other code.
+performance.now = () => 0;
 Error.stackTraceLimit = 10;
