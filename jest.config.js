@@ -9,7 +9,7 @@ const PRESET_PACKAGES = 'react-native(-ble-plx)?/|@react-native|@?expo|jest-expo
 
 const commonOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  modulePathIgnorePatterns: ['<rootDir>/output/'],
+  roots: ['<rootDir>/test'],
   // A global look-up is slow in Jest's sandbox. React, Drizzle and the signal code make millions.
   sandboxInjectedGlobals: [
     'Array',

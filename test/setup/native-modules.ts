@@ -51,4 +51,5 @@ global.fetch = () => Promise.reject(new TypeError('Network request failed'));
 // React captures a stack for the first 10,000 elements of each second of this clock, which would
 // dominate a render. Fake timers replace the clock for all other code.
 performance.now = () => 0;
+// Jest's default is 100 frames.
 Error.stackTraceLimit = 10;
