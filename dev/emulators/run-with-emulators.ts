@@ -57,7 +57,7 @@ function startEmulators(): void {
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         // The Firestore emulator's optimising compiler costs more CPU time than it saves here.
-        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xms1g',
+        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
         METADATA_SERVER_DETECTION: 'none',
         NODE_EXTRA_CA_CERTS: CERTIFICATE_PATH,
       },

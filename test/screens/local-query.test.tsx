@@ -63,6 +63,19 @@ describe('a second component', () => {
     expect(listPatients).toHaveBeenCalledTimes(1);
   });
 
+  it('shares the value for equal object arguments', async () => {
+    const { account } = await renderPatientQuery();
+    const readRecordId = jest.fn((_database, key) => key.recordId);
+    const renderQuery = () =>
+      renderHook(() => useLocalQuery(readRecordId, { recordId: 'patient-1' }), {
+        wrapper: ({ children }) => <StoreContext value={account.store}>{children}</StoreContext>,
+      });
+    renderQuery();
+
+    expect(renderQuery().result.current).toBe('patient-1');
+    expect(readRecordId).toHaveBeenCalledTimes(1);
+  });
+
   it('reads its own value for other arguments', async () => {
     const { renderQuery } = await renderPatientQuery();
 

@@ -49,7 +49,7 @@ jest.requireActual('react-native').View.prototype.measureInWindow = (onMeasured)
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));
 
 // React captures a stack for the first 10,000 elements of each second of this clock, which would
-// dominate a render. Fake timers replace the clock for all other code.
+// dominate a render. A test whose code reads this clock must use fake timers, which replace it.
 performance.now = () => 0;
 // Jest's default is 100 frames.
 Error.stackTraceLimit = 10;

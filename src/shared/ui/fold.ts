@@ -1,6 +1,9 @@
 import { createContext } from 'react';
 
-/** The window position below which a scroll view shows nothing yet. Moving it renders nothing. */
+/**
+ * The window position below which a scroll view has shown nothing yet. It is not React state, so
+ * that a change does not render the scroll view again.
+ */
 export class Fold {
   private foldY = 0;
   private readonly listeners = new Set<() => void>();

@@ -54,6 +54,7 @@ export function PatientDetailScreen({
         />
       )}
       <DeferredSections>
+        {/* The fragment mounts these in one commit. */}
         <>
           <DemographicsCard patient={patient} />
           <OpenBdTestList patientId={patientId} />
