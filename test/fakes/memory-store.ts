@@ -9,10 +9,19 @@ import { statementLogger } from '@/src/lib/database/table-tracker';
 import { OWNER_ID } from '@/test/builders/patient-builder';
 import { openSqlJsDatabase } from '@/test/fakes/sql-js';
 
-/** The production schema and migrations on an in-memory SQLite database. */
+let migratedFile: Promise<Uint8Array> | undefined;
+
+async function createMigratedFile(): Promise<Uint8Array> {
+  const client = await openSqlJsDatabase();
+  await migrateDatabase(drizzle(client));
+  return client.export();
+}
+
+/** An in-memory SQLite database. The production migrations run once, and each store is a copy. */
 export async function createMemoryStore(ownerId = OWNER_ID): Promise<LocalStore> {
-  const database = drizzle(await openSqlJsDatabase(), { logger: statementLogger });
-  await migrateDatabase(database);
+  migratedFile ??= createMigratedFile();
+  const client = await openSqlJsDatabase(await migratedFile);
+  const database = drizzle(client, { logger: statementLogger });
   return createLocalStore({ database, ownerId, createId: randomUUID });
 }
 

@@ -41,9 +41,16 @@ jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
   findNodeHandle: () => null,
 }));
 
+const reactNative = jest.requireActual('react-native');
+
+// Each export is a getter that calls require on every access, which is slow in Jest. Cache its value.
+for (const [name, { get }] of Object.entries(Object.getOwnPropertyDescriptors(reactNative))) {
+  let value: unknown;
+  if (get) Object.defineProperty(reactNative, name, { get: () => (value ??= get()) });
+}
+
 // Every view is at the top of the window, so DeferredSections mounts all of its children.
-jest.requireActual('react-native').View.prototype.measureInWindow = (onMeasured) =>
-  onMeasured(0, 0, 0, 0);
+reactNative.View.prototype.measureInWindow = (onMeasured) => onMeasured(0, 0, 0, 0);
 
 // The emulators of the server tests run at the same time, and no screen test may reach them.
 global.fetch = () => Promise.reject(new TypeError('Network request failed'));
