@@ -11,6 +11,14 @@ import firebaseConfig from '@/firebase.json';
 
 const LOCAL_CONFIG_PATH = 'firebase.local.json';
 
+const FIRESTORE_JAVA_OPTIONS = [
+  // The optimising compiler costs more CPU time than it saves here.
+  '-XX:TieredStopAtLevel=1',
+  '-XX:+UseSerialGC',
+  // A trigger's event is lost if its reused socket reaches the Functions emulator's idle timeout.
+  '-Dhttp.keepAlive=false',
+];
+
 function writeEnvFile(filePath: string, variables: Record<string, string>): void {
   const lines = Object.entries(variables).map(([name, value]) => `${name}=${value}\n`);
   writeFileSync(filePath, lines.join(''));
@@ -56,8 +64,7 @@ function startEmulators(): void {
         EXPO_PUBLIC_REAL_DEVICES: String(values['real-devices']),
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        // The Firestore emulator's optimising compiler costs more CPU time than it saves here.
-        JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        JAVA_TOOL_OPTIONS: FIRESTORE_JAVA_OPTIONS.join(' '),
         METADATA_SERVER_DETECTION: 'none',
         NODE_EXTRA_CA_CERTS: CERTIFICATE_PATH,
       },

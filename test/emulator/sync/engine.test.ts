@@ -116,6 +116,7 @@ it.each([
 
   startEngine(phone);
 
+  await waitUntil(async () => (await readServerDocument(`clinicians/${account.uid}`))?.role);
   expect(await waitUntil(() => phone.findRecord('clinician', account.uid)?.role)).toBe(
     expectedRole,
   );
